@@ -1,0 +1,16 @@
+export const MAX_TAB_COUNT = 10;
+export const MAX_MOUNTED_TAB_COUNT = 4;
+/** Applies separately to domain limits, distracting domains, bookmarks and visited pages. */
+export const MAX_LIST_LENGTH = 500;
+export const MAX_DOMAIN_LENGTH = 253;
+export const MAX_ADDRESS_LENGTH = 8192;
+export const MAX_TITLE_LENGTH = 300;
+export const MAX_PAGE_MESSAGE_LENGTH = 16_384;
+
+export const MAX_DAILY_MINUTES = 720;
+export const MAX_SESSION_MINUTES = 240;
+export const MAX_REPEAT_MINUTES = 30;
+
+/** Both periods include today. */
+export const TOTALS_RETENTION_DAYS = 183;
+export const SEGMENTS_RETENTION_DAYS = 14;

@@ -1,0 +1,55 @@
+import type { PageConfig, PageError, PageRequest } from './page';
+
+export interface Tab {
+    id: string;
+    /** The committed URL; empty on the start page. */
+    url: string;
+    title: string;
+    createdAt: string;
+    lastActiveAt: string;
+}
+
+/** A stored tab plus the state that lasts only while the app runs. */
+export interface OpenTab extends Tab {
+    /** What the page view was last asked to load; null while it is unmounted. */
+    request: PageRequest | null;
+    /** Changes when the page view must be replaced by a new one. */
+    viewKey: number;
+    pageConfig: PageConfig;
+    /** A navigation that has started and has not committed. */
+    pendingUrl: string | null;
+    /** A navigation that was refused or has failed. */
+    attemptedUrl: string | null;
+    /** The last committed URL of each earlier host, oldest first. */
+    previousUrls: string[];
+    /** Whether the page view displays `url`. */
+    isCommitted: boolean;
+    isLoading: boolean;
+    progress: number;
+    error: PageError | null;
+    canGoBack: boolean;
+    canGoForward: boolean;
+    /** The domain of the limit that covered this tab with Blocked, until the user continues or leaves. */
+    blockedDomain: string | null;
+    isAudible: boolean;
+    isFullscreen: boolean;
+    isDesktopSite: boolean;
+    findResult: { matchCount: number; matchIndex: number } | null;
+    lastCrashAt: number | null;
+}
+
+/** What must be shown instead of a tab's page. `unblocked` is Blocked once its quota is available again. */
+export interface Restriction {
+    kind: 'blocked' | 'unblocked' | 'interstitial';
+    domain: string;
+}
+
+export interface Bookmark {
+    url: string;
+    title: string;
+}
+
+export interface VisitedPage {
+    url: string;
+    title: string;
+}

@@ -1,0 +1,109 @@
+import type { ComponentType } from 'react';
+import type { StoreApi } from 'zustand/vanilla';
+import type { PageViewProps } from './page';
+import type { ReminderSound } from './settings';
+
+export type Unsubscribe = () => void;
+export type CancelTimeout = () => void;
+
+export interface Store {
+    /** A missing key maps to null. */
+    getMany(keys: string[]): Promise<Record<string, string | null>>;
+    /** Atomic: either every entry is written or none is. */
+    setMany(entries: Record<string, string>): Promise<void>;
+    removeMany(keys: string[]): Promise<void>;
+    getAllKeys(): Promise<string[]>;
+}
+
+export type Banner = { kind: 'reminder'; sessionMinutes: number } | { kind: 'quotaWarning'; domain: string };
+
+export interface Alerts {
+    playSound(sound: ReminderSound): void;
+    vibrateDevice(): void;
+    showBanner(banner: Banner): void;
+    hideBanner(): void;
+    bannerStore: StoreApi<{ banner: Banner | null }>;
+}
+
+export interface Haptics {
+    playImpact(): void;
+}
+
+export interface Clock {
+    /** Epoch milliseconds. */
+    getTime(): number;
+    /** The IANA name. Slow on phones: call it on launch and on return to the foreground. */
+    getTimeZone(): string;
+    scheduleTimeout(callback: () => void, delayMs: number): CancelTimeout;
+}
+
+export type LifecycleState = 'active' | 'inactive' | 'background';
+
+export interface Lifecycle {
+    getState(): LifecycleState;
+    subscribe(listener: (state: LifecycleState) => void): Unsubscribe;
+}
+
+export interface Network {
+    isOnline(): boolean;
+    subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface Links {
+    /** The link that launched the app, unvalidated. */
+    getInitialUrl(): Promise<string | null>;
+    /** Links that arrive while the app is running, unvalidated. */
+    subscribe(listener: (url: string) => void): Unsubscribe;
+    /** Opens a tel:, mailto: or sms: URL. Rejects when no app handles it. */
+    openExternalUrl(url: string): Promise<void>;
+    shareUrl(url: string): Promise<void>;
+    openAppSettings(): Promise<void>;
+    /** Null where the app cannot be the default browser. */
+    openDefaultBrowserSettings: (() => Promise<void>) | null;
+}
+
+export interface ReminderNotification {
+    title: string;
+    body: string;
+    sound: ReminderSound;
+}
+
+export interface MediaNotification {
+    /** Untrusted page text. */
+    title: string;
+    domain: string;
+    isPlaying: boolean;
+}
+
+export type MediaAction = 'play' | 'pause' | 'stop';
+
+export interface Notifications {
+    /** The two permission calls and `showReminder` may reject. */
+    hasPermission(): Promise<boolean>;
+    requestPermission(): Promise<boolean>;
+    showReminder(reminder: ReminderNotification): Promise<void>;
+    /** Shows or updates the media notification and its foreground service; null removes both. */
+    setMediaNotification(notification: MediaNotification | null): void;
+    subscribeToMediaActions(listener: (action: MediaAction) => void): Unsubscribe;
+}
+
+export interface Media {
+    /** Whether the engine may keep playing while the app is in the background. */
+    setBackgroundPlayEnabled(isEnabled: boolean): void;
+}
+
+/** Everything that the app needs from its host. Each entry point builds one. */
+export interface Device {
+    store: Store;
+    alerts: Alerts;
+    haptics: Haptics;
+    clock: Clock;
+    lifecycle: Lifecycle;
+    network: Network;
+    links: Links;
+    notifications: Notifications;
+    media: Media;
+    PageView: ComponentType<PageViewProps>;
+    /** Deletes cookies, cache and site storage. */
+    clearBrowsingData(): Promise<void>;
+}
