@@ -1,0 +1,68 @@
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { lightFormat } from 'date-fns/lightFormat';
+import { DAY_MS, MINUTE_MS } from '../constants/time';
+import type { TimeInterval } from '../types/usage';
+
+// A `date` is a calendar date as YYYY-MM-DD. Date.parse reads it as UTC, where every day has 24 hours.
+
+export interface LocalDay extends TimeInterval {
+    date: string;
+    timeZone: string;
+}
+
+function getUtcDate(time: number): string {
+    return new Date(time).toISOString().slice(0, 10);
+}
+
+export function addDaysToDate(date: string, dayCount: number): string {
+    return getUtcDate(Date.parse(date) + dayCount * DAY_MS);
+}
+
+/** Positive when `laterDate` is after `earlierDate`. */
+export function countDaysBetween(earlierDate: string, laterDate: string): number {
+    return (Date.parse(laterDate) - Date.parse(earlierDate)) / DAY_MS;
+}
+
+/** The `dayCount` consecutive dates that end with `lastDate`. */
+export function listDates(lastDate: string, dayCount: number): string[] {
+    return Array.from({ length: dayCount }, (_, index) => addDaysToDate(lastDate, index + 1 - dayCount));
+}
+
+/** 0 is Sunday. */
+export function getWeekday(date: string): number {
+    return new Date(date).getUTCDay();
+}
+
+/** The wall-clock time of `time` in `timeZone`, as milliseconds after 00:00 on `date`. */
+export function getWallClockMs(time: number, date: string, timeZone: string): number {
+    const wallClockTime = lightFormat(toZonedTime(time, timeZone), "yyyy-MM-dd'T'HH:mm:ss.SSS'Z'");
+    return Date.parse(wallClockTime) - Date.parse(date);
+}
+
+/** The epoch time at which the clocks of `timeZone` show `minuteOfDay` on `date`. */
+export function getEpochTime(date: string, minuteOfDay: number, timeZone: string): number {
+    const wallClockMs = minuteOfDay * MINUTE_MS;
+    const wallClockTime = new Date(Date.parse(date) + wallClockMs).toISOString().slice(0, 16);
+    const time = fromZonedTime(wallClockTime, timeZone).getTime();
+    // date-fns-tz resolves a time that daylight saving skips to before the transition; move it after.
+    return time + Math.max(0, wallClockMs - getWallClockMs(time, date, timeZone));
+}
+
+export function getDayOfDate(date: string, timeZone: string): LocalDay {
+    const start = getEpochTime(date, 0, timeZone);
+    return { date, timeZone, start, end: getEpochTime(addDaysToDate(date, 1), 0, timeZone) };
+}
+
+/** The day of `timeZone` that contains `time`. */
+export function getLocalDay(time: number, timeZone: string): LocalDay {
+    const day = getDayOfDate(getUtcDate(time), timeZone);
+    if (isInInterval(time, day)) {
+        return day;
+    }
+    return getDayOfDate(addDaysToDate(day.date, time < day.start ? -1 : 1), timeZone);
+}
+
+export function isInInterval(time: number, interval: TimeInterval): boolean {
+    return time >= interval.start && time < interval.end;
+}

@@ -1,0 +1,87 @@
+import punycode from 'punycode/punycode.js';
+import { URL } from 'react-native-url-polyfill';
+import { parse as parseHostname } from 'tldts';
+import { SEARCH_ENGINES } from '../constants/searchEngines';
+import type { SearchEngine } from '../types/settings';
+
+const HTTP_PREFIX = /^https?:\/\//i;
+const LOCAL_HOST = /(^|\.)localhost$|\.(local|lan|internal)$/;
+const RESERVED_HOST = /\.(example|test)$/;
+// Matched against the typed text, because the URL parser also reads "2.5" as an IP address.
+const TYPED_IP_ADDRESS = /^(\d{1,3}(\.\d{1,3}){3}|\[[\da-f:.]+\])([:/?#]|$)/i;
+const TYPED_USERINFO = /^[^/?#]*@/;
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const LONE_SURROGATES = /[\ud800-\udfff]/gu;
+
+/** Trims `text` and removes the zero-width and direction marks that pasting brings along. */
+export function trimInput(text: string): string {
+    return text.replace(INVISIBLE_CHARACTERS, '').trim();
+}
+
+/** Returns null unless `text` is an http(s) URL with a host. The hostname is in punycode. */
+export function parseHttpUrl(text: string): URL | null {
+    if (!HTTP_PREFIX.test(text)) {
+        return null;
+    }
+    try {
+        const url = new URL(text);
+        url.hostname = punycode.toASCII(url.hostname.normalize('NFKC').toLowerCase());
+        return url;
+    } catch {
+        return null;
+    }
+}
+
+/** The normalized host under which time on `url` is counted, or null if `url` is not http(s). */
+export function getHost(url: string): string | null {
+    const hostname = parseHttpUrl(url)?.hostname;
+    return hostname?.replace(/\.+$/, '').replace(/^www\.(?=.+\.)/, '') || null;
+}
+
+/** The lowercase scheme without its colon, or an empty string. */
+export function getScheme(url: string): string {
+    return /^([a-z][a-z\d+.-]*):/i.exec(url)?.[1]?.toLowerCase() ?? '';
+}
+
+export function isSearchPageUrl(text: string): boolean {
+    const url = parseHttpUrl(text);
+    const engine = Object.values(SEARCH_ENGINES).find(({ domain }) => domain === getHost(text));
+    if (!url || !engine) {
+        return false;
+    }
+    return url.pathname === parseHttpUrl(engine.queryUrl)?.pathname && url.searchParams.has('q');
+}
+
+/** The web page that an Android intent: link offers when its app is missing. */
+export function getIntentFallbackUrl(intentUrl: string): string | null {
+    const encodedUrl = /;S\.browser_fallback_url=([^;]+)/.exec(intentUrl)?.[1] ?? '';
+    try {
+        return parseHttpUrl(decodeURIComponent(encodedUrl))?.href ?? null;
+    } catch {
+        return null;
+    }
+}
+
+function inferScheme(text: string): 'http' | 'https' | null {
+    const host = getHost(`https://${text}`);
+    if (!host || /\s|^[/\\.]/.test(text) || TYPED_USERINFO.test(text)) {
+        return null;
+    }
+    if (TYPED_IP_ADDRESS.test(text) || LOCAL_HOST.test(host)) {
+        return 'http';
+    }
+    const hasPublicSuffix = host.includes('.') && parseHostname(host).isIcann;
+    return hasPublicSuffix || RESERVED_HOST.test(host) ? 'https' : null;
+}
+
+/** The URL to load for address bar text: the address itself, a search for it, or null for empty input. */
+export function resolveAddressInput(input: string, searchEngine: SearchEngine): string | null {
+    // encodeURIComponent throws on a lone surrogate.
+    const text = trimInput(input).replace(LONE_SURROGATES, '\ufffd');
+    if (text === '') {
+        return null;
+    }
+    const scheme = inferScheme(text);
+    const url = parseHttpUrl(scheme ? `${scheme}://${text}` : text);
+    return url?.href ?? SEARCH_ENGINES[searchEngine].queryUrl + encodeURIComponent(text);
+}
