@@ -1,0 +1,15 @@
+import { PAGE_SCRIPT_BUNDLE } from '../../generated/pageScript';
+import { COMMAND_HANDLER_NAME } from '../../pageScripts/commandHandlerName';
+import type { PageCommand, PageConfig } from '../../types/page';
+
+// Both scripts end with `true;` because WKWebView reports an error for a result that it cannot serialize.
+
+/** Returns the script for the start of every frame's document. Only its first run in a document has an effect. */
+export function createPageScript(config: PageConfig): string {
+    return `(function () {${PAGE_SCRIPT_BUNDLE}pageScript.installPageScript(${JSON.stringify(config)});})(); true;`;
+}
+
+/** Returns a script for the main frame. It has no effect in a document without the page script. */
+export function createCommandScript(command: PageCommand): string {
+    return `window.${COMMAND_HANDLER_NAME}?.(${JSON.stringify(command)}); true;`;
+}
