@@ -1,1 +1,23 @@
+const { AppState, NativeModules } = require('react-native');
+
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// The preset mocks `currentState` as a function; on a phone it is a string.
+AppState.currentState = 'active';
+
+// TurboModuleRegistry falls back to NativeModules, which the preset replaces with a plain object.
+NativeModules.NativeDevice = {
+    playSound: jest.fn(),
+    playHaptic: jest.fn(),
+    clearBrowsingData: jest.fn(() => Promise.resolve()),
+    setBackgroundPlayEnabled: jest.fn(),
+    evaluateScript: jest.fn(),
+};
+
+NativeModules.RNCWebViewModule = {
+    isFileUploadSupported: jest.fn(() => Promise.resolve(true)),
+    shouldStartLoadWithLockIdentifier: jest.fn(),
+};
