@@ -1,0 +1,22 @@
+import type { Lifecycle, LifecycleState } from '../src/types/device';
+import { createEmitter } from './emitter';
+
+export interface FakeLifecycle extends Lifecycle {
+    setState(state: LifecycleState): void;
+}
+
+export function createFakeLifecycle(initialState: LifecycleState = 'active'): FakeLifecycle {
+    const emitter = createEmitter<LifecycleState>();
+    let state = initialState;
+
+    return {
+        getState: () => state,
+        subscribe: emitter.subscribe,
+        setState(newState) {
+            if (newState !== state) {
+                state = newState;
+                emitter.emitValue(state);
+            }
+        },
+    };
+}

@@ -1,0 +1,16 @@
+import type { Media } from '../src/types/device';
+
+export interface FakeMedia extends Media {
+    isBackgroundPlayEnabled(): boolean;
+}
+
+export function createFakeMedia(): FakeMedia {
+    let isBackgroundPlayEnabled = false;
+
+    return {
+        isBackgroundPlayEnabled: () => isBackgroundPlayEnabled,
+        setBackgroundPlayEnabled(isEnabled) {
+            isBackgroundPlayEnabled = isEnabled;
+        },
+    };
+}

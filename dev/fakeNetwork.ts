@@ -1,0 +1,22 @@
+import type { Network } from '../src/types/device';
+import { createEmitter } from './emitter';
+
+export interface FakeNetwork extends Network {
+    setOnline(isOnline: boolean): void;
+}
+
+export function createFakeNetwork(isInitiallyOnline = true): FakeNetwork {
+    const emitter = createEmitter<boolean>();
+    let isOnline = isInitiallyOnline;
+
+    return {
+        isOnline: () => isOnline,
+        subscribe: emitter.subscribe,
+        setOnline(isNowOnline) {
+            if (isNowOnline !== isOnline) {
+                isOnline = isNowOnline;
+                emitter.emitValue(isOnline);
+            }
+        },
+    };
+}

@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { CHROMIUM_ARGS, findChromium } from './dev/server/findChromium';
+
+const PORT = Number(process.env.E2E_PORT ?? 5273);
+const BASE_URL = `http://127.0.0.1:${PORT}`;
+
+export default defineConfig({
+    outputDir: `out/e2e/${PORT}`,
+    fullyParallel: true,
+    forbidOnly: Boolean(process.env.CI),
+    retries: 0,
+    timeout: 60_000,
+    expect: { timeout: 10_000 },
+    reporter: 'list',
+    use: {
+        launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
+        screenshot: 'only-on-failure',
+    },
+    projects: [
+        { name: 'pageScripts', testDir: 'e2e/pageScripts' },
+        { name: 'app', testDir: 'e2e/app', use: { baseURL: BASE_URL, viewport: { width: 390, height: 844 } } },
+    ],
+});
