@@ -1,0 +1,133 @@
+import type { WebViewMessage, WebViewNativeEvent } from 'react-native-webview/lib/WebViewTypes';
+import { MAX_TITLE_LENGTH } from '../../constants/limits';
+import type { PageError, PageMessage, PageViewProps } from '../../types/page';
+import { isHttpUrl, isPlaceholderTitle, isSameOrigin, isSameUrlIgnoringFragment } from './pageUrls';
+import { parsePageMessage } from './parsePageMessage';
+
+type Page = Pick<WebViewNativeEvent, 'url' | 'title' | 'canGoBack' | 'canGoForward'>;
+
+/** What one web view's callbacks leave out of their payloads, retained from earlier callbacks. */
+export interface NavigationState {
+    /** The last commit reported. Null before the first one and while the engine's error document is current. */
+    page: Page | null;
+    /** The engine's own current URL, which can also be a failed URL or have any scheme. */
+    engineUrl: string | null;
+    /** The target of the latest main-frame navigation, until it commits or fails. */
+    pendingUrl: string | null;
+    /** True from an error until the next commit. */
+    hasError: boolean;
+    isErrorDocumentCurrent: boolean;
+    /** Android only: the failed URL, from onError until the engine commits its error document. */
+    pendingErrorDocumentUrl: string | null;
+}
+
+export interface TranslationContext extends Pick<PageViewProps, 'shouldAllowNavigation' | 'onEvent'> {
+    state: NavigationState;
+    /** Loads `url` through the `source` prop. */
+    loadUrl(url: string): void;
+}
+
+export function createNavigationState(initialUrl: string): NavigationState {
+    return {
+        page: null,
+        engineUrl: null,
+        pendingUrl: initialUrl,
+        hasError: false,
+        isErrorDocumentCurrent: false,
+        pendingErrorDocumentUrl: null,
+    };
+}
+
+export function setPendingUrl(state: NavigationState, url: string): void {
+    state.pendingUrl = url;
+}
+
+export function isPendingUrl(state: NavigationState, url: string): boolean {
+    return isSameUrlIgnoringFragment(url, state.pendingUrl);
+}
+
+/** Returns the app's decision about a main-frame navigation. */
+export function authorizeNavigation({ shouldAllowNavigation, onEvent }: TranslationContext, url: string): boolean {
+    let isAllowed = false;
+    try {
+        isAllowed = shouldAllowNavigation(url);
+    } catch (error) {
+        // An exception would leave WKWebView waiting for the decision indefinitely.
+        console.error('shouldAllowNavigation threw; the navigation is refused.', error);
+    }
+    if (!isAllowed) {
+        onEvent({ type: 'loadEnd' });
+    }
+    return isAllowed;
+}
+
+export function reportLoadStart({ state, onEvent }: TranslationContext, url: string): void {
+    setPendingUrl(state, url);
+    if (isHttpUrl(url)) {
+        onEvent({ type: 'loadStart', url });
+    }
+}
+
+export function reportProgress({ onEvent }: TranslationContext, progress: number): void {
+    onEvent({ type: 'progress', progress });
+    // A load that is cancelled or fails after its commit has no other closing callback.
+    if (progress === 1) {
+        onEvent({ type: 'loadEnd' });
+    }
+}
+
+function shouldReportCommit(state: NavigationState, page: Page): boolean {
+    const previousPage = state.page;
+    if (page.url !== previousPage?.url || isPendingUrl(state, page.url)) {
+        return true;
+    }
+    // The previous document keeps running after a failed navigation, and its commit would dismiss the error.
+    if (state.hasError) {
+        return false;
+    }
+    return (
+        page.title !== previousPage.title ||
+        page.canGoBack !== previousPage.canGoBack ||
+        page.canGoForward !== previousPage.canGoForward
+    );
+}
+
+export function reportCommit({ state, onEvent }: TranslationContext, nativePage: Page): void {
+    state.engineUrl = nativePage.url;
+    // An about:, data: or blob: document is attributed to the page that preceded it.
+    const url = isHttpUrl(nativePage.url) ? nativePage.url : state.page?.url;
+    if (url === undefined) {
+        return;
+    }
+    // Android's title can be null, contrary to the library's types.
+    const hasTitle = nativePage.title && !isPlaceholderTitle(nativePage.title, nativePage.url);
+    const title = hasTitle ? nativePage.title.slice(0, MAX_TITLE_LENGTH) : '';
+    const page = { url, title, canGoBack: nativePage.canGoBack, canGoForward: nativePage.canGoForward };
+    if (!shouldReportCommit(state, page)) {
+        return;
+    }
+    // Any other commit can be a History API call, which leaves the pending navigation running.
+    if (isPendingUrl(state, url) || !isSameOrigin(url, state.page?.url ?? null)) {
+        state.pendingUrl = null;
+    }
+    state.page = page;
+    state.hasError = false;
+    state.isErrorDocumentCurrent = false;
+    onEvent({ type: 'commit', ...page });
+}
+
+export function reportError({ state, onEvent }: TranslationContext, url: string, error: PageError): void {
+    state.pendingUrl = null;
+    if (!isHttpUrl(url)) {
+        onEvent({ type: 'loadEnd' });
+        return;
+    }
+    state.hasError = true;
+    onEvent({ type: 'error', url, error, isPageReplaced: state.isErrorDocumentCurrent });
+}
+
+/** Returns null for invalid `data`, and for a sender `url` whose origin can only be an iframe's. */
+export function parseMainFrameMessage(state: NavigationState, { url, data }: WebViewMessage): PageMessage | null {
+    const isMainFrameOrigin = isSameOrigin(url, state.page?.url ?? null) || isSameOrigin(url, state.pendingUrl);
+    return isMainFrameOrigin ? parsePageMessage(data) : null;
+}

@@ -1,0 +1,50 @@
+import { Platform } from 'react-native';
+import type { WebViewProps } from 'react-native-webview';
+
+// JavaScript cannot read the installed engine's version before a page loads, so this one is fixed.
+const ANDROID_DESKTOP_USER_AGENT =
+    'Mozilla/5.0 (X11; Linux x86_64) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/156.0.0.0 Safari/537.36';
+const MACOS_USER_AGENT_PREFIX =
+    'Mozilla/5.0 (Macintosh; Intel Mac OS X 10_15_7) AppleWebKit/605.1.15 (KHTML, like Gecko)';
+
+const SHARED_SETTINGS: WebViewProps = {
+    // The library opens a URL outside this list in another app, without onShouldStartLoadWithRequest.
+    originWhitelist: ['*'],
+    injectedJavaScriptForMainFrameOnly: false,
+    injectedJavaScriptBeforeContentLoadedForMainFrameOnly: false,
+};
+
+const ANDROID_SETTINGS: WebViewProps = {
+    ...SHARED_SETTINGS,
+    allowsFullscreenVideo: true,
+    allowsProtectedMedia: true,
+    mixedContentMode: 'compatibility',
+    thirdPartyCookiesEnabled: false,
+};
+
+const IOS_SETTINGS: WebViewProps = {
+    ...SHARED_SETTINGS,
+    allowsBackForwardNavigationGestures: true,
+    allowsInlineMediaPlayback: true,
+    // Link previews and picture-in-picture display content outside the reach of the timer and the quota.
+    allowsLinkPreview: false,
+    allowsPictureInPictureMediaPlayback: false,
+    dataDetectorTypes: ['none'],
+    decelerationRate: 'normal',
+    pullToRefreshEnabled: true,
+};
+
+export function getAndroidSettings(isDesktopSite: boolean): WebViewProps {
+    // The default user agent already has the Chrome and Mobile Safari tokens, with the engine's real version.
+    return { ...ANDROID_SETTINGS, userAgent: isDesktopSite ? ANDROID_DESKTOP_USER_AGENT : undefined };
+}
+
+export function getIosSettings(isDesktopSite: boolean): WebViewProps {
+    const versionToken = `Version/${Platform.Version}`;
+    return {
+        ...IOS_SETTINGS,
+        // WKWebView's default user agent lacks the two tokens by which sites recognize Safari.
+        applicationNameForUserAgent: `${versionToken} Safari/604.1`,
+        userAgent: isDesktopSite ? `${MACOS_USER_AGENT_PREFIX} ${versionToken} Safari/605.1.15` : undefined,
+    };
+}

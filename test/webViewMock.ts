@@ -1,0 +1,5 @@
+// Replaces only the native component of react-native-webview. Must run before the library is imported.
+jest.mock('react-native-webview/lib/RNCWebViewNativeComponent', () => {
+    const { NativeWebView, VIEW_COMMANDS } = jest.requireActual('./webViewNative');
+    return { __esModule: true, default: NativeWebView, Commands: VIEW_COMMANDS };
+});
