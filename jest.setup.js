@@ -18,6 +18,5 @@ NativeModules.NativeDevice = {
 };
 
 NativeModules.RNCWebViewModule = {
-    isFileUploadSupported: jest.fn(() => Promise.resolve(true)),
     shouldStartLoadWithLockIdentifier: jest.fn(),
 };

@@ -1,0 +1,25 @@
+import { Vibration } from 'react-native';
+import NativeDevice from '../../specs/NativeDevice';
+import { createPhoneAlerts } from '../../src/device/alerts';
+
+beforeEach(() => jest.clearAllMocks());
+
+it('plays the named sound through the native module', () => {
+    createPhoneAlerts().playSound('bell');
+
+    expect(NativeDevice.playSound).toHaveBeenCalledWith('bell');
+});
+
+it('vibrates the device once', () => {
+    createPhoneAlerts().vibrateDevice();
+
+    expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
+});
+
+it('publishes a banner in the banner store', () => {
+    const alerts = createPhoneAlerts();
+
+    alerts.showBanner({ kind: 'reminder', sessionMinutes: 20 });
+
+    expect(alerts.bannerStore.getState().banner).toEqual({ kind: 'reminder', sessionMinutes: 20 });
+});

@@ -1,0 +1,26 @@
+import NativeDevice from '../../specs/NativeDevice';
+import type { Device } from '../types/device';
+import { createPhoneAlerts } from './alerts';
+import { createPhoneClock } from './clock';
+import { createPhoneLifecycle } from './lifecycle';
+import { createPhoneLinks } from './links';
+import { createPhoneNetwork } from './network';
+import { createPhoneNotifications } from './notifications/createPhoneNotifications';
+import { createPhoneStore } from './store';
+import { PhonePageView } from './webView/PhonePageView';
+
+export function createPhoneDevice(): Device {
+    return {
+        store: createPhoneStore(),
+        alerts: createPhoneAlerts(),
+        haptics: { playImpact: () => NativeDevice.playHaptic() },
+        clock: createPhoneClock(),
+        lifecycle: createPhoneLifecycle(),
+        network: createPhoneNetwork(),
+        links: createPhoneLinks(),
+        notifications: createPhoneNotifications(),
+        media: { setBackgroundPlayEnabled: isEnabled => NativeDevice.setBackgroundPlayEnabled(isEnabled) },
+        PageView: PhonePageView,
+        clearBrowsingData: () => NativeDevice.clearBrowsingData(),
+    };
+}

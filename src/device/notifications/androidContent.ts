@@ -1,0 +1,12 @@
+import type { NotificationAndroid } from '@notifee/react-native';
+
+export const ANDROID_NOTIFICATION_DEFAULTS: NotificationAndroid = {
+    smallIcon: 'ic_notification',
+    // The id 'default' makes a tap open the app.
+    pressAction: { id: 'default' },
+};
+
+/** notifee renders the title and body of an Android notification as HTML. */
+export function escapeHtml(text: string): string {
+    return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
+}

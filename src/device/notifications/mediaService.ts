@@ -1,0 +1,71 @@
+import notifee, { type Event } from '@notifee/react-native';
+import { Platform } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { MediaAction, MediaNotification, Notifications } from '../../types/device';
+import { displayMediaNotification, getMediaAction } from './mediaNotification';
+
+type MediaService = Pick<Notifications, 'setMediaNotification' | 'subscribeToMediaActions'>;
+
+/** Controls Android's media playback foreground service, and registers notifee's handlers. */
+export function createMediaService(): MediaService {
+    const listeners = new Set<(action: MediaAction) => void>();
+    const taskResolvers: (() => void)[] = [];
+    let isStarted = false;
+    let displayedNotification: MediaNotification | null = null;
+    let updateQueue = Promise.resolve();
+
+    // JavaScript timers run in the background only while this promise is pending.
+    // Android starts the task asynchronously, so it can begin after `stopService`.
+    function runServiceTask(): Promise<void> {
+        return isStarted ? new Promise(resolve => taskResolvers.push(resolve)) : Promise.resolve();
+    }
+
+    async function startService(notification: MediaNotification): Promise<void> {
+        isStarted = true;
+        await displayMediaNotification(notification);
+    }
+
+    async function stopService(): Promise<void> {
+        isStarted = false;
+        taskResolvers.splice(0).forEach(resolveTask => resolveTask());
+        await notifee.stopForegroundService();
+    }
+
+    async function updateService(notification: MediaNotification | null): Promise<void> {
+        if (shallow(notification, displayedNotification)) {
+            return;
+        }
+        try {
+            await (notification ? startService(notification) : stopService());
+            displayedNotification = notification;
+        } catch (error) {
+            // Android 12 and later refuse a start from the background. The next call retries.
+            console.warn('Failed to update the media foreground service', error);
+        }
+    }
+
+    async function handleEvent(event: Event): Promise<void> {
+        const action = getMediaAction(event);
+        if (action) {
+            listeners.forEach(listener => listener(action));
+        }
+    }
+
+    notifee.registerForegroundService(runServiceTask);
+    notifee.onForegroundEvent(handleEvent);
+    notifee.onBackgroundEvent(handleEvent);
+
+    return {
+        setMediaNotification(notification) {
+            // On iOS, WebKit supplies the Now Playing controls.
+            if (Platform.OS === 'android') {
+                // Serialized, because a stop that overlaps a later start ends the new service.
+                updateQueue = updateQueue.then(() => updateService(notification));
+            }
+        },
+        subscribeToMediaActions(listener) {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+    };
+}
