@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM_ARGS, findChromium } from './dev/server/findChromium';
+import { CHROMIUM_ARGS, findChromium } from './dev/server/findChromium.mts';
 
 const PORT = Number(process.env.E2E_PORT ?? 5273);
 const BASE_URL = `http://127.0.0.1:${PORT}`;

@@ -1,0 +1,119 @@
+import { useCallback, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { createCommandScript, createPageScript } from '../../src/device/webView/pageScript';
+import { parsePageMessage } from '../../src/device/webView/parsePageMessage';
+import type { PageViewProps } from '../../src/types/page';
+import type { BrowserClient, PageConnection } from '../browserClient';
+import type { PageAction, PageOutput } from '../protocol.mts';
+import { PageCanvas, type PageCanvasHandle } from './PageCanvas';
+
+interface RemotePageViewProps extends PageViewProps {
+    client: BrowserClient;
+}
+
+export function RemotePageView({
+    ref,
+    client,
+    request,
+    initialConfig,
+    isDesktopSite,
+    shouldAllowNavigation,
+    onEvent,
+}: RemotePageViewProps) {
+    const canvasRef = useRef<PageCanvasHandle>(null);
+    const connectionRef = useRef<PageConnection>(null);
+    const wasDesktopSiteRef = useRef(isDesktopSite);
+    const [isLoading, setIsLoading] = useState(true);
+    const [committedUrl, setCommittedUrl] = useState<string>();
+    const [unavailableReason, setUnavailableReason] = useState<string>();
+    const script = createPageScript(initialConfig);
+
+    const sendAction = useCallback((action: PageAction) => connectionRef.current?.sendAction(action), []);
+
+    function resolveNavigation(url: string, requestId: string | null) {
+        const isAllowed = shouldAllowNavigation(url);
+        if (requestId === null) {
+            return;
+        }
+        sendAction({ type: 'resolveNavigation', requestId, isAllowed });
+        if (isAllowed) {
+            setIsLoading(true);
+            onEvent({ type: 'loadStart', url });
+        }
+    }
+
+    const handleOutput = useEffectEvent((output: PageOutput) => {
+        switch (output.type) {
+            case 'frame':
+                canvasRef.current?.drawFrame(output.jpegBase64);
+                break;
+            case 'event':
+                if (output.event.type === 'commit') {
+                    setCommittedUrl(output.event.url);
+                } else if (output.event.type === 'loadEnd') {
+                    setIsLoading(false);
+                }
+                onEvent(output.event);
+                break;
+            case 'postMessage': {
+                const message = parsePageMessage(output.data);
+                if (message) {
+                    onEvent({ type: 'message', message });
+                }
+                break;
+            }
+            case 'navigationRequest':
+                resolveNavigation(output.url, output.requestId);
+                break;
+            case 'unavailable':
+                setUnavailableReason(output.reason);
+                onEvent({ type: 'loadEnd' });
+                break;
+        }
+    });
+
+    const openPage = useEffectEvent(() => client.openPage(script, output => handleOutput(output)));
+
+    useEffect(() => {
+        const connection = openPage();
+        connectionRef.current = connection;
+        return connection.closePage;
+    }, []);
+
+    useEffect(() => {
+        sendAction({ type: 'setPageScript', script });
+    }, [sendAction, script]);
+
+    useEffect(() => {
+        sendAction({ type: 'setDesktopSite', isDesktopSite });
+        if (wasDesktopSiteRef.current !== isDesktopSite) {
+            wasDesktopSiteRef.current = isDesktopSite;
+            sendAction({ type: 'reload' });
+        }
+    }, [sendAction, isDesktopSite]);
+
+    useEffect(() => {
+        sendAction({ type: 'navigate', url: request.url });
+    }, [sendAction, request.id, request.url]);
+
+    useImperativeHandle(
+        ref,
+        () => ({
+            goBack: () => sendAction({ type: 'traverseHistory', offset: -1 }),
+            goForward: () => sendAction({ type: 'traverseHistory', offset: 1 }),
+            reloadPage: () => sendAction({ type: 'reload' }),
+            stopLoading: () => sendAction({ type: 'stop' }),
+            sendCommand: command => sendAction({ type: 'runScript', script: createCommandScript(command) }),
+        }),
+        [sendAction],
+    );
+
+    if (unavailableReason) {
+        return (
+            <div className="page-unavailable" role="alert">
+                <strong>The preview needs Chromium to show pages</strong>
+                {unavailableReason}
+            </div>
+        );
+    }
+    return <PageCanvas ref={canvasRef} loadedUrl={isLoading ? undefined : committedUrl} onAction={sendAction} />;
+}
