@@ -89,9 +89,17 @@ export function setLoadProgress(progress: number, target: Target = {}): void {
     emitNativeEvent('onLoadingProgress', { progress }, target);
 }
 
-/** Starts a navigation, which stays pending if the app allows it. Android ignores a late decision. */
-export function tapLink(url: string, { isDecisionLate, ...target }: Target & { isDecisionLate?: boolean } = {}): void {
-    updateView(target, view => view.startNavigation({ url, type: 'click', isDecisionLate }));
+/** Starts a navigation, which stays pending if the app allows it. */
+export function tapLink(url: string, target: Target = {}): void {
+    updateView(target, view => view.startNavigation({ url, type: 'click' }));
+}
+
+/** Follows a link up to its commit while the app is slow to decide. Android then ignores a refusal. */
+export function tapLinkWithLateDecision(url: string, target: Target = {}): void {
+    updateView(target, view => view.startNavigation({ url, type: 'click', isDecisionLate: true }));
+    if (getPendingUrl(target) === url) {
+        commitLoad(target);
+    }
 }
 
 /** Starts a POST navigation. */
