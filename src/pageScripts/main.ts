@@ -1,26 +1,23 @@
-import type { PageCommand, PageConfig } from '../types/page';
+import type { PageConfig } from '../types/page';
 import { COMMAND_HANDLER_NAME } from './commandHandlerName';
+import { preserveListeners } from './dom/listeners';
+import { trackShadowRoots } from './dom/shadowRoots';
+import { startChildFrame } from './frames/childFrame';
+import { runPageCommand, startTopFrame } from './frames/topFrame';
 
-declare global {
-    interface Window {
-        ReactNativeWebView?: { postMessage(data: string): void };
-    }
-}
-
-export function installPageScript(initialConfig: PageConfig): void {
-    if (COMMAND_HANDLER_NAME in window || window !== window.top) {
+export function installPageScript(config: PageConfig): void {
+    // Android evaluates the script several times per document, possibly with an outdated `config`.
+    if (Object.getOwnPropertyDescriptor(window, COMMAND_HANDLER_NAME)) {
         return;
     }
-    const sheet = new CSSStyleSheet();
-    document.adoptedStyleSheets = [sheet];
+    const isTopFrame = window === window.top;
+    Object.defineProperty(window, COMMAND_HANDLER_NAME, { value: isTopFrame ? runPageCommand : null });
 
-    function runCommand(command: PageCommand): void {
-        if (command.type === 'configure') {
-            sheet.replaceSync(command.config.isGrayscale ? ':root { filter: grayscale(1) !important; }' : '');
-        }
+    preserveListeners();
+    trackShadowRoots();
+    if (isTopFrame) {
+        startTopFrame(config);
+    } else {
+        startChildFrame(config);
     }
-
-    Object.defineProperty(window, COMMAND_HANDLER_NAME, { value: runCommand });
-    runCommand({ type: 'configure', config: initialConfig });
-    window.ReactNativeWebView?.postMessage(JSON.stringify({ type: 'documentStart' }));
 }
