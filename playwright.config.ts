@@ -4,6 +4,17 @@ import { CHROMIUM_ARGS, findChromium } from './dev/server/findChromium.mts';
 const PORT = Number(process.env.E2E_PORT ?? 5273);
 const BASE_URL = `http://127.0.0.1:${PORT}`;
 
+// Playwright has one web server for all projects, and the pageScripts project does not use it.
+const isSelected = (projectName: string) =>
+    process.argv.slice(2).some(argument => argument.split(/[=/]/).includes(projectName));
+const isPreviewNeeded = isSelected('app') || !isSelected('pageScripts');
+
+const PREVIEW_SERVER = {
+    command: `npm run dev -- --port ${PORT} --strictPort`,
+    url: BASE_URL,
+    env: { PREVIEW_FIXTURES_ONLY: '1' },
+};
+
 export default defineConfig({
     outputDir: `out/e2e/${PORT}`,
     fullyParallel: true,
@@ -16,6 +27,7 @@ export default defineConfig({
         launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
         screenshot: 'only-on-failure',
     },
+    webServer: isPreviewNeeded ? PREVIEW_SERVER : undefined,
     projects: [
         { name: 'pageScripts', testDir: 'e2e/pageScripts' },
         { name: 'app', testDir: 'e2e/app', use: { baseURL: BASE_URL, viewport: { width: 390, height: 844 } } },

@@ -49,6 +49,11 @@ export function createPreviewDevice(logEvent: (text: string) => void): PreviewDe
     const notifications = createFakeNotifications();
 
     network.subscribe(isOnline => client.sendMessage({ type: 'setOnline', isOnline }));
+    lifecycle.subscribe(state => {
+        if (state === 'active') {
+            notifications.recordStore.setState({ reminders: [] });
+        }
+    });
 
     return {
         store,

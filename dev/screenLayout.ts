@@ -2,8 +2,17 @@ const SCREEN_WIDTH = 390;
 const SCREEN_HEIGHT = 844;
 const FRAME_MARGIN = 24;
 
-// Keep in step with the media queries in styles/.
+// Must equal the media query in styles/phone.css.
 const framedQuery = matchMedia('(min-width: 760px) and (min-height: 500px)');
+
+export function isScreenFramed(): boolean {
+    return framedQuery.matches;
+}
+
+export function subscribeToFraming(listener: () => void): () => void {
+    framedQuery.addEventListener('change', listener);
+    return () => framedQuery.removeEventListener('change', listener);
+}
 
 function fitFrameToWindow() {
     const scale = Math.min(1, (innerHeight - 2 * FRAME_MARGIN) / SCREEN_HEIGHT);
@@ -17,6 +26,6 @@ addEventListener('resize', fitFrameToWindow);
 
 // react-native-web takes `Dimensions` from the visual viewport, and libraries read it on import.
 Object.defineProperties(visualViewport, {
-    width: { get: () => (framedQuery.matches ? SCREEN_WIDTH : innerWidth) },
-    height: { get: () => (framedQuery.matches ? SCREEN_HEIGHT : innerHeight) },
+    width: { get: () => (isScreenFramed() ? SCREEN_WIDTH : innerWidth) },
+    height: { get: () => (isScreenFramed() ? SCREEN_HEIGHT : innerHeight) },
 });

@@ -14,8 +14,6 @@ interface SwitchRowProps {
     onChange(isOn: boolean): void;
 }
 
-const VISIBLE_EVENT_COUNT = 3;
-
 function SwitchRow({ label, isOn, onChange }: SwitchRowProps) {
     return (
         <label>
@@ -70,7 +68,7 @@ export function ControlPanel({ api, conditions, eventLog }: ControlPanelProps) {
             <h2>Events</h2>
             <div className="panel-log" role="log">
                 {eventLog.length === 0 && <p>Sounds, vibrations and shares appear here.</p>}
-                {eventLog.slice(-VISIBLE_EVENT_COUNT).map((text, index) => (
+                {eventLog.map((text, index) => (
                     <p key={index}>{text}</p>
                 ))}
             </div>

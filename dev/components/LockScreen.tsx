@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useStore } from 'zustand';
 import type { PreviewDevice } from '../previewDevice';
 import { useClockText } from './useClockText';
@@ -10,8 +9,7 @@ interface LockScreenProps {
 
 export function LockScreen({ device: { clock, notifications }, onUnlock }: LockScreenProps) {
     const { reminders, mediaNotification: media } = useStore(notifications.recordStore);
-    const [reminderCountAtLock] = useState(reminders.length);
-    const reminder = reminders.slice(reminderCountAtLock).at(-1);
+    const reminder = reminders.at(-1);
     const dateText = useClockText(clock, { weekday: 'long', month: 'long', day: 'numeric' });
     const timeText = useClockText(clock);
 

@@ -1,5 +1,6 @@
 // A CDP call races with the page: it can close, navigate or cancel a request at any time.
-const EXPECTED_ERROR_PATTERN = /has been closed|Invalid InterceptionId|Not attached to an active page|target navigated/;
+const EXPECTED_ERROR_PATTERN =
+    /has been closed|is disposed|Invalid InterceptionId|Not attached to an active page|target navigated/;
 
 export function logUnexpectedError(error: unknown): void {
     if (!EXPECTED_ERROR_PATTERN.test(String(error))) {

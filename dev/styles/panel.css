@@ -2,7 +2,6 @@
     position: fixed;
     top: 50%;
     left: calc(50% + 72px);
-    display: none;
     width: 296px;
     max-height: 100%;
     overflow-y: auto;
@@ -105,10 +104,4 @@
 
 .panel-log {
     height: 60px;
-}
-
-@media (min-width: 760px) and (min-height: 500px) {
-    .panel {
-        display: block;
-    }
 }

@@ -25,12 +25,6 @@ body > div {
     pointer-events: auto;
 }
 
-.status-bar,
-.home-bar {
-    position: absolute;
-    display: none;
-}
-
 @media (min-width: 760px) and (min-height: 500px) {
     body {
         background: radial-gradient(circle at 40% 30%, #2a2f39, #15171b 75%) fixed;
@@ -60,6 +54,7 @@ body > div {
     }
 
     .status-bar {
+        position: absolute;
         inset: 0 0 auto;
         display: flex;
         align-items: center;
@@ -75,8 +70,8 @@ body > div {
     }
 
     .home-bar {
+        position: absolute;
         inset: auto 128px 8px;
-        display: block;
         height: 5px;
         border-radius: 3px;
         background: currentcolor;

@@ -1,0 +1,125 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import type { SettingsInput } from '../dev/applySettings';
+
+interface Point {
+    x: number;
+    y: number;
+}
+
+interface OpenOptions extends SettingsInput {
+    time?: string;
+    timeZone?: string;
+    hasSampleData?: boolean;
+}
+
+const ADDRESS_LABEL = 'Search or enter address';
+/** A Wednesday. */
+const DEFAULT_TIME = '2027-03-10T10:00:00Z';
+/** Frames are JPEG images, so the channels of a gray pixel can differ slightly. */
+const GRAY_TOLERANCE = 6;
+
+/** Positions in the unscrolled page of example.com and example.org. */
+export const PLAIN_PAGE = {
+    header: { x: 10, y: 10 },
+    textField: { x: 100, y: 148 },
+    exampleComLink: { x: 100, y: 204 },
+    exampleOrgLink: { x: 100, y: 260 },
+    /** Redirects to the page's `to` parameter, or else to example.org/redirected. */
+    redirectLink: { x: 100, y: 316 },
+    newWindowLink: { x: 100, y: 372 },
+    mailLink: { x: 100, y: 428 },
+};
+
+/** A tap on the player of video.example plays or pauses it. */
+export const VIDEO_PAGE = { player: { x: 100, y: 150 } };
+
+export function createPreviewDriver(page: Page) {
+    const pageArea = page.locator('.page-canvas:not([aria-hidden="true"] *):visible');
+    const waitForApi = () => page.waitForFunction(() => 'preview' in window);
+
+    /** Opens the app with a held clock, past Welcome unless `settings.isWelcomeCompleted` is false. */
+    async function openApp({ time = DEFAULT_TIME, timeZone = 'UTC', hasSampleData, ...settings }: OpenOptions = {}) {
+        await page.goto('/');
+        await waitForApi();
+        await page.evaluate(
+            async options => {
+                window.preview.setTimeZone(options.timeZone);
+                window.preview.setClock(options.time);
+                await (options.hasSampleData ? window.preview.loadSampleData() : window.preview.resetData());
+                window.preview.applySettings(options.settings);
+            },
+            { time, timeZone, hasSampleData, settings },
+        );
+    }
+
+    async function restartApp() {
+        await page.reload();
+        await waitForApi();
+    }
+
+    async function submitAddress(text: string) {
+        await page.getByLabel(ADDRESS_LABEL).filter({ visible: true }).click();
+        const textField = page.getByLabel(ADDRESS_LABEL).and(page.locator('input'));
+        await textField.fill(text);
+        await textField.press('Enter');
+    }
+
+    async function waitForPage(url: string) {
+        await expect(pageArea).toHaveAttribute('data-loaded-url', new URL(url).href);
+    }
+
+    async function loadPage(url: string) {
+        await submitAddress(url);
+        await waitForPage(url);
+    }
+
+    async function readPixel(point: Point) {
+        const [red = 0, green = 0, blue = 0] = await pageArea.evaluate((canvas: HTMLCanvasElement, { x, y }) => {
+            const scale = canvas.width / canvas.clientWidth;
+            return [...(canvas.getContext('2d')?.getImageData(x * scale, y * scale, 1, 1).data ?? [])];
+        }, point);
+        return { red, green, blue };
+    }
+
+    /** Frames arrive after the page changes, so call it through `expect.poll`. */
+    async function classifyPixel(point: Point): Promise<'color' | 'gray' | 'blank'> {
+        const channels = Object.values(await readPixel(point));
+        const [min, max] = [Math.min(...channels), Math.max(...channels)];
+        if (max - min > GRAY_TOLERANCE) {
+            return 'color';
+        }
+        return max === 0 || min >= 255 - GRAY_TOLERANCE ? 'blank' : 'gray';
+    }
+
+    return {
+        pageArea,
+        openApp,
+        restartApp,
+        submitAddress,
+        waitForPage,
+        loadPage,
+        readPixel,
+        classifyPixel,
+        tapPage: (position: Point) => pageArea.click({ position }),
+        advanceClock: (durationMs: number) => page.evaluate(value => window.preview.advanceClock(value), durationMs),
+        setClock: (isoTime: string) => page.evaluate(value => window.preview.setClock(value), isoTime),
+        setTimeZone: (name: string) => page.evaluate(value => window.preview.setTimeZone(value), name),
+        setForeground: (isForeground: boolean) =>
+            page.evaluate(value => window.preview.setForeground(value), isForeground),
+        setOnline: (isOnline: boolean) => page.evaluate(value => window.preview.setOnline(value), isOnline),
+        applySettings: (input: SettingsInput) => page.evaluate(value => window.preview.applySettings(value), input),
+        getEventLog: () => page.evaluate(() => window.preview.getEventLog()),
+    };
+}
+
+export type PreviewDriver = ReturnType<typeof createPreviewDriver>;
+
+/** Provides `preview`, and fails a test during which the app throws an uncaught error. */
+export const test = base.extend<{ preview: PreviewDriver }>({
+    preview: async ({ page }, provideFixture) => {
+        const uncaughtErrors: Error[] = [];
+        page.on('pageerror', error => uncaughtErrors.push(error));
+        await provideFixture(createPreviewDriver(page));
+        expect(uncaughtErrors).toEqual([]);
+    },
+});
