@@ -5,7 +5,7 @@ export interface FakeClock extends Clock {
     advanceTime(durationMs: number): void;
     /** Moves time forward without firing timeouts, as when the OS freezes the app. */
     skipTime(durationMs: number): void;
-    /** Changes the wall clock. Pending timeouts keep their remaining delay. */
+    /** Changes the wall clock. Timeouts that it jumps past become overdue; a jump back delays none. */
     setTime(time: number): void;
     setTimeZone(timeZone: string): void;
 }
@@ -47,6 +47,7 @@ export function createFakeClock(startTime: number, initialTimeZone: string): Fak
             uptimeMs += durationMs;
         },
         setTime(time) {
+            uptimeMs = Math.max(uptimeMs, time - bootTime);
             bootTime = time - uptimeMs;
         },
         setTimeZone(newTimeZone) {

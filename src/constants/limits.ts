@@ -1,3 +1,5 @@
+import { HOUR_MS } from './time';
+
 export const MAX_TAB_COUNT = 10;
 export const MAX_MOUNTED_TAB_COUNT = 4;
 /** Applies separately to domain limits, distracting domains, bookmarks and visited pages. */
@@ -10,6 +12,8 @@ export const MAX_PAGE_MESSAGE_LENGTH = 16_384;
 export const MAX_DAILY_MINUTES = 720;
 export const MAX_SESSION_MINUTES = 240;
 export const MAX_REPEAT_MINUTES = 30;
+/** How long one stretch of background playback is counted. */
+export const MAX_BACKGROUND_MS = HOUR_MS;
 
 /** Both periods include today. */
 export const TOTALS_RETENTION_DAYS = 183;

@@ -1,3 +1,4 @@
+import type { LifecycleState } from './device';
 import type { PageConfig, PageError, PageRequest } from './page';
 
 export interface Tab {
@@ -36,6 +37,19 @@ export interface OpenTab extends Tab {
     isDesktopSite: boolean;
     findResult: { matchCount: number; matchIndex: number } | null;
     lastCrashAt: number | null;
+    /** Opened by a link in another tab, so going back from its first page closes it. */
+    hasOpener: boolean;
+}
+
+export interface BrowserState {
+    /** Never empty. */
+    tabs: OpenTab[];
+    activeTabId: string;
+    /** The tab that was audible most recently: the only one that may play off screen. */
+    playbackTabId: string | null;
+    /** Whether the Browser screen is on top of the navigation stack. */
+    isBrowserFocused: boolean;
+    lifecycleState: LifecycleState;
 }
 
 /** What must be shown instead of a tab's page. `unblocked` is Blocked once its quota is available again. */

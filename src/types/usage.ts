@@ -71,3 +71,15 @@ export interface Activity {
     isSearchPage: boolean;
     background: boolean;
 }
+
+export interface RetentionState {
+    lastRunDate: string | null;
+    /** The dates on which the app has run since an implausible date jump; empty when there was none. */
+    datesSinceJump: string[];
+}
+
+/** How often "Not now" was chosen on `date`. */
+export interface InterstitialDismissals {
+    date: string | null;
+    count: number;
+}

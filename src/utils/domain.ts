@@ -26,6 +26,20 @@ export function listCoveringDomains(host: string): string[] {
     return domains;
 }
 
+/** The most specific of `domains` that covers `host`. */
+export function findCoveringDomain(host: string, domains: ReadonlySet<string>): string | undefined {
+    return listCoveringDomains(host).find(domain => domains.has(domain));
+}
+
+export function isUrlInDomains(url: string, domains: ReadonlySet<string>): boolean {
+    const host = getHost(url);
+    return host !== null && findCoveringDomain(host, domains) !== undefined;
+}
+
+export function createDomainSet(rows: readonly { domain: string }[]): Set<string> {
+    return new Set(rows.map(row => row.domain));
+}
+
 /** The registrable domain of `host`, or `host` itself when it has none. */
 export function getRegistrableDomain(host: string): string {
     return getDomain(host, { allowPrivateDomains: true, extractHostname: false }) ?? host;

@@ -44,9 +44,10 @@ export function getScheme(url: string): string {
 }
 
 export function isSearchPageUrl(text: string): boolean {
-    const url = parseHttpUrl(text);
-    const engine = Object.values(SEARCH_ENGINES).find(({ domain }) => domain === getHost(text));
-    if (!url || !engine) {
+    const host = getHost(text);
+    const engine = Object.values(SEARCH_ENGINES).find(({ domain }) => domain === host);
+    const url = engine && parseHttpUrl(text);
+    if (!url) {
         return false;
     }
     return url.pathname === parseHttpUrl(engine.queryUrl)?.pathname && url.searchParams.has('q');

@@ -1,0 +1,78 @@
+import { TOTALS_RETENTION_DAYS } from '../src/constants/limits';
+import { bookmarksEntry, tabsEntry, visitedPagesEntry } from '../src/storage/browserEntries';
+import { FORMAT_VERSION, FORMAT_VERSION_KEY } from '../src/storage/keys';
+import {
+    distractingDomainsEntry,
+    domainLimitsEntry,
+    settingsEntry,
+    workHoursEntry,
+} from '../src/storage/settingsEntries';
+import { getDaySchedule } from '../src/tracking/workHours';
+import type { DomainLimit } from '../src/types/settings';
+import { addDaysToDate, getDayOfDate, getLocalDay, listDates } from '../src/utils/dates';
+import { createSampleDay } from './sampleUsage';
+import { createSeededRandom } from './seededRandom';
+import { encodeDay, encodeEntry, type StoreEntry } from './storeEntries';
+
+const SEED = 2027;
+const LIMIT_AGE_DAYS = 75;
+const INITIAL_LEISURE_FACTOR = 2.1;
+
+const WORK_HOURS = { ...workHoursEntry.defaultValue, enabled: true };
+const DISTRACTING_DOMAINS = ['youtube.com', 'reddit.com', 'instagram.com', 'x.com', 'feed.example'];
+const LIMITS = [
+    { domain: 'reddit.com', dailyMinutes: 25, enabled: true },
+    { domain: 'youtube.com', dailyMinutes: 45, enabled: true },
+    { domain: 'instagram.com', dailyMinutes: 20, enabled: true },
+    { domain: 'fieldnotes.example', dailyMinutes: 30, enabled: true },
+    { domain: 'x.com', dailyMinutes: 15, enabled: false },
+];
+const PAGES = [
+    { url: 'https://fieldnotes.example/', name: 'Field Notes', title: 'Nine days on the high route' },
+    { url: 'https://en.wikipedia.org/wiki/Attention_economy', name: 'Wikipedia', title: 'Attention economy' },
+    { url: 'https://github.com/', name: 'GitHub', title: 'GitHub' },
+    { url: 'https://www.bbc.com/weather', name: 'BBC', title: 'BBC Weather' },
+];
+
+function encodeUsage(now: number, timeZone: string): StoreEntry[] {
+    const today = getLocalDay(now, timeZone).date;
+    const limitsDate = addDaysToDate(today, -LIMIT_AGE_DAYS);
+    const createdAt = new Date(getDayOfDate(limitsDate, timeZone).start).toISOString();
+    const limits = LIMITS.map((limit): DomainLimit => {
+        return { ...limit, id: limit.domain, createdAt, override: null, pendingChange: null };
+    });
+    const getRandom = createSeededRandom(SEED);
+    const dayEntries = listDates(today, TOTALS_RETENTION_DAYS).flatMap((date, index) => {
+        const day = createSampleDay({
+            schedule: getDaySchedule(getDayOfDate(date, timeZone).start, timeZone, WORK_HOURS),
+            now,
+            leisureFactor: INITIAL_LEISURE_FACTOR - ((INITIAL_LEISURE_FACTOR - 0.9) * index) / TOTALS_RETENTION_DAYS,
+            limits: date >= limitsDate ? limits : [],
+            distractingDomains: new Set(DISTRACTING_DOMAINS),
+            getRandom,
+        });
+        return encodeDay(date, today, day);
+    });
+    return [encodeEntry(domainLimitsEntry, limits), ...dayEntries];
+}
+
+/** The stored data of someone who has used the app for six months up to `now`, and uses it less and less. */
+export function createSampleEntries(now: number, timeZone: string): Record<string, string> {
+    const timestamp = new Date(now).toISOString();
+    const visitedPages = PAGES.map(({ url, title }) => ({ url, title }));
+    const bookmarks = PAGES.map(({ url, name }) => ({ url, title: name }));
+    const distractingDomains = DISTRACTING_DOMAINS.map(domain => ({ domain, addedAt: timestamp }));
+    const tabs = [...visitedPages.slice(0, 3), { url: '', title: '' }].map((page, index) => {
+        return { ...page, id: `sample${index}`, createdAt: timestamp, lastActiveAt: timestamp, isActive: !page.url };
+    });
+    return Object.fromEntries([
+        [FORMAT_VERSION_KEY, String(FORMAT_VERSION)],
+        encodeEntry(settingsEntry, { ...settingsEntry.defaultValue, isWelcomeCompleted: true }),
+        encodeEntry(workHoursEntry, WORK_HOURS),
+        encodeEntry(distractingDomainsEntry, distractingDomains),
+        encodeEntry(bookmarksEntry, bookmarks),
+        encodeEntry(visitedPagesEntry, visitedPages),
+        encodeEntry(tabsEntry, tabs),
+        ...encodeUsage(now, timeZone),
+    ]);
+}

@@ -1,0 +1,68 @@
+import { findUrlRestriction } from '../../tracking/restrictions';
+import type { OpenTab } from '../../types/browser';
+import { isUrlInDomains } from '../../utils/domain';
+import { isStartPage } from '../../utils/tabs';
+import { getHost, parseHttpUrl } from '../../utils/url';
+import type { Tracker } from '../tracker';
+import { getUnmountChanges, getUrlsIncludingCurrent } from './openTab';
+import type { Tabs } from './tabs';
+
+export const NO_ATTEMPT = { attemptedUrl: null, error: null, blockedDomain: null } satisfies Partial<OpenTab>;
+
+export type PageLoader = ReturnType<typeof createPageLoader>;
+
+/** Every load passes through here, so every load is checked against the quotas. */
+export function createPageLoader(tabs: Tabs, tracker: Tracker) {
+    const findRestriction = (url: string) => findUrlRestriction(url, tracker.getCurrentState().rules);
+
+    function refuseNavigation(tabId: string, url: string) {
+        tabs.updateTab(tabId, { attemptedUrl: url, pendingUrl: null, error: null, isLoading: false });
+    }
+
+    /** Ignores anything but an http(s) URL with a host, since other sources crash the iOS web view. */
+    function loadUrl(tabId: string, unvalidatedUrl: string) {
+        const url = parseHttpUrl(unvalidatedUrl)?.href;
+        if (!url || !getHost(url)) {
+            return;
+        }
+        if (findRestriction(url)) {
+            refuseNavigation(tabId, url);
+            return;
+        }
+        const request = { url, id: (tabs.findTab(tabId)?.request?.id ?? 0) + 1 };
+        tabs.updateTab(tabId, { ...NO_ATTEMPT, request, pendingUrl: url, isLoading: true, progress: 0 });
+        tabs.unmountExcessPages();
+    }
+
+    /** Uses the active tab instead if it is blank, or if no more tabs can be opened. */
+    function loadUrlInNewTab(url: string, hasOpener: boolean) {
+        if (!isStartPage(tabs.getActiveTab())) {
+            tabs.openTab(hasOpener);
+        }
+        loadUrl(tabs.getActiveTab().id, url);
+    }
+
+    /** Decides about an http(s) navigation that the page itself starts. */
+    function shouldAllowPageLoad(tab: OpenTab, url: string): boolean {
+        const restriction = findRestriction(url);
+        if (!restriction) {
+            return true;
+        }
+        const { interstitialDomains } = tracker.store.getState().rules;
+        const isRedirectFromConfirmedSite = isUrlInDomains(tab.pendingUrl ?? '', interstitialDomains);
+        if (restriction.kind === 'interstitial' && isRedirectFromConfirmedSite) {
+            tracker.confirmHost(restriction.domain);
+            return true;
+        }
+        refuseNavigation(tab.id, url);
+        return false;
+    }
+
+    /** Discards the page and its history at once. `url` loads when the tab is next shown; '' is the start page. */
+    function replacePage(tab: OpenTab, url: string) {
+        const previousUrls = getUrlsIncludingCurrent(tab);
+        tabs.updateTab(tab.id, { ...getUnmountChanges(tab), ...NO_ATTEMPT, url, title: '', previousUrls });
+    }
+
+    return { loadUrl, loadUrlInNewTab, shouldAllowPageLoad, replacePage };
+}

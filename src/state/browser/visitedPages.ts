@@ -1,0 +1,34 @@
+import { MAX_LIST_LENGTH } from '../../constants/limits';
+import { MINUTE_MS } from '../../constants/time';
+import { visitedPagesEntry } from '../../storage/browserEntries';
+import type { Storage } from '../../storage/createStorage';
+import type { VisitedPage } from '../../types/browser';
+import { removeDuplicateUrls } from '../../utils/lists';
+import { createPersistedStore } from '../persistedStore';
+
+// The list is large and only feeds suggestions, so it is mostly saved when the app goes to the background.
+const WRITE_DELAY_MS = 20 * MINUTE_MS;
+// Keeps a full list well under the 2 MB that Android can read from one row.
+const MAX_URL_LENGTH = 1024;
+
+export type VisitedPages = ReturnType<typeof createVisitedPages>;
+
+function addVisits(earlierPages: VisitedPage[], laterPages: VisitedPage[]): VisitedPage[] {
+    return removeDuplicateUrls([...laterPages, ...earlierPages]).slice(0, MAX_LIST_LENGTH);
+}
+
+/** The most recently visited pages, newest first. */
+export function createVisitedPages(storage: Storage) {
+    const store = createPersistedStore(storage, visitedPagesEntry, {
+        writeDelayMs: WRITE_DELAY_MS,
+        mergeUnsaved: addVisits,
+    });
+
+    function recordVisit(page: VisitedPage) {
+        if (page.url.length <= MAX_URL_LENGTH) {
+            store.setValue(addVisits(store.getValue(), [page]));
+        }
+    }
+
+    return { store, recordVisit };
+}

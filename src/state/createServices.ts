@@ -1,0 +1,123 @@
+import { createStore } from 'zustand/vanilla';
+import { createStorage } from '../storage/createStorage';
+import type { Device, LifecycleState } from '../types/device';
+import { createBookmarks } from './browser/bookmarks';
+import { createBrowserControls } from './browser/browserControls';
+import { createExternalLinks } from './browser/externalLinks';
+import { createIncomingLinks } from './browser/incomingLinks';
+import { createPageEvents } from './browser/pageEvents';
+import { createPageLoader } from './browser/pageLoader';
+import { startPageSync } from './browser/pageSync';
+import { createPlayback } from './browser/playback';
+import { createRestrictionControls } from './browser/restrictionControls';
+import { loadTabs } from './browser/tabPersistence';
+import { createTabs } from './browser/tabs';
+import { createVisitedPages } from './browser/visitedPages';
+import { startReclassification, startRetention, startScheduledChanges } from './dailyTasks';
+import { createDataClearing } from './dataClearing';
+import { createDistractingDomainService } from './distractingDomains';
+import { createDomainLimitService } from './domainLimits';
+import { createHistory } from './history';
+import { createNotificationService } from './notifications';
+import { createPreferences } from './preferences';
+import { createReminders } from './reminders';
+import { createSnackbarService } from './snackbar';
+import { createTracker } from './tracker';
+import { createUsage } from './usage';
+
+export type Services = ReturnType<typeof createServices>;
+
+/** Builds the app's state on `device` and starts loading it. */
+export function createServices(device: Device) {
+    const { clock, network } = device;
+    const launchStore = createStore(() => ({ isLoaded: false }));
+    const storage = createStorage(device.store, clock);
+    const snackbar = createSnackbarService(clock);
+    const preferences = createPreferences(storage);
+    const usage = createUsage(storage);
+    const history = createHistory(storage, preferences);
+    const tabs = createTabs(device, snackbar);
+    const bookmarks = createBookmarks(storage, snackbar);
+    const visitedPages = createVisitedPages(storage);
+    const externalLinks = createExternalLinks(device.links, snackbar);
+    const notifications = createNotificationService(device.notifications, preferences);
+    const reminders = createReminders({ device, preferences, tabs, notifications });
+    const tracker = createTracker({ clock, preferences, usage, tabs, reminders });
+    const pageLoader = createPageLoader(tabs, tracker);
+    const restrictions = createRestrictionControls({ storage, tabs, tracker, pageLoader });
+    startScheduledChanges(preferences, tracker);
+    startReclassification(preferences, usage, tracker);
+    startPageSync({ preferences, tabs, tracker, pageLoader });
+    const playback = createPlayback({ device, preferences, tabs, tracker });
+
+    const firstScreenData = Promise.all([
+        ...Object.values(preferences).map(store => store.loadValue()),
+        loadTabs(storage, tabs),
+        bookmarks.store.loadValue(),
+        usage.loadCheckpoint(),
+        usage.loadDay(tracker.getCurrentState().day.date),
+    ]);
+    const incomingLinks = createIncomingLinks(device.links, pageLoader, firstScreenData);
+
+    async function loadServices() {
+        await firstScreenData;
+        await incomingLinks.openInitialLink();
+        launchStore.setState({ isLoaded: true });
+        await Promise.all([
+            visitedPages.store.loadValue(),
+            restrictions.dismissals.loadValue(),
+            notifications.refreshPermission(),
+            startRetention(storage, tracker),
+        ]);
+    }
+
+    function handleLifecycleChange(lifecycleState: LifecycleState) {
+        tabs.store.setState({ lifecycleState });
+        playback.syncPlaybackTimeout();
+        if (lifecycleState === 'background') {
+            usage.mergeCheckpoint();
+            void storage.flushPendingWrites();
+        } else if (lifecycleState === 'active') {
+            void notifications.refreshPermission();
+        }
+    }
+
+    device.lifecycle.subscribe(handleLifecycleChange);
+
+    return {
+        device,
+        launchStore,
+        /** Resolves once every launch read has been attempted, which is after the first screen can be shown. */
+        loadPromise: loadServices(),
+        storage,
+        snackbar,
+        preferences,
+        usage,
+        history,
+        tracker,
+        tabs,
+        bookmarks,
+        visitedPages,
+        externalLinks,
+        incomingLinks,
+        notifications,
+        restrictions,
+        playback,
+        browser: createBrowserControls({ network, preferences, tabs, pageLoader }),
+        pageEvents: createPageEvents({ device, tabs, tracker, pageLoader, externalLinks, visitedPages }),
+        domainLimits: createDomainLimitService({ clock, preferences, tracker, snackbar }),
+        distractingDomains: createDistractingDomainService({ clock, preferences, snackbar }),
+        dataClearing: createDataClearing({
+            device,
+            storage,
+            preferences,
+            usage,
+            history,
+            tracker,
+            tabs,
+            visitedPages,
+            restrictions,
+            snackbar,
+        }),
+    };
+}

@@ -1,0 +1,99 @@
+import { MAX_LIST_LENGTH } from '../constants/limits';
+import { editLimit, editLimitInStrictMode, type LimitEdit } from '../tracking/limitChanges';
+import type { Clock } from '../types/device';
+import type { DomainLimit } from '../types/settings';
+import { parseDomainInput, type DomainInputError, type DomainInputResult } from '../utils/domain';
+import { createId } from '../utils/ids';
+import { insertItem } from '../utils/lists';
+import type { Preferences } from './preferences';
+import type { SnackbarService } from './snackbar';
+import type { Tracker } from './tracker';
+
+interface Dependencies {
+    clock: Clock;
+    preferences: Preferences;
+    tracker: Tracker;
+    snackbar: SnackbarService;
+}
+
+export function createDomainLimitService({ clock, preferences, tracker, snackbar }: Dependencies) {
+    const { getValue: getLimits, setValue: setLimits } = preferences.domainLimits;
+    const getToday = () => tracker.getCurrentState().day.date;
+    const isLocked = (limit: DomainLimit) => preferences.settings.getValue().isStrictModeEnabled && limit.enabled;
+
+    function replaceLimit(newLimit: DomainLimit) {
+        setLimits(getLimits().map(limit => (limit.id === newLimit.id ? newLimit : limit)));
+    }
+
+    /** Validates `domainInput` as the domain of a new limit, or of the existing limit `limitId`. */
+    function validateDomain(domainInput: string, limitId?: string): DomainInputResult {
+        if (!preferences.domainLimits.getState().isLoaded) {
+            return { error: { message: 'Couldn’t read your limits, so nothing was saved' } };
+        }
+        const result = parseDomainInput(domainInput);
+        const otherLimits = getLimits().filter(limit => limit.id !== limitId);
+        if (otherLimits.some(limit => limit.domain === result.domain)) {
+            return { error: { message: 'Limit already exists' } };
+        }
+        if (otherLimits.length >= MAX_LIST_LENGTH) {
+            return { error: { message: `You can have up to ${MAX_LIST_LENGTH} limits` } };
+        }
+        return result;
+    }
+
+    function addLimit(domainInput: string, dailyMinutes: number): DomainInputError | undefined {
+        const { domain, error } = validateDomain(domainInput);
+        if (!error) {
+            const createdAt = new Date(clock.getTime()).toISOString();
+            setLimits([
+                ...getLimits(),
+                { id: createId(), domain, dailyMinutes, enabled: true, createdAt, override: null, pendingChange: null },
+            ]);
+        }
+        return error;
+    }
+
+    /** In strict mode the domain of an enabled limit cannot change, so `domainInput` is ignored. */
+    function updateLimit(limit: DomainLimit, domainInput: string, edit: LimitEdit): DomainInputError | undefined {
+        const today = getToday();
+        if (isLocked(limit)) {
+            replaceLimit(editLimitInStrictMode(limit, edit, today));
+            return undefined;
+        }
+        const { domain, error } = validateDomain(domainInput, limit.id);
+        if (!error) {
+            replaceLimit({ ...editLimit(limit, edit, today), domain });
+        }
+        return error;
+    }
+
+    function deleteLimit(limit: DomainLimit) {
+        const today = getToday();
+        if (isLocked(limit)) {
+            replaceLimit({ ...limit, pendingChange: { kind: 'delete', requestDate: today } });
+            return;
+        }
+        const index = getLimits().findIndex(({ id }) => id === limit.id);
+        setLimits(getLimits().filter(({ id }) => id !== limit.id));
+        snackbar.showMessage('Limit deleted', () => {
+            if (!validateDomain(limit.domain).error) {
+                setLimits(insertItem(getLimits(), index, limit));
+            }
+        });
+    }
+
+    function cancelPendingChange(limit: DomainLimit) {
+        replaceLimit({ ...limit, pendingChange: null });
+    }
+
+    /** Enabling applies at once and cancels a pending exit; disabling waits for the next date. */
+    function setStrictModeEnabled(isEnabled: boolean) {
+        preferences.settings.updateFields(
+            isEnabled
+                ? { isStrictModeEnabled: true, strictModeExitRequestDate: null }
+                : { strictModeExitRequestDate: getToday() },
+        );
+    }
+
+    return { addLimit, updateLimit, deleteLimit, cancelPendingChange, setStrictModeEnabled };
+}

@@ -1,0 +1,80 @@
+import { SECOND_MS } from '../constants/time';
+import type { CancelTimeout, Clock, Store } from '../types/device';
+import type { RunStoreOperation } from './storeQueue';
+
+export const RETRY_INTERVAL_MS = 30 * SECOND_MS;
+
+/** Called only when its batch is written, so a value that is replaced before then is never serialized. */
+type SerializeValue = () => string;
+
+/** Writes that become due in the same task share one atomic `setMany`, and stay together until it succeeds. */
+export function createBatchWriter(
+    runOperation: RunStoreOperation,
+    clock: Clock,
+    onWriteResult: (isFailing: boolean) => void,
+) {
+    const dueWrites = new Map<string, SerializeValue>();
+    const delayedWrites = new Map<string, { serializeValue: SerializeValue; cancelTimeout: CancelTimeout }>();
+    let cancelRetry: CancelTimeout | null = null;
+
+    async function writeBatch(store: Store) {
+        const batch = [...dueWrites];
+        if (batch.length > 0) {
+            await store.setMany(Object.fromEntries(batch.map(([key, serializeValue]) => [key, serializeValue()])));
+        }
+        for (const [key, serializeValue] of batch) {
+            if (dueWrites.get(key) === serializeValue) {
+                dueWrites.delete(key);
+            }
+        }
+    }
+
+    async function flushDueWrites() {
+        const [result] = await Promise.allSettled([runOperation(writeBatch)]);
+        const isFailing = result.status === 'rejected';
+        cancelRetry?.();
+        cancelRetry = isFailing ? clock.scheduleTimeout(flushDueWrites, RETRY_INTERVAL_MS) : null;
+        onWriteResult(isFailing);
+    }
+
+    function cancelDelayedWrite(key: string) {
+        delayedWrites.get(key)?.cancelTimeout();
+        delayedWrites.delete(key);
+    }
+
+    function markWriteDue(key: string, serializeValue: SerializeValue) {
+        cancelDelayedWrite(key);
+        dueWrites.set(key, serializeValue);
+    }
+
+    function queueWrite(key: string, serializeValue: SerializeValue) {
+        markWriteDue(key, serializeValue);
+        if (!cancelRetry) {
+            void flushDueWrites();
+        }
+    }
+
+    /** Replacing a delayed write keeps its deadline. */
+    function queueDelayedWrite(key: string, serializeValue: SerializeValue, delayMs: number) {
+        const write = delayedWrites.get(key) ?? {
+            serializeValue,
+            cancelTimeout: clock.scheduleTimeout((): void => queueWrite(key, write.serializeValue), delayMs),
+        };
+        write.serializeValue = serializeValue;
+        delayedWrites.set(key, write);
+    }
+
+    function flushPendingWrites(): Promise<void> {
+        delayedWrites.forEach(({ serializeValue }, key) => markWriteDue(key, serializeValue));
+        return flushDueWrites();
+    }
+
+    function discardWrites(isMatchingKey: (key: string) => boolean) {
+        for (const key of [...dueWrites.keys(), ...delayedWrites.keys()].filter(isMatchingKey)) {
+            cancelDelayedWrite(key);
+            dueWrites.delete(key);
+        }
+    }
+
+    return { queueWrite, queueDelayedWrite, flushPendingWrites, discardWrites };
+}

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { DAY_MS } from '../constants/time';
+import type {
+    DailyDomainTotal,
+    InterstitialDismissals,
+    RetentionState,
+    UsageInterval,
+    UsageSegment,
+} from '../types/usage';
+import { createEncodedListEntry, createObjectEntry, type StorageEntry } from './entry';
+
+// Usage rows are stored as tuples, which take about a third of the bytes of objects. Each has one
+// refinement, because zod's per-field range checks triple the time to validate six months of rows.
+
+const intervalRowSchema = z
+    .tuple([z.string(), z.number(), z.number(), z.enum(['focus', 'distraction', 'neutral']), z.boolean(), z.boolean()])
+    .refine(([, , durationMs]) => durationMs >= 0 && durationMs < 2 * DAY_MS);
+
+const segmentRowSchema = z.tuple([z.number().nonnegative(), intervalRowSchema]);
+
+const checkpointRowSchema = z.tuple([z.iso.date(), intervalRowSchema]);
+
+const totalRowSchema = z
+    .tuple([z.string(), z.number(), z.number(), z.number(), z.number()])
+    .refine(
+        ([, seconds, focusSeconds, distractionSeconds, remainderMs]) =>
+            Math.min(focusSeconds, distractionSeconds, remainderMs) >= 0 &&
+            focusSeconds + distractionSeconds <= seconds,
+    );
+
+type IntervalRow = z.infer<typeof intervalRowSchema>;
+type SegmentRow = z.infer<typeof segmentRowSchema>;
+type CheckpointRow = z.infer<typeof checkpointRowSchema>;
+type TotalRow = z.infer<typeof totalRowSchema>;
+
+function encodeInterval({ domain, start, end, category, background, isSearchPage }: UsageInterval): IntervalRow {
+    return [domain, start, end - start, category, background, isSearchPage];
+}
+
+function decodeInterval(date: string, row: IntervalRow): UsageInterval {
+    const [domain, start, durationMs, category, background, isSearchPage] = row;
+    const inWorkHours = category !== 'neutral';
+    return { date, domain, start, end: start + durationMs, inWorkHours, category, background, isSearchPage };
+}
+
+export const checkpointEntry: StorageEntry<UsageInterval[]> = createEncodedListEntry(
+    'checkpoint',
+    checkpointRowSchema,
+    {
+        decodeRow: ([date, row]) => decodeInterval(date, row),
+        encodeRow: (interval): CheckpointRow => [interval.date, encodeInterval(interval)],
+    },
+);
+
+export function createSegmentsEntry(date: string): StorageEntry<UsageSegment[]> {
+    return createEncodedListEntry(`segments:${date}`, segmentRowSchema, {
+        decodeRow([durationSec, row]) {
+            const interval = decodeInterval(date, row);
+            return Object.assign(interval, { id: String(interval.start), durationSec });
+        },
+        encodeRow: (segment): SegmentRow => [segment.durationSec, encodeInterval(segment)],
+    });
+}
+
+export function createTotalsEntry(date: string): StorageEntry<DailyDomainTotal[]> {
+    return createEncodedListEntry(`totals:${date}`, totalRowSchema, {
+        decodeRow([domain, seconds, focusSeconds, distractionSeconds, remainderMs]) {
+            return { date, domain, seconds, focusSeconds, distractionSeconds, remainderMs };
+        },
+        encodeRow: (total): TotalRow => [
+            total.domain,
+            total.seconds,
+            total.focusSeconds,
+            total.distractionSeconds,
+            total.remainderMs,
+        ],
+    });
+}
+
+export const retentionEntry = createObjectEntry<RetentionState>(
+    'retention',
+    z.object({ lastRunDate: z.iso.date().nullable(), datesSinceJump: z.array(z.iso.date()) }),
+    { lastRunDate: null, datesSinceJump: [] },
+);
+
+export const interstitialDismissalsEntry = createObjectEntry<InterstitialDismissals>(
+    'interstitialDismissals',
+    z.object({ date: z.iso.date().nullable(), count: z.int().nonnegative() }),
+    { date: null, count: 0 },
+);

@@ -1,0 +1,32 @@
+import type { DailyDomainTotal } from '../../types/usage';
+import { findCoveringDomain } from '../../utils/domain';
+import { sumValues } from '../../utils/numbers';
+import type { DomainGrouping } from './domainRanking';
+
+export interface DailyAverage {
+    firstDate: string;
+    lastDate: string;
+    seconds: number;
+}
+
+/** The seconds of each day under `domain`, without the subdomains that have a row of their own. */
+export function getDomainDailySeconds(days: DailyDomainTotal[][], domain: string, grouping: DomainGrouping): number[] {
+    const domains = new Set([...grouping.namedDomains, domain]);
+    // endsWith rules out most hosts at a fraction of the cost of the exact test.
+    const isIncluded = (host: string) => host.endsWith(domain) && findCoveringDomain(host, domains) === domain;
+    return days.map(totals => sumValues(totals, total => (isIncluded(total.domain) ? total.seconds : 0)));
+}
+
+/** Averages `dailySeconds` over periods of `periodDays` that end on the last date. The first may be shorter. */
+export function averageByPeriod(dates: string[], dailySeconds: number[], periodDays: number): DailyAverage[] {
+    const averages: DailyAverage[] = [];
+    for (let endIndex = dates.length; endIndex > 0; endIndex -= periodDays) {
+        const startIndex = Math.max(0, endIndex - periodDays);
+        averages.unshift({
+            firstDate: dates[startIndex] ?? '',
+            lastDate: dates[endIndex - 1] ?? '',
+            seconds: sumValues(dailySeconds.slice(startIndex, endIndex), seconds => seconds) / (endIndex - startIndex),
+        });
+    }
+    return averages;
+}

@@ -1,0 +1,37 @@
+import { sumValues } from '../../utils/numbers';
+
+export interface UsageSummary {
+    seconds: number;
+    focusSeconds: number;
+    distractionSeconds: number;
+}
+
+export function summarizeUsage(rows: readonly UsageSummary[]): UsageSummary {
+    return {
+        seconds: sumValues(rows, row => row.seconds),
+        focusSeconds: sumValues(rows, row => row.focusSeconds),
+        distractionSeconds: sumValues(rows, row => row.distractionSeconds),
+    };
+}
+
+export function getWorkSeconds(summary: UsageSummary): number {
+    return summary.focusSeconds + summary.distractionSeconds;
+}
+
+export function getNeutralSeconds(summary: UsageSummary): number {
+    return summary.seconds - getWorkSeconds(summary);
+}
+
+/** A rounded percentage, or null when `whole` is 0. */
+export function getPercentage(part: number, whole: number): number | null {
+    return whole === 0 ? null : Math.round((part / whole) * 100);
+}
+
+export function getFocusRatio(summary: UsageSummary): number | null {
+    return getPercentage(summary.focusSeconds, getWorkSeconds(summary));
+}
+
+/** Null when there is no earlier usage to compare with. */
+export function getPercentChange(seconds: number, earlierSeconds: number): number | null {
+    return getPercentage(seconds - earlierSeconds, earlierSeconds);
+}

@@ -1,0 +1,87 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { WEEKDAYS } from '../constants/labels';
+import { MINUTE_MS } from '../constants/time';
+import type { WorkHours } from '../types/settings';
+import type { Quota } from '../types/usage';
+
+export function padTwoDigits(value: number): string {
+    return String(value).padStart(2, '0');
+}
+
+/** mm:ss, in which minutes run past 59. */
+export function formatTimer(seconds: number): string {
+    return `${padTwoDigits(Math.floor(seconds / 60))}:${padTwoDigits(Math.floor(seconds % 60))}`;
+}
+
+export function formatMinutes(totalMinutes: number): string {
+    const hours = Math.floor(totalMinutes / 60);
+    const minutes = totalMinutes % 60;
+    if (hours === 0) {
+        return `${minutes} min`;
+    }
+    return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** Reports round to the nearest minute. A running clock passes Math.floor, so that it is never ahead. */
+export function formatDuration(seconds: number, roundMinutes = Math.round): string {
+    return seconds > 0 && seconds < 60 ? '<1 min' : formatMinutes(roundMinutes(seconds / 60));
+}
+
+/** For narrow tiles: "16.7 h" instead of "16 h 42 min". */
+export function formatCompactDuration(seconds: number): string {
+    const hours = seconds / 3600;
+    return hours < 1 ? formatDuration(seconds) : `${Number(hours.toFixed(hours < 100 ? 1 : 0))} h`;
+}
+
+/** Rounds up, so that it adds up to the limit with the minutes of `formatQuotaUsage`. */
+export function formatRemainingTime(quota: Quota): string {
+    return formatDuration(quota.remainingMs / 1000, Math.ceil);
+}
+
+export function formatQuotaStatus(quota: Quota): string {
+    return quota.remainingMs === 0 ? 'Used up' : `${formatRemainingTime(quota)} left`;
+}
+
+export function formatQuotaUsage(quota: Quota): string {
+    return `${Math.floor(quota.usedMs / MINUTE_MS)} of ${quota.allowedMinutes} min`;
+}
+
+export function formatShare(part: number, whole: number): string {
+    const percentage = whole === 0 ? 0 : (part / whole) * 100;
+    return percentage > 0 && percentage < 1 ? '<1%' : `${Math.round(percentage)}%`;
+}
+
+export function formatCount(count: number, noun: string): string {
+    return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatTimeOfDay(minuteOfDay: number): string {
+    return `${padTwoDigits(Math.floor(minuteOfDay / 60))}:${padTwoDigits(minuteOfDay % 60)}`;
+}
+
+export function formatWorkWindow({ startMinute, endMinute }: WorkHours): string {
+    return `${formatTimeOfDay(startMinute)}–${formatTimeOfDay(endMinute)}`;
+}
+
+export function formatWeekdays(weekdays: number[]): string {
+    const allNames = WEEKDAYS.map(({ name }) => name.slice(0, 3));
+    const names = WEEKDAYS.filter(({ weekday }) => weekdays.includes(weekday)).map(({ name }) => name.slice(0, 3));
+    if (names.length === allNames.length) {
+        return 'Every day';
+    }
+    const isConsecutive = allNames.join().includes(names.join());
+    return isConsecutive && names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(', ');
+}
+
+export function formatFullDate(date: string): string {
+    return format(parseISO(date), 'EEEE, d MMMM');
+}
+
+export function formatAxisDate(date: string): string {
+    return format(parseISO(date), 'd MMM');
+}
+
+export function formatDateRange(firstDate: string, lastDate: string): string {
+    return `${format(parseISO(firstDate), 'd MMMM')} – ${format(parseISO(lastDate), 'd MMMM')}`;
+}

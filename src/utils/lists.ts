@@ -1,0 +1,27 @@
+export function insertItem<Item>(items: readonly Item[], index: number, item: Item): Item[] {
+    return [...items.slice(0, index), item, ...items.slice(index)];
+}
+
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+    return items.includes(item) ? items.filter(otherItem => otherItem !== item) : [...items, item];
+}
+
+/** Keeps the first page with each URL. */
+export function removeDuplicateUrls<Page extends { url: string }>(pages: readonly Page[]): Page[] {
+    const pagesByUrl = new Map<string, Page>();
+    for (const page of pages) {
+        if (!pagesByUrl.has(page.url)) {
+            pagesByUrl.set(page.url, page);
+        }
+    }
+    return [...pagesByUrl.values()];
+}
+
+export interface Option<Value> {
+    value: Value;
+    label: string;
+}
+
+export function listOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
+    return (Object.keys(labels) as Value[]).map(value => ({ value, label: labels[value] }));
+}
