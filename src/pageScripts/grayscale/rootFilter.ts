@@ -3,7 +3,8 @@
 import { addGlobalListener } from '../dom/listeners';
 
 /** Ends a microtask loop with a page whose own observer changes the root in response to the filter. */
-const MAX_UPDATES_PER_TASK = 20;
+const MAX_UPDATES_PER_PERIOD = 20;
+const RATE_LIMIT_PERIOD_MS = 50;
 
 interface FilterOverride {
     root: HTMLElement;
@@ -39,10 +40,17 @@ export function setRootFilterEnabled(shouldEnable: boolean): void {
 
 function handleMutation(): void {
     if (updateCount === 0) {
-        setTimeout(() => (updateCount = 0));
+        setTimeout(endRateLimitPeriod, RATE_LIMIT_PERIOD_MS);
     }
     updateCount += 1;
-    if (updateCount <= MAX_UPDATES_PER_TASK) {
+    if (updateCount <= MAX_UPDATES_PER_PERIOD) {
+        updateRootFilter();
+    }
+}
+
+function endRateLimitPeriod(): void {
+    updateCount = 0;
+    if (override && override.root.style.filter !== override.appliedValue) {
         updateRootFilter();
     }
 }
