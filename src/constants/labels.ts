@@ -2,6 +2,10 @@ import type { AccentColor, GrayscaleScope, ReminderSound, ThemeMode, TimerCorner
 
 export const APP_VERSION = '1.0.0';
 
+export const ADDRESS_LABEL = 'Search or enter address';
+
+export const HOUR_AXIS_LABELS = ['00', '06', '12', '18', '24'];
+
 export const SOUND_LABELS: Record<ReminderSound, string> = { chime: 'Chime', bell: 'Bell', beep: 'Beep' };
 
 export const THEME_MODE_LABELS: Record<ThemeMode, string> = { system: 'System', dark: 'Dark', light: 'Light' };

@@ -21,6 +21,7 @@ import { createHistory } from './history';
 import { createNotificationService } from './notifications';
 import { createPreferences } from './preferences';
 import { createReminders } from './reminders';
+import { createSetup } from './setup';
 import { createSnackbarService } from './snackbar';
 import { createTracker } from './tracker';
 import { createUsage } from './usage';
@@ -43,6 +44,8 @@ export function createServices(device: Device) {
     const notifications = createNotificationService(device.notifications, preferences);
     const reminders = createReminders({ device, preferences, tabs, notifications });
     const tracker = createTracker({ clock, preferences, usage, tabs, reminders });
+    const domainLimits = createDomainLimitService({ clock, preferences, tracker, snackbar });
+    const distractingDomains = createDistractingDomainService({ clock, preferences, snackbar });
     const pageLoader = createPageLoader(tabs, tracker);
     const restrictions = createRestrictionControls({ storage, tabs, tracker, pageLoader });
     startScheduledChanges(preferences, tracker);
@@ -61,7 +64,6 @@ export function createServices(device: Device) {
 
     async function loadServices() {
         await firstScreenData;
-        await incomingLinks.openInitialLink();
         launchStore.setState({ isLoaded: true });
         await Promise.all([
             visitedPages.store.loadValue(),
@@ -103,10 +105,11 @@ export function createServices(device: Device) {
         notifications,
         restrictions,
         playback,
+        domainLimits,
+        distractingDomains,
         browser: createBrowserControls({ network, preferences, tabs, pageLoader }),
-        pageEvents: createPageEvents({ device, tabs, tracker, pageLoader, externalLinks, visitedPages }),
-        domainLimits: createDomainLimitService({ clock, preferences, tracker, snackbar }),
-        distractingDomains: createDistractingDomainService({ clock, preferences, snackbar }),
+        pageEvents: createPageEvents({ device, tabs, tracker, pageLoader, externalLinks, visitedPages, playback }),
+        setup: createSetup({ preferences, domainLimits, distractingDomains }),
         dataClearing: createDataClearing({
             device,
             storage,

@@ -10,6 +10,8 @@ interface Dependencies {
     snackbar: SnackbarService;
 }
 
+export type DistractingDomainService = ReturnType<typeof createDistractingDomainService>;
+
 export function createDistractingDomainService({ clock, preferences, snackbar }: Dependencies) {
     const { getValue: getRows, setValue: setRows } = preferences.distractingDomains;
 

@@ -16,6 +16,8 @@ interface Dependencies {
     snackbar: SnackbarService;
 }
 
+export type DomainLimitService = ReturnType<typeof createDomainLimitService>;
+
 export function createDomainLimitService({ clock, preferences, tracker, snackbar }: Dependencies) {
     const { getValue: getLimits, setValue: setLimits } = preferences.domainLimits;
     const getToday = () => tracker.getCurrentState().day.date;

@@ -52,6 +52,10 @@ export function formatShare(part: number, whole: number): string {
     return percentage > 0 && percentage < 1 ? '<1%' : `${Math.round(percentage)}%`;
 }
 
+export function formatRatio(percentage: number | null): string {
+    return percentage === null ? '—' : `${percentage}%`;
+}
+
 export function formatCount(count: number, noun: string): string {
     return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
@@ -74,6 +78,10 @@ export function formatWeekdays(weekdays: number[]): string {
     return isConsecutive && names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(', ');
 }
 
+export function formatWorkSchedule(workHours: WorkHours): string {
+    return `${formatWeekdays(workHours.weekdays)} · ${formatWorkWindow(workHours)}`;
+}
+
 export function formatFullDate(date: string): string {
     return format(parseISO(date), 'EEEE, d MMMM');
 }
@@ -82,6 +90,7 @@ export function formatAxisDate(date: string): string {
     return format(parseISO(date), 'd MMM');
 }
 
-export function formatDateRange(firstDate: string, lastDate: string): string {
-    return `${format(parseISO(firstDate), 'd MMMM')} – ${format(parseISO(lastDate), 'd MMMM')}`;
+export function formatDateRange(dates: string[]): string {
+    const outerDates = [...dates.slice(0, 1), ...dates.slice(-1)];
+    return outerDates.map(date => format(parseISO(date), 'd MMMM')).join(' – ');
 }

@@ -22,6 +22,10 @@ export interface Option<Value> {
     label: string;
 }
 
+export function listKeys<Key extends string>(record: Record<Key, unknown>): Key[] {
+    return Object.keys(record) as Key[];
+}
+
 export function listOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
-    return (Object.keys(labels) as Value[]).map(value => ({ value, label: labels[value] }));
+    return listKeys(labels).map(value => ({ value, label: labels[value] }));
 }

@@ -75,6 +75,13 @@ function inferScheme(text: string): 'http' | 'https' | null {
     return hasPublicSuffix || RESERVED_HOST.test(host) ? 'https' : null;
 }
 
+/** The URL that trimmed address bar text stands for, or null if it is a search. */
+export function parseTypedAddress(text: string): string | null {
+    const scheme = inferScheme(text);
+    const url = parseHttpUrl(scheme ? `${scheme}://${text}` : text)?.href;
+    return url && getHost(url) ? url : null;
+}
+
 /** The URL to load for address bar text: the address itself, a search for it, or null for empty input. */
 export function resolveAddressInput(input: string, searchEngine: SearchEngine): string | null {
     // encodeURIComponent throws on a lone surrogate.
@@ -82,7 +89,5 @@ export function resolveAddressInput(input: string, searchEngine: SearchEngine): 
     if (text === '') {
         return null;
     }
-    const scheme = inferScheme(text);
-    const url = parseHttpUrl(scheme ? `${scheme}://${text}` : text);
-    return url?.href ?? SEARCH_ENGINES[searchEngine].queryUrl + encodeURIComponent(text);
+    return parseTypedAddress(text) ?? SEARCH_ENGINES[searchEngine].queryUrl + encodeURIComponent(text);
 }

@@ -10,6 +10,7 @@ import type { Tracker } from '../tracker';
 import type { ExternalLinks } from './externalLinks';
 import { getUnmountChanges, getUrlsIncludingCurrent } from './openTab';
 import { NO_ATTEMPT, type PageLoader } from './pageLoader';
+import type { Playback } from './playback';
 import type { Tabs } from './tabs';
 import type { VisitedPages } from './visitedPages';
 
@@ -27,10 +28,12 @@ interface Dependencies {
     pageLoader: PageLoader;
     externalLinks: ExternalLinks;
     visitedPages: VisitedPages;
+    playback: Playback;
 }
 
 /** The callbacks of each tab's page view. */
-export function createPageEvents({ device, tabs, tracker, pageLoader, externalLinks, visitedPages }: Dependencies) {
+export function createPageEvents(dependencies: Dependencies) {
+    const { device, tabs, tracker, pageLoader, externalLinks, visitedPages, playback } = dependencies;
     const isOnScreen = (tab: OpenTab) => isTabOnScreen(tab, tabs.store.getState());
 
     function handleAppLink(tab: OpenTab, url: string) {
@@ -64,6 +67,14 @@ export function createPageEvents({ device, tabs, tracker, pageLoader, externalLi
         }
     }
 
+    /** A new document may have started with an older config, since Android holds props while paused. */
+    function sendConfig(tabId: string) {
+        const config = tabs.findTab(tabId)?.pageConfig;
+        if (config) {
+            tabs.sendCommand(tabId, { type: 'configure', config });
+        }
+    }
+
     function handleCommit(tab: OpenTab, { url, canGoBack, canGoForward, ...event }: EventOfType<'commit'>) {
         const isNewHost = getHost(url) !== getHost(tab.url);
         const title = event.title.slice(0, MAX_TITLE_LENGTH) || (url === tab.url ? tab.title : '');
@@ -78,6 +89,7 @@ export function createPageEvents({ device, tabs, tracker, pageLoader, externalLi
             isCommitted: true,
             pendingUrl: null,
         });
+        sendConfig(tab.id);
         visitedPages.recordVisit({ url, title });
     }
 
@@ -125,8 +137,8 @@ export function createPageEvents({ device, tabs, tracker, pageLoader, externalLi
     function handleMessage(tab: OpenTab, message: PageMessage) {
         switch (message.type) {
             case 'documentStart':
-                // The document may have started with an older config, since Android holds props while paused.
-                tabs.sendCommand(tab.id, { type: 'configure', config: tab.pageConfig });
+                sendConfig(tab.id);
+                playback.syncPlaybackTimeout();
                 return tabs.updateTab(tab.id, NEW_DOCUMENT);
             case 'title':
                 return handleTitle(tab, message.title);

@@ -15,6 +15,8 @@ interface Dependencies {
     tracker: Tracker;
 }
 
+export type Playback = ReturnType<typeof createPlayback>;
+
 /** Background play: the media notification, its buttons, and the end of a tab's right to play off screen. */
 export function createPlayback({ device: { clock, media, notifications }, preferences, tabs, tracker }: Dependencies) {
     let shownNotification: MediaNotification | null = null;

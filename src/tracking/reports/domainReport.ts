@@ -9,12 +9,23 @@ export interface DailyAverage {
     seconds: number;
 }
 
-/** The seconds of each day under `domain`, without the subdomains that have a row of their own. */
-export function getDomainDailySeconds(days: DailyDomainTotal[][], domain: string, grouping: DomainGrouping): number[] {
+export interface DomainReport {
+    dailySeconds: number[];
+    seconds: number;
+    allDomainsSeconds: number;
+}
+
+/** The usage of `domain` over `days`, without the subdomains that have a row of their own. */
+export function getDomainReport(days: DailyDomainTotal[][], domain: string, grouping: DomainGrouping): DomainReport {
     const domains = new Set([...grouping.namedDomains, domain]);
     // endsWith rules out most hosts at a fraction of the cost of the exact test.
     const isIncluded = (host: string) => host.endsWith(domain) && findCoveringDomain(host, domains) === domain;
-    return days.map(totals => sumValues(totals, total => (isIncluded(total.domain) ? total.seconds : 0)));
+    const dailySeconds = days.map(totals => sumValues(totals, total => (isIncluded(total.domain) ? total.seconds : 0)));
+    return {
+        dailySeconds,
+        seconds: sumValues(dailySeconds, seconds => seconds),
+        allDomainsSeconds: sumValues(days, totals => sumValues(totals, total => total.seconds)),
+    };
 }
 
 /** Averages `dailySeconds` over periods of `periodDays` that end on the last date. The first may be shorter. */

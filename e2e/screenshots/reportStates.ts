@@ -1,0 +1,61 @@
+import { getControl, pressButtons } from '../controls';
+import { EMPTY, LONG_DOMAIN, MINUTE_MS, SAMPLE } from './stateInputs';
+
+async function openHistory(page, preview, rangeLabel) {
+    await preview.openApp(SAMPLE);
+    await pressButtons(page, 'Dashboard', 'History');
+    await getControl(page, rangeLabel, 'radio').click();
+}
+
+async function browseLongDomainForOneMinute(preview) {
+    await preview.openApp({ ...EMPTY, distractingDomains: [{ domain: LONG_DOMAIN }] });
+    await preview.loadPage(`https://${LONG_DOMAIN}`);
+    await preview.advanceClock(MINUTE_MS);
+}
+
+export const REPORT_STATES = {
+    dashboard: async (page, preview) => {
+        await preview.openApp(SAMPLE);
+        await pressButtons(page, 'Dashboard');
+    },
+    'dashboard-empty': async (page, preview) => {
+        await preview.openApp(EMPTY);
+        await pressButtons(page, 'Dashboard');
+    },
+    'dashboard-one-minute': async (page, preview) => {
+        await browseLongDomainForOneMinute(preview);
+        await preview.applySettings({ settings: { isInterstitialEnabled: true } });
+        await pressButtons(page, 'Dashboard');
+    },
+    history: (page, preview) => openHistory(page, preview, '30 days'),
+    'history-six-months': (page, preview) => openHistory(page, preview, '6 months'),
+    'history-six-months-per-day': async (page, preview) => {
+        await openHistory(page, preview, '6 months');
+        await getControl(page, 'Per day', 'radio').click();
+    },
+    'history-distracting-per-day': async (page, preview) => {
+        await openHistory(page, preview, '7 days');
+        await getControl(page, 'Per day', 'radio').click();
+        await pressButtons(page, 'Distracting only');
+    },
+    'history-empty': async (page, preview) => {
+        await preview.openApp(EMPTY);
+        await pressButtons(page, 'Dashboard', 'History');
+    },
+    'history-one-minute': async (page, preview) => {
+        await browseLongDomainForOneMinute(preview);
+        await pressButtons(page, 'Dashboard', 'History');
+    },
+    domain: async (page, preview) => {
+        await openHistory(page, preview, '30 days');
+        await pressButtons(page, 'youtube.com');
+    },
+    'domain-six-months': async (page, preview) => {
+        await openHistory(page, preview, '6 months');
+        await pressButtons(page, 'youtube.com');
+    },
+    'domain-one-minute': async (page, preview) => {
+        await browseLongDomainForOneMinute(preview);
+        await pressButtons(page, 'Dashboard', LONG_DOMAIN);
+    },
+};

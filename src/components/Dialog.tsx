@@ -1,0 +1,95 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '../hooks/useColors';
+import { layout } from '../theme/layout';
+import { MOTION_DURATION_MS, PAGE_MARGIN, SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { ButtonPair } from './ButtonPair';
+import { Card } from './Card';
+import { IconBox } from './IconBox';
+
+interface DialogProps {
+    icon: LucideIcon;
+    title: string;
+    message?: string;
+    confirmLabel: string;
+    isDestructive?: boolean;
+    onConfirm(): void;
+    onCancel(): void;
+    headerAction?: ReactNode;
+    /** A form. A tap outside the dialog then does not cancel it, so that typed text is not lost. */
+    children?: ReactNode;
+}
+
+const MAX_WIDTH = 420;
+
+/** Open for as long as it is mounted. */
+export function Dialog(props: DialogProps) {
+    const { icon, title, message, confirmLabel, isDestructive, onConfirm, onCancel, headerAction, children } = props;
+    const colors = useColors();
+    const insets = useSafeAreaInsets();
+    // react-native-modal replaces a duration of 0 with its default.
+    const durationMs = useReducedMotion() ? 1 : MOTION_DURATION_MS;
+    const marginStyle = { marginTop: insets.top + SPACING.sm, marginBottom: insets.bottom + SPACING.sm };
+    return (
+        <Modal
+            isVisible
+            statusBarTranslucent
+            animationIn="fadeIn"
+            animationInTiming={durationMs}
+            backdropColor={colors.backdrop}
+            backdropOpacity={1}
+            backdropTransitionInTiming={durationMs}
+            useNativeDriverForBackdrop
+            onBackButtonPress={onCancel}
+            onBackdropPress={children ? Keyboard.dismiss : onCancel}
+            style={styles.modal}>
+            <KeyboardAvoidingView behavior="padding" style={styles.container}>
+                <Card aria-modal onAccessibilityEscape={onCancel} style={[styles.card, marginStyle]}>
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        alwaysBounceVertical={false}
+                        contentContainerStyle={styles.content}>
+                        <View style={layout.row}>
+                            <IconBox icon={icon} size={40} color={isDestructive ? 'danger' : 'accent'} />
+                            <AppText role="heading" variant="headline" style={layout.fill}>
+                                {title}
+                            </AppText>
+                            {headerAction}
+                        </View>
+                        {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+                        {children}
+                    </ScrollView>
+                    <View style={styles.buttons}>
+                        <ButtonPair
+                            secondary={{ label: 'Cancel', onPress: onCancel }}
+                            primary={{
+                                label: confirmLabel,
+                                variant: isDestructive ? 'danger' : 'primary',
+                                onPress: onConfirm,
+                            }}
+                        />
+                    </View>
+                </Card>
+            </KeyboardAvoidingView>
+        </Modal>
+    );
+}
+
+const styles = StyleSheet.create({
+    modal: { margin: 0 },
+    container: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingHorizontal: PAGE_MARGIN,
+        pointerEvents: 'box-none',
+    },
+    card: { width: '100%', maxWidth: MAX_WIDTH, flexShrink: 1, padding: 0 },
+    content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.sm },
+    buttons: { padding: SPACING.xl, paddingTop: SPACING.md },
+});

@@ -1,0 +1,23 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+/** A card of rows with dividers between them. For a list that can be long, use GroupedList. */
+export function RowGroup({ children }: { children: ReactNode }) {
+    const rows = Children.toArray(children).filter(isValidElement);
+    return (
+        <Card style={styles.group}>
+            {rows.map((row, index) => (
+                <Fragment key={row.key}>
+                    {index > 0 && <Divider />}
+                    {row}
+                </Fragment>
+            ))}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    group: { padding: 0 },
+});

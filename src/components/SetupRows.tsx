@@ -1,0 +1,28 @@
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { Row } from './Row';
+
+export function SetWorkHoursRow() {
+    const navigation = useAppNavigation();
+    return (
+        <Row
+            icon={Briefcase}
+            title="Set your work hours"
+            description="See how much of them is focused"
+            onPress={() => navigation.navigate('WorkHours')}
+        />
+    );
+}
+
+export function LimitSiteRow() {
+    const navigation = useAppNavigation();
+    return (
+        <Row
+            icon={Hourglass}
+            title="Limit a site"
+            description="Choose its minutes for the day"
+            onPress={() => navigation.navigate('DomainLimits')}
+        />
+    );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../theme/layout';
+import { ROW_HEIGHT, SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { SiteAvatar } from './SiteAvatar';
+import { Touchable } from './Touchable';
+
+interface SiteUsageRowProps {
+    domain: string;
+    value: string;
+    bar: ReactNode;
+    onPress(): void;
+    rank?: number;
+    share?: string;
+    note?: string;
+}
+
+export function SiteUsageRow({ domain, value, bar, onPress, rank, share, note }: SiteUsageRowProps) {
+    const label = [domain, value, share, note].filter(Boolean).join(', ');
+    return (
+        <Touchable aria-label={label} onPress={onPress} style={[layout.row, styles.row]}>
+            <SiteAvatar host={domain} rank={rank} />
+            <View style={styles.content}>
+                <View style={layout.spreadRow}>
+                    <AppText weight="500" numberOfLines={1} style={styles.domain}>
+                        {domain}
+                    </AppText>
+                    <View style={styles.figures}>
+                        <AppText variant="caption" weight="600" isTabular>
+                            {value}
+                        </AppText>
+                        {share !== undefined && (
+                            <AppText variant="caption" color="textSecondary" isTabular style={styles.share}>
+                                {share}
+                            </AppText>
+                        )}
+                    </View>
+                </View>
+                {bar}
+                {note !== undefined && (
+                    <AppText variant="caption" color="textSecondary">
+                        {note}
+                    </AppText>
+                )}
+            </View>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { minHeight: ROW_HEIGHT, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+    content: { flex: 1, gap: 6 },
+    domain: { maxWidth: '100%' },
+    figures: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+    share: { minWidth: 34, textAlign: 'right' },
+});

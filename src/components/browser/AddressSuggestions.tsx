@@ -1,0 +1,94 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Globe from 'lucide-react-native/icons/globe';
+import History from 'lucide-react-native/icons/history';
+import Search from 'lucide-react-native/icons/search';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { SEARCH_ENGINES } from '../../constants/searchEngines';
+import { useDistractingDomains, useSetting } from '../../hooks/usePreferences';
+import { useServices } from '../../hooks/useServices';
+import { layout } from '../../theme/layout';
+import { SPACING } from '../../theme/tokens';
+import { abbreviateUrl, getAddressSuggestions, type AddressSuggestion } from '../../utils/addressSuggestions';
+import { getHost, parseTypedAddress } from '../../utils/url';
+import { Badge } from '../Badge';
+import { HelpText } from '../HelpText';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
+import { RowGroup } from '../RowGroup';
+import { Section } from '../Section';
+
+interface AddressSuggestionsProps {
+    query: string;
+    onSubmitQuery(): void;
+    onClose(): void;
+}
+
+const SOURCE_MARKERS = {
+    tab: <Badge label="Open tab" color="accent" />,
+    bookmark: <Icon icon={Bookmark} size={16} color="textSecondary" />,
+    visited: <Icon icon={History} size={16} color="textSecondary" />,
+};
+
+export function AddressSuggestions({ query, onSubmitQuery, onClose }: AddressSuggestionsProps) {
+    const { browser, tabs, bookmarks, visitedPages } = useServices();
+    const engineName = SEARCH_ENGINES[useSetting('searchEngine')].name;
+    const browserState = useStore(tabs.store);
+    const isAddress = parseTypedAddress(query) !== null;
+    const suggestions = getAddressSuggestions(query, {
+        otherTabs: browserState.tabs.filter(tab => tab.id !== browserState.activeTabId),
+        bookmarks: useStore(bookmarks.store).value,
+        visitedPages: useStore(visitedPages.store).value,
+        distractingDomains: useDistractingDomains(),
+    });
+
+    function openSuggestion(suggestion: AddressSuggestion) {
+        onClose();
+        if (suggestion.source === 'tab') {
+            tabs.selectTab(suggestion.tabId);
+        } else {
+            browser.openUrl(suggestion.url);
+        }
+    }
+
+    return (
+        <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={[layout.pageColumn, styles.content]}>
+            {query !== '' && (
+                <RowGroup>
+                    <Row
+                        icon={isAddress ? Globe : Search}
+                        title={query}
+                        description={isAddress ? 'Open this address' : `Search with ${engineName}`}
+                        isTruncated
+                        onPress={onSubmitQuery}
+                    />
+                </RowGroup>
+            )}
+            {suggestions.length > 0 && (
+                <Section title="From this phone">
+                    <RowGroup>
+                        {suggestions.map(suggestion => (
+                            <Row
+                                key={suggestion.url}
+                                host={getHost(suggestion.url) ?? ''}
+                                title={suggestion.title || abbreviateUrl(suggestion.url)}
+                                description={abbreviateUrl(suggestion.url)}
+                                trailing={SOURCE_MARKERS[suggestion.source]}
+                                onPress={() => openSuggestion(suggestion)}
+                            />
+                        ))}
+                    </RowGroup>
+                </Section>
+            )}
+            {query === '' && suggestions.length === 0 && (
+                <HelpText>
+                    Type a site, or words to search with {engineName}. Nothing is sent until you press Go.
+                </HelpText>
+            )}
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: SPACING.md },
+});

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '../../hooks/useColors';
+import { layout } from '../../theme/layout';
+import { PAGE_MARGIN, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { FadeInView } from '../FadeInView';
+
+interface BottomSheetProps {
+    closeLabel: string;
+    onClose(): void;
+    children: ReactNode;
+}
+
+const MAX_WIDTH = 480;
+const SLIDE_DISTANCE = 48;
+
+/** An overlay rather than a Modal, since iOS cannot open the share sheet while a Modal is closing. */
+export function BottomSheet({ closeLabel, onClose, children }: BottomSheetProps) {
+    const colors = useColors();
+    const insets = useSafeAreaInsets();
+    return (
+        <View
+            aria-modal
+            onAccessibilityEscape={onClose}
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}>
+            <Pressable role="button" aria-label={closeLabel} onPress={onClose} style={StyleSheet.absoluteFill} />
+            <View style={[styles.container, { paddingTop: insets.top + TOUCH_TARGET_SIZE }]}>
+                <FadeInView
+                    startOffset={SLIDE_DISTANCE}
+                    style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}>
+                    <ScrollView
+                        alwaysBounceVertical={false}
+                        contentContainerStyle={[
+                            layout.stack,
+                            styles.content,
+                            { paddingBottom: Math.max(insets.bottom, PAGE_MARGIN) },
+                        ]}>
+                        {children}
+                    </ScrollView>
+                </FadeInView>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        overflow: 'hidden',
+        pointerEvents: 'box-none',
+    },
+    sheet: {
+        width: '100%',
+        maxWidth: MAX_WIDTH,
+        flexShrink: 1,
+        overflow: 'hidden',
+        borderTopLeftRadius: SPACING.xxl,
+        borderTopRightRadius: SPACING.xxl,
+        borderTopWidth: 1,
+    },
+    content: { padding: PAGE_MARGIN },
+});

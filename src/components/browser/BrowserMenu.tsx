@@ -1,0 +1,130 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import ChartArea from 'lucide-react-native/icons/chart-area';
+import Library from 'lucide-react-native/icons/library';
+import Monitor from 'lucide-react-native/icons/monitor';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import TextSearch from 'lucide-react-native/icons/text-search';
+import Timer from 'lucide-react-native/icons/timer';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { MAX_TAB_COUNT } from '../../constants/limits';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDomainGrouping } from '../../hooks/useHistory';
+import { useServices } from '../../hooks/useServices';
+import { useActiveTab } from '../../hooks/useTabs';
+import { layout } from '../../theme/layout';
+import { hasLoadedPage } from '../../utils/tabs';
+import { getHost } from '../../utils/url';
+import { Row } from '../Row';
+import { RowGroup } from '../RowGroup';
+import { SettingSwitch } from '../settings/SettingSwitch';
+import { SiteRuleRows } from '../SiteRuleRows';
+import { SwitchRow } from '../SwitchRow';
+import { BottomSheet } from './BottomSheet';
+import { MenuTile } from './MenuTile';
+
+interface BrowserMenuProps {
+    onClose(): void;
+    onFind(): void;
+}
+
+export function BrowserMenu({ onClose, onFind }: BrowserMenuProps) {
+    const { browser, tabs, bookmarks, externalLinks, tracker } = useServices();
+    const navigation = useAppNavigation();
+    const { getReportDomain } = useDomainGrouping();
+    const { url, title, isDesktopSite } = useActiveTab(tab => tab);
+    const hasPage = useActiveTab(hasLoadedPage);
+    const canOpenTab = useStore(tabs.store, state => state.tabs.length < MAX_TAB_COUNT);
+    const isBookmarked = useStore(bookmarks.store, state => state.value.some(bookmark => bookmark.url === url));
+    const isTimerHidden = useStore(tracker.store, state => state.session.isTimerHidden);
+
+    function createClosingHandler(action: () => void) {
+        return () => {
+            onClose();
+            action();
+        };
+    }
+
+    function toggleBookmark() {
+        if (isBookmarked) {
+            bookmarks.removeBookmark(url);
+        } else {
+            bookmarks.addBookmark({ url, title });
+        }
+    }
+
+    function editLimit(formDomain: string) {
+        onClose();
+        navigation.navigate('DomainLimits', { formDomain });
+    }
+
+    return (
+        <BottomSheet closeLabel="Close" onClose={onClose}>
+            {hasPage && (
+                <>
+                    <View style={layout.wrapRow}>
+                        <MenuTile
+                            icon={isBookmarked ? BookmarkCheck : Bookmark}
+                            label={isBookmarked ? 'Bookmarked' : 'Bookmark'}
+                            accessibilityLabel={isBookmarked ? 'Remove bookmark' : 'Bookmark'}
+                            isActive={isBookmarked}
+                            onPress={createClosingHandler(toggleBookmark)}
+                        />
+                        <MenuTile
+                            icon={Share}
+                            label="Share"
+                            onPress={createClosingHandler(() => externalLinks.shareUrl(url))}
+                        />
+                        <MenuTile icon={TextSearch} label="Find in page" onPress={onFind} />
+                    </View>
+                    <SiteRuleRows domain={getReportDomain(getHost(url) ?? '')} onEditLimit={editLimit} />
+                </>
+            )}
+            <RowGroup>
+                {hasPage && (
+                    <SwitchRow
+                        icon={Monitor}
+                        title="Desktop site"
+                        isOn={isDesktopSite}
+                        onChange={createClosingHandler(() => browser.setDesktopSite(!isDesktopSite))}
+                    />
+                )}
+                <SettingSwitch name="grayscale" />
+                {isTimerHidden && (
+                    <Row
+                        icon={Timer}
+                        title="Show timer"
+                        trailing={null}
+                        onPress={createClosingHandler(() => tracker.setTimerHidden(false))}
+                    />
+                )}
+            </RowGroup>
+            <View style={layout.wrapRow}>
+                <MenuTile
+                    icon={Plus}
+                    label="New tab"
+                    isDisabled={!canOpenTab}
+                    onPress={createClosingHandler(tabs.openTab)}
+                />
+                <MenuTile
+                    icon={Library}
+                    label="Bookmarks"
+                    onPress={createClosingHandler(() => navigation.navigate('Bookmarks'))}
+                />
+                <MenuTile
+                    icon={ChartArea}
+                    label="History"
+                    onPress={createClosingHandler(() => navigation.navigate('History'))}
+                />
+                <MenuTile
+                    icon={Settings}
+                    label="Settings"
+                    onPress={createClosingHandler(() => navigation.navigate('Settings'))}
+                />
+            </View>
+        </BottomSheet>
+    );
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import {
+    GestureDetector,
+    useCompetingGestures,
+    useLongPressGesture,
+    useTapGesture,
+} from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { CORNER_LABELS } from '../../constants/labels';
+import { useCornerDrag } from '../../hooks/useCornerDrag';
+import { useSetting } from '../../hooks/usePreferences';
+import { useServices } from '../../hooks/useServices';
+import { SPACING } from '../../theme/tokens';
+import type { TimerCorner } from '../../types/settings';
+import { listOptions } from '../../utils/lists';
+import { TimerReadout } from './TimerReadout';
+
+const CORNER_OPTIONS = listOptions(CORNER_LABELS);
+const ACCESSIBILITY_ACTIONS = [
+    { name: 'activate' },
+    { name: 'hide', label: 'Hide timer' },
+    ...CORNER_OPTIONS.map(({ value, label }) => ({ name: value, label: `Move to ${label.toLowerCase()}` })),
+];
+
+export function FloatingTimer({ host }: { host: string }) {
+    const { device, preferences, tracker, snackbar } = useServices();
+    const [isExpanded, setExpanded] = useState(false);
+
+    function moveTimer(timerCorner: TimerCorner) {
+        device.haptics.playImpact();
+        preferences.settings.updateFields({ timerCorner });
+    }
+
+    function hideTimer() {
+        device.haptics.playImpact();
+        tracker.setTimerHidden(true);
+        snackbar.showMessage('Timer hidden for this session', () => tracker.setTimerHidden(false));
+    }
+
+    function toggleExpanded() {
+        setExpanded(wasExpanded => !wasExpanded);
+    }
+
+    function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
+        const cornerOption = CORNER_OPTIONS.find(({ value }) => value === actionName);
+        if (cornerOption) {
+            moveTimer(cornerOption.value);
+        } else if (actionName === 'hide') {
+            hideTimer();
+        } else {
+            toggleExpanded();
+        }
+    }
+
+    const drag = useCornerDrag(useSetting('timerCorner'), moveTimer);
+    const longPress = useLongPressGesture({ testID: 'timerLongPress', runOnJS: true, onActivate: hideTimer });
+    const tap = useTapGesture({ testID: 'timerTap', runOnJS: true, onActivate: toggleExpanded });
+    const gesture = useCompetingGestures(drag.gesture, longPress, tap);
+
+    return (
+        <View style={styles.area} onLayout={drag.handleAreaLayout}>
+            <Animated.View style={[styles.timer, drag.positionStyle]} onLayout={drag.handleItemLayout}>
+                <GestureDetector gesture={gesture}>
+                    <TimerReadout
+                        host={host}
+                        isExpanded={isExpanded}
+                        accessibilityActions={ACCESSIBILITY_ACTIONS}
+                        onAccessibilityAction={handleAccessibilityAction}
+                    />
+                </GestureDetector>
+            </Animated.View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    area: { position: 'absolute', inset: SPACING.md, pointerEvents: 'box-none' },
+    timer: { position: 'absolute' },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useServices } from '../../hooks/useServices';
+import { useActiveTab } from '../../hooks/useTabs';
+import { getDisplayUrl, hasLoadedPage } from '../../utils/tabs';
+import { getHost } from '../../utils/url';
+import { ErrorPage } from './ErrorPage';
+import { FloatingTimer } from './FloatingTimer';
+import { StartPage } from './StartPage';
+import { TabPage } from './TabPage';
+
+/** Every mounted page, with the start page, an error page or the timer for the active tab. */
+export function PageArea({ isRestricted }: { isRestricted: boolean }) {
+    const { tabs, tracker } = useServices();
+    const tabIds = useStore(
+        tabs.store,
+        useShallow(state => state.tabs.map(tab => tab.id)),
+    );
+    const isTimerHidden = useStore(tracker.store, state => state.session.isTimerHidden);
+    const { activeTabId, url, error, isLoaded } = useActiveTab(tab => ({
+        activeTabId: tab.id,
+        url: getDisplayUrl(tab),
+        error: tab.error,
+        isLoaded: hasLoadedPage(tab),
+    }));
+    const host = getHost(url);
+    const isPageVisible = host !== null && !error && !isRestricted;
+
+    return (
+        <View style={styles.area}>
+            {tabIds.map(tabId => (
+                <TabPage key={tabId} tabId={tabId} isVisible={isPageVisible && tabId === activeTabId} />
+            ))}
+            {host === null && <StartPage />}
+            {host !== null && error && <ErrorPage error={error} host={host} />}
+            {isPageVisible && isLoaded && !isTimerHidden && <FloatingTimer host={host} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    area: { flex: 1, overflow: 'hidden' },
+});

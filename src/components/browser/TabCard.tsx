@@ -1,0 +1,58 @@
+import House from 'lucide-react-native/icons/house';
+import Volume from 'lucide-react-native/icons/volume-2';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useColors } from '../../hooks/useColors';
+import { useServices } from '../../hooks/useServices';
+import { findExhaustedLimit } from '../../tracking/quota';
+import type { OpenTab } from '../../types/browser';
+import { getDisplayUrl } from '../../utils/tabs';
+import { getHost } from '../../utils/url';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { RowWithActions } from '../RowWithActions';
+
+interface TabCardProps {
+    tab: OpenTab;
+    isActive: boolean;
+    onSelect(): void;
+}
+
+export function TabCard({ tab, isActive, onSelect }: TabCardProps) {
+    const { tabs, tracker } = useServices();
+    const colors = useColors();
+    const host = getHost(getDisplayUrl(tab)) ?? undefined;
+    const isBlocked = useStore(
+        tracker.store,
+        ({ rules }) => findExhaustedLimit(rules.quotas, host ?? '') !== undefined,
+    );
+    const title = (!tab.error && tab.title) || host || 'Start page';
+    const states = [isActive && 'Current tab', tab.isAudible && 'Playing', isBlocked && 'Used up'];
+    return (
+        <Card style={[styles.card, isActive && { borderColor: colors.accent }]}>
+            <RowWithActions
+                host={host}
+                icon={host ? undefined : House}
+                title={title}
+                description={host ?? 'Nothing open yet'}
+                aria-valuetext={states.filter(Boolean).join(', ')}
+                trailing={
+                    isBlocked ? (
+                        <Badge label="Used up" color="danger" />
+                    ) : (
+                        tab.isAudible && <Icon icon={Volume} color="accent" />
+                    )
+                }
+                onPress={onSelect}>
+                <IconButton icon={X} label={`Close ${title}`} variant="subtle" onPress={() => tabs.closeTab(tab.id)} />
+            </RowWithActions>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { marginBottom: 10, paddingHorizontal: 0, paddingVertical: 5 },
+});

@@ -1,0 +1,61 @@
+import { memo, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useServices } from '../../hooks/useServices';
+import type { PageEvent, PageHandle } from '../../types/page';
+
+interface TabPageProps {
+    tabId: string;
+    isVisible: boolean;
+}
+
+export const TabPage = memo(function TabPage({ tabId, isVisible }: TabPageProps) {
+    const { device, tabs, pageEvents } = useServices();
+    const page = useStore(
+        tabs.store,
+        useShallow(state => {
+            const tab = state.tabs.find(({ id }) => id === tabId);
+            return (
+                tab && {
+                    request: tab.request,
+                    viewKey: tab.viewKey,
+                    config: tab.pageConfig,
+                    isDesktopSite: tab.isDesktopSite,
+                }
+            );
+        }),
+    );
+    const setHandle = useCallback((handle: PageHandle | null) => tabs.setPageHandle(tabId, handle), [tabs, tabId]);
+    const handleEvent = useCallback((event: PageEvent) => pageEvents.handleEvent(tabId, event), [pageEvents, tabId]);
+    const shouldAllowNavigation = useCallback(
+        (url: string) => pageEvents.shouldAllowNavigation(tabId, url),
+        [pageEvents, tabId],
+    );
+
+    if (!page?.request) {
+        return null;
+    }
+    return (
+        <View
+            collapsable={false}
+            aria-hidden={!isVisible}
+            style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}>
+            <device.PageView
+                key={page.viewKey}
+                ref={setHandle}
+                tabId={tabId}
+                request={page.request}
+                initialConfig={page.config}
+                isDesktopSite={page.isDesktopSite}
+                shouldAllowNavigation={shouldAllowNavigation}
+                onEvent={handleEvent}
+            />
+        </View>
+    );
+});
+
+const styles = StyleSheet.create({
+    // `display: 'none'` would destroy the web view on iOS.
+    hidden: { opacity: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,95 @@
+import { scaleLinear } from 'd3-scale';
+import { Fragment, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import Svg, { Line, Text } from 'react-native-svg';
+import { useColors } from '../../hooks/useColors';
+import { FONT_FAMILY, TEXT_STYLES } from '../../theme/typography';
+import { clampNumber } from '../../utils/numbers';
+import type { AxisLabel } from './dateAxis';
+import { getTimeTicks } from './timeAxis';
+
+export interface Plot {
+    width: number;
+    top: number;
+    getY(seconds: number): number;
+}
+
+interface ChartFrameProps {
+    /** What a screen reader says instead of the drawing. */
+    summary: string;
+    plotHeight: number;
+    maxSeconds: number;
+    labels: AxisLabel[];
+    /** Receives the finger's position across the plot, from 0 to 1, and null on release. */
+    onTouch(position: number | null): void;
+    renderPlot(plot: Plot): ReactNode;
+}
+
+const MARGIN = { top: 8, right: 38, bottom: 22 };
+const GRID_LINE_SPACING = 50;
+const LABEL_CHARACTER_WIDTH = 6.4;
+
+/** The axes, grid and touch handling that all charts share. The time axis starts at zero. */
+export function ChartFrame({ summary, plotHeight, maxSeconds, labels, onTouch, renderPlot }: ChartFrameProps) {
+    const colors = useColors();
+    const [frameWidth, setFrameWidth] = useState(0);
+    const width = frameWidth - MARGIN.right;
+    const height = MARGIN.top + plotHeight + MARGIN.bottom;
+    const ticks = getTimeTicks(maxSeconds, Math.max(1.5, plotHeight / GRID_LINE_SPACING));
+    const getY = scaleLinear([0, ticks.at(-1)?.seconds ?? 0], [MARGIN.top + plotHeight, MARGIN.top]);
+    const textProps = { fill: colors.textSecondary, fontFamily: FONT_FAMILY, fontSize: TEXT_STYLES.footnote.fontSize };
+
+    function handleTouch({ nativeEvent }: GestureResponderEvent) {
+        onTouch(clampNumber(nativeEvent.locationX / width, 0, 1));
+    }
+
+    function getLabelX({ position, text }: AxisLabel): number {
+        const halfWidth = (text.length * LABEL_CHARACTER_WIDTH) / 2;
+        return clampNumber(position * width, halfWidth, width - halfWidth);
+    }
+
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label={summary}
+            onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={handleTouch}
+            onResponderMove={handleTouch}
+            onResponderRelease={() => onTouch(null)}
+            onResponderTerminate={() => onTouch(null)}
+            style={{ height }}>
+            {width > 0 && (
+                <View style={styles.drawing}>
+                    <Svg width={frameWidth} height={height}>
+                        {ticks.map(({ seconds, label }) => (
+                            <Fragment key={seconds}>
+                                <Line x2={width} y1={getY(seconds)} y2={getY(seconds)} stroke={colors.border} />
+                                <Text {...textProps} x={frameWidth} y={getY(seconds) + 4} textAnchor="end">
+                                    {label}
+                                </Text>
+                            </Fragment>
+                        ))}
+                        {labels.map(label => (
+                            <Text
+                                key={label.text}
+                                {...textProps}
+                                x={getLabelX(label)}
+                                y={height - 4}
+                                textAnchor="middle">
+                                {label.text}
+                            </Text>
+                        ))}
+                        {renderPlot({ width, top: MARGIN.top, getY })}
+                    </Svg>
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    // Keeps `locationX` relative to the frame instead of the touched shape.
+    drawing: { position: 'absolute', pointerEvents: 'none', userSelect: 'none' },
+});

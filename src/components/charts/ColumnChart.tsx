@@ -1,0 +1,84 @@
+import { G, Line, Rect } from 'react-native-svg';
+import { useColors } from '../../hooks/useColors';
+import { sumValues } from '../../utils/numbers';
+import { ChartFrame, type Plot } from './ChartFrame';
+import type { AxisLabel } from './dateAxis';
+
+/** The stacked parts of one column, bottom first. */
+export type Column = { seconds: number; color: string }[];
+
+interface ColumnChartProps {
+    summary: string;
+    plotHeight: number;
+    columns: Column[];
+    labels: AxisLabel[];
+    limitSeconds?: number;
+    selectedIndex: number | null;
+    onSelect(index: number | null): void;
+}
+
+const COLUMN_WIDTH_RATIO = 0.68;
+const MIN_PART_HEIGHT = 1.5;
+const UNSELECTED_OPACITY = 0.4;
+
+const getColumnSeconds = (column: Column) => sumValues(column, part => part.seconds);
+
+export function ColumnChart({ columns, limitSeconds, selectedIndex, onSelect, ...frameProps }: ColumnChartProps) {
+    const colors = useColors();
+
+    function renderColumn(column: Column, index: number, { width, getY }: Plot) {
+        const step = width / columns.length;
+        const columnWidth = step * COLUMN_WIDTH_RATIO;
+        const x = index * step + (step - columnWidth) / 2;
+        return (
+            <G key={index} opacity={selectedIndex === null || selectedIndex === index ? 1 : UNSELECTED_OPACITY}>
+                {column.map(({ seconds, color }, partIndex) => {
+                    const bottom = getY(getColumnSeconds(column.slice(0, partIndex)));
+                    const height = Math.max(MIN_PART_HEIGHT, getY(0) - getY(seconds));
+                    return (
+                        seconds > 0 && (
+                            <Rect
+                                key={color}
+                                x={x}
+                                y={bottom - height}
+                                width={columnWidth}
+                                height={height}
+                                rx={Math.min(4, columnWidth / 4)}
+                                fill={color}
+                            />
+                        )
+                    );
+                })}
+            </G>
+        );
+    }
+
+    function renderPlot(plot: Plot) {
+        return (
+            <>
+                {columns.map((column, index) => renderColumn(column, index, plot))}
+                {limitSeconds !== undefined && (
+                    <Line
+                        x2={plot.width}
+                        y1={plot.getY(limitSeconds)}
+                        y2={plot.getY(limitSeconds)}
+                        stroke={colors.warningFill}
+                        strokeWidth={1.5}
+                        strokeDasharray={[4, 4]}
+                    />
+                )}
+            </>
+        );
+    }
+
+    return (
+        <ChartFrame
+            {...frameProps}
+            maxSeconds={Math.max(limitSeconds ?? 0, ...columns.map(getColumnSeconds))}
+            onTouch={position =>
+                onSelect(position === null ? null : Math.min(columns.length - 1, Math.floor(position * columns.length)))
+            }
+            renderPlot={renderPlot}
+        />
+    );
+}

@@ -1,0 +1,66 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../theme/layout';
+import { accumulateSeries, type RangeReport } from '../../tracking/reports/rangeReport';
+import { formatAxisDate, formatDuration, formatFullDate } from '../../utils/formatting';
+import { sumValues } from '../../utils/numbers';
+import { Card } from '../Card';
+import { StackedAreaChart } from '../charts/StackedAreaChart';
+import { SegmentedControl } from '../SegmentedControl';
+import { CardHeading } from './CardHeading';
+import { ChangeBadge } from './ChangeBadge';
+import { ChartHeadline } from './ChartHeadline';
+
+interface RangeChartCardProps {
+    title: string;
+    dates: string[];
+    report: RangeReport;
+}
+
+const MODE_OPTIONS = [
+    { value: true, label: 'Cumulative' },
+    { value: false, label: 'Per day' },
+];
+
+export function RangeChartCard({ title, dates, report }: RangeChartCardProps) {
+    const [isCumulative, setCumulative] = useState(true);
+    const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+    const series = useMemo(
+        () => (isCumulative ? report.series.map(accumulateSeries) : report.series),
+        [report, isCumulative],
+    );
+    const averageText = `${formatDuration(report.summary.seconds / dates.length)} a day`;
+
+    function getHeadline() {
+        const date = selectedIndex !== null && dates[selectedIndex];
+        if (!date) {
+            return { seconds: report.summary.seconds, caption: averageText };
+        }
+        const seconds = sumValues(series, ({ values }) => values[selectedIndex] ?? 0);
+        return { seconds, caption: isCumulative ? `In total by ${formatAxisDate(date)}` : formatFullDate(date) };
+    }
+
+    const seriesTexts = report.series.map(
+        ({ domain, values }) => `${domain ?? 'Other'} ${formatDuration(sumValues(values, value => value))}`,
+    );
+
+    return (
+        <Card style={layout.stack}>
+            <View>
+                <CardHeading
+                    title={title}
+                    badge={<ChangeBadge percentChange={report.percentChange} baseline={`prior ${dates.length} days`} />}
+                />
+                <ChartHeadline {...getHeadline()} />
+            </View>
+            <StackedAreaChart
+                summary={`Time over ${dates.length} days, ${averageText}. ${seriesTexts.join(', ')}.`}
+                dates={dates}
+                series={series}
+                selectedIndex={selectedIndex}
+                onSelect={setSelectedIndex}
+            />
+            <SegmentedControl options={MODE_OPTIONS} value={isCumulative} onChange={setCumulative} />
+        </Card>
+    );
+}

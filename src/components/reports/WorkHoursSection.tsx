@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useColors } from '../../hooks/useColors';
+import { useWorkHours } from '../../hooks/usePreferences';
+import { layout } from '../../theme/layout';
+import { SPACING } from '../../theme/tokens';
+import { CATEGORY_COLORS } from '../../theme/usageColors';
+import { getFocusRatio, getNeutralSeconds, type UsageSummary } from '../../tracking/reports/summary';
+import { formatDuration, formatWorkWindow } from '../../utils/formatting';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { RowGroup } from '../RowGroup';
+import { Section } from '../Section';
+import { SetWorkHoursRow } from '../SetupRows';
+import { FocusRing } from './FocusRing';
+
+export function WorkHoursSection({ summary }: { summary: UsageSummary }) {
+    const colors = useColors();
+    const navigation = useAppNavigation();
+    const workHours = useWorkHours();
+    if (!workHours.enabled) {
+        return (
+            <Section title="Work hours">
+                <RowGroup>
+                    <SetWorkHoursRow />
+                </RowGroup>
+            </Section>
+        );
+    }
+    const rows = [
+        { label: 'Focused', color: CATEGORY_COLORS.focus, value: formatDuration(summary.focusSeconds) },
+        { label: 'Distracted', color: CATEGORY_COLORS.distraction, value: formatDuration(summary.distractionSeconds) },
+        { label: 'Neutral', color: CATEGORY_COLORS.neutral, value: formatDuration(getNeutralSeconds(summary)) },
+    ];
+    return (
+        <Section
+            title={`Work hours · ${formatWorkWindow(workHours)}`}
+            action={{
+                label: 'Edit',
+                accessibilityLabel: 'Edit work hours',
+                onPress: () => navigation.navigate('WorkHours'),
+            }}>
+            <Card style={styles.card}>
+                <FocusRing focusRatio={getFocusRatio(summary)} isLarge />
+                <View style={styles.legend}>
+                    {rows.map(({ label, color, value }) => (
+                        <View key={label} accessible aria-label={`${label}, ${value}`} style={layout.spreadRow}>
+                            <View style={styles.category}>
+                                <View style={[styles.dot, { backgroundColor: colors[color] }]} />
+                                <AppText variant="caption" color="textSecondary">
+                                    {label}
+                                </AppText>
+                            </View>
+                            <AppText variant="caption" weight="600" isTabular>
+                                {value}
+                            </AppText>
+                        </View>
+                    ))}
+                </View>
+            </Card>
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+    legend: { flex: 1, gap: 10 },
+    category: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    dot: { width: 8, height: 8, borderRadius: 4 },
+});

@@ -1,0 +1,103 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../hooks/useServices';
+import type { ColorRole } from '../../theme/colors';
+import { layout } from '../../theme/layout';
+import { SPACING } from '../../theme/tokens';
+import { getUsageLevel, getUsedFraction, type UsageLevel } from '../../tracking/quota';
+import type { PendingLimitChange } from '../../types/settings';
+import type { Quota } from '../../types/usage';
+import { formatMinutes, formatQuotaStatus, formatQuotaUsage } from '../../utils/formatting';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Chip } from '../Chip';
+import { Icon } from '../Icon';
+import { QuotaBar } from '../QuotaBar';
+import { SiteAvatar } from '../SiteAvatar';
+import { Touchable } from '../Touchable';
+
+interface LimitRowProps {
+    quota: Quota;
+    onPress(): void;
+}
+
+const BADGE_COLORS: Record<UsageLevel, ColorRole> = { normal: 'accent', warning: 'warningText', exceeded: 'danger' };
+
+function formatPendingChange(change: PendingLimitChange): string {
+    if (change.kind === 'delete') {
+        return 'Deleted at midnight';
+    }
+    return change.enabled ? `${formatMinutes(change.dailyMinutes)} a day from midnight` : 'Switches off at midnight';
+}
+
+export function LimitRow({ quota, onPress }: LimitRowProps) {
+    const { domainLimits } = useServices();
+    const { limit } = quota;
+    const usageText = limit.enabled ? formatQuotaUsage(quota) : `${formatMinutes(limit.dailyMinutes)} a day`;
+    const statusText = limit.enabled ? formatQuotaStatus(quota) : 'Off';
+    const overrideText = limit.override && `Today only · back to ${formatMinutes(limit.dailyMinutes)} at midnight`;
+    return (
+        <>
+            <Touchable
+                aria-label={[limit.domain, usageText, statusText, overrideText].filter(Boolean).join(', ')}
+                onPress={onPress}
+                style={styles.row}>
+                <View style={layout.row}>
+                    <SiteAvatar host={limit.domain} size={36} />
+                    <View style={[layout.fill, layout.spreadRow]}>
+                        <View style={styles.texts}>
+                            <AppText weight="500" numberOfLines={1}>
+                                {limit.domain}
+                            </AppText>
+                            <AppText variant="caption" color="textSecondary">
+                                {usageText}
+                            </AppText>
+                        </View>
+                        <Badge
+                            label={statusText}
+                            color={
+                                limit.enabled ? BADGE_COLORS[getUsageLevel(getUsedFraction(quota))] : 'textSecondary'
+                            }
+                        />
+                    </View>
+                    <View style={styles.chevron}>
+                        <Icon icon={ChevronRight} color="textSecondary" />
+                    </View>
+                </View>
+                {limit.enabled && <QuotaBar quota={quota} />}
+                {overrideText !== null && (
+                    <AppText variant="caption" color="textSecondary">
+                        {overrideText}
+                    </AppText>
+                )}
+            </Touchable>
+            {limit.pendingChange && (
+                <View style={styles.pendingChange}>
+                    <Icon icon={CalendarClock} size={16} color="warningText" />
+                    <AppText variant="caption" color="warningText" style={layout.fill}>
+                        {formatPendingChange(limit.pendingChange)}
+                    </AppText>
+                    <Chip
+                        label="Cancel"
+                        accessibilityLabel={`Cancel the change to ${limit.domain}`}
+                        onPress={() => domainLimits.cancelPendingChange(limit)}
+                    />
+                </View>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { gap: 10, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+    chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
+    pendingChange: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.sm,
+        paddingHorizontal: SPACING.lg,
+        paddingBottom: SPACING.sm,
+    },
+});

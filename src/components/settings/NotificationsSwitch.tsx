@@ -1,0 +1,46 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useServices } from '../../hooks/useServices';
+import { SPACING } from '../../theme/tokens';
+import { Button } from '../Button';
+import { SwitchRow } from '../SwitchRow';
+
+const NORMAL_APPEARANCE = { icon: Bell, description: 'Reminders while Awhile is off screen' };
+const DENIED_APPEARANCE = {
+    icon: BellOff,
+    iconColor: 'warningText',
+    description: 'Off in phone settings. You’ll still get the sound and banner.',
+    descriptionColor: 'warningText',
+} as const;
+
+export function NotificationsSwitch() {
+    const { device, notifications, preferences } = useServices();
+    const { value: settings, isLoaded } = useStore(preferences.settings);
+    const isDenied = useStore(notifications.store).isPermissionDenied && settings.notificationsOn;
+    return (
+        <>
+            <SwitchRow
+                {...(isDenied ? DENIED_APPEARANCE : NORMAL_APPEARANCE)}
+                title="Notifications"
+                isOn={settings.notificationsOn}
+                isDisabled={!isLoaded}
+                onChange={notifications.setNotificationsEnabled}
+            />
+            {isDenied && (
+                <Button
+                    label="Open phone settings"
+                    variant="secondary"
+                    isCompact
+                    onPress={device.links.openAppSettings}
+                    style={styles.button}
+                />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+});

@@ -1,0 +1,47 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../../hooks/useServices';
+import { Dialog } from '../Dialog';
+import { SwitchRow } from '../SwitchRow';
+
+export function StrictModeSwitch() {
+    const { domainLimits, preferences } = useServices();
+    const { value: settings, isLoaded } = useStore(preferences.settings);
+    const [isConfirming, setConfirming] = useState(false);
+    const isExitPending = settings.strictModeExitRequestDate !== null;
+
+    function enableStrictMode() {
+        setConfirming(false);
+        domainLimits.setStrictModeEnabled(true);
+    }
+
+    return (
+        <>
+            <SwitchRow
+                icon={LockKeyhole}
+                iconColor={isExitPending ? 'warningText' : undefined}
+                title="Strict mode"
+                description={
+                    isExitPending
+                        ? 'Ends at midnight. Switch it back on to cancel.'
+                        : 'Looser limits wait until midnight'
+                }
+                descriptionColor={isExitPending ? 'warningText' : undefined}
+                isOn={settings.isStrictModeEnabled && !isExitPending}
+                isDisabled={!isLoaded}
+                onChange={settings.isStrictModeEnabled ? domainLimits.setStrictModeEnabled : setConfirming}
+            />
+            {isConfirming && (
+                <Dialog
+                    icon={LockKeyhole}
+                    title="Turn on strict mode?"
+                    message="Raising, switching off or deleting a domain limit will wait until midnight, and so will leaving strict mode. Lowering a limit still works at once."
+                    confirmLabel="Turn on"
+                    onConfirm={enableStrictMode}
+                    onCancel={() => setConfirming(false)}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,49 @@
+import { useStore } from 'zustand';
+import { findTightestQuota, getUsageLevel } from '../tracking/quota';
+import { isHostInDomain } from '../utils/domain';
+import { formatCount, formatDuration, formatQuotaStatus, formatTimer } from '../utils/formatting';
+import { sumValues } from '../utils/numbers';
+import { useDomainGrouping } from './useHistory';
+import { useSessionLimit } from './usePreferences';
+import { useServices } from './useServices';
+import { useQuotas, useTodayUsage } from './useTracker';
+
+export type TimerReading = ReturnType<typeof useTimerReading>;
+
+function formatSessionStatus(remainingSec: number): string {
+    if (remainingSec > 0) {
+        return `${formatDuration(remainingSec, Math.ceil)} until your reminder`;
+    }
+    return remainingSec > -60 ? 'You’re at your limit' : `${formatDuration(-remainingSec, Math.floor)} over your limit`;
+}
+
+/** Everything that the timer shows for `host`. Changes every second. */
+export function useTimerReading(host: string) {
+    const activeSec = useStore(useServices().tracker.store, state => Math.floor(state.session.activeSec));
+    const limitSec = useSessionLimit().minutes * 60;
+    const quota = findTightestQuota(useQuotas(), host);
+    const reportDomain = useDomainGrouping().getReportDomain(host);
+    const domain = quota?.limit.domain ?? reportDomain;
+    const todaySec = sumValues(useTodayUsage().totals, total =>
+        isHostInDomain(total.domain, domain) ? total.seconds : 0,
+    );
+    const todayText = `${formatDuration(todaySec, Math.floor)} today`;
+    const sessionText = formatSessionStatus(limitSec - activeSec);
+    // Whole minutes only, so that a screen reader is not interrupted every second.
+    const spokenParts = [
+        `Timer, ${formatCount(Math.floor(activeSec / 60), 'minute')}`,
+        sessionText,
+        `${domain}, ${todayText}`,
+    ];
+
+    return {
+        domain,
+        quota,
+        sessionFraction: activeSec / limitSec,
+        level: getUsageLevel(activeSec / limitSec),
+        clockText: formatTimer(activeSec),
+        sessionText,
+        todayText,
+        spokenText: [...spokenParts, ...(quota ? [formatQuotaStatus(quota)] : [])].join('. '),
+    };
+}

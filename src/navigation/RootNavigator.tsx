@@ -1,0 +1,86 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { BannerOverlay } from '../components/browser/BannerOverlay';
+import { useAppColorScheme, useColors } from '../hooks/useColors';
+import { useServices } from '../hooks/useServices';
+import { AboutScreen } from '../screens/AboutScreen';
+import { AppearanceScreen } from '../screens/AppearanceScreen';
+import { BlockedScreen } from '../screens/BlockedScreen';
+import { BookmarksScreen } from '../screens/BookmarksScreen';
+import { BrowserScreen } from '../screens/BrowserScreen';
+import { DashboardScreen } from '../screens/DashboardScreen';
+import { DistractingDomainsScreen } from '../screens/DistractingDomainsScreen';
+import { DomainLimitsScreen } from '../screens/DomainLimitsScreen';
+import { DomainScreen } from '../screens/DomainScreen';
+import { GrayscaleScreen } from '../screens/GrayscaleScreen';
+import { HistoryScreen } from '../screens/HistoryScreen';
+import { InterstitialScreen } from '../screens/InterstitialScreen';
+import { SearchEngineScreen } from '../screens/SearchEngineScreen';
+import { SessionLimitScreen } from '../screens/SessionLimitScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SetupScreen } from '../screens/SetupScreen';
+import { TabsScreen } from '../screens/TabsScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { WorkHoursScreen } from '../screens/WorkHoursScreen';
+import type { RouteParams } from '../types/navigation';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+    headerShown: false,
+    // On Android a normal push detaches the web view, which then holds its messages and hides its page.
+    presentation: Platform.OS === 'android' ? 'transparentModal' : 'card',
+};
+
+// These cover the page at once, and close only when their restriction ends.
+const RESTRICTION_OPTIONS: NativeStackNavigationOptions = { animation: 'none', gestureEnabled: false };
+
+export function RootNavigator() {
+    const { preferences, incomingLinks } = useServices();
+    const navigationRef = useNavigationContainerRef<RouteParams>();
+    const { background } = useColors();
+    const baseTheme = useAppColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+    const animation = useReducedMotion() ? 'none' : 'default';
+    const isWelcomeDue = useStore(preferences.settings, ({ value, isLoaded }) => isLoaded && !value.isWelcomeCompleted);
+
+    useEffect(() => {
+        const showBrowser = () => navigationRef.navigate('Browser', undefined, { pop: true });
+        return isWelcomeDue ? undefined : incomingLinks.store.subscribe(showBrowser);
+    }, [incomingLinks, navigationRef, isWelcomeDue]);
+
+    return (
+        <NavigationContainer ref={navigationRef} theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+            <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
+                {isWelcomeDue ? (
+                    <>
+                        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+                        <Stack.Screen name="Setup" component={SetupScreen} />
+                    </>
+                ) : (
+                    <Stack.Screen name="Browser" component={BrowserScreen} />
+                )}
+                <Stack.Screen name="Blocked" component={BlockedScreen} options={RESTRICTION_OPTIONS} />
+                <Stack.Screen name="Interstitial" component={InterstitialScreen} options={RESTRICTION_OPTIONS} />
+                <Stack.Screen name="Tabs" component={TabsScreen} />
+                <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
+                <Stack.Screen name="Dashboard" component={DashboardScreen} />
+                <Stack.Screen name="History" component={HistoryScreen} />
+                <Stack.Screen name="Domain" component={DomainScreen} />
+                <Stack.Screen name="Settings" component={SettingsScreen} />
+                <Stack.Screen name="SessionLimit" component={SessionLimitScreen} />
+                <Stack.Screen name="DomainLimits" component={DomainLimitsScreen} />
+                <Stack.Screen name="WorkHours" component={WorkHoursScreen} />
+                <Stack.Screen name="DistractingDomains" component={DistractingDomainsScreen} />
+                <Stack.Screen name="Grayscale" component={GrayscaleScreen} />
+                <Stack.Screen name="SearchEngine" component={SearchEngineScreen} />
+                <Stack.Screen name="Appearance" component={AppearanceScreen} />
+                <Stack.Screen name="About" component={AboutScreen} />
+            </Stack.Navigator>
+            <BannerOverlay onOpenDashboard={() => navigationRef.navigate('Dashboard', undefined, { pop: true })} />
+        </NavigationContainer>
+    );
+}

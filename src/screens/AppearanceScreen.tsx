@@ -1,0 +1,56 @@
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
+import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import { useStore } from 'zustand';
+import { HelpText } from '../components/HelpText';
+import { RadioRow } from '../components/RadioRow';
+import { RowGroup } from '../components/RowGroup';
+import { ScrollContent } from '../components/ScrollContent';
+import { Section } from '../components/Section';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { AccentPicker } from '../components/settings/AccentPicker';
+import { EditorFrame } from '../components/settings/EditorFrame';
+import { ACCENT_LABELS, CORNER_LABELS, THEME_MODE_LABELS } from '../constants/labels';
+import { useServices } from '../hooks/useServices';
+import { listOptions } from '../utils/lists';
+
+const CORNER_ICONS = { tl: ArrowUpLeft, tr: ArrowUpRight, bl: ArrowDownLeft, br: ArrowDownRight };
+
+export function AppearanceScreen() {
+    const store = useServices().preferences.settings;
+    const settings = useStore(store).value;
+    return (
+        <EditorFrame store={store} title="Appearance" subtitle="Theme, color and timer">
+            <ScrollContent>
+                <Section title="Theme" isFirst>
+                    <SegmentedControl
+                        options={listOptions(THEME_MODE_LABELS)}
+                        value={settings.themeMode}
+                        onChange={themeMode => store.updateFields({ themeMode })}
+                    />
+                </Section>
+                <Section title={`Color · ${ACCENT_LABELS[settings.accentColor]}`}>
+                    <AccentPicker
+                        accentColor={settings.accentColor}
+                        onChange={accentColor => store.updateFields({ accentColor })}
+                    />
+                </Section>
+                <Section title="Timer corner">
+                    <RowGroup>
+                        {listOptions(CORNER_LABELS).map(({ value, label }) => (
+                            <RadioRow
+                                key={value}
+                                icon={CORNER_ICONS[value]}
+                                title={label}
+                                isSelected={value === settings.timerCorner}
+                                onPress={() => store.updateFields({ timerCorner: value })}
+                            />
+                        ))}
+                    </RowGroup>
+                </Section>
+                <HelpText>You can also drag the timer, or hold it to hide it for the session.</HelpText>
+            </ScrollContent>
+        </EditorFrame>
+    );
+}

@@ -1,0 +1,63 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { Platform, View } from 'react-native';
+import { AddressEditor } from '../components/browser/AddressEditor';
+import { BrowserMenu } from '../components/browser/BrowserMenu';
+import { ExternalLinkDialog } from '../components/browser/ExternalLinkDialog';
+import { FindBar } from '../components/browser/FindBar';
+import { PageArea } from '../components/browser/PageArea';
+import { Toolbar } from '../components/browser/Toolbar';
+import { ScreenBackground } from '../components/ScreenBackground';
+import { Snackbar } from '../components/Snackbar';
+import { useRestrictionRoute } from '../hooks/useRestrictionRoute';
+import { useServices } from '../hooks/useServices';
+import { useSystemBack } from '../hooks/useSystemBack';
+import { layout } from '../theme/layout';
+
+type Panel = 'address' | 'menu' | 'find';
+
+export function BrowserScreen() {
+    const { browser, tabs, incomingLinks } = useServices();
+    const restriction = useRestrictionRoute();
+    const [panel, setPanel] = useState<Panel | null>(null);
+    const closePanel = useCallback(() => setPanel(null), []);
+
+    useFocusEffect(
+        useCallback(() => {
+            tabs.setBrowserFocused(true);
+            return () => {
+                tabs.setBrowserFocused(false);
+                closePanel();
+            };
+        }, [tabs, closePanel]),
+    );
+    useEffect(() => tabs.unmountAllPages, [tabs]);
+    useEffect(() => incomingLinks.store.subscribe(closePanel), [incomingLinks, closePanel]);
+    useSystemBack(() => {
+        closePanel();
+        return panel !== null || browser.goBack();
+    });
+
+    return (
+        <View style={layout.fill}>
+            {/* On iOS the web view moves its own content above the keyboard. */}
+            <ScreenBackground shouldAvoidKeyboard={Platform.OS === 'android' || panel !== null}>
+                <View style={layout.fill}>
+                    <View aria-hidden={panel === 'address' || panel === 'menu'} style={layout.fill}>
+                        <View style={layout.fill}>
+                            <PageArea isRestricted={restriction !== null} />
+                            <Snackbar />
+                        </View>
+                        {panel === 'find' && <FindBar onClose={closePanel} />}
+                        {(panel === null || panel === 'menu') && (
+                            <Toolbar onEditAddress={() => setPanel('address')} onOpenMenu={() => setPanel('menu')} />
+                        )}
+                    </View>
+                    {panel === 'address' && <AddressEditor onClose={closePanel} />}
+                </View>
+            </ScreenBackground>
+            {panel === 'menu' && <BrowserMenu onClose={closePanel} onFind={() => setPanel('find')} />}
+            <ExternalLinkDialog />
+        </View>
+    );
+}

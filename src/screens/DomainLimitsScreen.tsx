@@ -1,0 +1,70 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { GroupedList } from '../components/GroupedList';
+import { IconBox } from '../components/IconBox';
+import { IconButton } from '../components/IconButton';
+import { PromptCard } from '../components/PromptCard';
+import { EditorFrame } from '../components/settings/EditorFrame';
+import { LimitDialog } from '../components/settings/LimitDialog';
+import { LimitRow } from '../components/settings/LimitRow';
+import { SiteChips } from '../components/settings/SiteChips';
+import { SuggestedLimits } from '../components/settings/SuggestedLimits';
+import { POPULAR_SITES } from '../constants/popularSites';
+import { useDomainLimits, useSetting } from '../hooks/usePreferences';
+import { useServices } from '../hooks/useServices';
+import { useQuotas } from '../hooks/useTracker';
+import type { ScreenProps } from '../types/navigation';
+import { createDomainSet } from '../utils/domain';
+
+export function DomainLimitsScreen({ route }: ScreenProps<'DomainLimits'>) {
+    const { preferences } = useServices();
+    const limits = useDomainLimits();
+    const quotas = useQuotas();
+    const isStrictModeEnabled = useSetting('isStrictModeEnabled');
+    // Null while the form is closed, and empty for a blank form.
+    const [formDomain, setFormDomain] = useState(route.params?.formDomain ?? null);
+    const limitedDomains = createDomainSet(limits);
+    const openBlankForm = () => setFormDomain('');
+
+    const emptyState = (
+        <PromptCard
+            illustration={<IconBox icon={Hourglass} size={40} color="accent" />}
+            title="No limits yet"
+            message="Give a site its minutes for the day. When they’re used up, it closes until midnight."
+            button={{ label: 'Limit a site', onPress: openBlankForm }}
+        />
+    );
+
+    return (
+        <EditorFrame
+            store={preferences.domainLimits}
+            title="Domain limits"
+            subtitle={isStrictModeEnabled ? 'Strict mode is on' : 'Reset every day at midnight'}
+            action={<IconButton icon={Plus} label="Add a limit" variant="primary" onPress={openBlankForm} />}>
+            <GroupedList
+                items={quotas}
+                getKey={quota => quota.limit.id}
+                renderRow={quota => <LimitRow quota={quota} onPress={() => setFormDomain(quota.limit.domain)} />}
+                header={limits.length === 0 && emptyState}
+                footer={
+                    <>
+                        <SuggestedLimits limitedDomains={limitedDomains} />
+                        <SiteChips
+                            title="Popular"
+                            sites={POPULAR_SITES.filter(({ domain }) => !limitedDomains.has(domain))}
+                            onAdd={setFormDomain}
+                        />
+                    </>
+                }
+            />
+            {formDomain !== null && (
+                <LimitDialog
+                    limit={limits.find(limit => limit.domain === formDomain)}
+                    initialDomain={formDomain}
+                    onClose={() => setFormDomain(null)}
+                />
+            )}
+        </EditorFrame>
+    );
+}

@@ -1,0 +1,105 @@
+import Magnet from 'lucide-react-native/icons/magnet';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { GroupedList } from '../components/GroupedList';
+import { IconBox } from '../components/IconBox';
+import { MetricTiles } from '../components/MetricTiles';
+import { OptionChips } from '../components/OptionChips';
+import { PromptCard } from '../components/PromptCard';
+import { HistoryLoadCard } from '../components/reports/HistoryLoadCard';
+import { NoUsageCard } from '../components/reports/NoUsageCard';
+import { RangeChartCard } from '../components/reports/RangeChartCard';
+import { RankedDomainRow } from '../components/reports/RankedDomainRow';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { Section } from '../components/Section';
+import { RANGE_OPTIONS } from '../constants/reports';
+import { useHistoryPrefetch, useRangeReport } from '../hooks/useReports';
+import { layout } from '../theme/layout';
+import type { DomainUsage } from '../tracking/reports/domainRanking';
+import { getFocusRatio, getWorkSeconds, type UsageSummary } from '../tracking/reports/summary';
+import type { ReportRange, ScreenProps } from '../types/navigation';
+import { formatCompactDuration, formatDateRange, formatDuration, formatRatio, formatShare } from '../utils/formatting';
+
+function getFocusMetrics(summary: UsageSummary) {
+    return [
+        { label: 'Focus', value: formatRatio(getFocusRatio(summary)) },
+        { label: 'Focused', value: formatCompactDuration(summary.focusSeconds) },
+        { label: 'Distracted', value: formatCompactDuration(summary.distractionSeconds) },
+    ];
+}
+
+export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
+    const [range, setRange] = useState<ReportRange>('week');
+    const [isDistractingOnly, setDistractingOnly] = useState(false);
+    const { dates, report, loadStatus } = useRangeReport(range, isDistractingOnly);
+    const domains = report?.domains ?? [];
+    useHistoryPrefetch();
+
+    function renderOverview() {
+        if (!report) {
+            return <HistoryLoadCard {...loadStatus} />;
+        }
+        if (domains.length > 0) {
+            const hasFocusMetrics = !isDistractingOnly && getWorkSeconds(report.summary) > 0;
+            return (
+                <>
+                    <RangeChartCard title={isDistractingOnly ? 'Distracting' : 'Total'} dates={dates} report={report} />
+                    {hasFocusMetrics && <MetricTiles metrics={getFocusMetrics(report.summary)} />}
+                </>
+            );
+        }
+        if (isDistractingOnly) {
+            return (
+                <PromptCard
+                    illustration={<IconBox icon={Magnet} size={40} color="accent" />}
+                    title="No time on distracting sites"
+                    message="Sites that you mark as distracting are ranked here."
+                    button={{ label: 'Choose sites', onPress: () => navigation.navigate('DistractingDomains') }}
+                />
+            );
+        }
+        return (
+            <NoUsageCard
+                title="Nothing in this range"
+                message="Awhile keeps six months of your browsing time, site by site."
+            />
+        );
+    }
+
+    function renderRow(usage: DomainUsage, rank: number) {
+        return (
+            <RankedDomainRow
+                usage={usage}
+                rank={rank}
+                topSeconds={domains[0]?.seconds ?? 0}
+                share={formatShare(usage.seconds, report?.summary.seconds ?? 0)}
+                note={isDistractingOnly ? `${formatDuration(getWorkSeconds(usage))} in work hours` : undefined}
+                onPress={() => navigation.navigate('Domain', { domain: usage.domain, range })}
+            />
+        );
+    }
+
+    const header = (
+        <>
+            <View style={layout.tightStack}>
+                <OptionChips options={RANGE_OPTIONS} value={range} onChange={setRange} />
+                {renderOverview()}
+            </View>
+            {(domains.length > 0 || isDistractingOnly) && (
+                <Section
+                    title={isDistractingOnly ? 'Distracting sites' : 'Sites'}
+                    action={{
+                        label: isDistractingOnly ? 'Show all' : 'Distracting only',
+                        onPress: () => setDistractingOnly(!isDistractingOnly),
+                    }}
+                />
+            )}
+        </>
+    );
+
+    return (
+        <ScreenFrame title="History" subtitle={formatDateRange(dates)}>
+            <GroupedList items={domains} getKey={usage => usage.domain} renderRow={renderRow} header={header} />
+        </ScreenFrame>
+    );
+}

@@ -1,0 +1,54 @@
+import { AppText } from '../components/AppText';
+import { CountdownRings } from '../components/browser/CountdownRings';
+import { RestrictionLayout } from '../components/browser/RestrictionLayout';
+import { Button } from '../components/Button';
+import { ScreenBackground } from '../components/ScreenBackground';
+import { useCountdown } from '../hooks/useCountdown';
+import { useRestrictionRoute } from '../hooks/useRestrictionRoute';
+import { useServices } from '../hooks/useServices';
+import { useActiveTab } from '../hooks/useTabs';
+import { useQuotas, useTodayUsage } from '../hooks/useTracker';
+import { layout } from '../theme/layout';
+import { findTightestQuota } from '../tracking/quota';
+import { countOpens } from '../tracking/reports/todayReport';
+import { formatCount, formatRemainingTime } from '../utils/formatting';
+import { getHost } from '../utils/url';
+
+const INTERSTITIAL_DELAY_SEC = 5;
+
+function Interstitial({ domain }: { domain: string }) {
+    const { restrictions } = useServices();
+    const remainingSec = useCountdown(INTERSTITIAL_DELAY_SEC);
+    const host = useActiveTab(tab => getHost(tab.attemptedUrl ?? tab.url));
+    const quota = findTightestQuota(useQuotas(), host ?? domain);
+    const openCount = countOpens(useTodayUsage().segments, domain);
+    return (
+        <RestrictionLayout
+            illustration={<CountdownRings progress={1 - remainingSec / INTERSTITIAL_DELAY_SEC} />}
+            metrics={[
+                { label: 'Opened today', value: openCount === 0 ? 'Not yet' : formatCount(openCount, 'time') },
+                { label: 'Left today', value: quota ? formatRemainingTime(quota) : 'No limit' },
+            ]}
+            primaryButton={<Button label="Not now" onPress={restrictions.leaveRestrictedSite} />}
+            secondaryButton={
+                <Button
+                    label={remainingSec > 0 ? `Continue in ${remainingSec}` : 'Continue'}
+                    variant="secondary"
+                    isDisabled={remainingSec > 0}
+                    onPress={restrictions.continueToSite}
+                />
+            }>
+            <AppText role="heading" variant="display" style={layout.centeredText}>
+                Take a breath
+            </AppText>
+            <AppText variant="headline" weight="400" color="textSecondary" style={layout.centeredText}>
+                Still want to open {domain}?
+            </AppText>
+        </RestrictionLayout>
+    );
+}
+
+export function InterstitialScreen() {
+    const restriction = useRestrictionRoute();
+    return restriction ? <Interstitial key={restriction.domain} domain={restriction.domain} /> : <ScreenBackground />;
+}

@@ -1,0 +1,50 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useStore } from 'zustand';
+import { TabCard } from '../components/browser/TabCard';
+import { HelpText } from '../components/HelpText';
+import { IconButton } from '../components/IconButton';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { ScreenList } from '../components/ScreenList';
+import { MAX_TAB_COUNT } from '../constants/limits';
+import { useServices } from '../hooks/useServices';
+import type { ScreenProps } from '../types/navigation';
+
+export function TabsScreen({ navigation }: ScreenProps<'Tabs'>) {
+    const { store, openTab, selectTab } = useServices().tabs;
+    const { tabs, activeTabId } = useStore(store);
+    const isAtMaximum = tabs.length >= MAX_TAB_COUNT;
+
+    function showNewTab() {
+        openTab();
+        navigation.goBack();
+    }
+
+    function showTab(tabId: string) {
+        selectTab(tabId);
+        navigation.goBack();
+    }
+
+    return (
+        <ScreenFrame
+            title="Tabs"
+            subtitle={`${tabs.length} of ${MAX_TAB_COUNT} open`}
+            action={
+                <IconButton
+                    icon={Plus}
+                    label="New tab"
+                    variant="primary"
+                    isDisabled={isAtMaximum}
+                    onPress={showNewTab}
+                />
+            }>
+            <ScreenList
+                items={tabs}
+                getKey={tab => tab.id}
+                renderRow={tab => (
+                    <TabCard tab={tab} isActive={tab.id === activeTabId} onSelect={() => showTab(tab.id)} />
+                )}
+                footer={isAtMaximum && <HelpText>Close a tab to open another.</HelpText>}
+            />
+        </ScreenFrame>
+    );
+}

@@ -1,0 +1,56 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Timer from 'lucide-react-native/icons/timer';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { DecisionLayout } from '../components/DecisionLayout';
+import { HelpText } from '../components/HelpText';
+import { Logo } from '../components/Logo';
+import { Row } from '../components/Row';
+import { RowGroup } from '../components/RowGroup';
+import { ScreenBackground } from '../components/ScreenBackground';
+import { useServices } from '../hooks/useServices';
+import { layout } from '../theme/layout';
+import { SPACING } from '../theme/tokens';
+import type { ScreenProps } from '../types/navigation';
+
+const HIGHLIGHTS = [
+    { icon: Timer, title: 'See time pass', description: 'A small timer floats over every page' },
+    { icon: Hourglass, title: 'Give each site a limit', description: 'It closes when the time is used up' },
+    { icon: ShieldCheck, title: 'Yours alone', description: 'No account. Your usage stays on this phone' },
+];
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+    const { setup } = useServices();
+    return (
+        <ScreenBackground>
+            <DecisionLayout
+                contentStyle={styles.content}
+                primaryButton={<Button label="Choose my limits" onPress={() => navigation.navigate('Setup')} />}
+                secondaryButton={<Button label="Just browse" variant="plain" onPress={setup.skipSetup} />}>
+                <Logo size={72} />
+                <View style={layout.stack}>
+                    <AppText role="heading" variant="display">
+                        {'Browse awhile.\nThen get on with your\u00a0day.'}
+                    </AppText>
+                    <AppText variant="headline" weight="400" color="textSecondary">
+                        {'Every site stays open to you.\nYou decide for how long.'}
+                    </AppText>
+                </View>
+                <View>
+                    <RowGroup>
+                        {HIGHLIGHTS.map(highlight => (
+                            <Row key={highlight.title} {...highlight} iconColor="accent" />
+                        ))}
+                    </RowGroup>
+                    <HelpText>Only time in Awhile is measured, not time in other apps or browsers.</HelpText>
+                </View>
+            </DecisionLayout>
+        </ScreenBackground>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { justifyContent: 'center', gap: SPACING.xxl, paddingTop: SPACING.lg },
+});

@@ -1,0 +1,33 @@
+import type { DistractingDomainService } from './distractingDomains';
+import type { DomainLimitService } from './domainLimits';
+import type { Preferences } from './preferences';
+
+interface Dependencies {
+    preferences: Preferences;
+    domainLimits: DomainLimitService;
+    distractingDomains: DistractingDomainService;
+}
+
+interface SetupChoices {
+    domains: string[];
+    dailyMinutes: number;
+    sessionMinutes: number;
+}
+
+/** The two ways to finish Welcome. */
+export function createSetup({ preferences, domainLimits, distractingDomains }: Dependencies) {
+    function markWelcomeCompleted() {
+        preferences.settings.updateFields({ isWelcomeCompleted: true });
+    }
+
+    function completeSetup({ domains, dailyMinutes, sessionMinutes }: SetupChoices) {
+        for (const domain of domains) {
+            domainLimits.addLimit(domain, dailyMinutes);
+            distractingDomains.addDomain(domain);
+        }
+        preferences.sessionLimit.updateFields({ minutes: sessionMinutes });
+        markWelcomeCompleted();
+    }
+
+    return { completeSetup, skipSetup: markWelcomeCompleted };
+}
