@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { App } from '../../App';
+import { ServicesContext } from '../../src/context/ServicesContext';
 import type { PreviewApi } from '../previewApi';
 import type { PreviewState } from '../previewState';
 import { isScreenFramed, subscribeToFraming } from '../screenLayout';
@@ -18,15 +19,15 @@ export function Preview({ store, api }: PreviewProps) {
     const isFramed = useSyncExternalStore(subscribeToFraming, isScreenFramed);
 
     return (
-        <>
+        <ServicesContext value={services}>
             <div className="screen" data-testid="phone-screen" inert={conditions.isLocked}>
                 <App key={instanceId} services={services} />
             </div>
             <div className="screen screen-overlay">
                 {conditions.isLocked && <LockScreen device={device} onUnlock={() => api.setForeground(true)} />}
-                {isFramed && <SystemBars services={services} conditions={conditions} />}
+                {isFramed && <SystemBars conditions={conditions} />}
             </div>
             {isFramed && <ControlPanel api={api} conditions={conditions} eventLog={eventLog} />}
-        </>
+        </ServicesContext>
     );
 }
