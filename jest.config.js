@@ -19,7 +19,12 @@ function createProject(platform, testPathIgnorePatterns) {
         testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
         testPathIgnorePatterns,
         resolver: 'react-native-reanimated/jest/resolver',
-        setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup', './jest.setup.js'],
+        setupFiles: [
+            'react-native-gesture-handler/jestSetup',
+            '@shopify/flash-list/jestSetup',
+            './jest.setup.js',
+            './test/webViewMock.ts',
+        ],
         transform: { '\\.mjs$': 'babel-jest' },
         transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
     };

@@ -2,7 +2,6 @@
  * Plays the native engine beneath react-native-webview's JavaScript, with the callback sequences of `Platform.OS`.
  * Each function first applies the source changes and view commands that the app has issued.
  */
-import './webViewMock';
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import type { PageCommand, PageConfig, PageMessage } from '../src/types/page';
@@ -34,7 +33,7 @@ function getView({ tabId }: Target): FakeWebView {
     const nativeId = tabId ?? getDefaultTabId();
     const view = findMountedView(nativeId);
     if (!view) {
-        throw new Error(`No fake web view has tabId ${nativeId}. If it is mounted, import test/webViewMock earlier.`);
+        throw new Error(`No fake web view has tabId ${nativeId}`);
     }
     return view;
 }

@@ -1,4 +1,3 @@
-import './webViewMock';
 import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';

@@ -3,6 +3,3 @@ jest.mock('react-native-webview/src/RNCWebViewNativeComponent', () => {
     const { NativeWebView, VIEW_COMMANDS } = jest.requireActual('./webViewNative');
     return { __esModule: true, default: NativeWebView, Commands: VIEW_COMMANDS };
 });
-
-// Metro bundles the package's "react-native" entry point, whereas Jest would resolve its precompiled "main".
-jest.mock('react-native-webview', () => jest.requireActual('react-native-webview/src'));

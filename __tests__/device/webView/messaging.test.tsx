@@ -1,4 +1,3 @@
-import '../../../test/webViewMock';
 import { render } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { View } from 'react-native';

@@ -1,0 +1,55 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { App } from '../App';
+import { applySettings } from '../dev/applySettings';
+import { PhonePageView } from '../src/device/webView/PhonePageView';
+import { createServices } from '../src/state/createServices';
+import { createFakeDevice, flushPromises, getRestartOptions } from './fakeDevice';
+import { setViewCommandsHeld } from './webViewEngine';
+
+/** Lets pending storage calls finish, and renders their results. */
+export function flushUpdates() {
+    return act(flushPromises);
+}
+
+function createTestServices({ deviceOverrides = {}, ...deviceOptions }) {
+    return createServices({ ...createFakeDevice(deviceOptions), PageView: PhonePageView, ...deviceOverrides });
+}
+
+async function renderServices(services) {
+    const { device } = services;
+    render(<App services={services} />);
+    await flushUpdates();
+
+    return {
+        services,
+        device,
+        advanceClock: durationMs => act(() => device.clock.advanceTime(durationMs)),
+        applySettings: input => act(() => applySettings(services, input)),
+        /** In the background, Android also holds its view commands. */
+        setForeground(isForeground) {
+            setViewCommandsHeld(!isForeground);
+            act(() => device.lifecycle.setState(isForeground ? 'active' : 'background'));
+            return flushUpdates();
+        },
+        /** Kills the app once its started writes have finished, and launches it on the same stored data. */
+        async restartApp(options = {}) {
+            await flushUpdates();
+            const restartOptions = getRestartOptions(device);
+            screen.unmount();
+            return launchApp({ ...restartOptions, ...options });
+        },
+    };
+}
+
+/** Renders the real App and web view adapter on whatever `options.store` holds: by default, a fresh install. */
+export function launchApp(options = {}) {
+    return renderServices(createTestServices(options));
+}
+
+/** Like `launchApp`, but past Welcome and with the settings in `options`, as `applySettings` takes them. */
+export async function renderApp(options = {}) {
+    const services = createTestServices(options);
+    await services.loadPromise;
+    applySettings(services, options);
+    return renderServices(services);
+}
