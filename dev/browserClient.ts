@@ -56,7 +56,12 @@ export function createBrowserClient(): BrowserClient {
         sendMessage,
         closeSocket() {
             outputListeners.clear();
-            socket.close();
+            // Closing a socket that is still connecting logs a console warning.
+            if (socket.readyState === WebSocket.CONNECTING) {
+                socket.addEventListener('open', () => socket.close());
+            } else {
+                socket.close();
+            }
         },
     };
 }

@@ -19,6 +19,8 @@ export interface PreviewApi {
     openLink(url: string): void;
     /** The latest sounds, vibrations and outgoing links, as the control panel words them. */
     getEventLog(): string[];
+    /** The hosts whose audible playback has been reported to the app. */
+    listAudibleHosts(): string[];
 }
 
 declare global {
@@ -65,5 +67,6 @@ export function createPreviewApi({ store, updateConditions, restartApp }: Previe
         applySettings: input => applySettings(store.getState().services, input),
         openLink: url => getDevice().links.emitUrl(url),
         getEventLog: () => store.getState().eventLog,
+        listAudibleHosts: () => store.getState().services.tabs.listAudibleHosts(),
     };
 }

@@ -29,7 +29,7 @@ const workletsPlugin: Plugin = {
 
 export default defineConfig({
     root: import.meta.dirname,
-    server: { host: '127.0.0.1' },
+    server: { host: '127.0.0.1', warmup: { clientFiles: ['./main.tsx'] } },
     plugins: [react(), workletsPlugin, createPreviewPlugin()],
     define: { __DEV__: 'true', global: 'globalThis' },
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },

@@ -36,6 +36,8 @@ export const VIDEO_PAGE = { player: { x: 100, y: 150 } };
 export function createPreviewDriver(page: Page) {
     const pageArea = page.locator('.page-canvas:not([aria-hidden="true"] *):visible');
     const waitForApi = () => page.waitForFunction(() => 'preview' in window);
+    const tapPage = (position: Point) => pageArea.click({ position });
+    const listAudibleHosts = () => page.evaluate(() => window.preview.listAudibleHosts());
 
     /** Opens the app with a held clock, past Welcome unless `settings.isWelcomeCompleted` is false. */
     async function openApp({ time = DEFAULT_TIME, timeZone = 'UTC', hasSampleData, ...settings }: OpenOptions = {}) {
@@ -73,6 +75,12 @@ export function createPreviewDriver(page: Page) {
         await waitForPage(url);
     }
 
+    async function playVideo() {
+        await loadPage('https://video.example/');
+        await tapPage(VIDEO_PAGE.player);
+        await expect.poll(listAudibleHosts).toContain('video.example');
+    }
+
     async function readPixel(point: Point) {
         const [red = 0, green = 0, blue = 0] = await pageArea.evaluate((canvas: HTMLCanvasElement, { x, y }) => {
             const scale = canvas.width / canvas.clientWidth;
@@ -100,7 +108,9 @@ export function createPreviewDriver(page: Page) {
         loadPage,
         readPixel,
         classifyPixel,
-        tapPage: (position: Point) => pageArea.click({ position }),
+        tapPage,
+        playVideo,
+        listAudibleHosts,
         advanceClock: (durationMs: number) => page.evaluate(value => window.preview.advanceClock(value), durationMs),
         setClock: (isoTime: string) => page.evaluate(value => window.preview.setClock(value), isoTime),
         setTimeZone: (name: string) => page.evaluate(value => window.preview.setTimeZone(value), name),

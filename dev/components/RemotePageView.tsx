@@ -66,7 +66,6 @@ export function RemotePageView({
                 break;
             case 'unavailable':
                 setUnavailableReason(output.reason);
-                onEvent({ type: 'loadEnd' });
                 break;
         }
     });
@@ -110,7 +109,7 @@ export function RemotePageView({
     if (unavailableReason) {
         return (
             <div className="page-unavailable" role="alert">
-                <strong>The preview needs Chromium to show pages</strong>
+                <strong>The preview can’t show pages</strong>
                 {unavailableReason}
             </div>
         );

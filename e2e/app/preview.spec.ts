@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { expect } from '@playwright/test';
 import { WebSocket } from 'ws';
-import { PLAIN_PAGE, test, VIDEO_PAGE } from '../preview';
+import { PLAIN_PAGE, test } from '../preview';
 
 test.describe('remote pages', () => {
     test.beforeEach(async ({ preview }) => {
@@ -74,8 +74,7 @@ test.describe('remote pages', () => {
 
 test('shows the media notification on the lock screen', async ({ page, preview }) => {
     await preview.openApp({ settings: { backgroundPlay: true } });
-    await preview.loadPage('https://video.example/');
-    await preview.tapPage(VIDEO_PAGE.player);
+    await preview.playVideo();
 
     await preview.setForeground(false);
 
