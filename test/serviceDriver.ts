@@ -8,6 +8,7 @@ function createServiceDriver(services) {
     const { device, tabs, tracker, usage } = services;
     const commandsByTabId = new Map();
     const getActiveTabId = () => tabs.getActiveTab().id;
+    const getLimit = domain => services.preferences.domainLimits.getValue().find(limit => limit.domain === domain);
 
     /** The commands sent to the page of `tabId` since it first loaded. */
     function getPageCommands(tabId = getActiveTabId()) {
@@ -54,6 +55,21 @@ function createServiceDriver(services) {
         reportPlayback({ isAudible, playedMs = 0, tabId = getActiveTabId() }) {
             emitPageEvent({ type: 'message', message: { type: 'playback', isAudible, playedMs } }, tabId);
         },
+        /** Fails the active tab's pending navigation. */
+        failLoad(kind = 'offline', isPageReplaced = false) {
+            const url = tabs.getActiveTab().pendingUrl;
+            emitPageEvent({ type: 'error', url, error: { kind, code: 'TEST_ERROR' }, isPageReplaced });
+        },
+        /** Saves the limit form of `domain` with `changes` applied. */
+        editLimit(domain, changes) {
+            const limit = getLimit(domain);
+            const edit = { dailyMinutes: limit.dailyMinutes, enabled: limit.enabled, isTodayOnly: false, ...changes };
+            return services.domainLimits.updateLimit(limit, domain, edit);
+        },
+        getLimit,
+        getTab: (tabId = getActiveTabId()) => tabs.findTab(tabId),
+        getTabs: () => tabs.store.getState().tabs,
+        getSnackbar: () => services.snackbar.store.getState().message,
         advanceClock: device.clock.advanceTime,
         setForeground: isForeground => device.lifecycle.setState(isForeground ? 'active' : 'background'),
         getSession: () => tracker.store.getState().session,
@@ -80,5 +96,13 @@ export async function startServices(options = {}) {
     const driver = await launchServices(options);
     applySettings(driver.services, options);
     await flushPromises();
+    return driver;
+}
+
+/** Starts the services and views `address` for `durationMs`. */
+export async function startBrowsing(address, durationMs, options = {}) {
+    const driver = await startServices(options);
+    driver.loadPage(address);
+    driver.advanceClock(durationMs);
     return driver;
 }

@@ -1,0 +1,56 @@
+import { getQuotas } from '../src/tracking/quota';
+
+const DEFAULT_DATE = '2027-03-10';
+
+export function createDomainLimit(fields = {}) {
+    return {
+        id: 'limit-1',
+        domain: 'example.com',
+        dailyMinutes: 30,
+        enabled: true,
+        createdAt: '2027-03-01T00:00:00.000Z',
+        override: null,
+        pendingChange: null,
+        ...fields,
+    };
+}
+
+/** Enabled, 09:00-17:00, Monday to Friday. */
+export function createWorkHours(fields = {}) {
+    return { enabled: true, startMinute: 9 * 60, endMinute: 17 * 60, weekdays: [1, 2, 3, 4, 5], ...fields };
+}
+
+export function createTotal(domain, seconds, fields = {}) {
+    return { date: DEFAULT_DATE, domain, seconds, focusSeconds: 0, distractionSeconds: 0, remainderMs: 0, ...fields };
+}
+
+export function createTotals(secondsByDomain) {
+    return Object.entries(secondsByDomain).map(([domain, seconds]) => createTotal(domain, seconds));
+}
+
+export function createQuota({ dailyMinutes, usedSec }) {
+    return getQuotas([createDomainLimit({ dailyMinutes })], [createTotal('example.com', usedSec)], DEFAULT_DATE)[0];
+}
+
+/** `startTime` is an ISO time whose date part is the segment's local date. */
+export function createSegment(startTime, durationSec, fields = {}) {
+    const start = Date.parse(startTime);
+    return {
+        id: String(start),
+        date: startTime.slice(0, 10),
+        domain: 'example.com',
+        start,
+        end: start + durationSec * 1000,
+        durationSec,
+        inWorkHours: false,
+        category: 'neutral',
+        background: false,
+        isSearchPage: false,
+        ...fields,
+    };
+}
+
+/** site0.example, site1.example and so on. */
+export function createDomains(domainCount) {
+    return Array.from({ length: domainCount }, (_, index) => `site${index}.example`);
+}
