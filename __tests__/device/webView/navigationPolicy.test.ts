@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import {
     commitLoad,
     completeLoad,
@@ -169,15 +169,17 @@ describe('an iframe', () => {
         expect(view.shouldAllowNavigation).not.toHaveBeenCalled();
     });
 
-    it('is refused an app scheme: by the adapter on iOS, by the app on Android', () => {
-        const view = renderLoadedPageView();
-        view.shouldAllowNavigation.mockReturnValue(false);
+    // On Android, PageWebViewClient.kt refuses the request before it reaches JavaScript.
+    if (Platform.OS === 'ios') {
+        it('is refused an app scheme without asking the app', () => {
+            const view = renderLoadedPageView();
 
-        const isAllowed = navigateIframe('someapp://open');
+            const isAllowed = navigateIframe('someapp://open');
 
-        expect(isAllowed).toBe(false);
-        expect(view.shouldAllowNavigation).toHaveBeenCalledTimes(selectByPlatform({ android: 1, ios: 0 }));
-    });
+            expect(isAllowed).toBe(false);
+            expect(view.shouldAllowNavigation).not.toHaveBeenCalled();
+        });
+    }
 });
 
 describe('a new-window link', () => {

@@ -17,7 +17,7 @@ export function createAndroidCallbacks(context: TranslationContext) {
     const { state, onEvent } = context;
 
     return {
-        // Skipped for `source`, reload, history, POST and http(s) iframes. The payload does not identify the frame.
+        // Skipped for `source`, reload, history and POST. PageWebViewClient.kt decides for iframes.
         onShouldStartLoadWithRequest({ url }) {
             const isAllowed = authorizeNavigation(context, url);
             if (isAllowed && isHttpUrl(url)) {

@@ -13,6 +13,7 @@ import {
     type TranslationContext,
 } from './translation';
 
+// Must match IFRAME_SCHEMES in PageWebViewClient.kt.
 const IFRAME_SCHEMES = ['http', 'https', 'about', 'data', 'blob'];
 
 /** Translates the callbacks of WKWebView into PageEvents. */
