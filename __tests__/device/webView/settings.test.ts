@@ -31,6 +31,7 @@ describe('the native view', () => {
                 ['allowsLinkPreview', false],
                 ['allowsPictureInPictureMediaPlayback', false],
                 ['applicationNameForUserAgent', expect.stringMatching(/^Version\/\S+ Safari\/604\.1$/)],
+                ['autoManageStatusBarEnabled', false],
                 ['dataDetectorTypes', ['none']],
                 ['fraudulentWebsiteWarningEnabled', true],
                 ['hasOnFileDownload', true],
@@ -42,6 +43,12 @@ describe('the native view', () => {
         renderPageView();
 
         expect(getNativeProps()[name]).toEqual(expectedValue);
+    });
+
+    it('has a white background for pages that set none', () => {
+        renderPageView();
+
+        expect(getNativeProps().style).toContainEqual({ backgroundColor: '#ffffff' });
     });
 
     it("is not covered by the library's spinner during a reload", () => {

@@ -29,6 +29,8 @@ const IOS_SETTINGS: WebViewProps = {
     // Link previews and picture-in-picture display content outside the reach of the timer and the quota.
     allowsLinkPreview: false,
     allowsPictureInPictureMediaPlayback: false,
+    // The library would restore the status bar style from mount time, undoing a theme change.
+    autoManageStatusBarEnabled: false,
     dataDetectorTypes: ['none'],
     decelerationRate: 'normal',
     pullToRefreshEnabled: true,
