@@ -2,12 +2,13 @@ import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import NativeDevice from '../../../specs/NativeDevice';
-import type { PageCommand, PageViewProps } from '../../types/page';
+import type { PageCommand, PageEvent, PageViewProps } from '../../types/page';
 import { createAndroidCallbacks } from './androidCallbacks';
 import { createIosCallbacks } from './iosCallbacks';
 import { createCommandScript, createPageScript } from './pageScript';
 import { isSameUrl } from './pageUrls';
 import { createNavigationState, setPendingUrl } from './translation';
+import { useAutoplayPermission } from './useAutoplayPermission';
 import { useWebViewSource } from './useWebViewSource';
 import { getAndroidSettings, getIosSettings } from './webViewSettings';
 
@@ -33,7 +34,13 @@ export function PhonePageView({
     const previousPropsRef = useRef({ requestId: request.id, isDesktopSite });
     const [state] = useState(() => createNavigationState(request.url));
     const { source, loadUrl } = useWebViewSource(request);
+    const autoplay = useAutoplayPermission(state, initialConfig.isBackgroundPlayEnabled);
     const pageScript = createPageScript(initialConfig);
+
+    function handleEvent(event: PageEvent) {
+        autoplay.updatePermission(event);
+        onEvent(event);
+    }
 
     function reloadPage() {
         setPendingUrl(state, state.engineUrl ?? source.uri);
@@ -85,10 +92,11 @@ export function PhonePageView({
             source={source}
             injectedJavaScriptBeforeContentLoaded={pageScript}
             injectedJavaScript={pageScript}
+            mediaPlaybackRequiresUserAction={!autoplay.isAllowed}
             renderLoading={renderEmptyOverlay}
             renderError={renderEmptyOverlay}
             {...getSettings(isDesktopSite)}
-            {...createCallbacks({ state, shouldAllowNavigation, onEvent, loadUrl })}
+            {...createCallbacks({ state, shouldAllowNavigation, onEvent: handleEvent, loadUrl })}
         />
     );
 }
