@@ -19,6 +19,13 @@ export function createPageLoader(tabs: Tabs, tracker: Tracker) {
         tabs.updateTab(tabId, { attemptedUrl: url, pendingUrl: null, error: null, isLoading: false });
     }
 
+    /** Loads a `url` that the caller has already checked against the rules. */
+    function requestUrl(tabId: string, url: string) {
+        const request = { url, id: (tabs.findTab(tabId)?.request?.id ?? 0) + 1 };
+        tabs.updateTab(tabId, { ...NO_ATTEMPT, request, pendingUrl: url, isLoading: true, progress: 0 });
+        tabs.unmountExcessPages();
+    }
+
     /** Ignores anything but an http(s) URL with a host, since other sources crash the iOS web view. */
     function loadUrl(tabId: string, unvalidatedUrl: string) {
         const url = parseHttpUrl(unvalidatedUrl)?.href;
@@ -27,11 +34,9 @@ export function createPageLoader(tabs: Tabs, tracker: Tracker) {
         }
         if (findRestriction(url)) {
             refuseNavigation(tabId, url);
-            return;
+        } else {
+            requestUrl(tabId, url);
         }
-        const request = { url, id: (tabs.findTab(tabId)?.request?.id ?? 0) + 1 };
-        tabs.updateTab(tabId, { ...NO_ATTEMPT, request, pendingUrl: url, isLoading: true, progress: 0 });
-        tabs.unmountExcessPages();
     }
 
     /** Uses the active tab instead if it is blank, or if no more tabs can be opened. */
@@ -64,5 +69,5 @@ export function createPageLoader(tabs: Tabs, tracker: Tracker) {
         tabs.updateTab(tab.id, { ...getUnmountChanges(tab), ...NO_ATTEMPT, url, title: '', previousUrls });
     }
 
-    return { loadUrl, loadUrlInNewTab, shouldAllowPageLoad, replacePage };
+    return { requestUrl, loadUrl, loadUrlInNewTab, shouldAllowPageLoad, replacePage };
 }

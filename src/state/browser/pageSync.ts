@@ -61,7 +61,7 @@ export function startPageSync({ preferences, tabs, tracker, pageLoader }: Depend
         } else if (restriction?.kind === 'blocked' && restriction.domain !== tab.blockedDomain) {
             tabs.updateTab(tab.id, { blockedDomain: restriction.domain });
         } else if (urlToLoad && !restriction && !tab.error && isTabOnScreen(tab, tabs.store.getState())) {
-            pageLoader.loadUrl(tab.id, urlToLoad);
+            pageLoader.requestUrl(tab.id, urlToLoad);
         }
     }
 
