@@ -10,7 +10,8 @@ const isSelected = (projectName: string) =>
 const isPreviewNeeded = isSelected('app') || !isSelected('pageScripts');
 
 const PREVIEW_SERVER = {
-    command: `npm run dev -- --port ${PORT} --strictPort`,
+    // Without --bypass-lock, Vite refuses to start while the developer's own `npm run dev` is running.
+    command: `npm run dev -- --port ${PORT} --strictPort --bypass-lock`,
     url: BASE_URL,
     env: { PREVIEW_FIXTURES_ONLY: '1' },
 };
