@@ -1,0 +1,155 @@
+import { launchWithStoredValues } from '../../test/faults/storageDriver';
+import { createCheckpointRow, createTotalRow, STORED_SETTINGS } from '../../test/faults/storedValues';
+
+async function browseForDuration(durationMs, options = {}) {
+    const app = await launchWithStoredValues({ settings: STORED_SETTINGS }, options);
+    app.loadPage('example.com');
+    await app.advanceAndFlush(durationMs);
+    return app;
+}
+
+async function getSecondsAfterCrash(app) {
+    const restartedApp = await app.restartServices();
+    return restartedApp.getUsage().seconds;
+}
+
+describe('a crash', () => {
+    it.each([6, 9, 14, 599, 600, 604, 606])('after %i s of browsing loses at most 5 s', async seconds => {
+        const app = await browseForDuration(seconds * 1000);
+
+        expect(seconds - (await getSecondsAfterCrash(app))).toBeLessThanOrEqual(5);
+    });
+
+    it('after backgrounding loses nothing', async () => {
+        const app = await browseForDuration(8000);
+
+        await app.enterBackground();
+
+        expect(await getSecondsAfterCrash(app)).toBe(8);
+    });
+
+    it.each([
+        ['all keys readable', null],
+        ['the totals unreadable', /totals/],
+        ['the checkpoint unreadable', /checkpoint/],
+    ])('after backgrounding during playback, with %s, loses nothing', async (_name, failingReads) => {
+        const app = await browseForDuration(8000, { failingReads });
+        app.reportPlayback({ isAudible: true });
+
+        await app.enterBackground();
+
+        expect(await getSecondsAfterCrash(app)).toBe(8);
+    });
+
+    it('5 s after leaving the page loses nothing', async () => {
+        const app = await browseForDuration(3000);
+        app.services.tabs.setBrowserFocused(false);
+
+        await app.advanceAndFlush(5000);
+
+        expect(await getSecondsAfterCrash(app)).toBe(3);
+    });
+
+    it('right after another crash counts nothing twice', async () => {
+        const app = await browseForDuration(10_000);
+
+        const restartedApp = await app.restartServices();
+
+        expect(await getSecondsAfterCrash(restartedApp)).toBe(10);
+    });
+
+    it('after midnight keeps each part on its date', async () => {
+        const app = await browseForDuration(30_000, { time: '2027-03-10T23:59:50Z' });
+
+        const restartedApp = await app.restartServices();
+
+        expect(['2027-03-10', '2027-03-11'].map(date => restartedApp.getUsage(date).seconds)).toEqual([10, 20]);
+    });
+});
+
+describe('the checkpoint', () => {
+    it('is the only key of a 5 s write', async () => {
+        const app = await browseForDuration(5000);
+
+        await app.advanceAndFlush(5000);
+
+        expect(app.listBatches().at(-1)).toEqual(['checkpoint']);
+    });
+
+    it('is merged into the keys of its day in one write', async () => {
+        const app = await browseForDuration(8000);
+
+        await app.enterBackground();
+
+        expect(app.listBatches().at(-1)).toEqual(
+            expect.arrayContaining(['checkpoint', 'segments:2027-03-10', 'totals:2027-03-10']),
+        );
+    });
+
+    it('is empty after a merge', async () => {
+        const app = await browseForDuration(8000);
+
+        await app.enterBackground();
+
+        expect(app.getStoredValue('checkpoint')).toEqual([]);
+    });
+
+    it('is merged during long browsing without backgrounding', async () => {
+        const app = await browseForDuration(600_000);
+
+        expect(app.getStoredValue('totals:2027-03-10')).toEqual([createTotalRow('example.com', 600)]);
+    });
+
+    it('of an earlier day is added to the totals of that day', async () => {
+        const app = await launchWithStoredValues({
+            checkpoint: [createCheckpointRow('2027-03-08', 'example.com', 4)],
+            'totals:2027-03-08': [createTotalRow('example.com', 60)],
+        });
+
+        await app.enterBackground();
+
+        expect(app.getStoredValue('totals:2027-03-08')).toEqual([createTotalRow('example.com', 64)]);
+    });
+
+    it('counts once after a crash during a slow merge', async () => {
+        const app = await browseForDuration(10_000);
+        app.store.pauseOperations();
+
+        await app.enterBackground();
+
+        expect(await getSecondsAfterCrash(app)).toBe(10);
+    });
+
+    it('counts once after a failed merge', async () => {
+        const app = await browseForDuration(10_000);
+        app.store.setWritesFailing(true);
+
+        await app.enterBackground();
+
+        expect(await getSecondsAfterCrash(app)).toBe(10);
+    });
+
+    it('counts once when a failed merge is retried with newer time', async () => {
+        const app = await browseForDuration(10_000);
+        app.store.setWritesFailing(true);
+        await app.enterBackground();
+        app.setForeground(true);
+        app.store.setWritesFailing(false);
+
+        await app.advanceAndFlush(30_000);
+
+        expect(await getSecondsAfterCrash(app)).toBe(40);
+    });
+
+    it('keeps the time counted during a slow merge', async () => {
+        const app = await browseForDuration(10_000);
+        app.store.pauseOperations();
+        await app.enterBackground();
+        app.setForeground(true);
+        await app.advanceAndFlush(5000);
+
+        await app.store.resumeOperations();
+
+        expect(await getSecondsAfterCrash(app)).toBe(15);
+    });
+});

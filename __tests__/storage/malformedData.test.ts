@@ -1,0 +1,144 @@
+import { flushPromises } from '../../test/fakeDevice';
+import { launchWithStoredValues } from '../../test/faults/storageDriver';
+import {
+    createCheckpointRow,
+    createStoredLimit,
+    createStoredTab,
+    createTotalRow,
+} from '../../test/faults/storedValues';
+
+describe('a malformed value', () => {
+    it.each(['', '{"minutes":', 'null', '7', '"text"', '[]', '{}'])('%j is replaced by the defaults', async text => {
+        const app = await launchWithStoredValues({ sessionLimit: text });
+
+        expect(app.services.preferences.sessionLimit.getValue()).toEqual({
+            minutes: 20,
+            sound: 'chime',
+            repeatEveryMin: 0,
+        });
+    });
+
+    it.each([
+        'settings',
+        'sessionLimit',
+        'workHours',
+        'domainLimits',
+        'distractingDomains',
+        'tabs',
+        'bookmarks',
+        'visitedPages',
+        'interstitialDismissals',
+        'retention',
+        'checkpoint',
+        'totals:2027-03-10',
+        'segments:2027-03-10',
+    ])('of %s is copied to a backup key', async key => {
+        const app = await launchWithStoredValues({ [key]: '[{"truncated' });
+
+        expect(app.store.entries.get(`backup:${key}`)).toBe('[{"truncated');
+    });
+
+    it('of an earlier day is copied to a backup key when History reads it', async () => {
+        const app = await launchWithStoredValues({ 'totals:2027-03-08': '[["truncated' });
+
+        await app.services.history.totals.loadDays('2027-03-10', 7);
+        await flushPromises();
+
+        expect(app.store.entries.get('backup:totals:2027-03-08')).toBe('[["truncated');
+    });
+
+    it('keeps its valid fields', async () => {
+        const app = await launchWithStoredValues({ sessionLimit: { minutes: 241, sound: 'bell', repeatEveryMin: 5 } });
+
+        expect(app.services.preferences.sessionLimit.getValue()).toEqual({
+            minutes: 20,
+            sound: 'bell',
+            repeatEveryMin: 5,
+        });
+    });
+
+    it('of work hours that start and end together is replaced by the default window', async () => {
+        const app = await launchWithStoredValues({
+            workHours: { enabled: true, startMinute: 60, endMinute: 60, weekdays: [1] },
+        });
+
+        expect(app.services.preferences.workHours.getValue()).toMatchObject({ startMinute: 540, endMinute: 1020 });
+    });
+
+    it('is backed up before an edit overwrites it', async () => {
+        const app = await launchWithStoredValues({ domainLimits: '[{"truncated' });
+
+        app.services.domainLimits.addLimit('example.com', 5);
+        await flushPromises();
+
+        expect(app.store.calls.batches.flat().filter(key => key.endsWith('domainLimits'))).toEqual([
+            'backup:domainLimits',
+            'domainLimits',
+        ]);
+    });
+
+    it('is overwritten only together with a backup whose first write failed', async () => {
+        const app = await launchWithStoredValues({ domainLimits: '[{"truncated' }, { areWritesFailing: true });
+        app.store.setWritesFailing(false);
+
+        app.services.domainLimits.addLimit('example.com', 5);
+        await app.advanceAndFlush(30_000);
+
+        expect(app.listBatches()).toEqual([expect.arrayContaining(['backup:domainLimits', 'domainLimits'])]);
+    });
+});
+
+describe('a list with a malformed row', () => {
+    it.each([
+        ['null', null],
+        ['0 minutes', createStoredLimit('example.org', 0)],
+        ['721 minutes', createStoredLimit('example.org', 721)],
+        ['1.5 minutes', createStoredLimit('example.org', 1.5)],
+        ['an empty domain', createStoredLimit('', 5)],
+        ['missing fields', { domain: 'example.org' }],
+    ])('keeps the valid limit after a row of %s', async (_name, row) => {
+        const app = await launchWithStoredValues({ domainLimits: [row, createStoredLimit('example.com', 5)] });
+
+        expect(app.services.preferences.domainLimits.getValue()).toMatchObject([{ domain: 'example.com' }]);
+    });
+
+    it.each([
+        ['negative seconds', ['example.org', -5, 0, 0, 0]],
+        ['seconds as text', ['example.org', '5', 0, 0, 0]],
+        ['more focus than seconds', ['example.org', 5, 6, 0, 0]],
+        ['missing columns', ['example.org', 5]],
+        ['more seconds than a date can hold', ['example.org', 1e308, 0, 0, 0]],
+        ['a remainder of over a second', ['example.org', 5, 0, 0, 1e308]],
+    ])('keeps only the valid total after a row with %s', async (_name, row) => {
+        const app = await launchWithStoredValues({ 'totals:2027-03-10': [row, createTotalRow('example.com', 60)] });
+
+        expect(app.getUsage().seconds).toBe(60);
+    });
+
+    it('keeps the valid checkpoint rows', async () => {
+        const app = await launchWithStoredValues({
+            checkpoint: [
+                createCheckpointRow('2027-03-10', 'example.org', -5),
+                createCheckpointRow('2027-03-10', 'example.com', 4),
+            ],
+        });
+
+        expect(app.getUsage().seconds).toBe(4);
+    });
+
+    it('restores only the tabs with a web address', async () => {
+        const app = await launchWithStoredValues({
+            tabs: [createStoredTab('javascript:void(0)'), createStoredTab('https://example.com/')],
+        });
+
+        expect(app.services.tabs.store.getState().tabs).toMatchObject([{ url: 'https://example.com/' }]);
+    });
+
+    it('is backed up whole', async () => {
+        const text = '[ {"url":"https://example.com/","title":"Valid"}, 7 ]';
+
+        const app = await launchWithStoredValues({ bookmarks: text });
+
+        expect(app.store.entries.get('backup:bookmarks')).toBe(text);
+    });
+});
