@@ -1,0 +1,144 @@
+import fc from 'fast-check';
+import { URL as NodeUrl } from 'node:url';
+import { getHost, getIntentFallbackUrl, isSearchPageUrl, resolveAddressInput } from '../../src/utils/url';
+
+describe('getHost', () => {
+    it.each([
+        ['https://www.youtube.com/@mkbhd', 'youtube.com'],
+        ['https://www.tiktok.com/@user/video/1', 'tiktok.com'],
+        ['https://example.com/?e=a@b.org', 'example.com'],
+        ['https://a.example\\@b.example/', 'a.example'],
+        ['https://EXAMPLE.com/', 'example.com'],
+        ['HTTPS://example.com/', 'example.com'],
+        ['https://bücher.example/', 'xn--bcher-kva.example'],
+        ['http://[::1]:80/', '[::1]'],
+        ['https://u:p@example.com/', 'example.com'],
+        ['https://example.com@example.org/', 'example.org'],
+        ['https://example.com.:8080/', 'example.com'],
+        ['https://ex%61mple.com/', 'example.com'],
+        ['https://news.example.com/', 'news.example.com'],
+        ['https://wwwexample.com/', 'wwwexample.com'],
+        ['https://news.www.example.com/', 'news.www.example.com'],
+    ])('normalizes %s to %s', (url, expectedHost) => {
+        expect(getHost(url)).toBe(expectedHost);
+    });
+
+    it.each(['not a url', 'about:blank#x', '', 'https://', 'ftp://example.com/', 'blob:https://example.com/1'])(
+        'returns null for %j',
+        url => {
+            expect(getHost(url)).toBeNull();
+        },
+    );
+
+    const urlParts = fc.tuple(
+        fc.constantFrom('http://', 'https://', 'HTTPS://'),
+        fc.constantFrom('', 'user@', 'user:secret@', 'example.org@', 'a@b@'),
+        fc.constantFrom('', 'www.', 'WWW.', 'm.', 'a.b.'),
+        fc.string({ unit: fc.constantFrom(...'abXY09üÜéßяЖ日本ａ'), minLength: 1 }),
+        fc.constantFrom('.com', '.CO.UK', '.example', '.рф', '。com'),
+        fc.constantFrom('', '.'),
+        fc.constantFrom('', ':', ':80', ':8080'),
+        fc.constantFrom('', '/', '/@user', '?e=a@b.org', '#@b.org', '\\@b.example/', '//b.example', '/a b'),
+    );
+
+    it.each([
+        [
+            'ordinary',
+            fc.webUrl({ withQueryParameters: true, authoritySettings: { withUserInfo: true, withPort: true } }),
+        ],
+        ['international and ambiguous', urlParts.map(parts => parts.join(''))],
+    ])('agrees with the URL parser of Node on %s URLs', (_, urls) => {
+        const property = fc.property(urls, url => {
+            expect(getHost(url)).toBe(new NodeUrl(url).hostname.replace(/^www\.|\.$/g, ''));
+        });
+
+        fc.assert(property, { seed: 1, numRuns: 300 });
+    });
+});
+
+describe('resolveAddressInput', () => {
+    it.each([
+        ['example.com', 'https://example.com/'],
+        ['  example.com\n', 'https://example.com/'],
+        ['\u200bexample.com', 'https://example.com/'],
+        ['EXAMPLE.com:8080', 'https://example.com:8080/'],
+        ['www.bbc.co.uk/news?page=2#top', 'https://www.bbc.co.uk/news?page=2#top'],
+        ['youtube.com/@mkbhd', 'https://youtube.com/@mkbhd'],
+        ['nhs.uk', 'https://nhs.uk/'],
+        ['alice.github.io', 'https://alice.github.io/'],
+        ['bücher.example', 'https://xn--bcher-kva.example/'],
+        ['shop.test', 'https://shop.test/'],
+    ])('loads %j over https', (input, expectedUrl) => {
+        expect(resolveAddressInput(input, 'default')).toBe(expectedUrl);
+    });
+
+    it.each(['localhost', 'localhost:3000', '192.168.1.1', '[::1]:8080', 'printer.local', 'nas.lan', 'wiki.internal'])(
+        'loads the local address %s over http',
+        input => {
+            expect(resolveAddressInput(input, 'default')).toBe(`http://${input}/`);
+        },
+    );
+
+    it.each(['http://example.com/', 'https://localhost/', 'https://intranet/', 'https://vue.js/'])(
+        'loads %s with its own scheme',
+        input => {
+            expect(resolveAddressInput(input, 'default')).toBe(input);
+        },
+    );
+
+    it.each([
+        ['cats', 'cats'],
+        ['com', 'com'],
+        ['2.5', '2.5'],
+        ['999.1.1.1', '999.1.1.1'],
+        ['vue.js', 'vue.js'],
+        ['name@example.org', 'name%40example.org'],
+        ['site:example.org cats', 'site%3Aexample.org%20cats'],
+        ['example.com reviews', 'example.com%20reviews'],
+        ['c# & c++', 'c%23%20%26%20c%2B%2B'],
+        ['https://', 'https%3A%2F%2F'],
+        ['javascript:alert(1)', 'javascript%3Aalert(1)'],
+        ['file:///notes.txt', 'file%3A%2F%2F%2Fnotes.txt'],
+        ['data:text/html,hello', 'data%3Atext%2Fhtml%2Chello'],
+        ['cat \ud83d', 'cat%20%EF%BF%BD'],
+        ['🐈', '%F0%9F%90%88'],
+    ])('searches for %j', (input, expectedQuery) => {
+        expect(resolveAddressInput(input, 'default')).toBe(`https://duckduckgo.com/?q=${expectedQuery}`);
+    });
+
+    it.each([
+        ['alt1', 'https://www.google.com/search?q=cats'],
+        ['alt2', 'https://www.bing.com/search?q=cats'],
+    ])('searches with the engine %s', (searchEngine, expectedUrl) => {
+        expect(resolveAddressInput('cats', searchEngine)).toBe(expectedUrl);
+    });
+
+    it.each(['', '   ', '\u200b'])('returns null for the empty input %j', input => {
+        expect(resolveAddressInput(input, 'default')).toBeNull();
+    });
+});
+
+describe('isSearchPageUrl', () => {
+    it.each([
+        ['https://duckduckgo.com/?q=cats&ia=web', true],
+        ['https://www.google.com/search?hl=en&q=cats', true],
+        ['https://www.bing.com/search?q=cats', true],
+        ['https://duckduckgo.com/', false],
+        ['https://www.google.com/maps?q=cats', false],
+        ['https://news.google.com/search?q=cats', false],
+        ['https://example.com/search?q=cats', false],
+    ])('for %s is %s', (url, isExpected) => {
+        expect(isSearchPageUrl(url)).toBe(isExpected);
+    });
+});
+
+describe('getIntentFallbackUrl', () => {
+    it.each([
+        ['intent://a#Intent;S.browser_fallback_url=https%3A%2F%2Fexample.com%2Fa;end', 'https://example.com/a'],
+        ['intent://a#Intent;S.browser_fallback_url=javascript%3Aalert(1);end', null],
+        ['intent://a#Intent;S.browser_fallback_url=%E0%A4%A;end', null],
+        ['intent://a#Intent;package=com.example;end', null],
+    ])('for %s is %s', (intentUrl, expectedUrl) => {
+        expect(getIntentFallbackUrl(intentUrl)).toBe(expectedUrl);
+    });
+});
