@@ -1,0 +1,169 @@
+import fc from 'fast-check';
+import { HOUR_MS } from '../../src/constants/time';
+import { addInterval, EMPTY_DAY, getTotalMs, reclassifyDay } from '../../src/tracking/dayUsage';
+import { createDomainGrouping } from '../../src/tracking/reports/domainRanking';
+import { getDomainReport } from '../../src/tracking/reports/domainReport';
+import { accumulateSeries, getRangeReport } from '../../src/tracking/reports/rangeReport';
+import { getNeutralSeconds, summarizeUsage } from '../../src/tracking/reports/summary';
+import { getHourlySeconds, listHours } from '../../src/tracking/reports/todayReport';
+import { classifySegment, splitInterval } from '../../src/tracking/segments';
+import { getDaySchedule } from '../../src/tracking/workHours';
+import { sumValues } from '../../src/utils/numbers';
+import { createDomains, createWorkHours } from '../../test/factories';
+
+const HOSTS = ['example.com', 'm.example.com', 'news.example.com', '192.168.1.1', ...createDomains(6)];
+const DISTRACTING_DOMAINS = new Set(['example.com', 'site0.example']);
+const GROUPING = createDomainGrouping([{ domain: 'news.example.com' }]);
+
+/** About half of the windows are overnight. */
+function createWorkHoursArbitrary(minuteRange) {
+    return fc
+        .record({
+            startMinute: fc.integer(minuteRange),
+            endMinute: fc.integer(minuteRange),
+            weekdays: fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 }),
+        })
+        .filter(({ startMinute, endMinute }) => startMinute !== endMinute)
+        .map(createWorkHours);
+}
+
+/** Consecutive visits that together cover `interval`, which contains `centerTime`. */
+function createScenarioArbitrary(centerTime, timeZone, minuteRange = { min: 0, max: 1439 }) {
+    const offsets = fc.uniqueArray(fc.integer({ min: 1, max: 26 * HOUR_MS }), { minLength: 1, maxLength: 8 });
+    const hosts = fc.array(fc.constantFrom(...HOSTS), { minLength: 15, maxLength: 15 });
+    return fc
+        .tuple(offsets, offsets, hosts, createWorkHoursArbitrary(minuteRange))
+        .map(([earlierOffsets, laterOffsets, domains, workHours]) => {
+            const edges = [...earlierOffsets.map(offset => -offset), ...laterOffsets]
+                .map(offset => centerTime + offset)
+                .sort((first, second) => first - second);
+            const visits = edges.slice(1).map((end, index) => ({ start: edges[index], end, domain: domains[index] }));
+            return { interval: { start: edges[0], end: edges.at(-1) }, visits, timeZone, workHours };
+        });
+}
+
+function splitVisits({ visits, timeZone, workHours }) {
+    // Time zone conversions dominate the run time, so each day's schedule is computed once.
+    let schedule;
+
+    function getSchedule(time) {
+        if (!schedule || time >= schedule.end) {
+            schedule = getDaySchedule(time, timeZone, workHours);
+        }
+        return schedule;
+    }
+
+    return visits.flatMap(visit => splitInterval(visit, getSchedule).map(part => ({ ...visit, ...part })));
+}
+
+function recordDays(scenario, distractingDomains = DISTRACTING_DOMAINS) {
+    const daysByDate = new Map();
+    for (const part of splitVisits(scenario)) {
+        const interval = { ...part, category: classifySegment(part, distractingDomains) };
+        daysByDate.set(part.date, addInterval(daysByDate.get(part.date) ?? EMPTY_DAY, interval));
+    }
+    return [...daysByDate.values()];
+}
+
+function sumCategory(segments, category) {
+    return sumValues(segments, segment => (segment.category === category ? segment.durationSec : 0));
+}
+
+/** An independent reference that reads the wall clock through Intl instead of date-fns-tz. */
+function getExpectedSchedule(time, wallClockFormat, { startMinute, endMinute, weekdays }) {
+    const [date, hour, minute] = wallClockFormat.format(time).split(/[ :]/);
+    const minuteOfDay = Number(hour) * 60 + Number(minute);
+    const startWeekday = (new Date(date).getUTCDay() + (minuteOfDay < startMinute ? 6 : 0)) % 7;
+    const isInWindow =
+        startMinute < endMinute
+            ? minuteOfDay >= startMinute && minuteOfDay < endMinute
+            : minuteOfDay >= startMinute || minuteOfDay < endMinute;
+    return { date, inWorkHours: isInWindow && weekdays.includes(startWeekday) };
+}
+
+function assertProperty(scenarios, assertScenario) {
+    fc.assert(fc.property(scenarios, assertScenario), { seed: 1, numRuns: 15 });
+}
+
+// Santiago and Havana change their clocks at midnight, and Lord Howe by half an hour.
+describe.each([
+    ['Asia/Kathmandu', 'a year change', '2027-12-31T18:15Z'],
+    ['Pacific/Kiritimati', 'an ordinary day', '2027-03-10T00:00Z'],
+    ['America/New_York', 'the start of daylight saving', '2027-03-14T07:00Z'],
+    ['America/New_York', 'the end of daylight saving', '2027-11-07T06:00Z'],
+    ['America/Santiago', 'a skipped midnight', '2027-09-05T04:00Z'],
+    ['America/Santiago', 'a repeated last hour', '2027-04-04T03:00Z'],
+    ['America/Havana', 'a repeated midnight', '2027-11-07T05:00Z'],
+    ['Australia/Lord_Howe', 'the start of daylight saving', '2027-10-02T15:30Z'],
+    ['Europe/Berlin', 'the end of daylight saving', '2027-10-31T01:00Z'],
+])('in %s around %s', (timeZone, _, centerTime) => {
+    const scenarios = createScenarioArbitrary(Date.parse(centerTime), timeZone);
+
+    it('splitting preserves duration', () => {
+        assertProperty(scenarios, scenario => {
+            const totals = recordDays(scenario).flatMap(day => day.totals);
+
+            expect(sumValues(totals, getTotalMs)).toBe(scenario.interval.end - scenario.interval.start);
+        });
+    });
+
+    it('each part has the date and work status of the wall clock at both of its ends', () => {
+        // Swedish formats as YYYY-MM-DD HH:mm.
+        const wallClockFormat = new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+        const unambiguousMinutes = { min: 4 * 60, max: 22 * 60 };
+
+        assertProperty(createScenarioArbitrary(Date.parse(centerTime), timeZone, unambiguousMinutes), scenario => {
+            const parts = splitVisits(scenario);
+            const getExpectedPart = time => getExpectedSchedule(time, wallClockFormat, scenario.workHours);
+
+            expect(parts).toMatchObject(parts.map(({ start }) => getExpectedPart(start)));
+            expect(parts).toMatchObject(parts.map(({ end }) => getExpectedPart(end - 1)));
+        });
+    });
+
+    it('focus, distraction and neutral add up to the total', () => {
+        assertProperty(scenarios, scenario => {
+            const days = recordDays(scenario);
+            const segments = days.flatMap(day => day.segments);
+            const summary = summarizeUsage(days.flatMap(day => day.totals));
+
+            expect(summary.focusSeconds).toBe(sumCategory(segments, 'focus'));
+            expect(summary.distractionSeconds).toBe(sumCategory(segments, 'distraction'));
+            expect(getNeutralSeconds(summary)).toBe(sumCategory(segments, 'neutral'));
+            expect(summary.seconds).toBe(sumValues(segments, segment => segment.durationSec));
+        });
+    });
+
+    it('the area chart, the list, the domain reports and the total agree', () => {
+        assertProperty(scenarios, scenario => {
+            const days = recordDays(scenario).map(day => day.totals);
+            const { summary, domains, series } = getRangeReport({ days, previousDays: [], grouping: GROUPING });
+            const domainReports = domains.map(({ domain }) => getDomainReport(days, domain, GROUPING));
+
+            expect(summary).toEqual(summarizeUsage(days.flat()));
+            expect(summarizeUsage(domains)).toEqual(summary);
+            expect(sumValues(series.map(accumulateSeries), ({ values }) => values.at(-1))).toBe(summary.seconds);
+            expect(domainReports.map(({ seconds }) => seconds)).toEqual(domains.map(({ seconds }) => seconds));
+        });
+    });
+
+    it('the hourly chart adds up to the total', () => {
+        assertProperty(scenarios, scenario => {
+            const days = recordDays(scenario);
+            const hours = days.flatMap(({ segments }) =>
+                getHourlySeconds(segments, listHours(segments[0].date, timeZone)),
+            );
+            const chartSeconds = sumValues(hours, ({ focus, distraction, neutral }) => focus + distraction + neutral);
+
+            expect(chartSeconds).toBeCloseTo(summarizeUsage(days.flatMap(day => day.totals)).seconds);
+        });
+    });
+
+    it('marking domains afterwards equals marking them beforehand', () => {
+        assertProperty(scenarios, scenario => {
+            const days = recordDays(scenario, new Set(['site1.example']));
+
+            expect(days.map(day => reclassifyDay(day, DISTRACTING_DOMAINS))).toEqual(recordDays(scenario));
+        });
+    });
+});
