@@ -106,3 +106,11 @@ export async function startBrowsing(address, durationMs, options = {}) {
     driver.advanceClock(durationMs);
     return driver;
 }
+
+/** Starts the services with background play on, and an audible page on example.com. */
+export async function startPlayback(options = {}) {
+    const driver = await startServices({ ...options, settings: { backgroundPlay: true, ...options.settings } });
+    driver.loadPage('example.com', 'Evening mix');
+    driver.reportPlayback({ isAudible: true });
+    return driver;
+}

@@ -1,0 +1,56 @@
+import { createDomains } from '../../../test/factories';
+import { startServices } from '../../../test/serviceDriver';
+
+const RECIPES = { url: 'https://recipes.example/', title: 'Recipes' };
+const DOCS = { url: 'https://docs.example/', title: 'Docs' };
+
+async function startWithBookmarks(rows) {
+    const app = await startServices();
+    app.services.bookmarks.store.setValue(rows);
+    return { app, bookmarks: app.services.bookmarks };
+}
+
+describe('bookmarks', () => {
+    it('names an untitled page by its host', async () => {
+        const { bookmarks } = await startWithBookmarks([]);
+
+        bookmarks.addBookmark({ url: 'https://www.example.com/a', title: '' });
+
+        expect(bookmarks.store.getValue()).toMatchObject([{ title: 'example.com' }]);
+    });
+
+    it('holds each URL once', async () => {
+        const { bookmarks } = await startWithBookmarks([RECIPES]);
+
+        bookmarks.addBookmark(RECIPES);
+
+        expect(bookmarks.store.getValue()).toEqual([RECIPES]);
+    });
+
+    it('renames only the chosen bookmark', async () => {
+        const { bookmarks } = await startWithBookmarks([RECIPES, DOCS]);
+
+        bookmarks.renameBookmark(DOCS.url, 'Manual');
+
+        expect(bookmarks.store.getValue()).toEqual([RECIPES, { url: DOCS.url, title: 'Manual' }]);
+    });
+
+    it('restores a removed bookmark at its index on Undo', async () => {
+        const { app, bookmarks } = await startWithBookmarks([RECIPES, DOCS]);
+        bookmarks.removeBookmark(RECIPES.url);
+
+        app.getSnackbar().onUndo();
+
+        expect(bookmarks.store.getValue()).toEqual([RECIPES, DOCS]);
+    });
+
+    it('refuses more than 500 with a message', async () => {
+        const rows = createDomains(500).map(domain => ({ url: `https://${domain}/`, title: domain }));
+        const { app, bookmarks } = await startWithBookmarks(rows);
+
+        bookmarks.addBookmark(RECIPES);
+
+        expect(app.getSnackbar().text).toBe('You can have up to 500 bookmarks');
+        expect(bookmarks.store.getValue()).toHaveLength(500);
+    });
+});

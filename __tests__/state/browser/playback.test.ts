@@ -1,0 +1,176 @@
+import { startPlayback } from '../../../test/serviceDriver';
+
+const BACKGROUND_PLAY_OFF = { settings: { backgroundPlay: false } };
+const ONE_MINUTE_LIMIT = { domainLimits: [{ domain: 'example.com', dailyMinutes: 1 }] };
+
+const isFirstTabSuspended = app => app.getTabs()[0].pageConfig.isMediaSuspended;
+const getMediaNotification = app => app.device.notifications.recordStore.getState().mediaNotification;
+const getPlaybackTimeoutMs = app =>
+    app.getPageCommands().findLast(({ type }) => type === 'setPlaybackTimeout').timeoutMs;
+
+async function startLockedPlayback(options = {}) {
+    const app = await startPlayback(options);
+    app.setForeground(false);
+    return app;
+}
+
+describe.each([
+    ['the phone locks', app => app.setForeground(false)],
+    ['another screen opens', app => app.services.tabs.setBrowserFocused(false)],
+    ['another tab opens', app => app.services.tabs.openTab()],
+])('when %s', (_, hidePage) => {
+    it('media is suspended with background play off', async () => {
+        const app = await startPlayback(BACKGROUND_PLAY_OFF);
+
+        hidePage(app);
+
+        expect(isFirstTabSuspended(app)).toBe(true);
+    });
+
+    it('media continues with background play on', async () => {
+        const app = await startPlayback();
+
+        hidePage(app);
+
+        expect(isFirstTabSuspended(app)).toBe(false);
+    });
+});
+
+describe('background play', () => {
+    it('is enabled in the engine after a restart', async () => {
+        const app = await startPlayback();
+
+        const restartedApp = await app.restartServices();
+
+        expect(restartedApp.device.media.isBackgroundPlayEnabled()).toBe(true);
+    });
+
+    it('allows one audible tab at a time', async () => {
+        const app = await startPlayback();
+        app.services.tabs.openTab();
+        app.loadPage('example.org');
+
+        app.reportPlayback({ isAudible: true });
+
+        expect(app.getTabs().map(tab => tab.pageConfig.isMediaSuspended)).toEqual([true, false]);
+    });
+
+    it('ends when it is switched off in Settings', async () => {
+        const app = await startPlayback();
+        app.services.tabs.setBrowserFocused(false);
+
+        app.services.preferences.settings.updateFields({ backgroundPlay: false });
+
+        expect(isFirstTabSuspended(app)).toBe(true);
+    });
+
+    it('survives the silence between two tracks', async () => {
+        const app = await startLockedPlayback();
+        app.reportPlayback({ isAudible: false });
+        app.advanceClock(3000);
+
+        app.reportPlayback({ isAudible: true });
+
+        expect(app.getTab().isAudible).toBe(true);
+    });
+
+    it('ends when its quota is exhausted', async () => {
+        const app = await startLockedPlayback(ONE_MINUTE_LIMIT);
+
+        app.advanceClock(60_000);
+
+        expect(isFirstTabSuspended(app)).toBe(true);
+    });
+
+    it('sends the remaining quota to the page when the phone locks', async () => {
+        const app = await startPlayback(ONE_MINUTE_LIMIT);
+        app.advanceClock(20_500);
+
+        app.setForeground(false);
+
+        expect(getPlaybackTimeoutMs(app)).toBe(39_500);
+    });
+
+    it('sends the new day’s quota to the page at midnight', async () => {
+        const app = await startPlayback({ ...ONE_MINUTE_LIMIT, time: '2027-03-10T23:59:30Z' });
+        app.advanceClock(20_000);
+        app.setForeground(false);
+
+        app.advanceClock(10_000);
+
+        expect(getPlaybackTimeoutMs(app)).toBe(60_000);
+    });
+
+    it('cancels the page’s timeout on a return to the app', async () => {
+        const app = await startLockedPlayback(ONE_MINUTE_LIMIT);
+
+        app.setForeground(true);
+
+        expect(getPlaybackTimeoutMs(app)).toBeNull();
+    });
+});
+
+describe('the media notification', () => {
+    it('shows the title and domain', async () => {
+        const app = await startLockedPlayback();
+
+        expect(getMediaNotification(app)).toEqual({ title: 'Evening mix', domain: 'example.com', isPlaying: true });
+    });
+
+    it('is absent with background play off', async () => {
+        const app = await startPlayback(BACKGROUND_PLAY_OFF);
+
+        expect(getMediaNotification(app)).toBeNull();
+    });
+
+    it.each([
+        ['pause', 'pauseMedia'],
+        ['play', 'resumeMedia'],
+        ['stop', 'pauseMedia'],
+    ])('on %s sends %s to the page', async (action, type) => {
+        const app = await startLockedPlayback();
+
+        app.device.notifications.emitMediaAction(action);
+
+        expect(app.getPageCommands()).toContainEqual({ type });
+    });
+
+    it('offers Play once the page has paused', async () => {
+        const app = await startLockedPlayback();
+
+        app.reportPlayback({ isAudible: false });
+
+        expect(getMediaNotification(app).isPlaying).toBe(false);
+    });
+
+    it.each([
+        ['Stop is pressed', app => app.device.notifications.emitMediaAction('stop')],
+        ['the quota is exhausted', app => app.advanceClock(60_000)],
+        ['the tab is closed', app => app.services.tabs.closeTab(app.getTab().id)],
+        ['the renderer crashes', app => app.emitPageEvent({ type: 'crash' })],
+    ])('is removed when %s', async (_, endPlayback) => {
+        const app = await startLockedPlayback(ONE_MINUTE_LIMIT);
+
+        endPlayback(app);
+
+        expect(getMediaNotification(app)).toBeNull();
+    });
+
+    it('is removed after 5 min of silence', async () => {
+        const app = await startLockedPlayback();
+        app.reportPlayback({ isAudible: false });
+
+        app.advanceClock(300_000);
+
+        expect(getMediaNotification(app)).toBeNull();
+    });
+
+    it('is not restored by a report that was sent before Stop', async () => {
+        const app = await startLockedPlayback();
+        app.device.notifications.emitMediaAction('stop');
+
+        app.reportPlayback({ isAudible: true });
+
+        expect(getMediaNotification(app)).toBeNull();
+    });
+});

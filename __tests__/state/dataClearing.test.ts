@@ -1,0 +1,134 @@
+import { flushPromises } from '../../test/fakeDevice';
+import { startBrowsing, startServices } from '../../test/serviceDriver';
+
+const ONE_MINUTE_LIMIT = { domainLimits: [{ domain: 'example.com', dailyMinutes: 1 }] };
+const STRICT_MODE = { settings: { isStrictModeEnabled: true } };
+
+/** 60 s on 2027-03-10 and 30 s on 2027-03-11, of which the last 10 s are only in the checkpoint. */
+async function startWithTwoDays(options = {}) {
+    const app = await startBrowsing('example.com', 80_000, { time: '2027-03-10T23:59Z', ...options });
+    await flushPromises();
+    app.setForeground(false);
+    app.setForeground(true);
+    app.advanceClock(10_000);
+    await flushPromises();
+    return app;
+}
+
+async function loadDailySeconds(app) {
+    await app.services.usage.loadDay('2027-03-10');
+    return [app.getUsage('2027-03-10').seconds, app.getUsage('2027-03-11').seconds];
+}
+
+describe.each([
+    ['by default', {}, [0, 0]],
+    ['in strict mode', STRICT_MODE, [0, 30]],
+])('clearing usage history %s', (_, options, expectedDailySeconds) => {
+    it(`leaves ${expectedDailySeconds} s for yesterday and today`, async () => {
+        const app = await startWithTwoDays(options);
+
+        await app.services.dataClearing.clearUsageHistory();
+
+        expect(await loadDailySeconds(app)).toEqual(expectedDailySeconds);
+    });
+
+    it('leaves the same after a restart', async () => {
+        const app = await startWithTwoDays(options);
+        await app.services.dataClearing.clearUsageHistory();
+
+        const restartedApp = await app.restartServices();
+
+        expect(await loadDailySeconds(restartedApp)).toEqual(expectedDailySeconds);
+    });
+
+    it('empties the earlier days that reports have loaded', async () => {
+        const app = await startWithTwoDays(options);
+        await app.services.history.totals.loadDays('2027-03-11', 2);
+
+        await app.services.dataClearing.clearUsageHistory();
+
+        expect(app.services.history.totals.store.getState().rowsByDate['2027-03-10']).toEqual([]);
+    });
+});
+
+describe('clearing usage history', () => {
+    it('starts today’s limits over', async () => {
+        const app = await startBrowsing('example.com', 60_000, ONE_MINUTE_LIMIT);
+
+        await app.services.dataClearing.clearUsageHistory();
+
+        expect(app.getRestriction().kind).toBe('unblocked');
+    });
+
+    it('leaves a site blocked in strict mode', async () => {
+        const app = await startBrowsing('example.com', 60_000, { ...ONE_MINUTE_LIMIT, ...STRICT_MODE });
+
+        await app.services.dataClearing.clearUsageHistory();
+
+        expect(app.getRestriction().kind).toBe('blocked');
+    });
+
+    it('says in strict mode that today is kept', async () => {
+        const app = await startServices(STRICT_MODE);
+
+        await app.services.dataClearing.clearUsageHistory();
+
+        expect(app.getSnackbar().text).toBe('History cleared. Today is kept.');
+    });
+
+    it('resets the "Not now" count', async () => {
+        const options = { settings: { isInterstitialEnabled: true }, distractingDomains: ['x.com'] };
+        const app = await startBrowsing('x.com', 0, options);
+        app.services.restrictions.leaveRestrictedSite();
+
+        await app.services.dataClearing.clearUsageHistory();
+
+        expect(app.services.restrictions.dismissals.getValue().count).toBe(0);
+    });
+});
+
+describe('clearing browsing data', () => {
+    it('removes tabs and visited pages from storage', async () => {
+        const app = await startWithTwoDays();
+        await app.services.dataClearing.clearBrowsingData();
+
+        const restartedApp = await app.restartServices();
+
+        expect(restartedApp.getTabs()).toMatchObject([{ url: '' }]);
+        expect(restartedApp.services.visitedPages.store.getValue()).toEqual([]);
+    });
+
+    it('clears cookies, cache and site storage', async () => {
+        const app = await startServices();
+
+        await app.services.dataClearing.clearBrowsingData();
+
+        expect(app.device.calls.clearBrowsingDataCount).toBe(1);
+    });
+
+    it('keeps usage and bookmarks', async () => {
+        const app = await startBrowsing('example.com', 10_000);
+        app.services.bookmarks.addBookmark({ url: 'https://example.com/', title: 'Example' });
+
+        await app.services.dataClearing.clearBrowsingData();
+
+        expect(app.getUsage().seconds).toBe(10);
+        expect(app.services.bookmarks.store.getValue()).toHaveLength(1);
+    });
+});
+
+describe('backup keys', () => {
+    it.each([
+        ['clearUsageHistory', 'backup:totals:2027-03-09'],
+        ['clearUsageHistory', 'backup:segments:2027-03-09'],
+        ['clearBrowsingData', 'backup:tabs'],
+        ['clearBrowsingData', 'backup:visitedPages'],
+    ])('%s removes %s', async (methodName, key) => {
+        const app = await startServices();
+        app.device.store.entries.set(key, '[');
+
+        await app.services.dataClearing[methodName]();
+
+        expect(app.device.store.entries.has(key)).toBe(false);
+    });
+});

@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+import { createFakeStore } from '../../dev/fakeStore';
+import { createStorage } from '../../src/storage/createStorage';
+import { createSegmentsEntry, createTotalsEntry } from '../../src/storage/usageEntries';
+import { addInterval, EMPTY_DAY } from '../../src/tracking/dayUsage';
+import { addDaysToDate, listDates } from '../../src/utils/dates';
+import { createDomains, createSegment } from '../../test/factories';
+import { createFakeDevice } from '../../test/fakeDevice';
+import { launchServices } from '../../test/serviceDriver';
+
+// Each retention boundary has a day on both of its sides.
+const AGES_IN_DAYS = [1, 7, 13, 14, 30, 182, 183];
+
+const visitArbitrary = fc.record({
+    domain: fc.constantFrom(...createDomains(3)),
+    durationSec: fc.integer({ min: 1, max: 3000 }),
+    category: fc.constantFrom('focus', 'distraction', 'neutral'),
+});
+const dailyVisitsArbitrary = fc.tuple(
+    ...AGES_IN_DAYS.map(() => fc.array(visitArbitrary, { minLength: 1, maxLength: 5 })),
+);
+
+function createDay(date, visits) {
+    return visits
+        .map(({ domain, durationSec, category }, index) =>
+            createSegment(`${date}T${10 + index}:00Z`, durationSec, {
+                domain,
+                category,
+                inWorkHours: category !== 'neutral',
+            }),
+        )
+        .reduce(addInterval, EMPTY_DAY);
+}
+
+async function createStoreWithDays(daysByDate) {
+    const store = createFakeStore();
+    const storage = createStorage(store, createFakeDevice().clock);
+    for (const [date, { totals, segments }] of daysByDate) {
+        storage.writeValue(createTotalsEntry(date), totals);
+        storage.writeValue(createSegmentsEntry(date), segments);
+    }
+    await storage.flushPendingWrites();
+    return store;
+}
+
+async function loadRows(cache, today, dayCount) {
+    await cache.loadDays(today, dayCount);
+    return listDates(today, dayCount).map(date => cache.store.getState().rowsByDate[date]);
+}
+
+describe('retention', () => {
+    it.each([
+        ['America/New_York', '2027-03-14T23:59-04:00'],
+        ['America/New_York', '2027-11-07T23:59-05:00'],
+        ['America/Santiago', '2027-09-05T01:00-03:00'],
+        ['America/Santiago', '2027-04-03T23:30-04:00'],
+        ['Pacific/Kiritimati', '2027-03-10T00:00+14:00'],
+    ])('changes no row that a report reads, in %s at %s', async (timeZone, time) => {
+        const today = time.slice(0, 10);
+        const dates = AGES_IN_DAYS.map(age => addDaysToDate(today, -age));
+        const property = fc.asyncProperty(dailyVisitsArbitrary, async dailyVisits => {
+            const daysByDate = new Map(dates.map((date, index) => [date, createDay(date, dailyVisits[index])]));
+            const listStoredDays = dayCount =>
+                listDates(today, dayCount).map(date => daysByDate.get(date) ?? EMPTY_DAY);
+            const app = await launchServices({ time, timeZone, store: await createStoreWithDays(daysByDate) });
+
+            const { history } = (await app.restartServices()).services;
+
+            expect(await loadRows(history.totals, today, 183)).toEqual(listStoredDays(183).map(day => day.totals));
+            expect(await loadRows(history.segments, today, 8)).toEqual(listStoredDays(8).map(day => day.segments));
+            // Confirms that retention has run.
+            expect(await loadRows(history.totals, dates.at(-1), 1)).toEqual([[]]);
+        });
+
+        await fc.assert(property, { seed: 1, numRuns: 4 });
+    });
+});

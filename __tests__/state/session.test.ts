@@ -1,0 +1,85 @@
+import { startBrowsing, startServices } from '../../test/serviceDriver';
+
+const ONE_MINUTE_SESSION = { sessionLimit: { minutes: 1 } };
+
+describe('session states', () => {
+    it('is idle until a page has loaded', async () => {
+        const app = await startServices();
+
+        app.services.browser.submitAddress('example.com');
+
+        expect(app.getSession().state).toBe('idle');
+    });
+
+    it.each([
+        [0, 'active'],
+        [59_999, 'active'],
+        [60_000, 'exceeded'],
+    ])('after %d ms of a 1 min limit is %s', async (durationMs, expectedState) => {
+        const app = await startBrowsing('example.com', durationMs, ONE_MINUTE_SESSION);
+
+        expect(app.getSession().state).toBe(expectedState);
+    });
+
+    it.each([
+        ['in the background', app => app.setForeground(false)],
+        ['on another screen', app => app.services.tabs.setBrowserFocused(false)],
+        ['on the start page', app => app.services.tabs.openTab()],
+    ])('pauses %s', async (_, leavePage) => {
+        const app = await startBrowsing('example.com', 10_000);
+
+        leavePage(app);
+        app.advanceClock(60_000);
+
+        expect(app.getSession()).toMatchObject({ state: 'paused', activeSec: 10 });
+    });
+
+    it.each([
+        [30_000, 299_999, { state: 'active', activeSec: 30 }],
+        [30_000, 300_000, { state: 'active', activeSec: 0 }],
+        [70_000, 299_999, { state: 'exceeded', activeSec: 70 }],
+        [70_000, 300_000, { state: 'active', activeSec: 0 }],
+    ])('after %d ms and a pause of %d ms, returns to the open page as %j', async (activeMs, pauseMs, expected) => {
+        const app = await startBrowsing('example.com', activeMs, ONE_MINUTE_SESSION);
+        app.setForeground(false);
+        app.advanceClock(pauseMs);
+
+        app.setForeground(true);
+
+        expect(app.getSession()).toMatchObject(expected);
+    });
+});
+
+describe('a hidden timer', () => {
+    it.each([
+        [60_000, true],
+        [300_000, false],
+    ])('after a pause of %d ms has isTimerHidden %s', async (pauseMs, isTimerHidden) => {
+        const app = await startBrowsing('example.com', 1000);
+        app.services.tracker.setTimerHidden(true);
+        app.setForeground(false);
+        app.advanceClock(pauseMs);
+
+        app.setForeground(true);
+
+        expect(app.getSession()).toMatchObject({ isTimerHidden });
+    });
+
+    it('does not suppress the reminder', async () => {
+        const app = await startBrowsing('example.com', 0, ONE_MINUTE_SESSION);
+        app.services.tracker.setTimerHidden(true);
+
+        app.advanceClock(60_000);
+
+        expect(app.device.alerts.calls.sounds).toEqual(['chime']);
+    });
+
+    it('does not suppress a block', async () => {
+        const app = await startBrowsing('x.com', 0, { domainLimits: [{ domain: 'x.com', dailyMinutes: 1 }] });
+        app.services.tracker.setTimerHidden(true);
+
+        app.advanceClock(60_000);
+
+        expect(app.getRestriction().kind).toBe('blocked');
+    });
+});

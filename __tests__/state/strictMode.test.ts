@@ -1,0 +1,186 @@
+import { startBrowsing, startServices } from '../../test/serviceDriver';
+
+const STRICT_MODE = {
+    time: '2027-03-10T23:50Z',
+    settings: { isStrictModeEnabled: true },
+    domainLimits: [{ domain: 'x.com', dailyMinutes: 2 }],
+};
+const UNTIL_MIDNIGHT_MS = 600_000;
+const UNCHANGED_LIMITS = [{ dailyMinutes: 2, enabled: true }];
+
+const getLimits = app => app.services.preferences.domainLimits.getValue();
+const isStrictModeEnabled = app => app.services.preferences.settings.getValue().isStrictModeEnabled;
+
+describe('tightening in strict mode', () => {
+    it('applies a lowered limit at once', async () => {
+        const app = await startBrowsing('x.com', 60_000, STRICT_MODE);
+
+        app.editLimit('x.com', { dailyMinutes: 1 });
+
+        expect(app.getRestriction().kind).toBe('blocked');
+    });
+
+    it('applies a new limit at once', async () => {
+        const app = await startBrowsing('example.org', 60_000, STRICT_MODE);
+
+        app.services.domainLimits.addLimit('example.org', 1);
+
+        expect(app.getRestriction().kind).toBe('blocked');
+    });
+
+    it('enables a disabled limit at once', async () => {
+        const domainLimits = [{ domain: 'x.com', dailyMinutes: 1, enabled: false }];
+        const app = await startBrowsing('x.com', 60_000, { ...STRICT_MODE, domainLimits });
+
+        app.editLimit('x.com', { enabled: true });
+
+        expect(app.getRestriction().kind).toBe('blocked');
+    });
+
+    it('discards a pending raise', async () => {
+        const app = await startServices(STRICT_MODE);
+        app.editLimit('x.com', { dailyMinutes: 30 });
+
+        app.editLimit('x.com', { dailyMinutes: 1 });
+        app.advanceClock(UNTIL_MIDNIGHT_MS);
+
+        expect(getLimits(app)).toMatchObject([{ dailyMinutes: 1 }]);
+    });
+
+    it('applies only the tightening part of an edit that also disables', async () => {
+        const app = await startServices(STRICT_MODE);
+
+        app.editLimit('x.com', { dailyMinutes: 1, enabled: false });
+
+        expect(getLimits(app)).toMatchObject([{ dailyMinutes: 1, enabled: true }]);
+    });
+});
+
+describe.each([
+    ['raising', app => app.editLimit('x.com', { dailyMinutes: 30 }), [{ dailyMinutes: 30, pendingChange: null }]],
+    ['disabling', app => app.editLimit('x.com', { enabled: false }), [{ enabled: false, pendingChange: null }]],
+    ['deleting', app => app.services.domainLimits.deleteLimit(app.getLimit('x.com')), []],
+])('%s a limit in strict mode', (_, loosenLimit, loosenedLimits) => {
+    it('leaves the site blocked', async () => {
+        const app = await startBrowsing('x.com', 120_000, STRICT_MODE);
+
+        loosenLimit(app);
+
+        expect(app.getRestriction().kind).toBe('blocked');
+    });
+
+    it('is pending until midnight', async () => {
+        const app = await startServices(STRICT_MODE);
+        loosenLimit(app);
+
+        app.advanceClock(UNTIL_MIDNIGHT_MS - 1);
+
+        expect(getLimits(app)).toMatchObject(UNCHANGED_LIMITS);
+        expect(app.getLimit('x.com').pendingChange).not.toBeNull();
+    });
+
+    it('takes effect at midnight', async () => {
+        const app = await startServices(STRICT_MODE);
+        loosenLimit(app);
+
+        app.advanceClock(UNTIL_MIDNIGHT_MS);
+
+        expect(getLimits(app)).toMatchObject(loosenedLimits);
+    });
+
+    it('can be canceled', async () => {
+        const app = await startServices(STRICT_MODE);
+        loosenLimit(app);
+
+        app.services.domainLimits.cancelPendingChange(app.getLimit('x.com'));
+        app.advanceClock(UNTIL_MIDNIGHT_MS);
+
+        expect(getLimits(app)).toMatchObject(UNCHANGED_LIMITS);
+    });
+
+    it('does not take effect on a restart before midnight', async () => {
+        const app = await startServices(STRICT_MODE);
+        loosenLimit(app);
+
+        const restartedApp = await app.restartServices();
+
+        expect(getLimits(restartedApp)).toMatchObject(UNCHANGED_LIMITS);
+    });
+
+    it('takes effect on a restart after midnight', async () => {
+        const app = await startServices(STRICT_MODE);
+        loosenLimit(app);
+
+        const restartedApp = await app.restartServices({ time: '2027-03-14T08:00Z' });
+
+        expect(getLimits(restartedApp)).toMatchObject(loosenedLimits);
+    });
+
+    it('does not stay locked after a wrong date is corrected backward', async () => {
+        const app = await startServices(STRICT_MODE);
+        loosenLimit(app);
+
+        const restartedApp = await app.restartServices({ time: '2026-03-10T23:50Z' });
+        restartedApp.advanceClock(UNTIL_MIDNIGHT_MS);
+
+        expect(getLimits(restartedApp)).toMatchObject(loosenedLimits);
+    });
+});
+
+describe('other edits of an exhausted limit in strict mode', () => {
+    it('does not unblock on a "Today only" raise', async () => {
+        const app = await startBrowsing('x.com', 120_000, STRICT_MODE);
+
+        app.editLimit('x.com', { dailyMinutes: 30, isTodayOnly: true });
+
+        expect(app.getRestriction().kind).toBe('blocked');
+    });
+
+    it('does not unblock on a change of domain', async () => {
+        const app = await startBrowsing('x.com', 120_000, STRICT_MODE);
+        const edit = { dailyMinutes: 2, enabled: true, isTodayOnly: false };
+
+        app.services.domainLimits.updateLimit(app.getLimit('x.com'), 'example.org', edit);
+
+        expect(app.getRestriction().kind).toBe('blocked');
+    });
+});
+
+describe('leaving strict mode', () => {
+    async function startWithExitRequest() {
+        const app = await startServices(STRICT_MODE);
+        app.services.domainLimits.setStrictModeEnabled(false);
+        return app;
+    }
+
+    it.each([
+        [UNTIL_MIDNIGHT_MS - 1, true],
+        [UNTIL_MIDNIGHT_MS, false],
+    ])('%d ms after 23:50, isStrictModeEnabled is %s', async (durationMs, isExpected) => {
+        const app = await startWithExitRequest();
+
+        app.advanceClock(durationMs);
+
+        expect(isStrictModeEnabled(app)).toBe(isExpected);
+    });
+
+    it.each([
+        ['2027-03-10T23:59Z', true],
+        ['2027-03-11T00:00Z', false],
+    ])('after a restart at %s, isStrictModeEnabled is %s', async (time, isExpected) => {
+        const app = await startWithExitRequest();
+
+        const restartedApp = await app.restartServices({ time });
+
+        expect(isStrictModeEnabled(restartedApp)).toBe(isExpected);
+    });
+
+    it('can be canceled', async () => {
+        const app = await startWithExitRequest();
+
+        app.services.domainLimits.setStrictModeEnabled(true);
+        app.advanceClock(UNTIL_MIDNIGHT_MS);
+
+        expect(isStrictModeEnabled(app)).toBe(true);
+    });
+});
