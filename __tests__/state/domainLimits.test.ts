@@ -110,6 +110,14 @@ describe('a "Today only" raise at 23:51', () => {
         expect(getAllowedMinutes(restartedApp)).toBe(expectedMinutes);
     });
 
+    it('is removed from the limit at midnight', async () => {
+        const app = await startWithRaise();
+
+        app.advanceClock(540_000);
+
+        expect(app.getLimit('reddit.com').override).toBeNull();
+    });
+
     it('is replaced by a later "Every day" edit', async () => {
         const app = await startWithRaise();
 
