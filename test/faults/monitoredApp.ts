@@ -1,0 +1,87 @@
+import { launchWithStoredValues } from './storageDriver';
+import { getRemainingMs, readStoredUsage, sumNumbers } from './usageOracle';
+
+const MAX_TIMEOUT_COUNT = 5000;
+
+/** Turns an endless chain of timeouts, which would hang the test run, into an error. */
+export function limitTimeoutCount(clock) {
+    const { scheduleTimeout } = clock;
+    let timeoutCount = 0;
+    clock.scheduleTimeout = (callback, delayMs) => {
+        timeoutCount += 1;
+        if (timeoutCount > MAX_TIMEOUT_COUNT) {
+            throw new RangeError(`timeoutCount exceeds ${MAX_TIMEOUT_COUNT}; the last delayMs was ${delayMs}`);
+        }
+        return scheduleTimeout(callback, delayMs);
+    };
+}
+
+function monitorCharges(services, monitor) {
+    const { recordInterval } = services.usage;
+    services.usage.recordInterval = interval => {
+        const durationMs = interval.end - interval.start;
+        const remainingMs = Math.max(0, getRemainingMs(services, interval.domain, interval.date));
+        monitor.countedMs += durationMs;
+        monitor.backgroundMs += interval.background ? durationMs : 0;
+        monitor.overQuotaMs += Math.max(0, durationMs - remainingMs);
+        recordInterval(interval);
+    };
+}
+
+function monitorSessionLimitCrossings({ tracker, preferences }, monitor) {
+    let wasExceeded = false;
+    tracker.store.subscribe(({ session }) => {
+        const isExceeded = session.activeSec >= preferences.sessionLimit.getValue().minutes * 60;
+        monitor.crossingCount += isExceeded && !wasExceeded ? 1 : 0;
+        wasExceeded = isExceeded;
+    });
+}
+
+/** Launches the services with a `monitor` whose figures cover this one run of the app. */
+export async function launchMonitoredApp(values, options) {
+    const driver = await launchWithStoredValues(values, options);
+    const monitor = {
+        isStorageWorking: !options.failingReads,
+        elapsedMs: 0,
+        countedMs: 0,
+        backgroundMs: 0,
+        overQuotaMs: 0,
+        crossingCount: 0,
+    };
+    limitTimeoutCount(driver.device.clock);
+    monitorCharges(driver.services, monitor);
+    monitorSessionLimitCrossings(driver.services, monitor);
+    return { ...driver, monitor, launchUsage: readStoredUsage(driver.store.entries) };
+}
+
+/** The hosts of the page that the Browser screen displays and of every page that may play media. */
+function listAccessibleHosts(app) {
+    const { tabs, activeTabId } = app.services.tabs.store.getState();
+    const isDisplayed = tab => tab.id === activeTabId && !tab.error && !app.getRestriction();
+    return tabs
+        .filter(tab => tab.isCommitted && (!tab.pageConfig.isMediaSuspended || isDisplayed(tab)))
+        .map(tab => new URL(tab.url).hostname);
+}
+
+/** Everything that the invariants need to know about `app` now. */
+export function observeApp(app) {
+    const { date } = app.services.tracker.store.getState().day;
+    const storedUsage = readStoredUsage(app.store.entries);
+    const savedMs = sumNumbers(Object.values(storedUsage)) - sumNumbers(Object.values(app.launchUsage));
+    return {
+        ...app.monitor,
+        ...app.getStorageStatus(),
+        date,
+        storedUsage,
+        unsavedMs: app.monitor.countedMs - savedMs,
+        keysWrittenUnread: [...app.store.calls.keysWrittenUnread],
+        accessibleExhaustedHosts: listAccessibleHosts(app).filter(
+            host => getRemainingMs(app.services, host, date) <= 0,
+        ),
+        soundCount: app.device.alerts.calls.sounds.length,
+        lifecycleState: app.device.lifecycle.getState(),
+        restrictionKind: app.getRestriction()?.kind,
+        limits: app.services.preferences.domainLimits.getValue(),
+        storedLimits: app.getStoredValue('domainLimits'),
+    };
+}
