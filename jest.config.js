@@ -11,6 +11,8 @@ const ES_MODULE_PACKAGES = [
 // These directories test code without a platform branch, so one platform runs them.
 const PLATFORM_INDEPENDENT_TESTS = '/__tests__/(utils|tracking|storage|state|theme|faults|dev)/';
 
+const ANDROID_ONLY_TESTS = '\\.android\\.test\\.';
+
 function createProject(platform, testPathIgnorePatterns) {
     return {
         displayName: platform,
@@ -31,6 +33,6 @@ function createProject(platform, testPathIgnorePatterns) {
 }
 
 module.exports = {
-    projects: [createProject('ios', []), createProject('android', [PLATFORM_INDEPENDENT_TESTS])],
+    projects: [createProject('ios', [ANDROID_ONLY_TESTS]), createProject('android', [PLATFORM_INDEPENDENT_TESTS])],
     testTimeout: 60_000,
 };

@@ -23,3 +23,16 @@ NativeModules.NativeDevice = {
 NativeModules.RNCWebViewModule = {
     shouldStartLoadWithLockIdentifier: jest.fn(),
 };
+
+// React captures a stack for each element and reads the time for each component. Jest's 100-frame
+// stacks and the preset's mock, which records every call, would dominate the render time.
+Error.stackTraceLimit = 15;
+performance.now = () => jest.now();
+
+// react-native-modal 13 still uses InteractionManager.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+    if (!String(message).startsWith('InteractionManager has been deprecated')) {
+        logWarning(message, ...details);
+    }
+};

@@ -6,6 +6,13 @@ import { createServices } from '../src/state/createServices';
 import { createFakeDevice, flushPromises, getRestartOptions } from './fakeDevice';
 import { setViewCommandsHeld } from './webViewEngine';
 
+// The app's timeouts run on the device's clock. Jest's timers hold only animation frames,
+// which would otherwise render outside `act`.
+beforeEach(() => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'performance', 'queueMicrotask', 'setImmediate'] });
+    jest.clearAllMocks();
+});
+
 /** Lets pending storage calls finish, and renders their results. */
 export function flushUpdates() {
     return act(flushPromises);
@@ -15,7 +22,7 @@ function createTestServices({ deviceOverrides = {}, ...deviceOptions }) {
     return createServices({ ...createFakeDevice(deviceOptions), PageView: PhonePageView, ...deviceOverrides });
 }
 
-async function renderServices(services) {
+export async function renderServices(services) {
     const { device } = services;
     render(<App services={services} />);
     await flushUpdates();
@@ -25,6 +32,11 @@ async function renderServices(services) {
         device,
         advanceClock: durationMs => act(() => device.clock.advanceTime(durationMs)),
         applySettings: input => act(() => applySettings(services, input)),
+        /** Delivers `url` as a link from another app. */
+        emitIncomingLink(url) {
+            device.links.emitUrl(url);
+            return flushUpdates();
+        },
         /** In the background, Android also holds its view commands. */
         setForeground(isForeground) {
             setViewCommandsHeld(!isForeground);

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-import { flushUpdates } from './renderApp';
+import { flushUpdates, renderApp } from './renderApp';
 import { completeLoad } from './webViewEngine';
 
 const ADDRESS_LABEL = 'Search or enter address';
@@ -18,6 +18,10 @@ export function queryControl(name, role = 'button') {
     return screen.queryByRole(role, { name: createNamePattern(name) });
 }
 
+export function getHeading(name) {
+    return screen.getByRole('heading', { name });
+}
+
 export async function pressControl(name, role) {
     fireEvent.press(getControl(name, role));
     await flushUpdates();
@@ -33,15 +37,35 @@ export function fillField(label, text) {
     fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-export function submitAddress(text) {
-    fireEvent.press(screen.getByLabelText(ADDRESS_LABEL));
+/** The bar, or its text field while the editor is open. */
+export function getAddressBar() {
+    return screen.getByLabelText(ADDRESS_LABEL);
+}
+
+export function openAddressEditor() {
+    fireEvent.press(getAddressBar());
+}
+
+export function typeAddress(text) {
+    openAddressEditor();
     fillField(ADDRESS_LABEL, text);
-    fireEvent(screen.getByLabelText(ADDRESS_LABEL), 'submitEditing');
+}
+
+export function submitAddress(text) {
+    typeAddress(text);
+    fireEvent(getAddressBar(), 'submitEditing');
 }
 
 export function loadPage(address, title = '') {
     submitAddress(address);
     completeLoad({ title });
+}
+
+/** Like `renderApp`, with example.com loaded under the title "Example". */
+export async function renderAppWithPage(options = {}) {
+    const app = await renderApp({ initialUrl: 'https://example.com/', ...options });
+    completeLoad({ title: 'Example' });
+    return app;
 }
 
 /** Android only: iOS has no system Back. */

@@ -1,0 +1,211 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../test/renderApp';
+import {
+    fillField,
+    getControl,
+    getHeading,
+    pressButtons,
+    pressControl,
+    queryControl,
+    renderAppWithPage,
+} from '../../test/userActions';
+import {
+    completeLoad,
+    getNativeProps,
+    getPageConfig,
+    getPendingUrl,
+    getReceivedCommands,
+    postPageMessage,
+    tapLink,
+} from '../../test/webViewEngine';
+
+async function openMenu(options = {}) {
+    const app = await renderAppWithPage(options);
+    await pressButtons('Menu');
+    return app;
+}
+
+describe('menu', () => {
+    it.each([
+        ['New tab', 'Awhile'],
+        ['Bookmarks', 'No bookmarks yet'],
+        ['History', 'History'],
+        ['Settings', 'Settings'],
+    ])('leads from "%s" to the heading "%s"', async (entryName, expectedHeading) => {
+        await openMenu();
+
+        await pressButtons(entryName);
+
+        expect(getHeading(expectedHeading)).toBeOnTheScreen();
+    });
+
+    it('closes on a tap outside it', async () => {
+        await openMenu();
+
+        await pressButtons('Close');
+
+        expect(queryControl('Share')).not.toBeOnTheScreen();
+    });
+
+    it('omits the page entries on the start page', async () => {
+        await renderApp();
+
+        await pressButtons('Menu');
+
+        expect(screen.queryAllByText(/^(Bookmark|Share|Find in page|Limit this site|Desktop site)$/)).toHaveLength(0);
+    });
+
+    it('shares the URL of the page', async () => {
+        const app = await openMenu();
+
+        await pressButtons('Share');
+
+        expect(app.device.links.calls).toEqual([{ type: 'shareUrl', url: 'https://example.com/' }]);
+    });
+
+    it('reloads with a desktop user agent', async () => {
+        await openMenu();
+
+        await pressControl('Desktop site', 'switch');
+
+        expect(getNativeProps().userAgent).toMatch(/X11|Macintosh/);
+        expect(getPendingUrl()).toBe('https://example.com/');
+    });
+
+    it('applies grayscale to the open page', async () => {
+        await openMenu();
+
+        await pressControl('Grayscale', 'switch');
+
+        expect(getPageConfig()).toMatchObject({ isGrayscale: true });
+    });
+
+    it('opens the limit form with the registrable domain of the page', async () => {
+        await openMenu({ initialUrl: 'https://news.example.com/' });
+
+        await pressButtons('Limit this site');
+
+        expect(screen.getByLabelText('Site')).toHaveDisplayValue('example.com');
+    });
+
+    it('marks the site as distracting', async () => {
+        await openMenu();
+
+        await pressControl('Distracting', 'switch');
+
+        expect(getControl('Distracting', 'switch')).toBeChecked();
+    });
+
+    it('says why a site cannot be marked as distracting', async () => {
+        await openMenu({ distractingDomains: Array.from({ length: 500 }, (_, index) => `site${index}.example`) });
+
+        await pressControl('Distracting', 'switch');
+
+        expect(screen.getByText('You can mark up to 500 sites')).toBeOnTheScreen();
+    });
+});
+
+describe('find in page', () => {
+    async function findText(query, result) {
+        await openMenu();
+        await pressButtons('Find in page');
+        fillField('Find in page', query);
+        postPageMessage({ type: 'findResult', ...result });
+    }
+
+    function getLastFindCommand() {
+        return getReceivedCommands().findLast(command => command.type === 'find');
+    }
+
+    it('sends the typed text to the page', async () => {
+        await findText('otter', { matchCount: 3, matchIndex: 0 });
+
+        expect(getLastFindCommand()).toEqual({ type: 'find', query: 'otter', matchIndex: 0 });
+    });
+
+    it.each([
+        ['2 of 3', { matchCount: 3, matchIndex: 1 }],
+        ['No match', { matchCount: 0, matchIndex: 0 }],
+    ])('shows "%s" for the result %j', async (expectedText, result) => {
+        await findText('otter', result);
+
+        expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    });
+
+    it.each([
+        ['Next match', 1],
+        ['Previous match', 2],
+    ])('moves from the first of 3 matches on "%s" to index %i', async (buttonName, matchIndex) => {
+        await findText('otter', { matchCount: 3, matchIndex: 0 });
+
+        await pressButtons(buttonName);
+
+        expect(getLastFindCommand()).toMatchObject({ matchIndex });
+    });
+
+    it('clears the highlights when closed', async () => {
+        await findText('otter', { matchCount: 3, matchIndex: 0 });
+
+        await pressButtons('Close find');
+
+        expect(getLastFindCommand()).toMatchObject({ query: '' });
+    });
+
+    it('does not report "No match" for a new page that it has not searched', async () => {
+        await findText('otter', { matchCount: 3, matchIndex: 0 });
+
+        tapLink('https://example.org/otters');
+        completeLoad();
+
+        expect(screen.queryByText('No match')).not.toBeOnTheScreen();
+    });
+});
+
+describe('bookmarks', () => {
+    async function addBookmark() {
+        await openMenu();
+        await pressButtons('Bookmark');
+    }
+
+    it.each([
+        ['the start page', ['Back']],
+        ['the Bookmarks screen', ['Back', 'Edit bookmarks']],
+    ])('open from %s', async (_, buttonNames) => {
+        await addBookmark();
+
+        await pressButtons(...buttonNames, 'Example');
+
+        expect(getPendingUrl()).toBe('https://example.com/');
+        expect(getControl('Stop')).toBeOnTheScreen();
+    });
+
+    it('are removed from the menu', async () => {
+        await addBookmark();
+
+        await pressButtons('Menu', 'Remove bookmark', 'Back');
+
+        expect(queryControl('Example')).not.toBeOnTheScreen();
+    });
+
+    it('are restored by Undo after removal from the list', async () => {
+        await addBookmark();
+        await pressButtons('Menu', 'Bookmarks', 'Remove Example');
+
+        await pressButtons('Undo');
+
+        expect(getControl('Example, example.com')).toBeOnTheScreen();
+    });
+
+    it.each([
+        ['Reading', 'Reading'],
+        ['  ', 'Enter a name'],
+    ])('renamed to "%s" show "%s"', async (name, expectedText) => {
+        await addBookmark();
+        await pressButtons('Menu', 'Bookmarks', 'Rename Example');
+
+        fillField('Name', name);
+        await pressButtons('Save');
+
+        expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    });
+});

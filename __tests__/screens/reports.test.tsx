@@ -1,0 +1,285 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { createFakeStore } from '../../dev/fakeStore';
+import { encodeEntry } from '../../dev/storeEntries';
+import { createTotalsEntry } from '../../src/storage/usageEntries';
+import { listDates } from '../../src/utils/dates';
+import { renderApp } from '../../test/renderApp';
+import {
+    getControl,
+    getHeading,
+    pressButtons,
+    pressControl,
+    queryControl,
+    renderAppWithPage,
+} from '../../test/userActions';
+import { completeLoad } from '../../test/webViewEngine';
+
+const TODAY = '2027-03-10';
+const MINUTES_BY_DATE = {
+    [TODAY]: { 'feed.example': 30, 'docs.example': 14 },
+    '2027-03-04': { 'feed.example': 12 },
+    '2027-03-03': { 'feed.example': 112 },
+    '2026-12-01': { 'video.example': 600 },
+};
+
+/** Half of the time on feed.example is distraction, and all of the time on docs.example is focus. */
+function createUsageStore(minutesByDate) {
+    function encodeTotals([date, minutesByDomain]) {
+        const totals = Object.entries(minutesByDomain).map(([domain, minutes]) => ({
+            domain,
+            seconds: minutes * 60,
+            focusSeconds: domain === 'docs.example' ? minutes * 60 : 0,
+            distractionSeconds: domain === 'feed.example' ? minutes * 30 : 0,
+            remainderMs: 0,
+        }));
+        return encodeEntry(createTotalsEntry(date), totals);
+    }
+    return createFakeStore(Object.entries(minutesByDate).map(encodeTotals));
+}
+
+async function openHistory(options = {}) {
+    const app = await renderApp({ store: createUsageStore(MINUTES_BY_DATE), ...options });
+    await pressButtons('Dashboard', 'History');
+    return app;
+}
+
+function getTopOffset(element) {
+    return element ? (StyleSheet.flatten(element.props?.style)?.top ?? getTopOffset(element.parent)) : 0;
+}
+
+/** In display order, which differs from the element order once FlashList has recycled a row. */
+function listDomainRowLabels() {
+    return screen
+        .getAllByLabelText(/^\w+\.example, /)
+        .sort((first, second) => getTopOffset(first) - getTopOffset(second))
+        .map(row => row.props.accessibilityLabel);
+}
+
+/** The chart is 338 wide, of which the plot takes 300. */
+function touchChart(eventName, locationX) {
+    fireEvent(screen.getByRole('img'), 'layout', { nativeEvent: { layout: { width: 338 } } });
+    fireEvent(screen.getByRole('img'), eventName, { nativeEvent: { locationX } });
+}
+
+describe('Dashboard', () => {
+    it('shows the total of all domains and lists the top five', async () => {
+        const minutesByDomain = {
+            'a.example': 1,
+            'b.example': 2,
+            'c.example': 3,
+            'd.example': 4,
+            'e.example': 5,
+            'f.example': 60,
+        };
+        await renderApp({ store: createUsageStore({ [TODAY]: minutesByDomain }) });
+
+        await pressButtons('Dashboard');
+
+        expect(screen.getByText('1 h 15 min')).toBeOnTheScreen();
+        expect(listDomainRowLabels()).toEqual([
+            'f.example, 1 h',
+            'e.example, 5 min',
+            'd.example, 4 min',
+            'c.example, 3 min',
+            'b.example, 2 min',
+        ]);
+    });
+
+    it('compares today with the usual total by this time of day', async () => {
+        const app = await renderAppWithPage({ time: '2027-03-09T09:00:00Z' });
+        app.advanceClock(240_000);
+        await app.setForeground(false);
+        const restartedApp = await app.restartApp({ time: '2027-03-10T10:00:00Z' });
+        completeLoad();
+        restartedApp.advanceClock(60_000);
+
+        await pressButtons('Dashboard');
+
+        expect(screen.getByLabelText('75% less than usual')).toBeOnTheScreen();
+    });
+
+    it('names the hour under the finger', async () => {
+        const app = await renderAppWithPage();
+        app.advanceClock(60_000);
+        await pressButtons('Dashboard');
+
+        touchChart('responderGrant', 130);
+
+        expect(getHeading('10:00–11:00')).toBeOnTheScreen();
+    });
+
+    it('shows "—" as the focus ratio without time in work hours', async () => {
+        await renderApp({ store: createUsageStore({ [TODAY]: { 'a.example': 5 } }), workHours: { enabled: true } });
+
+        await pressButtons('Dashboard');
+
+        expect(screen.getByText('—')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Neutral, 5 min')).toBeOnTheScreen();
+    });
+
+    it.each([
+        ['Set your work hours', 'Work hours'],
+        ['feed.example', 'feed.example'],
+    ])('leads from "%s" to the screen "%s"', async (buttonName, expectedHeading) => {
+        await renderApp({ store: createUsageStore(MINUTES_BY_DATE) });
+
+        await pressButtons('Dashboard', buttonName);
+
+        expect(screen.getAllByRole('heading')[0]).toHaveTextContent(expectedHeading);
+    });
+});
+
+describe('History', () => {
+    it.each([
+        ['7 days', ['feed.example, 42 min, 75%', 'docs.example, 14 min, 25%']],
+        ['30 days', ['feed.example, 2 h 34 min, 92%', 'docs.example, 14 min, 8%']],
+        ['6 months', ['video.example, 10 h, 78%', 'feed.example, 2 h 34 min, 20%', 'docs.example, 14 min, 2%']],
+    ])('ranks the domains of %s with their time and share', async (rangeName, expectedLabels) => {
+        await openHistory();
+
+        await pressControl(rangeName, 'radio');
+
+        expect(listDomainRowLabels()).toEqual(expectedLabels);
+    });
+
+    it('summarizes the range by total, average, change and focus ratio', async () => {
+        await openHistory();
+
+        expect(screen.getByText('56 min')).toBeOnTheScreen();
+        expect(screen.getByText('8 min a day')).toBeOnTheScreen();
+        expect(screen.getByLabelText('50% less than prior 7 days')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Focus, 40%')).toBeOnTheScreen();
+    });
+
+    it('filters to distracting domains, with their time in work hours', async () => {
+        await openHistory({ distractingDomains: ['feed.example'] });
+
+        await pressButtons('Distracting only');
+
+        expect(listDomainRowLabels()).toEqual(['feed.example, 42 min, 100%, 21 min in work hours']);
+    });
+
+    it('lets a filter without results be removed', async () => {
+        await openHistory();
+        await pressButtons('Distracting only');
+
+        await pressButtons('Show all');
+
+        expect(getControl('docs.example')).toBeOnTheScreen();
+    });
+
+    it.each([
+        ['Cumulative', 150, 'In total by 7 Mar', '12 min'],
+        ['Per day', 300, 'Wednesday, 10 March', '44 min'],
+    ])('reads out the %s chart at x = %i as "%s", %s', async (modeName, locationX, expectedCaption, expectedValue) => {
+        await openHistory();
+        await pressControl(modeName, 'radio');
+
+        touchChart('responderMove', locationX);
+
+        expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
+        expect(screen.getByText(expectedValue)).toBeOnTheScreen();
+    });
+
+    it('shows the total again when the touch ends', async () => {
+        await openHistory();
+        touchChart('responderGrant', 150);
+
+        touchChart('responderRelease', 150);
+
+        expect(screen.getByText('56 min')).toBeOnTheScreen();
+    });
+
+    it('shows a loading state while earlier days are read', async () => {
+        const app = await renderApp();
+        jest.spyOn(app.device.store, 'getMany').mockReturnValue(new Promise(() => {}));
+
+        await pressButtons('Dashboard', 'History');
+
+        expect(screen.getByLabelText('Loading history')).toBeOnTheScreen();
+    });
+
+    it('returns to the browser from its empty state', async () => {
+        await openHistory({ store: createFakeStore() });
+
+        await pressButtons('Start browsing');
+
+        expect(getHeading('Awhile')).toBeOnTheScreen();
+    });
+
+    it('renders only the first rows of 400 domains over 183 days', async () => {
+        const day = Object.fromEntries(Array.from({ length: 400 }, (_, index) => [`site${index}.example`, 1]));
+        await openHistory({
+            store: createUsageStore(Object.fromEntries(listDates(TODAY, 183).map(date => [date, day]))),
+        });
+
+        await pressControl('6 months', 'radio');
+
+        expect(screen.getByText('1220 h')).toBeOnTheScreen();
+        expect(listDomainRowLabels().length).toBeLessThan(40);
+    });
+});
+
+describe('History after a read failure', () => {
+    async function openUnreadableHistory() {
+        const store = createUsageStore(MINUTES_BY_DATE);
+        store.setFailingReads(/totals:2027-03-04/);
+        return openHistory({ store });
+    }
+
+    it('shows a message instead of partial figures', async () => {
+        await openUnreadableHistory();
+
+        expect(getHeading('Couldn’t read your history')).toBeOnTheScreen();
+        expect(queryControl('feed.example')).not.toBeOnTheScreen();
+    });
+
+    it('loads the range on Retry', async () => {
+        const app = await openUnreadableHistory();
+        app.device.store.setFailingReads(null);
+
+        await pressButtons('Retry');
+
+        expect(getControl('feed.example, 42 min')).toBeOnTheScreen();
+    });
+});
+
+describe('one domain', () => {
+    it('opens with the range of History, and its total and average', async () => {
+        await openHistory();
+        await pressControl('30 days', 'radio');
+
+        await pressButtons('feed.example');
+
+        expect(screen.getByLabelText('Total, 2.6 h')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Average, 5 min')).toBeOnTheScreen();
+    });
+
+    it.each([
+        ['7 days', 0, 'Thursday, 4 March', '12 min'],
+        ['6 months', 300, 'A day, 4 Mar – 10 Mar', '6 min'],
+    ])(
+        'reads out the bar of %s at x = %i as "%s", %s',
+        async (rangeName, locationX, expectedCaption, expectedValue) => {
+            await renderApp({ store: createUsageStore(MINUTES_BY_DATE) });
+            await pressButtons('Dashboard', 'feed.example');
+            await pressControl(rangeName, 'radio');
+
+            touchChart('responderGrant', locationX);
+
+            expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
+            expect(screen.getByText(expectedValue)).toBeOnTheScreen();
+        },
+    );
+
+    it('shows a limit that was added from it', async () => {
+        await renderApp({ store: createUsageStore(MINUTES_BY_DATE) });
+        await pressButtons('Dashboard', 'feed.example');
+
+        await pressButtons('Limit this site', 'Save', 'Back');
+
+        expect(screen.getByText('Limit 30 min')).toBeOnTheScreen();
+        expect(screen.getByLabelText('At limit, 1 day')).toBeOnTheScreen();
+    });
+});
