@@ -12,7 +12,6 @@ import {
     pressButtons,
     pressControl,
     renderAppWithPage,
-    submitAddress,
     typeAddress,
 } from '../test/userActions';
 import { completeLoad, getMountedTabIds, getPendingUrl, tapLink } from '../test/webViewEngine';

@@ -24,6 +24,7 @@ function createTestServices({ deviceOverrides = {}, ...deviceOptions }) {
 
 export async function renderServices(services) {
     const { device } = services;
+    setViewCommandsHeld(false);
     render(<App services={services} />);
     await flushUpdates();
 

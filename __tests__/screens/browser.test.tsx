@@ -181,7 +181,7 @@ describe('toolbar', () => {
 
     it('cancels a pending load on Stop', async () => {
         await renderAppWithPage();
-        submitAddress('example.org');
+        tapLink('https://example.org/');
 
         await pressButtons('Stop');
 
