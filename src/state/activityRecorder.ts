@@ -1,9 +1,11 @@
+import { applyDueChanges } from '../tracking/limitChanges';
 import { getQuotas, getRemainingQuotaMs } from '../tracking/quota';
 import { classifySegment, splitInterval } from '../tracking/segments';
 import { getDaySchedule, type DaySchedule } from '../tracking/workHours';
-import type { Activity, Quota, TimeInterval } from '../types/usage';
+import type { DomainLimit } from '../types/settings';
+import type { Activity, TimeInterval } from '../types/usage';
 import { isInInterval } from '../utils/dates';
-import { createDomainSet } from '../utils/domain';
+import { createDomainSet, isHostInDomain } from '../utils/domain';
 import type { Preferences } from './preferences';
 import type { Usage } from './usage';
 
@@ -28,16 +30,16 @@ export function createActivityRecorder(preferences: Preferences, usage: Usage, i
         return cachedSchedule;
     }
 
-    function getQuotasOfDate(date: string): Quota[] {
-        return getQuotas(preferences.domainLimits.getValue(), usage.getDay(date).totals, date);
-    }
-
-    /** Returns the duration that was counted. */
-    function recordActivity({ host, isSearchPage, background }: Activity, interval: TimeInterval): number {
+    /** `limits` are those in force when `interval` began. Returns the duration that was counted. */
+    function recordActivity(activity: Activity, interval: TimeInterval, limits: DomainLimit[]): number {
+        const { host, isSearchPage, background } = activity;
+        const hostLimits = limits.filter(limit => isHostInDomain(host, limit.domain));
         const distractingDomains = createDomainSet(preferences.distractingDomains.getValue());
         let countedMs = 0;
         for (const part of splitInterval(interval, getSchedule)) {
-            const durationMs = Math.min(part.end - part.start, getRemainingQuotaMs(getQuotasOfDate(part.date), host));
+            const dayLimits = hostLimits.flatMap(limit => applyDueChanges(limit, part.date) ?? []);
+            const quotas = getQuotas(dayLimits, usage.getDay(part.date).totals, part.date);
+            const durationMs = Math.min(part.end - part.start, getRemainingQuotaMs(quotas, host));
             if (durationMs > 0) {
                 const segment = { ...part, end: part.start + durationMs, domain: host, isSearchPage, background };
                 usage.recordInterval({ ...segment, category: classifySegment(segment, distractingDomains) });
@@ -47,5 +49,5 @@ export function createActivityRecorder(preferences: Preferences, usage: Usage, i
         return countedMs;
     }
 
-    return { setTimeZone, getSchedule, getQuotasOfDate, recordActivity };
+    return { setTimeZone, getSchedule, recordActivity };
 }

@@ -1,6 +1,7 @@
 import { MAX_BACKGROUND_MS } from '../constants/limits';
 import { SECOND_MS } from '../constants/time';
-import { addActiveTime, IDLE_SESSION, SESSION_TIMEOUT_MS } from '../tracking/session';
+import { addActiveTime, restartSession, SESSION_TIMEOUT_MS } from '../tracking/session';
+import type { DomainLimit } from '../types/settings';
 import type { Activity, SessionState, TimeInterval } from '../types/usage';
 import { isInInterval } from '../utils/dates';
 
@@ -10,11 +11,14 @@ const PLAYBACK_REPORT_TIMEOUT_MS = 3 * SECOND_MS;
 /** Background playback during which the app was frozen. It counts as far as the page's reports confirm it. */
 interface UnconfirmedInterval extends TimeInterval {
     activity: Activity;
+    limits: DomainLimit[];
     maxCountedMs: number;
     countedMs: number;
+    /** Time counted after `end`, while the reports were awaited. */
+    laterCountedMs: number;
 }
 
-type RecordActivity = (activity: Activity, interval: TimeInterval) => number;
+type RecordActivity = (activity: Activity, interval: TimeInterval, limits: DomainLimit[]) => number;
 
 /** Decides how much of the time between two tracker updates is counted. */
 export function createElapsedTimeCounter(recordActivity: RecordActivity) {
@@ -22,18 +26,19 @@ export function createElapsedTimeCounter(recordActivity: RecordActivity) {
     let unconfirmed: UnconfirmedInterval | null = null;
 
     /** Returns the duration that was counted at once. */
-    function countInterval(activity: Activity, interval: TimeInterval): number {
-        const elapsedMs = interval.end - interval.start;
-        if (!activity.background) {
-            return elapsedMs > MAX_UPDATE_GAP_MS ? 0 : recordActivity(activity, interval);
-        }
-        const maxCountedMs = Math.min(elapsedMs, remainingBackgroundMs);
-        if (elapsedMs > MAX_UPDATE_GAP_MS) {
-            unconfirmed = { ...interval, activity, maxCountedMs, countedMs: 0 };
+    function countInterval(activity: Activity, { start, end }: TimeInterval, limits: DomainLimit[]): number {
+        const maxCountedMs = Math.min(end - start, activity.background ? remainingBackgroundMs : Infinity);
+        if (end - start > MAX_UPDATE_GAP_MS) {
+            if (activity.background) {
+                unconfirmed = { start, end, activity, limits, maxCountedMs, countedMs: 0, laterCountedMs: 0 };
+            }
             return 0;
         }
-        const countedMs = recordActivity(activity, { start: interval.start, end: interval.start + maxCountedMs });
-        remainingBackgroundMs -= countedMs;
+        const countedMs = recordActivity(activity, { start, end: start + maxCountedMs }, limits);
+        remainingBackgroundMs -= activity.background ? countedMs : 0;
+        if (unconfirmed) {
+            unconfirmed.laterCountedMs += countedMs;
+        }
         return countedMs;
     }
 
@@ -44,7 +49,7 @@ export function createElapsedTimeCounter(recordActivity: RecordActivity) {
         }
         const start = unconfirmed.start + unconfirmed.countedMs;
         const end = Math.min(start + Math.round(playedMs), unconfirmed.start + unconfirmed.maxCountedMs);
-        const countedMs = recordActivity(unconfirmed.activity, { start, end });
+        const countedMs = recordActivity(unconfirmed.activity, { start, end }, unconfirmed.limits);
         unconfirmed.countedMs += countedMs;
         remainingBackgroundMs -= isAppActive ? 0 : countedMs;
     }
@@ -54,13 +59,15 @@ export function createElapsedTimeCounter(recordActivity: RecordActivity) {
         if (!unconfirmed) {
             return session;
         }
-        const { start, end, countedMs } = unconfirmed;
+        const { start, end, countedMs, laterCountedMs } = unconfirmed;
         if (isInInterval(now, { start: end, end: end + PLAYBACK_REPORT_TIMEOUT_MS })) {
             return session;
         }
         unconfirmed = null;
         const silentMs = end - start - countedMs;
-        return silentMs >= SESSION_TIMEOUT_MS ? IDLE_SESSION : addActiveTime(session, countedMs);
+        return silentMs >= SESSION_TIMEOUT_MS
+            ? restartSession(session, end, laterCountedMs)
+            : addActiveTime(session, countedMs);
     }
 
     function resetBackgroundHour() {

@@ -18,10 +18,14 @@ export function createNotificationService(notifications: Notifications, { settin
         }
     }
 
+    function requestPermission(): Promise<void> {
+        return recordPermission(notifications.requestPermission());
+    }
+
     async function setNotificationsEnabled(isEnabled: boolean) {
         settings.updateFields({ notificationsOn: isEnabled });
         if (isEnabled) {
-            await recordPermission(notifications.requestPermission());
+            await requestPermission();
         }
     }
 
@@ -31,5 +35,5 @@ export function createNotificationService(notifications: Notifications, { settin
         }
     }
 
-    return { store, refreshPermission, setNotificationsEnabled, postReminder };
+    return { store, refreshPermission, requestPermission, setNotificationsEnabled, postReminder };
 }

@@ -6,7 +6,7 @@ import type { Tabs } from './browser/tabs';
 import type { NotificationService } from './notifications';
 import type { Preferences } from './preferences';
 
-const QUOTA_WARNING_DURATION_MS = 10 * SECOND_MS;
+const BANNER_READING_TIME_MS = 10 * SECOND_MS;
 
 interface Dependencies {
     device: Device;
@@ -19,10 +19,12 @@ export type Reminders = ReturnType<typeof createReminders>;
 
 export function createReminders({ device: { alerts, clock }, preferences, tabs, notifications }: Dependencies) {
     const getBanner = () => alerts.bannerStore.getState().banner;
+    let lastReminderTime = -Infinity;
 
     function showReminder(session: SessionState, isAppActive: boolean) {
         const { sound } = preferences.sessionLimit.getValue();
         const sessionMinutes = Math.floor(session.activeSec / 60);
+        lastReminderTime = clock.getTime();
         alerts.playSound(sound);
         alerts.vibrateDevice();
         alerts.showBanner({ kind: 'reminder', sessionMinutes });
@@ -39,11 +41,26 @@ export function createReminders({ device: { alerts, clock }, preferences, tabs, 
         }
     }
 
+    /** An undismissed reminder comes back after the warning. */
     function showQuotaWarning(domain: string) {
-        const banner: Banner = { kind: 'quotaWarning', domain };
-        alerts.showBanner(banner);
-        clock.scheduleTimeout(() => getBanner() === banner && alerts.hideBanner(), QUOTA_WARNING_DURATION_MS);
+        const replacedBanner = getBanner();
+        const warning: Banner = { kind: 'quotaWarning', domain };
+        alerts.showBanner(warning);
+        clock.scheduleTimeout(() => {
+            if (getBanner() === warning) {
+                alerts.bannerStore.setState({ banner: replacedBanner?.kind === 'reminder' ? replacedBanner : null });
+            }
+        }, BANNER_READING_TIME_MS);
     }
 
-    return { showReminder, hideReminder, showQuotaWarning };
+    /** Waits while a reminder that has just appeared is being read. */
+    function warnAboutQuota(domain: string) {
+        if (Math.abs(clock.getTime() - lastReminderTime) < BANNER_READING_TIME_MS) {
+            clock.scheduleTimeout(() => showQuotaWarning(domain), BANNER_READING_TIME_MS);
+        } else {
+            showQuotaWarning(domain);
+        }
+    }
+
+    return { showReminder, hideReminder, warnAboutQuota };
 }

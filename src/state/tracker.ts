@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { SECOND_MS } from '../constants/time';
 import { getActivity } from '../tracking/activity';
-import { findQuotaToWarnAbout, getRemainingQuotaMs } from '../tracking/quota';
+import { findQuotaToWarnAbout, getQuotas, getRemainingQuotaMs } from '../tracking/quota';
 import type { AccessRules } from '../tracking/restrictions';
 import {
     addActiveTime,
@@ -56,9 +56,10 @@ export function createTracker({ clock, preferences, usage, tabs, reminders }: De
 
     const isAppActive = () => tabs.store.getState().lifecycleState === 'active';
 
-    function countElapsedTime({ session, activity }: TrackerState, now: number): SessionState {
+    function countElapsedTime({ session, activity, rules }: TrackerState, now: number): SessionState {
         const confirmedSession = counter.applyConfirmedPlayback(session, now);
-        const countedMs = activity ? counter.countInterval(activity, { start: lastUpdateTime, end: now }) : 0;
+        const limits = rules.quotas.map(quota => quota.limit);
+        const countedMs = activity ? counter.countInterval(activity, { start: lastUpdateTime, end: now }, limits) : 0;
         lastUpdateTime = now;
         return endTimedOutSession(addActiveTime(confirmedSession, countedMs), now);
     }
@@ -74,7 +75,7 @@ export function createTracker({ clock, preferences, usage, tabs, reminders }: De
     function getAccessRules(date: string, session: SessionState): AccessRules {
         const { isInterstitialEnabled } = preferences.settings.getValue();
         return {
-            quotas: recorder.getQuotasOfDate(date),
+            quotas: getQuotas(preferences.domainLimits.getValue(), usage.getDay(date).totals, date),
             interstitialDomains: createDomainSet(
                 isInterstitialEnabled ? preferences.distractingDomains.getValue() : [],
             ),
@@ -122,13 +123,14 @@ export function createTracker({ clock, preferences, usage, tabs, reminders }: De
         // Subscribers may call updateTracker again, so all of the tracker's own state is final by here.
         store.setState(state);
 
-        const endingQuota = activity && findQuotaToWarnAbout(previous.rules.quotas, rules.quotas, activity.host);
         if (shouldRemind) {
             reminders.showReminder(session, isAppActive());
-        } else if (endingQuota) {
-            reminders.showQuotaWarning(endingQuota.limit.domain);
         } else if (session.alertedAt === null) {
             reminders.hideReminder();
+        }
+        const endingQuota = activity && findQuotaToWarnAbout(previous.rules.quotas, rules.quotas, activity.host);
+        if (endingQuota && now + endingQuota.remainingMs < day.end) {
+            reminders.warnAboutQuota(endingQuota.limit.domain);
         }
     }
 

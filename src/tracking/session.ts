@@ -27,8 +27,16 @@ export function addOpenedHost(session: SessionState, host: string): SessionState
     return session.openedHosts.includes(host) ? session : { ...session, openedHosts: [...session.openedHosts, host] };
 }
 
+/** Ends `session` in hindsight, keeping the `activeMs` since `startedAt` as the start of a new one. */
+export function restartSession(session: SessionState, startedAt: number, activeMs: number): SessionState {
+    const { state, pausedAt } = session;
+    return activeMs === 0 ? IDLE_SESSION : addActiveTime({ ...IDLE_SESSION, state, pausedAt, startedAt }, activeMs);
+}
+
 export function endTimedOutSession(session: SessionState, now: number): SessionState {
-    return session.pausedAt !== null && now - session.pausedAt >= SESSION_TIMEOUT_MS ? IDLE_SESSION : session;
+    // Absolute, so that setting the clock back does not keep a session alive for that long.
+    const pausedMs = Math.abs(now - (session.pausedAt ?? now));
+    return pausedMs >= SESSION_TIMEOUT_MS ? IDLE_SESSION : session;
 }
 
 export function isSessionLimitExceeded(session: SessionState, limit: SessionLimit): boolean {

@@ -79,7 +79,9 @@ export function parseDomainInput(input: string): DomainInputResult {
         return { error: { message: 'A site needs a dot, like example.com' } };
     }
     const domain = getHost(`https://${text}`);
-    if (!domain || !VALID_DOMAIN.test(domain)) {
+    // The URL parser expands a number such as 2.5 to the IP address 2.0.0.5.
+    const isExpandedNumber = domain !== null && /^[\d.]+$/.test(domain) && !text.includes(domain);
+    if (!domain || !VALID_DOMAIN.test(domain) || isExpandedNumber) {
         return { error: { message: 'Use letters, numbers, dots and hyphens, like example.com' } };
     }
     if (domain.length > MAX_DOMAIN_LENGTH) {

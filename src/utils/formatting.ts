@@ -69,12 +69,13 @@ export function formatWorkWindow({ startMinute, endMinute }: WorkHours): string 
 }
 
 export function formatWeekdays(weekdays: number[]): string {
-    const allNames = WEEKDAYS.map(({ name }) => name.slice(0, 3));
-    const names = WEEKDAYS.filter(({ weekday }) => weekdays.includes(weekday)).map(({ name }) => name.slice(0, 3));
-    if (names.length === allNames.length) {
+    const days = WEEKDAYS.filter(({ weekday }) => weekdays.includes(weekday));
+    if (days.length === WEEKDAYS.length) {
         return 'Every day';
     }
-    const isConsecutive = allNames.join().includes(names.join());
+    const firstIndex = WEEKDAYS.findIndex(day => day === days[0]);
+    const isConsecutive = days.every((day, index) => day === WEEKDAYS[firstIndex + index]);
+    const names = days.map(({ name }) => name.slice(0, 3));
     return isConsecutive && names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(', ');
 }
 

@@ -88,6 +88,7 @@ export function createBrowserControls({ network, preferences, tabs, pageLoader }
         reloadPage,
         stopLoading,
         setDesktopSite: (isDesktopSite: boolean) => tabs.updateTab(tabs.getActiveTab().id, { isDesktopSite }),
+        dismissPageKeyboard: () => sendCommand({ type: 'dismissKeyboard' }),
         findInPage: (query: string, matchIndex: number) => sendCommand({ type: 'find', query, matchIndex }),
     };
 }

@@ -15,7 +15,7 @@ import type { Tabs } from './tabs';
 import type { VisitedPages } from './visitedPages';
 
 const REPEATED_CRASH_INTERVAL_MS = 30 * SECOND_MS;
-// Android cannot tell these from an iframe's navigation, and none of them leaves the web view.
+// None of these leaves the web view, and their time counts toward the page that opened them.
 const IN_PAGE_SCHEMES = ['about', 'data', 'blob'];
 const NEW_DOCUMENT = { isAudible: false, isFullscreen: false, findResult: null } satisfies Partial<OpenTab>;
 
@@ -101,6 +101,7 @@ export function createPageEvents(dependencies: Dependencies) {
             ...(isPageReplaced && { ...NEW_DOCUMENT, isCommitted: false, canGoBack }),
             error: { ...error, kind },
             attemptedUrl: url,
+            blockedDomain: null,
             pendingUrl: null,
             isLoading: false,
         });

@@ -7,9 +7,7 @@ export interface DomainUsage extends UsageSummary {
 }
 
 export interface DomainGrouping {
-    /** The domains that have a limit or are marked distracting. */
-    namedDomains: ReadonlySet<string>;
-    /** The most specific named domain that covers `host`, or else its registrable domain. */
+    /** The most specific limited or distracting domain that covers `host`, or else its registrable domain. */
     getReportDomain(host: string): string;
 }
 
@@ -26,7 +24,7 @@ export function createDomainGrouping(namedRows: readonly { domain: string }[]): 
         return domain;
     }
 
-    return { namedDomains, getReportDomain };
+    return { getReportDomain };
 }
 
 /** The usage of each report domain over `days`, largest first. */

@@ -1,5 +1,5 @@
 import type { DailyDomainTotal } from '../../types/usage';
-import { findCoveringDomain } from '../../utils/domain';
+import { isHostInDomain } from '../../utils/domain';
 import { sumValues } from '../../utils/numbers';
 import type { DomainGrouping } from './domainRanking';
 
@@ -17,9 +17,9 @@ export interface DomainReport {
 
 /** The usage of `domain` over `days`, without the subdomains that have a row of their own. */
 export function getDomainReport(days: DailyDomainTotal[][], domain: string, grouping: DomainGrouping): DomainReport {
-    const domains = new Set([...grouping.namedDomains, domain]);
     // endsWith rules out most hosts at a fraction of the cost of the exact test.
-    const isIncluded = (host: string) => host.endsWith(domain) && findCoveringDomain(host, domains) === domain;
+    const isIncluded = (host: string) =>
+        host.endsWith(domain) && isHostInDomain(host, domain) && isHostInDomain(domain, grouping.getReportDomain(host));
     const dailySeconds = days.map(totals => sumValues(totals, total => (isIncluded(total.domain) ? total.seconds : 0)));
     return {
         dailySeconds,

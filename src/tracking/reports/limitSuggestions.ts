@@ -23,9 +23,10 @@ export function listUncoveredDomains(
         .filter(({ domain }) => !findCoveringDomain(domain, existingDomains) && !parseDomainInput(domain).error);
 }
 
-/** A limit about a quarter below the daily average, for each of `domains` that takes notable time. */
+/** A limit about a quarter below the daily average, for `domains` that take notable time, mostly not on work. */
 export function suggestLimits(domains: DomainUsage[], dayCount: number): LimitSuggestion[] {
     return domains
+        .filter(({ seconds, focusSeconds }) => focusSeconds <= seconds / 2)
         .map(({ domain, seconds }) => {
             const dailySeconds = seconds / dayCount;
             const stepCount = Math.floor(((dailySeconds / 60) * SUGGESTED_FRACTION) / STEP_MINUTES);
