@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ServicesContext } from './src/context/ServicesContext';
 import { useAppColorScheme, useColors } from './src/hooks/useColors';
+import { useSetting } from './src/hooks/usePreferences';
 import { useServices } from './src/hooks/useServices';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { LaunchScreen } from './src/screens/LaunchScreen';
@@ -13,11 +14,13 @@ import type { Services } from './src/state/createServices';
 import { layout } from './src/theme/layout';
 
 function AppContent() {
-    const { launchStore, incomingLinks } = useServices();
+    const { device, launchStore, incomingLinks } = useServices();
     const { isLoaded } = useStore(launchStore);
     const { background } = useColors();
+    const themeMode = useSetting('themeMode');
     const barStyle = useAppColorScheme() === 'dark' ? 'light-content' : 'dark-content';
 
+    useEffect(() => device.setThemeMode(themeMode), [device, themeMode]);
     // Once per mount, because a link can start a new Android activity while the services are still running.
     useEffect(() => void incomingLinks.openInitialLink(), [incomingLinks]);
 

@@ -65,6 +65,7 @@ export function createPreviewDevice(logEvent: (text: string) => void): PreviewDe
         haptics: { playImpact() {} },
         links: createFakeLinks(null, call => logEvent(formatLinkCall(call))),
         media: createFakeMedia(),
+        setThemeMode() {},
         PageView: props => <RemotePageView {...props} client={client} />,
         clearBrowsingData: async () => client.sendMessage({ type: 'clearBrowsingData' }),
         setConditions(conditions) {

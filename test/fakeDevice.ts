@@ -17,7 +17,7 @@ export function createFakeDevice({
     store = createFakeStore(),
     initialUrl = null,
 } = {}) {
-    const calls = { impactCount: 0, clearBrowsingDataCount: 0 };
+    const calls = { impactCount: 0, clearBrowsingDataCount: 0, themeModes: [] };
     return {
         calls,
         store,
@@ -32,6 +32,9 @@ export function createFakeDevice({
             playImpact() {
                 calls.impactCount += 1;
             },
+        },
+        setThemeMode(themeMode) {
+            calls.themeModes.push(themeMode);
         },
         async clearBrowsingData() {
             calls.clearBrowsingDataCount += 1;

@@ -54,6 +54,7 @@ export class FakeAndroidWebView extends FakeWebView {
     }
 
     navigateIframe(url: string): boolean {
-        return /^(https?|about):/.test(url) || this.requestDecision({ url });
+        // PageWebViewClient.kt decides without asking JavaScript.
+        return /^(https?|about|data|blob):/.test(url);
     }
 }

@@ -14,22 +14,39 @@ export interface Screencast {
     toPagePoint(point: Point): Point;
 }
 
+const STALE_FRAME_RETRY_MS = 100;
+
 export function createScreencast(page: Page, cdp: CDPSession, sendOutput: (output: PageOutput) => void): Screencast {
     let pageScale = 1;
+    let isStreaming = false;
+
+    function stopStream() {
+        isStreaming = false;
+        return cdp.send('Page.stopScreencast');
+    }
+
+    function restartStream() {
+        return Promise.all([
+            cdp.send('Page.stopScreencast'),
+            cdp.send('Page.startScreencast', { format: 'jpeg', quality: 90 }),
+        ]);
+    }
 
     cdp.on('Page.screencastFrame', ({ data, metadata, sessionId }) => {
         pageScale = metadata.pageScaleFactor;
         sendOutput({ type: 'frame', jpegBase64: data });
         cdp.send('Page.screencastFrameAck', { sessionId }).catch(logUnexpectedError);
+        // A frame can predate a resize, and a static page would send no further one.
+        if (isStreaming && Math.round(metadata.deviceHeight) !== page.viewportSize()?.height) {
+            setTimeout(() => isStreaming && restartStream().catch(logUnexpectedError), STALE_FRAME_RETRY_MS);
+        }
     });
-
-    const stopStream = () => cdp.send('Page.stopScreencast');
 
     return {
         async startStream(width, height) {
-            await stopStream();
             await page.setViewportSize({ width, height });
-            await cdp.send('Page.startScreencast', { format: 'jpeg', quality: 90 });
+            isStreaming = true;
+            await restartStream();
         },
         stopStream,
         toPagePoint: ({ x, y }) => ({ x: x / pageScale, y: y / pageScale }),

@@ -34,7 +34,7 @@ export function Chip({ label, onPress, accessibilityLabel, icon, role = 'button'
             aria-checked={isSelected}
             onPress={onPress}
             style={[styles.target, style]}>
-            <View style={[styles.chip, colorStyle]}>
+            <View style={[styles.chip, role !== 'radio' && styles.padded, colorStyle]}>
                 {icon && <Icon icon={icon} size={14} color={textColor} />}
                 <AppText variant="caption" weight="500" color={textColor} numberOfLines={1} style={layout.shrink}>
                     {label}
@@ -56,8 +56,9 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         gap: SPACING.xs,
-        paddingHorizontal: 10,
         borderRadius: RADIUS.md,
         borderWidth: 1,
     },
+    // Radio chips get their width from OptionChips instead.
+    padded: { paddingHorizontal: 10 },
 });

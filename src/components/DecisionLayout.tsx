@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsLandscape } from '../hooks/useIsLandscape';
+import { useIsLandscape } from '../hooks/useWindowShape';
 import { layout } from '../theme/layout';
 import { SPACING } from '../theme/tokens';
 

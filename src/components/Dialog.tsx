@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,6 +32,7 @@ export function Dialog(props: DialogProps) {
     const { icon, title, message, confirmLabel, isDestructive, onConfirm, onCancel, headerAction, children } = props;
     const colors = useColors();
     const insets = useSafeAreaInsets();
+    const { width, height } = useWindowDimensions();
     // react-native-modal replaces a duration of 0 with its default.
     const durationMs = useReducedMotion() ? 1 : MOTION_DURATION_MS;
     const marginStyle = { marginTop: insets.top + SPACING.sm, marginBottom: insets.bottom + SPACING.sm };
@@ -39,6 +40,8 @@ export function Dialog(props: DialogProps) {
         <Modal
             isVisible
             statusBarTranslucent
+            deviceWidth={width}
+            deviceHeight={height}
             animationIn="fadeIn"
             animationInTiming={durationMs}
             backdropColor={colors.backdrop}

@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsNarrow } from '../hooks/useWindowShape';
 import { layout } from '../theme/layout';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -10,10 +11,13 @@ export interface Metric {
 }
 
 const MIN_TILE_WIDTH = 88;
-const NARROW_WINDOW_WIDTH = 360;
+const MAX_LARGE_VALUE_LENGTH = 7;
 
 export function MetricTiles({ metrics }: { metrics: Metric[] }) {
-    const { width, fontScale } = useWindowDimensions();
+    const { fontScale } = useWindowDimensions();
+    const isNarrow = useIsNarrow();
+    const isCrowded =
+        metrics.length > 2 && (isNarrow || metrics.some(({ value }) => value.length > MAX_LARGE_VALUE_LENGTH));
     return (
         <View style={layout.wrapRow}>
             {metrics.map(({ label, value }) => (
@@ -25,7 +29,7 @@ export function MetricTiles({ metrics }: { metrics: Metric[] }) {
                     <AppText variant="overline" color="textSecondary">
                         {label}
                     </AppText>
-                    <AppText variant={width < NARROW_WINDOW_WIDTH ? 'headline' : 'title'}>{value}</AppText>
+                    <AppText variant={isCrowded ? 'headline' : 'title'}>{value}</AppText>
                 </Card>
             ))}
         </View>

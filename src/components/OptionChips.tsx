@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { layout } from '../theme/layout';
 import type { Option } from '../utils/lists';
 import { Chip } from './Chip';
@@ -11,8 +11,12 @@ interface OptionChipsProps<Value> {
     onChange(value: Value): void;
 }
 
+// The chips wrap when large text needs more than the row offers.
+const MIN_ROW_WIDTH = 216;
+
 /** A single choice among chips that share the width. */
 export function OptionChips<Value>({ label, options, value, onChange }: OptionChipsProps<Value>) {
+    const { fontScale } = useWindowDimensions();
     return (
         <View role="radiogroup" aria-label={label} style={layout.chipRow}>
             {options.map(option => (
@@ -22,13 +26,9 @@ export function OptionChips<Value>({ label, options, value, onChange }: OptionCh
                     label={option.label}
                     isSelected={option.value === value}
                     onPress={() => onChange(option.value)}
-                    style={styles.chip}
+                    style={{ flexGrow: 1, flexBasis: (MIN_ROW_WIDTH * fontScale) / options.length }}
                 />
             ))}
         </View>
     );
 }
-
-const styles = StyleSheet.create({
-    chip: { flexGrow: 1 },
-});

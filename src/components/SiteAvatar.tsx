@@ -2,7 +2,6 @@ import { TOP_DOMAIN_COUNT } from '../constants/reports';
 import { useColors } from '../hooks/useColors';
 import { getRankColor, getTint } from '../theme/colors';
 import { getRegistrableDomain } from '../utils/domain';
-import { sumValues } from '../utils/numbers';
 import { AppText } from './AppText';
 import { RoundedBox } from './RoundedBox';
 
@@ -13,11 +12,14 @@ interface SiteAvatarProps {
     rank?: number;
 }
 
+function getTextHash(text: string): number {
+    return [...text].reduce((hash, character) => (hash * 37 + character.charCodeAt(0)) % 2 ** 32, 0);
+}
+
 export function SiteAvatar({ host, size = 32, rank }: SiteAvatarProps) {
     const colors = useColors();
     const domain = getRegistrableDomain(host);
-    const stableIndex = sumValues([...domain], character => character.charCodeAt(0)) % TOP_DOMAIN_COUNT;
-    const color = getRankColor(colors.seriesText, rank ?? stableIndex);
+    const color = getRankColor(colors.seriesText, rank ?? getTextHash(domain) % TOP_DOMAIN_COUNT);
     return (
         <RoundedBox size={size} backgroundColor={getTint(color)}>
             <AppText

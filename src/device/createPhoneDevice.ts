@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import NativeDevice from '../../specs/NativeDevice';
 import type { Device } from '../types/device';
 import { createPhoneAlerts } from './alerts';
@@ -21,6 +22,7 @@ export function createPhoneDevice(): Device {
         notifications: createPhoneNotifications(),
         media: { setBackgroundPlayEnabled: isEnabled => NativeDevice.setBackgroundPlayEnabled(isEnabled) },
         PageView: PhonePageView,
+        setThemeMode: themeMode => Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode),
         clearBrowsingData: () => NativeDevice.clearBrowsingData(),
     };
 }

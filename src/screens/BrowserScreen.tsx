@@ -43,7 +43,8 @@ export function BrowserScreen() {
             {/* On iOS the web view moves its own content above the keyboard. */}
             <ScreenBackground shouldAvoidKeyboard={Platform.OS === 'android' || panel !== null}>
                 <View style={layout.fill}>
-                    <View aria-hidden={panel === 'address' || panel === 'menu'} style={layout.fill}>
+                    {/* Not collapsable, or toggling aria-hidden would detach and reattach every web view. */}
+                    <View collapsable={false} aria-hidden={panel === 'address' || panel === 'menu'} style={layout.fill}>
                         <View style={layout.fill}>
                             <PageArea isRestricted={restriction !== null} />
                             <Snackbar />

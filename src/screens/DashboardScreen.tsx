@@ -12,11 +12,11 @@ import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollContent } from '../components/ScrollContent';
 import { Section } from '../components/Section';
 import { StorageNotice } from '../components/settings/StorageNotice';
-import { LimitSiteRow, SetWorkHoursRow } from '../components/SetupRows';
+import { SetupSection } from '../components/SetupSection';
 import { TOP_DOMAIN_COUNT } from '../constants/reports';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useDomainGrouping } from '../hooks/useHistory';
-import { useDomainLimits, useSetting, useWorkHours } from '../hooks/usePreferences';
+import { useSetting } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import { useToday, useTodayUsage } from '../hooks/useTracker';
 import { rankDomains } from '../tracking/reports/domainRanking';
@@ -62,22 +62,6 @@ function DismissalsSection({ date }: { date: string }) {
                     title={`“Not now” ${formatCount(count, 'time')} today`}
                     description="When a distracting site was about to open"
                 />
-            </RowGroup>
-        </Section>
-    );
-}
-
-function SetupSection() {
-    const hasWorkHours = useWorkHours().enabled;
-    const hasLimits = useDomainLimits().length > 0;
-    if (hasWorkHours && hasLimits) {
-        return null;
-    }
-    return (
-        <Section title="Get set up">
-            <RowGroup>
-                {!hasWorkHours && <SetWorkHoursRow />}
-                {!hasLimits && <LimitSiteRow />}
             </RowGroup>
         </Section>
     );

@@ -95,7 +95,7 @@ export function DistractingDomainsScreen() {
         <EditorFrame
             store={preferences.distractingDomains}
             title="Distracting domains"
-            subtitle="They count against focus in work hours">
+            subtitle="They count against your focus">
             <GroupedList
                 items={[...domains].reverse()}
                 getKey={domain => domain}

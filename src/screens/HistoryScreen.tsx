@@ -23,7 +23,6 @@ import { formatCompactDuration, formatDateRange, formatDuration, formatRatio, fo
 function getFocusMetrics(summary: UsageSummary) {
     return [
         { label: 'Focus', value: formatRatio(getFocusRatio(summary)) },
-        { label: 'Focused', value: formatCompactDuration(summary.focusSeconds) },
         { label: 'Distracted', value: formatCompactDuration(summary.distractionSeconds) },
     ];
 }

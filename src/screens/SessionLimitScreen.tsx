@@ -35,10 +35,7 @@ export function SessionLimitScreen() {
     }
 
     return (
-        <EditorFrame
-            store={preferences.sessionLimit}
-            title="Session limit"
-            subtitle="A reminder after a stretch of browsing">
+        <EditorFrame store={preferences.sessionLimit} title="Session limit" subtitle="When the reminder sounds">
             <ScrollContent>
                 <Section title="Remind me after" isFirst>
                     <Card>

@@ -39,7 +39,7 @@ const LIGHT_COLORS: typeof DARK_COLORS = {
     thumb: '#FFFFFF',
     backdrop: '#11131673',
     series: ['#1F5AD9', '#6550CF', '#0B7368', '#B8730A', '#A6368F', '#62676F'],
-    seriesText: ['#1F5AD9', '#6550CF', '#0B7368', '#8F5A05', '#A6368F', '#62676F'],
+    seriesText: ['#1F5AD9', '#6550CF', '#0A6F65', '#8B5705', '#A6368F', '#5F646C'],
 };
 
 const ACCENT_COLORS: Record<AccentColor, Record<ColorScheme, string>> = {

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 import type { PageViewProps } from './page';
-import type { ReminderSound } from './settings';
+import type { ReminderSound, ThemeMode } from './settings';
 
 export type Unsubscribe = () => void;
 export type CancelTimeout = () => void;
@@ -104,6 +104,8 @@ export interface Device {
     notifications: Notifications;
     media: Media;
     PageView: ComponentType<PageViewProps>;
+    /** Applies the app's theme to pages and system dialogs. */
+    setThemeMode(themeMode: ThemeMode): void;
     /** Deletes cookies, cache and site storage. */
     clearBrowsingData(): Promise<void>;
 }

@@ -20,6 +20,8 @@ export type PageCommand =
      */
     | { type: 'setPlaybackTimeout'; timeoutMs: number | null }
     | { type: 'exitFullscreen' }
+    /** React Native's Keyboard.dismiss does not reach a text field inside a page. */
+    | { type: 'dismissKeyboard' }
     /** Highlights `query` and scrolls to `matchIndex`, modulo the match count. An empty query clears it. */
     | { type: 'find'; query: string; matchIndex: number };
 

@@ -169,17 +169,14 @@ describe('an iframe', () => {
         expect(view.shouldAllowNavigation).not.toHaveBeenCalled();
     });
 
-    // On Android, PageWebViewClient.kt refuses the request before it reaches JavaScript.
-    if (Platform.OS === 'ios') {
-        it('is refused an app scheme without asking the app', () => {
-            const view = renderLoadedPageView();
+    it('is refused an app scheme without asking the app', () => {
+        const view = renderLoadedPageView();
 
-            const isAllowed = navigateIframe('someapp://open');
+        const isAllowed = navigateIframe('someapp://open');
 
-            expect(isAllowed).toBe(false);
-            expect(view.shouldAllowNavigation).not.toHaveBeenCalled();
-        });
-    }
+        expect(isAllowed).toBe(false);
+        expect(view.shouldAllowNavigation).not.toHaveBeenCalled();
+    });
 });
 
 describe('a new-window link', () => {

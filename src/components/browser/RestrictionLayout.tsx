@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useIsLandscape } from '../../hooks/useWindowShape';
 import { useServices } from '../../hooks/useServices';
 import { useSystemBack } from '../../hooks/useSystemBack';
 import { layout } from '../../theme/layout';
@@ -20,10 +20,13 @@ interface RestrictionLayoutProps {
 
 /** The frame of Blocked and of the interstitial. System Back leaves the site. */
 export function RestrictionLayout({ illustration, children, metrics, ...buttons }: RestrictionLayoutProps) {
-    const { restrictions } = useServices();
+    const { browser, restrictions } = useServices();
     const isLandscape = useIsLandscape();
 
-    useEffect(() => Keyboard.dismiss(), []);
+    useEffect(() => {
+        Keyboard.dismiss();
+        browser.dismissPageKeyboard();
+    }, [browser]);
     useSystemBack(() => {
         restrictions.leaveRestrictedSite();
         return true;

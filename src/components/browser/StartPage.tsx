@@ -16,7 +16,7 @@ import { TodaySummaryCard } from '../reports/TodaySummaryCard';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
-import { LimitSiteRow } from '../SetupRows';
+import { SetupSection } from '../SetupSection';
 import { SiteUsageRow } from '../SiteUsageRow';
 import { BookmarkGrid } from './BookmarkGrid';
 
@@ -58,12 +58,13 @@ function QuotasSection() {
     const quotas = useQuotas()
         .filter(quota => quota.limit.enabled)
         .sort((first, second) => second.usedMs - first.usedMs);
-    const openLimits = () => navigation.navigate('DomainLimits');
+    if (quotas.length === 0) {
+        return <SetupSection />;
+    }
     const label = quotas.length > MAX_QUOTA_COUNT ? `All ${quotas.length} limits` : 'Limits';
     return (
-        <Section title="Left today" action={quotas.length > 0 ? { label, onPress: openLimits } : undefined}>
+        <Section title="Left today" action={{ label, onPress: () => navigation.navigate('DomainLimits') }}>
             <RowGroup>
-                {quotas.length === 0 && <LimitSiteRow />}
                 {quotas.slice(0, MAX_QUOTA_COUNT).map(quota => (
                     <SiteUsageRow
                         key={quota.limit.id}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useColors } from '../../hooks/useColors';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useIsLandscape } from '../../hooks/useWindowShape';
 import { useServices } from '../../hooks/useServices';
 import { useActiveTab } from '../../hooks/useTabs';
 import { layout } from '../../theme/layout';

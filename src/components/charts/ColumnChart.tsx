@@ -19,7 +19,7 @@ interface ColumnChartProps {
 
 const COLUMN_WIDTH_RATIO = 0.68;
 const MIN_PART_HEIGHT = 1.5;
-const UNSELECTED_OPACITY = 0.4;
+const UNSELECTED_OPACITY = 0.5;
 
 const getColumnSeconds = (column: Column) => sumValues(column, part => part.seconds);
 

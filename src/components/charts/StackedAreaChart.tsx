@@ -19,7 +19,8 @@ interface StackedAreaChartProps {
 type Band = { 0: number; 1: number };
 
 const PLOT_HEIGHT = 150;
-const FILL_OPACITY = 0.5;
+// Outlines would hide the layers where days are closer than this.
+const MIN_OUTLINED_DAY_WIDTH = 4;
 
 export function StackedAreaChart({ summary, dates, series, selectedIndex, onSelect }: StackedAreaChartProps) {
     const colors = useColors();
@@ -30,6 +31,7 @@ export function StackedAreaChart({ summary, dates, series, selectedIndex, onSele
 
     function renderPlot({ width, top, getY }: Plot) {
         const getX = (index: number) => (index / lastIndex) * width;
+        const isOutlined = width / dates.length >= MIN_OUTLINED_DAY_WIDTH;
         const getUpperY = (band: Band) => getY(band[1]);
         const drawArea = area<Band>(
             (_, index) => getX(index),
@@ -43,8 +45,8 @@ export function StackedAreaChart({ summary, dates, series, selectedIndex, onSele
             const selectedBand = selectedIndex !== null && layer[selectedIndex];
             return (
                 <G key={rank}>
-                    <Path d={drawArea(layer) ?? ''} fill={color} fillOpacity={FILL_OPACITY} />
-                    <Path d={drawLine(layer) ?? ''} fill="none" stroke={color} strokeWidth={1.5} />
+                    <Path d={drawArea(layer) ?? ''} fill={color} fillOpacity={isOutlined ? 0.5 : 0.8} />
+                    {isOutlined && <Path d={drawLine(layer) ?? ''} fill="none" stroke={color} strokeWidth={1.5} />}
                     {selectedBand && (
                         <Circle cx={getX(selectedIndex)} cy={getUpperY(selectedBand)} r={3} fill={color} />
                     )}

@@ -23,17 +23,18 @@ const PLOT_HEIGHT = 150;
 function formatPeriod({ firstDate, lastDate }: DailyAverage): string {
     return firstDate === lastDate
         ? formatFullDate(firstDate)
-        : `A day, ${formatAxisDate(firstDate)} – ${formatAxisDate(lastDate)}`;
+        : `Daily average, ${formatAxisDate(firstDate)} – ${formatAxisDate(lastDate)}`;
 }
 
 export function DomainChartCard({ dates, dailySeconds, limitMinutes }: DomainChartCardProps) {
     const colors = useColors();
-    const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+    const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
     // Beyond a month, daily bars would be about a point wide. Averages stay comparable with the limit line.
     const isWeekly = dates.length > RANGE_DAY_COUNTS.month;
     const periods = averageByPeriod(dates, dailySeconds, isWeekly ? RANGE_DAY_COUNTS.week : 1);
-    const selectedPeriod = selectedIndex === null ? undefined : periods[selectedIndex];
-    const title = isWeekly ? 'Weekly average' : 'Each day';
+    const selectedIndex = touchedIndex ?? periods.length - 1;
+    const selectedPeriod = periods[selectedIndex];
+    const title = isWeekly ? 'Each week' : 'Each day';
 
     return (
         <Card style={layout.stack}>
@@ -47,8 +48,12 @@ export function DomainChartCard({ dates, dailySeconds, limitMinutes }: DomainCha
                     }
                 />
                 <ChartHeadline
-                    seconds={selectedPeriod?.seconds ?? dailySeconds.at(-1) ?? 0}
-                    caption={selectedPeriod ? formatPeriod(selectedPeriod) : 'Today'}
+                    seconds={selectedPeriod?.seconds ?? 0}
+                    caption={
+                        selectedPeriod && selectedPeriod.firstDate !== dates.at(-1)
+                            ? formatPeriod(selectedPeriod)
+                            : 'Today'
+                    }
                 />
             </View>
             <ColumnChart
@@ -61,7 +66,7 @@ export function DomainChartCard({ dates, dailySeconds, limitMinutes }: DomainCha
                 )}
                 limitSeconds={limitMinutes && limitMinutes * 60}
                 selectedIndex={selectedIndex}
-                onSelect={setSelectedIndex}
+                onSelect={setTouchedIndex}
             />
         </Card>
     );

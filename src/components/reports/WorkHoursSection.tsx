@@ -11,7 +11,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
-import { SetWorkHoursRow } from '../SetupRows';
+import { SetWorkHoursRow } from '../SetupSection';
 import { FocusRing } from './FocusRing';
 
 export function WorkHoursSection({ summary }: { summary: UsageSummary }) {

@@ -1,6 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { Platform } from 'react-native';
 import { GRAYSCALE_SCOPE_LABELS } from '../../constants/labels';
 import { SEARCH_ENGINES } from '../../constants/searchEngines';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -13,7 +14,8 @@ import { NotificationsSwitch } from './NotificationsSwitch';
 import { SettingSwitch } from './SettingSwitch';
 
 export function BrowsingSection() {
-    const { openDefaultBrowserSettings } = useServices().device.links;
+    const { device, notifications } = useServices();
+    const { openDefaultBrowserSettings } = device.links;
     const navigation = useAppNavigation();
     const isGrayscale = useSetting('grayscale');
     const scopeLabel = GRAYSCALE_SCOPE_LABELS[useSetting('grayscaleScope')];
@@ -30,7 +32,11 @@ export function BrowsingSection() {
                         onPress={() => navigation.navigate('Grayscale')}
                     />
                 )}
-                <SettingSwitch name="backgroundPlay" />
+                {/* Android hides the media notification, and so its Pause button, without the permission. */}
+                <SettingSwitch
+                    name="backgroundPlay"
+                    onEnable={Platform.OS === 'android' ? notifications.requestPermission : undefined}
+                />
                 <NotificationsSwitch />
                 <Row
                     icon={Search}

@@ -89,15 +89,6 @@ export function LimitDialog({ limit, initialDomain, onClose }: LimitDialogProps)
                     onChange={dailyMinutes => setEdit({ ...edit, dailyMinutes })}
                 />
             </View>
-            {limit && (
-                <RowGroup>
-                    <SwitchRow
-                        title="Block when used up"
-                        isOn={edit.enabled}
-                        onChange={enabled => setEdit({ ...edit, enabled })}
-                    />
-                </RowGroup>
-            )}
             {isRaised && !isLocked && (
                 <SegmentedControl
                     options={RAISE_OPTIONS}
@@ -109,6 +100,15 @@ export function LimitDialog({ limit, initialDomain, onClose }: LimitDialogProps)
                 <AppText variant="caption" color="warningText">
                     Strict mode is on, so this change starts at midnight.
                 </AppText>
+            )}
+            {limit && (
+                <RowGroup>
+                    <SwitchRow
+                        title="Block when used up"
+                        isOn={edit.enabled}
+                        onChange={enabled => setEdit({ ...edit, enabled })}
+                    />
+                </RowGroup>
             )}
         </Dialog>
     );

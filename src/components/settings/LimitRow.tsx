@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
+import { useIsNarrow } from '../../hooks/useWindowShape';
 import type { ColorRole } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
@@ -33,6 +34,7 @@ function formatPendingChange(change: PendingLimitChange): string {
 
 export function LimitRow({ quota, onPress }: LimitRowProps) {
     const { domainLimits } = useServices();
+    const isNarrow = useIsNarrow();
     const { limit } = quota;
     const usageText = limit.enabled ? formatQuotaUsage(quota) : `${formatMinutes(limit.dailyMinutes)} a day`;
     const statusText = limit.enabled ? formatQuotaStatus(quota) : 'Off';
@@ -44,7 +46,7 @@ export function LimitRow({ quota, onPress }: LimitRowProps) {
                 onPress={onPress}
                 style={styles.row}>
                 <View style={layout.row}>
-                    <SiteAvatar host={limit.domain} size={36} />
+                    {!isNarrow && <SiteAvatar host={limit.domain} size={36} />}
                     <View style={[layout.fill, layout.spreadRow]}>
                         <View style={styles.texts}>
                             <AppText weight="500" numberOfLines={1}>
@@ -91,7 +93,7 @@ export function LimitRow({ quota, onPress }: LimitRowProps) {
 
 const styles = StyleSheet.create({
     row: { gap: 10, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
-    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
     chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
     pendingChange: {
         flexDirection: 'row',

@@ -7,7 +7,7 @@ import { SPACING } from '../../theme/tokens';
 import { Button } from '../Button';
 import { SwitchRow } from '../SwitchRow';
 
-const NORMAL_APPEARANCE = { icon: Bell, description: 'Reminders while Awhile is off screen' };
+const NORMAL_APPEARANCE = { icon: Bell, description: 'Reminders with the screen off' };
 const DENIED_APPEARANCE = {
     icon: BellOff,
     iconColor: 'warningText',

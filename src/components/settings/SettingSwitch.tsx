@@ -15,16 +15,21 @@ const SETTING_TEXTS = {
     },
 };
 
-/** The switch for a setting that needs no confirmation or permission. */
-export function SettingSwitch({ name }: { name: keyof typeof SETTING_TEXTS }) {
+interface SettingSwitchProps {
+    name: keyof typeof SETTING_TEXTS;
+    onEnable?(): void;
+}
+
+export function SettingSwitch({ name, onEnable }: SettingSwitchProps) {
     const { settings } = useServices().preferences;
     const { value, isLoaded } = useStore(settings);
-    return (
-        <SwitchRow
-            {...SETTING_TEXTS[name]}
-            isOn={value[name]}
-            isDisabled={!isLoaded}
-            onChange={isOn => settings.updateFields({ [name]: isOn })}
-        />
-    );
+
+    function handleChange(isOn: boolean) {
+        settings.updateFields({ [name]: isOn });
+        if (isOn) {
+            onEnable?.();
+        }
+    }
+
+    return <SwitchRow {...SETTING_TEXTS[name]} isOn={value[name]} isDisabled={!isLoaded} onChange={handleChange} />;
 }

@@ -4,9 +4,10 @@ import { WEEKDAYS } from '../../constants/labels';
 import { useColors } from '../../hooks/useColors';
 import { useWorkHours } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
+import { useIsNarrow } from '../../hooks/useWindowShape';
 import { workHoursSchema } from '../../storage/settingsEntries';
 import { layout } from '../../theme/layout';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { RADIUS, SPACING } from '../../theme/tokens';
 import { toggleItem } from '../../utils/lists';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -17,6 +18,8 @@ export function WeekdayCard() {
     const { preferences } = useServices();
     const colors = useColors();
     const workHours = useWorkHours();
+    // Seven touch targets do not fit in a narrow row, so the weekend gets its own.
+    const isNarrow = useIsNarrow();
     const [errorMessage, setErrorMessage] = useState<string>();
 
     function toggleWeekday(weekday: number) {
@@ -46,7 +49,7 @@ export function WeekdayCard() {
                             aria-label={name}
                             aria-checked={isSelected}
                             onPress={() => toggleWeekday(weekday)}
-                            style={styles.target}>
+                            style={[styles.target, { width: isNarrow ? '20%' : '14.28%' }]}>
                             <View style={[styles.day, colorStyle]}>
                                 <AppText
                                     variant="caption"
@@ -67,6 +70,6 @@ export function WeekdayCard() {
 const styles = StyleSheet.create({
     card: { padding: SPACING.sm },
     days: { flexDirection: 'row', flexWrap: 'wrap' },
-    target: { width: '14.28%', minWidth: TOUCH_TARGET_SIZE, padding: 3 },
+    target: { padding: 3 },
     day: { minHeight: 42, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.md, borderWidth: 1 },
 });

@@ -42,6 +42,11 @@ export function runPageCommand(command: PageCommand): void {
         case 'find':
             findInPage(command.query, command.matchIndex);
             break;
+        case 'dismissKeyboard':
+            if (document.activeElement instanceof HTMLElement) {
+                document.activeElement.blur();
+            }
+            break;
         case 'pauseMedia':
         case 'resumeMedia':
         case 'exitFullscreen':

@@ -1,7 +1,10 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useDomainLimits, useWorkHours } from '../hooks/usePreferences';
 import { Row } from './Row';
+import { RowGroup } from './RowGroup';
+import { Section } from './Section';
 
 export function SetWorkHoursRow() {
     const navigation = useAppNavigation();
@@ -15,7 +18,7 @@ export function SetWorkHoursRow() {
     );
 }
 
-export function LimitSiteRow() {
+function LimitSiteRow() {
     const navigation = useAppNavigation();
     return (
         <Row
@@ -24,5 +27,22 @@ export function LimitSiteRow() {
             description="Choose its minutes for the day"
             onPress={() => navigation.navigate('DomainLimits')}
         />
+    );
+}
+
+/** The setup steps that are still open. */
+export function SetupSection() {
+    const hasWorkHours = useWorkHours().enabled;
+    const hasLimits = useDomainLimits().length > 0;
+    if (hasWorkHours && hasLimits) {
+        return null;
+    }
+    return (
+        <Section title="Get set up">
+            <RowGroup>
+                {!hasWorkHours && <SetWorkHoursRow />}
+                {!hasLimits && <LimitSiteRow />}
+            </RowGroup>
+        </Section>
     );
 }
