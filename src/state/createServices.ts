@@ -78,6 +78,7 @@ export function createServices(device: Device) {
         playback.syncPlaybackTimeout();
         if (lifecycleState === 'background') {
             usage.mergeCheckpoint();
+            usage.saveUnsavedTime();
             void storage.flushPendingWrites();
         } else if (lifecycleState === 'active') {
             void notifications.refreshPermission();

@@ -33,6 +33,9 @@ export function createDataClearing(dependencies: Dependencies) {
         const today = tracker.getCurrentState().day.date;
         const { isStrictModeEnabled } = preferences.settings.getValue();
         try {
+            if (!preferences.settings.getState().isLoaded) {
+                throw new Error('isStrictModeEnabled is unknown until settings have been read');
+            }
             await usage.clearUsage(isStrictModeEnabled ? today : null);
             history.totals.clearRows();
             history.segments.clearRows();

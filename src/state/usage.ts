@@ -70,8 +70,12 @@ export function createUsage(storage: Storage) {
 
     async function readCheckpoint() {
         const storedIntervals = await storage.readValue(checkpointEntry);
+        const hasUnsavedIntervals = checkpoint.length > 0;
         storedIntervals.forEach(addToCheckpoint);
         isCheckpointLoaded = true;
+        if (hasUnsavedIntervals) {
+            writeCheckpoint();
+        }
         incrementRevision();
     }
 
@@ -123,6 +127,9 @@ export function createUsage(storage: Storage) {
 
     /** Deletes all usage except that of `retainedDate`. On rejection nothing has changed. */
     async function clearUsage(retainedDate: string | null) {
+        if (retainedDate !== null && !isCheckpointLoaded) {
+            throw new Error(`Cannot separate ${retainedDate} from other dates in an unread checkpoint`);
+        }
         const isRetainedKey = (key: string) =>
             retainedDate !== null && (key === checkpointEntry.key || key.endsWith(retainedDate));
         await storage.deleteKeys(key => isUsageKey(key) && !isRetainedKey(key));

@@ -35,6 +35,10 @@ export function createBatchWriter(
         cancelRetry?.();
         cancelRetry = isFailing ? clock.scheduleTimeout(flushDueWrites, RETRY_INTERVAL_MS) : null;
         onWriteResult(isFailing);
+        // queueWrite starts no flush while a retry is in flight.
+        if (!isFailing && dueWrites.size > 0) {
+            await flushDueWrites();
+        }
     }
 
     function cancelDelayedWrite(key: string) {

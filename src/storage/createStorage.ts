@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { Clock, Store } from '../types/device';
+import type { CancelTimeout, Clock, Store } from '../types/device';
 import { createBatchWriter, RETRY_INTERVAL_MS } from './batchWriter';
 import { decodeStoredText, type StorageEntry } from './entry';
 import { getBackupKey } from './keys';
@@ -22,6 +22,7 @@ export function createStorage(deviceStore: Store, clock: Clock) {
     const runOperation = createStoreQueue(deviceStore, () => statusStore.setState({ isFormatNewer: true }));
     const writer = createBatchWriter(runOperation, clock, isWriteFailing => statusStore.setState({ isWriteFailing }));
     let failedLoads: (() => Promise<void>)[] = [];
+    let cancelLoadRetry: CancelTimeout | undefined;
 
     function decodeEntry<Value>(entry: StorageEntry<Value>, text: string | null | undefined): Value {
         if (typeof text !== 'string') {
@@ -51,7 +52,7 @@ export function createStorage(deviceStore: Store, clock: Clock) {
             await load();
         } catch {
             if (failedLoads.length === 0) {
-                clock.scheduleTimeout(retryFailedLoads, RETRY_INTERVAL_MS);
+                cancelLoadRetry = clock.scheduleTimeout(retryFailedLoads, RETRY_INTERVAL_MS);
             }
             failedLoads.push(load);
             statusStore.setState({ isReadFailing: true });
@@ -59,6 +60,7 @@ export function createStorage(deviceStore: Store, clock: Clock) {
     }
 
     async function retryFailedLoads(): Promise<void> {
+        cancelLoadRetry?.();
         const loads = failedLoads;
         failedLoads = [];
         await Promise.all(loads.map(loadWithRetry));

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DAY_MS } from '../constants/time';
+import { DAY_MS, SECOND_MS } from '../constants/time';
 import type {
     DailyDomainTotal,
     InterstitialDismissals,
@@ -14,9 +14,12 @@ import { createEncodedListEntry, createObjectEntry, type StorageEntry } from './
 
 const intervalRowSchema = z
     .tuple([z.string(), z.number(), z.number(), z.enum(['focus', 'distraction', 'neutral']), z.boolean(), z.boolean()])
-    .refine(([, , durationMs]) => durationMs >= 0 && durationMs < 2 * DAY_MS);
+    .refine(
+        ([, start, durationMs]) =>
+            Number.isSafeInteger(start) && Number.isInteger(durationMs) && durationMs >= 0 && durationMs < 2 * DAY_MS,
+    );
 
-const segmentRowSchema = z.tuple([z.number().nonnegative(), intervalRowSchema]);
+const segmentRowSchema = z.tuple([z.int().nonnegative(), intervalRowSchema]);
 
 const checkpointRowSchema = z.tuple([z.iso.date(), intervalRowSchema]);
 
@@ -25,7 +28,9 @@ const totalRowSchema = z
     .refine(
         ([, seconds, focusSeconds, distractionSeconds, remainderMs]) =>
             Math.min(focusSeconds, distractionSeconds, remainderMs) >= 0 &&
-            focusSeconds + distractionSeconds <= seconds,
+            focusSeconds + distractionSeconds <= seconds &&
+            [seconds, focusSeconds, distractionSeconds, remainderMs].every(Number.isSafeInteger) &&
+            remainderMs < SECOND_MS,
     );
 
 type IntervalRow = z.infer<typeof intervalRowSchema>;

@@ -25,8 +25,10 @@ export function parseHttpUrl(text: string): URL | null {
     }
     try {
         const url = new URL(text);
-        url.hostname = punycode.toASCII(url.hostname.normalize('NFKC').toLowerCase());
-        return url;
+        const hostname = punycode.toASCII(url.hostname.normalize('NFKC').toLowerCase());
+        // The setter ignores or truncates a hostname in which normalization produced a delimiter.
+        url.hostname = hostname;
+        return url.hostname === hostname ? url : null;
     } catch {
         return null;
     }
@@ -35,7 +37,7 @@ export function parseHttpUrl(text: string): URL | null {
 /** The normalized host under which time on `url` is counted, or null if `url` is not http(s). */
 export function getHost(url: string): string | null {
     const hostname = parseHttpUrl(url)?.hostname;
-    return hostname?.replace(/\.+$/, '').replace(/^www\.(?=.+\.)/, '') || null;
+    return hostname?.replace(/\.+$/, '').replace(/^(www\.)+(?=.+\.)/, '') || null;
 }
 
 /** The lowercase scheme without its colon, or an empty string. */
