@@ -10,10 +10,6 @@ export async function pressButtons(page, ...names) {
     }
 }
 
-export function openSetting(page, name) {
-    return pressButtons(page, 'Menu', 'Settings', name);
-}
-
 export function getTimer(page) {
     return getControl(page, 'Timer');
 }

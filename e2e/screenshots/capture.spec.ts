@@ -1,4 +1,6 @@
+import { expect } from '@playwright/test';
 import { test } from '../preview';
+import { listLayoutFaults } from './layoutFaults';
 import { SCREEN_STATES } from './screenStates';
 
 const VIEWPORTS = {
@@ -16,9 +18,11 @@ for (const [name, showState] of Object.entries(SCREEN_STATES)) {
             await page.setViewportSize(viewport);
             for (const colorScheme of ['dark', 'light']) {
                 await page.emulateMedia({ colorScheme });
+                await page.evaluate(() => new Promise(requestAnimationFrame));
                 await page.waitForTimeout(RENDER_DELAY_MS);
                 await page.screenshot({ path: `out/screenshots/${viewportName}-${colorScheme}/${name}.png` });
             }
+            await expect.poll(() => page.evaluate(listLayoutFaults), viewportName).toEqual([]);
         }
     });
 }
