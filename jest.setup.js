@@ -24,9 +24,7 @@ NativeModules.RNCWebViewModule = {
     shouldStartLoadWithLockIdentifier: jest.fn(),
 };
 
-// React captures a stack for each element and reads the time for each component. Jest's 100-frame
-// stacks and the preset's mock, which records every call, would dominate the render time.
-Error.stackTraceLimit = 15;
+// React reads the time for each component. The preset's mock records every call and ignores fake timers.
 performance.now = () => jest.now();
 
 // react-native-modal 13 still uses InteractionManager.

@@ -7,9 +7,13 @@ import { createFakeDevice, flushPromises, getRestartOptions } from './fakeDevice
 import { setViewCommandsHeld } from './webViewEngine';
 
 // The app's timeouts run on the device's clock. Jest's timers hold only animation frames,
-// which would otherwise render outside `act`.
+// which would otherwise render outside `act`. A constant `now` also speeds up rendering, because React
+// captures debug stacks for only the first 10,000 elements of each second.
 beforeEach(() => {
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'performance', 'queueMicrotask', 'setImmediate'] });
+    jest.useFakeTimers({
+        now: new Date(2027, 2, 10, 10),
+        doNotFake: ['nextTick', 'performance', 'queueMicrotask', 'setImmediate'],
+    });
     jest.clearAllMocks();
 });
 

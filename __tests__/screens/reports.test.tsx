@@ -258,7 +258,7 @@ describe('one domain', () => {
 
     it.each([
         ['7 days', 0, 'Thursday, 4 March', '12 min'],
-        ['6 months', 300, 'A day, 4 Mar – 10 Mar', '6 min'],
+        ['6 months', 300, 'Daily average, 4 Mar – 10 Mar', '6 min'],
     ])(
         'reads out the bar of %s at x = %i as "%s", %s',
         async (rangeName, locationX, expectedCaption, expectedValue) => {
