@@ -1,4 +1,5 @@
 import notifee from '@notifee/react-native';
+import { Appearance } from 'react-native';
 import NativeDevice from '../../specs/NativeDevice';
 import { createPhoneDevice } from '../../src/device/createPhoneDevice';
 
@@ -32,4 +33,15 @@ it('rejects when the native module fails to clear browsing data', async () => {
     jest.mocked(NativeDevice.clearBrowsingData).mockRejectedValueOnce(new Error('No WebView installed'));
 
     await expect(createPhoneDevice().clearBrowsingData()).rejects.toThrow('No WebView installed');
+});
+
+it.each([
+    ['dark', 'dark'],
+    ['system', 'unspecified'],
+])('applies theme mode %s as color scheme %s', (themeMode, expectedScheme) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    createPhoneDevice().setThemeMode(themeMode);
+
+    expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
 });

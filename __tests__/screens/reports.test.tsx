@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { StyleSheet } from 'react-native';
 import { createFakeStore } from '../../dev/fakeStore';
 import { encodeEntry } from '../../dev/storeEntries';
@@ -57,9 +58,11 @@ function listDomainRowLabels() {
 }
 
 /** The chart is 338 wide, of which the plot takes 300. */
-function touchChart(eventName, locationX) {
+function touchChart(x) {
     fireEvent(screen.getByRole('img'), 'layout', { nativeEvent: { layout: { width: 338 } } });
-    fireEvent(screen.getByRole('img'), eventName, { nativeEvent: { locationX } });
+    const gesture = createGestureController('chartDrag');
+    act(() => gesture.begin({ x }));
+    return gesture;
 }
 
 describe('Dashboard', () => {
@@ -104,7 +107,7 @@ describe('Dashboard', () => {
         app.advanceClock(60_000);
         await pressButtons('Dashboard');
 
-        touchChart('responderGrant', 130);
+        touchChart(130);
 
         expect(getHeading('10:00–11:00')).toBeOnTheScreen();
     });
@@ -172,11 +175,11 @@ describe('History', () => {
     it.each([
         ['Cumulative', 150, 'In total by 7 Mar', '12 min'],
         ['Per day', 300, 'Wednesday, 10 March', '44 min'],
-    ])('reads out the %s chart at x = %i as "%s", %s', async (modeName, locationX, expectedCaption, expectedValue) => {
+    ])('reads out the %s chart at x = %i as "%s", %s', async (modeName, x, expectedCaption, expectedValue) => {
         await openHistory();
         await pressControl(modeName, 'radio');
 
-        touchChart('responderMove', locationX);
+        touchChart(x);
 
         expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
         expect(screen.getByText(expectedValue)).toBeOnTheScreen();
@@ -184,9 +187,9 @@ describe('History', () => {
 
     it('shows the total again when the touch ends', async () => {
         await openHistory();
-        touchChart('responderGrant', 150);
+        const gesture = touchChart(150);
 
-        touchChart('responderRelease', 150);
+        act(() => gesture.end());
 
         expect(screen.getByText('56 min')).toBeOnTheScreen();
     });
@@ -259,19 +262,16 @@ describe('one domain', () => {
     it.each([
         ['7 days', 0, 'Thursday, 4 March', '12 min'],
         ['6 months', 300, 'Daily average, 4 Mar – 10 Mar', '6 min'],
-    ])(
-        'reads out the bar of %s at x = %i as "%s", %s',
-        async (rangeName, locationX, expectedCaption, expectedValue) => {
-            await renderApp({ store: createUsageStore(MINUTES_BY_DATE) });
-            await pressButtons('Dashboard', 'feed.example');
-            await pressControl(rangeName, 'radio');
+    ])('reads out the bar of %s at x = %i as "%s", %s', async (rangeName, x, expectedCaption, expectedValue) => {
+        await renderApp({ store: createUsageStore(MINUTES_BY_DATE) });
+        await pressButtons('Dashboard', 'feed.example');
+        await pressControl(rangeName, 'radio');
 
-            touchChart('responderGrant', locationX);
+        touchChart(x);
 
-            expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
-            expect(screen.getByText(expectedValue)).toBeOnTheScreen();
-        },
-    );
+        expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
+        expect(screen.getByText(expectedValue)).toBeOnTheScreen();
+    });
 
     it('shows a limit that was added from it', async () => {
         await renderApp({ store: createUsageStore(MINUTES_BY_DATE) });

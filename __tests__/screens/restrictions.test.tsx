@@ -15,6 +15,7 @@ import {
     getCurrentUrl,
     getLoadCount,
     getPageConfig,
+    getReceivedCommands,
     getPendingUrl,
     tapLink,
 } from '../../test/webViewEngine';
@@ -69,6 +70,12 @@ describe('Blocked', () => {
         await exhaustQuota();
 
         expect(dismissSpy).toHaveBeenCalled();
+    });
+
+    it('dismisses the keyboard of the page', async () => {
+        await exhaustQuota();
+
+        expect(getReceivedCommands()).toContainEqual({ type: 'dismissKeyboard' });
     });
 
     it('closes a menu that was open', async () => {

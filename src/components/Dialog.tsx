@@ -1,6 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+    Keyboard,
+    KeyboardAvoidingView,
+    Pressable,
+    ScrollView,
+    StyleSheet,
+    useWindowDimensions,
+    View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,6 +44,13 @@ export function Dialog(props: DialogProps) {
     // react-native-modal replaces a duration of 0 with its default.
     const durationMs = useReducedMotion() ? 1 : MOTION_DURATION_MS;
     const marginStyle = { marginTop: insets.top + SPACING.sm, marginBottom: insets.bottom + SPACING.sm };
+    const backdrop = (
+        <Pressable
+            aria-hidden
+            onPress={children ? Keyboard.dismiss : onCancel}
+            style={[layout.fill, { backgroundColor: colors.backdrop }]}
+        />
+    );
     return (
         <Modal
             isVisible
@@ -44,12 +59,11 @@ export function Dialog(props: DialogProps) {
             deviceHeight={height}
             animationIn="fadeIn"
             animationInTiming={durationMs}
-            backdropColor={colors.backdrop}
+            customBackdrop={backdrop}
             backdropOpacity={1}
             backdropTransitionInTiming={durationMs}
             useNativeDriverForBackdrop
             onBackButtonPress={onCancel}
-            onBackdropPress={children ? Keyboard.dismiss : onCancel}
             style={styles.modal}>
             <KeyboardAvoidingView behavior="padding" style={styles.container}>
                 <Card aria-modal onAccessibilityEscape={onCancel} style={[styles.card, marginStyle]}>

@@ -32,6 +32,8 @@ const Stack = createNativeStackNavigator<RouteParams>();
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = {
     headerShown: false,
+    // iOS 26 otherwise takes a rightward drag on a chart or slider as a back swipe.
+    fullScreenGestureEnabled: false,
     // On Android a normal push detaches the web view, which then holds its messages and hides its page.
     presentation: Platform.OS === 'android' ? 'transparentModal' : 'card',
 };
@@ -63,22 +65,25 @@ export function RootNavigator() {
                 ) : (
                     <Stack.Screen name="Browser" component={BrowserScreen} />
                 )}
-                <Stack.Screen name="Blocked" component={BlockedScreen} options={RESTRICTION_OPTIONS} />
-                <Stack.Screen name="Interstitial" component={InterstitialScreen} options={RESTRICTION_OPTIONS} />
-                <Stack.Screen name="Tabs" component={TabsScreen} />
-                <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
-                <Stack.Screen name="Dashboard" component={DashboardScreen} />
-                <Stack.Screen name="History" component={HistoryScreen} />
-                <Stack.Screen name="Domain" component={DomainScreen} />
-                <Stack.Screen name="Settings" component={SettingsScreen} />
-                <Stack.Screen name="SessionLimit" component={SessionLimitScreen} />
-                <Stack.Screen name="DomainLimits" component={DomainLimitsScreen} />
-                <Stack.Screen name="WorkHours" component={WorkHoursScreen} />
-                <Stack.Screen name="DistractingDomains" component={DistractingDomainsScreen} />
-                <Stack.Screen name="Grayscale" component={GrayscaleScreen} />
-                <Stack.Screen name="SearchEngine" component={SearchEngineScreen} />
-                <Stack.Screen name="Appearance" component={AppearanceScreen} />
-                <Stack.Screen name="About" component={AboutScreen} />
+                {/* The key closes these screens when the first route changes beneath them. */}
+                <Stack.Group navigationKey={String(isWelcomeDue)}>
+                    <Stack.Screen name="Blocked" component={BlockedScreen} options={RESTRICTION_OPTIONS} />
+                    <Stack.Screen name="Interstitial" component={InterstitialScreen} options={RESTRICTION_OPTIONS} />
+                    <Stack.Screen name="Tabs" component={TabsScreen} />
+                    <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
+                    <Stack.Screen name="Dashboard" component={DashboardScreen} />
+                    <Stack.Screen name="History" component={HistoryScreen} />
+                    <Stack.Screen name="Domain" component={DomainScreen} />
+                    <Stack.Screen name="Settings" component={SettingsScreen} />
+                    <Stack.Screen name="SessionLimit" component={SessionLimitScreen} />
+                    <Stack.Screen name="DomainLimits" component={DomainLimitsScreen} />
+                    <Stack.Screen name="WorkHours" component={WorkHoursScreen} />
+                    <Stack.Screen name="DistractingDomains" component={DistractingDomainsScreen} />
+                    <Stack.Screen name="Grayscale" component={GrayscaleScreen} />
+                    <Stack.Screen name="SearchEngine" component={SearchEngineScreen} />
+                    <Stack.Screen name="Appearance" component={AppearanceScreen} />
+                    <Stack.Screen name="About" component={AboutScreen} />
+                </Stack.Group>
             </Stack.Navigator>
             <BannerOverlay onOpenDashboard={() => navigationRef.navigate('Dashboard', undefined, { pop: true })} />
         </NavigationContainer>

@@ -17,7 +17,7 @@ import { layout } from '../theme/layout';
 type Panel = 'address' | 'menu' | 'find';
 
 export function BrowserScreen() {
-    const { browser, tabs, incomingLinks } = useServices();
+    const { browser, tabs, externalLinks, incomingLinks } = useServices();
     const restriction = useRestrictionRoute();
     const [panel, setPanel] = useState<Panel | null>(null);
     const closePanel = useCallback(() => setPanel(null), []);
@@ -27,9 +27,10 @@ export function BrowserScreen() {
             tabs.setBrowserFocused(true);
             return () => {
                 tabs.setBrowserFocused(false);
+                externalLinks.dismissLink();
                 closePanel();
             };
-        }, [tabs, closePanel]),
+        }, [tabs, externalLinks, closePanel]),
     );
     useEffect(() => tabs.unmountAllPages, [tabs]);
     useEffect(() => incomingLinks.store.subscribe(closePanel), [incomingLinks, closePanel]);
@@ -47,7 +48,7 @@ export function BrowserScreen() {
                     <View collapsable={false} aria-hidden={panel === 'address' || panel === 'menu'} style={layout.fill}>
                         <View style={layout.fill}>
                             <PageArea isRestricted={restriction !== null} />
-                            <Snackbar />
+                            {panel !== 'menu' && <Snackbar />}
                         </View>
                         {panel === 'find' && <FindBar onClose={closePanel} />}
                         {(panel === null || panel === 'menu') && (

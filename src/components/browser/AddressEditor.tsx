@@ -1,6 +1,6 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useRef, useState, type ComponentRef } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { ADDRESS_LABEL } from '../../constants/labels';
 import { MAX_ADDRESS_LENGTH } from '../../constants/limits';
 import { useColors } from '../../hooks/useColors';
@@ -60,7 +60,7 @@ export function AddressEditor({ onClose }: { onClose(): void }) {
                             onSubmitEditing={submitAddress}
                             autoFocus
                             selectTextOnFocus
-                            keyboardType="web-search"
+                            keyboardType={Platform.OS === 'ios' ? 'web-search' : 'url'}
                             returnKeyType="go"
                         />
                         {text !== '' && (

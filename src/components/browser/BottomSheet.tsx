@@ -3,8 +3,9 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../hooks/useColors';
 import { layout } from '../../theme/layout';
-import { PAGE_MARGIN, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { PAGE_MARGIN, SPACING } from '../../theme/tokens';
 import { FadeInView } from '../FadeInView';
+import { Snackbar } from '../Snackbar';
 
 interface BottomSheetProps {
     closeLabel: string;
@@ -14,6 +15,7 @@ interface BottomSheetProps {
 
 const MAX_WIDTH = 480;
 const SLIDE_DISTANCE = 48;
+const SNACKBAR_AREA_HEIGHT = 64;
 
 /** An overlay rather than a Modal, since iOS cannot open the share sheet while a Modal is closing. */
 export function BottomSheet({ closeLabel, onClose, children }: BottomSheetProps) {
@@ -25,7 +27,10 @@ export function BottomSheet({ closeLabel, onClose, children }: BottomSheetProps)
             onAccessibilityEscape={onClose}
             style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}>
             <Pressable role="button" aria-label={closeLabel} onPress={onClose} style={StyleSheet.absoluteFill} />
-            <View style={[styles.container, { paddingTop: insets.top + TOUCH_TARGET_SIZE }]}>
+            <View style={[styles.container, { paddingTop: insets.top }]}>
+                <View style={styles.snackbarAnchor}>
+                    <Snackbar />
+                </View>
                 <FadeInView
                     startOffset={SLIDE_DISTANCE}
                     style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}>
@@ -52,6 +57,7 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
         pointerEvents: 'box-none',
     },
+    snackbarAnchor: { width: '100%', height: SNACKBAR_AREA_HEIGHT, pointerEvents: 'box-none' },
     sheet: {
         width: '100%',
         maxWidth: MAX_WIDTH,

@@ -3,6 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { useActiveTab } from '../../hooks/useTabs';
 import { SPACING } from '../../theme/tokens';
@@ -15,11 +16,17 @@ import { BottomBar } from './BottomBar';
 export function FindBar({ onClose }: { onClose(): void }) {
     const { findInPage } = useServices().browser;
     const [text, setText] = useState('');
-    const { matchCount, matchIndex } = useActiveTab(tab => tab.findResult ?? { matchCount: 0, matchIndex: 0 });
+    const result = useActiveTab(tab => tab.findResult);
+    const isLoading = useActiveTab(tab => tab.isLoading);
+    const { matchCount = 0, matchIndex = 0 } = result ?? {};
     const query = text.trim();
     const hasMatches = query !== '' && matchCount > 0;
+    const matchText = hasMatches ? `${matchIndex + 1} of ${matchCount}` : 'No match';
+    const resultText = query !== '' && result ? matchText : undefined;
 
-    useEffect(() => findInPage(query, 0), [findInPage, query]);
+    useAnnouncement(resultText);
+    // Also repeats the search when another page has loaded.
+    useEffect(() => findInPage(query, 0), [findInPage, query, isLoading]);
     useEffect(() => () => findInPage('', 0), [findInPage]);
 
     return (
@@ -33,9 +40,9 @@ export function FindBar({ onClose }: { onClose(): void }) {
                     autoFocus
                     returnKeyType="search"
                 />
-                {query !== '' && (
-                    <AppText variant="caption" color="textSecondary" aria-live="polite" maxFontSizeMultiplier={1.2}>
-                        {hasMatches ? `${matchIndex + 1} of ${matchCount}` : 'No match'}
+                {resultText !== undefined && (
+                    <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+                        {resultText}
                     </AppText>
                 )}
             </FieldBox>

@@ -1,6 +1,7 @@
 import { scaleLinear } from 'd3-scale';
-import { Fragment, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Fragment, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Line, Text } from 'react-native-svg';
 import { useColors } from '../../hooks/useColors';
 import { FONT_FAMILY, TEXT_STYLES } from '../../theme/typography';
@@ -27,6 +28,7 @@ interface ChartFrameProps {
 
 const MARGIN = { top: 8, right: 38, bottom: 22 };
 const GRID_LINE_SPACING = 50;
+const DRAG_THRESHOLD = 6;
 const LABEL_CHARACTER_WIDTH = 6.4;
 
 /** The axes, grid and touch handling that all charts share. The time axis starts at zero. */
@@ -36,12 +38,26 @@ export function ChartFrame({ summary, plotHeight, maxSeconds, labels, onTouch, r
     const width = frameWidth - MARGIN.right;
     const height = MARGIN.top + plotHeight + MARGIN.bottom;
     const ticks = getTimeTicks(maxSeconds, Math.max(1.5, plotHeight / GRID_LINE_SPACING));
-    const getY = scaleLinear([0, ticks.at(-1)?.seconds ?? 0], [MARGIN.top + plotHeight, MARGIN.top]);
+    const axisSeconds = ticks.at(-1)?.seconds ?? 0;
+    const getY = useMemo(
+        () => scaleLinear([0, axisSeconds], [MARGIN.top + plotHeight, MARGIN.top]),
+        [axisSeconds, plotHeight],
+    );
     const textProps = { fill: colors.textSecondary, fontFamily: FONT_FAMILY, fontSize: TEXT_STYLES.footnote.fontSize };
 
-    function handleTouch({ nativeEvent }: GestureResponderEvent) {
-        onTouch(clampNumber(nativeEvent.locationX / width, 0, 1));
+    function handleTouch({ x }: { x: number }) {
+        onTouch(clampNumber(x / width, 0, 1));
     }
+
+    // A sideways drag keeps the readout; a vertical one scrolls the screen.
+    const gesture = usePanGesture({
+        testID: 'chartDrag',
+        runOnJS: true,
+        activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+        onBegin: handleTouch,
+        onUpdate: handleTouch,
+        onFinalize: () => onTouch(null),
+    });
 
     function getLabelX({ position, text }: AxisLabel): number {
         const halfWidth = (text.length * LABEL_CHARACTER_WIDTH) / 2;
@@ -49,43 +65,40 @@ export function ChartFrame({ summary, plotHeight, maxSeconds, labels, onTouch, r
     }
 
     return (
-        <View
-            accessible
-            role="img"
-            aria-label={summary}
-            onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
-            onStartShouldSetResponder={() => true}
-            onResponderGrant={handleTouch}
-            onResponderMove={handleTouch}
-            onResponderRelease={() => onTouch(null)}
-            onResponderTerminate={() => onTouch(null)}
-            style={{ height }}>
-            {width > 0 && (
-                <View style={styles.drawing}>
-                    <Svg width={frameWidth} height={height}>
-                        {ticks.map(({ seconds, label }) => (
-                            <Fragment key={seconds}>
-                                <Line x2={width} y1={getY(seconds)} y2={getY(seconds)} stroke={colors.border} />
-                                <Text {...textProps} x={frameWidth} y={getY(seconds) + 4} textAnchor="end">
-                                    {label}
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+            <View
+                accessible
+                role="img"
+                aria-label={summary}
+                onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
+                style={{ height }}>
+                {width > 0 && (
+                    <View style={styles.drawing}>
+                        <Svg width={frameWidth} height={height}>
+                            {ticks.map(({ seconds, label }) => (
+                                <Fragment key={seconds}>
+                                    <Line x2={width} y1={getY(seconds)} y2={getY(seconds)} stroke={colors.border} />
+                                    <Text {...textProps} x={frameWidth} y={getY(seconds) + 4} textAnchor="end">
+                                        {label}
+                                    </Text>
+                                </Fragment>
+                            ))}
+                            {labels.map(label => (
+                                <Text
+                                    key={label.text}
+                                    {...textProps}
+                                    x={getLabelX(label)}
+                                    y={height - 4}
+                                    textAnchor="middle">
+                                    {label.text}
                                 </Text>
-                            </Fragment>
-                        ))}
-                        {labels.map(label => (
-                            <Text
-                                key={label.text}
-                                {...textProps}
-                                x={getLabelX(label)}
-                                y={height - 4}
-                                textAnchor="middle">
-                                {label.text}
-                            </Text>
-                        ))}
-                        {renderPlot({ width, top: MARGIN.top, getY })}
-                    </Svg>
-                </View>
-            )}
-        </View>
+                            ))}
+                            {renderPlot({ width, top: MARGIN.top, getY })}
+                        </Svg>
+                    </View>
+                )}
+            </View>
+        </GestureDetector>
     );
 }
 

@@ -1,5 +1,6 @@
-import { area, curveMonotoneX, line, stack } from 'd3-shape';
-import { Circle, G, Line, Path } from 'react-native-svg';
+import { area, curveLinear, curveMonotoneX, stack } from 'd3-shape';
+import { memo, useMemo } from 'react';
+import { Circle, Line, Path } from 'react-native-svg';
 import { useColors } from '../../hooks/useColors';
 import { getRankColor } from '../../theme/colors';
 import type { UsageSeries } from '../../tracking/reports/rangeReport';
@@ -18,53 +19,77 @@ interface StackedAreaChartProps {
 /** The lower and upper edge of a layer on one day, in seconds. */
 type Band = { 0: number; 1: number };
 
+interface AreaLayerProps extends Pick<Plot, 'width' | 'getY'> {
+    bands: Band[];
+    color: string;
+}
+
 const PLOT_HEIGHT = 150;
 // Outlines would hide the layers where days are closer than this.
 const MIN_OUTLINED_DAY_WIDTH = 4;
 
+function stackSeries(series: UsageSeries[]): Band[][] {
+    const stackDays = stack<number, UsageSeries>()
+        .keys(series)
+        .value((dayIndex, { values }) => values[dayIndex] ?? 0);
+    return stackDays([...(series[0]?.values.keys() ?? [])]);
+}
+
+/** Memoized, because the paths are costly to build and do not change while a finger moves. */
+const AreaLayer = memo(function AreaLayer({ bands, color, width, getY }: AreaLayerProps) {
+    const dayWidth = width / (bands.length - 1);
+    const isOutlined = dayWidth >= MIN_OUTLINED_DAY_WIDTH;
+    const drawArea = area<Band>()
+        .x((_, index) => index * dayWidth)
+        .y0(band => getY(band[0]))
+        .y1(band => getY(band[1]))
+        .curve(isOutlined ? curveMonotoneX : curveLinear);
+    return (
+        <>
+            <Path d={drawArea(bands) ?? ''} fill={color} fillOpacity={isOutlined ? 0.5 : 0.8} />
+            {isOutlined && <Path d={drawArea.lineY1()(bands) ?? ''} fill="none" stroke={color} strokeWidth={1.5} />}
+        </>
+    );
+});
+
 export function StackedAreaChart({ summary, dates, series, selectedIndex, onSelect }: StackedAreaChartProps) {
     const colors = useColors();
     const lastIndex = dates.length - 1;
-    const layers = stack<string, UsageSeries>()
-        .keys(series)
-        .value((_date, { values }, index) => values[index] ?? 0)(dates);
+    const layers = useMemo(() => stackSeries(series), [series]);
 
-    function renderPlot({ width, top, getY }: Plot) {
-        const getX = (index: number) => (index / lastIndex) * width;
-        const isOutlined = width / dates.length >= MIN_OUTLINED_DAY_WIDTH;
-        const getUpperY = (band: Band) => getY(band[1]);
-        const drawArea = area<Band>(
-            (_, index) => getX(index),
-            band => getY(band[0]),
-            getUpperY,
-        ).curve(curveMonotoneX);
-        const drawLine = line<Band>((_, index) => getX(index), getUpperY).curve(curveMonotoneX);
-        // Reversed, so that where edges coincide the line of the lower layer, which has the usage, is visible.
-        const shapes = layers.map((layer, rank) => {
-            const color = getRankColor(colors.series, rank);
-            const selectedBand = selectedIndex !== null && layer[selectedIndex];
-            return (
-                <G key={rank}>
-                    <Path d={drawArea(layer) ?? ''} fill={color} fillOpacity={isOutlined ? 0.5 : 0.8} />
-                    {isOutlined && <Path d={drawLine(layer) ?? ''} fill="none" stroke={color} strokeWidth={1.5} />}
-                    {selectedBand && (
-                        <Circle cx={getX(selectedIndex)} cy={getUpperY(selectedBand)} r={3} fill={color} />
-                    )}
-                </G>
-            );
-        });
+    function renderCursor(index: number, { width, top, getY }: Plot) {
+        const x = (index / lastIndex) * width;
         return (
             <>
-                {shapes.reverse()}
-                {selectedIndex !== null && (
-                    <Line
-                        x1={getX(selectedIndex)}
-                        x2={getX(selectedIndex)}
-                        y1={top}
-                        y2={getY(0)}
-                        stroke={colors.text}
+                <Line x1={x} x2={x} y1={top} y2={getY(0)} stroke={colors.text} />
+                {layers.map((bands, rank) => (
+                    <Circle
+                        key={rank}
+                        cx={x}
+                        cy={getY(bands[index]?.[1] ?? 0)}
+                        r={3}
+                        fill={getRankColor(colors.series, rank)}
                     />
-                )}
+                ))}
+            </>
+        );
+    }
+
+    function renderPlot(plot: Plot) {
+        const areas = layers.map((bands, rank) => (
+            <AreaLayer
+                key={rank}
+                bands={bands}
+                color={getRankColor(colors.series, rank)}
+                width={plot.width}
+                getY={plot.getY}
+            />
+        ));
+        return (
+            <>
+                {/* Where outlines coincide, that of the lower layer, which has the usage, is drawn last. */}
+                {areas.reverse()}
+                {selectedIndex !== null && renderCursor(selectedIndex, plot)}
             </>
         );
     }

@@ -22,7 +22,7 @@ export function HistoryLoadCard({ isReadFailing, retryLoad }: LoadStatus) {
     }
     return (
         <Card style={styles.loading}>
-            <ActivityIndicator aria-label="Loading history" color={colors.accent} />
+            <ActivityIndicator accessible role="progressbar" aria-label="Loading history" color={colors.accent} />
         </Card>
     );
 }
