@@ -9,8 +9,8 @@ import type {
 } from '../types/usage';
 import { createEncodedListEntry, createObjectEntry, type StorageEntry } from './entry';
 
-// Usage rows are stored as tuples, which take about a third of the bytes of objects. Each has one
-// refinement, because zod's per-field range checks triple the time to validate six months of rows.
+// Usage rows are stored as tuples, which take about a third of the bytes of objects. Segments and totals
+// are read by the thousand, so their schemas are compiled; zod uses its regular parser if that fails.
 
 const intervalRowSchema = z
     .tuple([z.string(), z.number(), z.number(), z.enum(['focus', 'distraction', 'neutral']), z.boolean(), z.boolean()])
@@ -19,19 +19,21 @@ const intervalRowSchema = z
             Number.isSafeInteger(start) && Number.isInteger(durationMs) && durationMs >= 0 && durationMs < 2 * DAY_MS,
     );
 
-const segmentRowSchema = z.tuple([z.int().nonnegative(), intervalRowSchema]);
+const segmentRowSchema = z.compile(z.tuple([z.int().nonnegative(), intervalRowSchema]));
 
 const checkpointRowSchema = z.tuple([z.iso.date(), intervalRowSchema]);
 
-const totalRowSchema = z
-    .tuple([z.string(), z.number(), z.number(), z.number(), z.number()])
-    .refine(
-        ([, seconds, focusSeconds, distractionSeconds, remainderMs]) =>
-            Math.min(focusSeconds, distractionSeconds, remainderMs) >= 0 &&
-            focusSeconds + distractionSeconds <= seconds &&
-            [seconds, focusSeconds, distractionSeconds, remainderMs].every(Number.isSafeInteger) &&
-            remainderMs < SECOND_MS,
-    );
+const totalRowSchema = z.compile(
+    z
+        .tuple([z.string(), z.number(), z.number(), z.number(), z.number()])
+        .refine(
+            ([, seconds, focusSeconds, distractionSeconds, remainderMs]) =>
+                Math.min(focusSeconds, distractionSeconds, remainderMs) >= 0 &&
+                focusSeconds + distractionSeconds <= seconds &&
+                [seconds, focusSeconds, distractionSeconds, remainderMs].every(Number.isSafeInteger) &&
+                remainderMs < SECOND_MS,
+        ),
+);
 
 type IntervalRow = z.infer<typeof intervalRowSchema>;
 type SegmentRow = z.infer<typeof segmentRowSchema>;
