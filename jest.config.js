@@ -9,7 +9,7 @@ const ES_MODULE_PACKAGES = [
 ];
 
 // These directories test code without a platform branch, so one platform runs them.
-const PLATFORM_INDEPENDENT_TESTS = '/__tests__/(utils|tracking|storage|state|theme|faults|dev)/';
+const PLATFORM_INDEPENDENT_TESTS = '/__tests__/(utils|tracking|storage|state|theme|faults)/';
 
 const ANDROID_ONLY_TESTS = '\\.android\\.test\\.';
 
@@ -34,5 +34,6 @@ function createProject(platform, testPathIgnorePatterns) {
 
 module.exports = {
     projects: [createProject('ios', [ANDROID_ONLY_TESTS]), createProject('android', [PLATFORM_INDEPENDENT_TESTS])],
+    maxWorkers: 4,
     testTimeout: 60_000,
 };

@@ -19,6 +19,7 @@ const PREVIEW_SERVER = {
 export default defineConfig({
     outputDir: `out/e2e/${PORT}`,
     fullyParallel: true,
+    workers: 3,
     forbidOnly: Boolean(process.env.CI),
     retries: 0,
     timeout: 60_000,

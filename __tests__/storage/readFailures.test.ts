@@ -124,13 +124,12 @@ describe('unread settings', () => {
 
 describe('usage counted during a read failure', () => {
     const values = {
-        domainLimits: [createStoredLimit('example.com', 2)],
         'totals:2027-03-10': [createTotalRow('example.com', 100)],
         checkpoint: [createCheckpointRow('2027-03-10', 'example.com', 10)],
     };
 
-    async function browseDuringReadFailure(failingReads) {
-        const app = await launchWithStoredValues(values, { failingReads });
+    async function browseDuringReadFailure(failingReads, domainLimits = []) {
+        const app = await launchWithStoredValues({ ...values, domainLimits }, { failingReads });
         app.loadPage('example.com');
         await app.advanceAndFlush(12_000);
         return app;
@@ -159,13 +158,19 @@ describe('usage counted during a read failure', () => {
     it.each([/domainLimits/, /totals/, /checkpoint/])(
         'blocks the open page as soon as %s loads',
         async failingReads => {
-            const app = await browseDuringReadFailure(failingReads);
+            const app = await browseDuringReadFailure(failingReads, [createStoredLimit('example.com', 2)]);
 
             await app.restoreReads();
 
             expect(app.getRestriction()).toEqual({ kind: 'blocked', domain: 'example.com' });
         },
     );
+
+    it('still exhausts the quota when only the segments are unread', async () => {
+        const app = await browseDuringReadFailure(/segments/, [createStoredLimit('example.com', 2)]);
+
+        expect(app.getRestriction()).toEqual({ kind: 'blocked', domain: 'example.com' });
+    });
 });
 
 describe('browsing during a read failure', () => {

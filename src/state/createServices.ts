@@ -58,14 +58,16 @@ export function createServices(device: Device) {
         loadTabs(storage, tabs),
         bookmarks.store.loadValue(),
         usage.loadCheckpoint(),
-        usage.loadDay(tracker.getCurrentState().day.date),
+        usage.loadTotals(tracker.store.getState().day.date),
     ]);
     const incomingLinks = createIncomingLinks(device.links, pageLoader, firstScreenData);
 
     async function loadServices() {
         await firstScreenData;
+        const { day } = tracker.updateTracker();
         launchStore.setState({ isLoaded: true });
         await Promise.all([
+            usage.loadDay(day.date),
             visitedPages.store.loadValue(),
             restrictions.dismissals.loadValue(),
             notifications.refreshPermission(),

@@ -30,7 +30,7 @@ export function createDataClearing(dependencies: Dependencies) {
 
     /** Strict mode retains today's usage, since clearing it would reset the quotas. */
     async function clearUsageHistory() {
-        const today = tracker.getCurrentState().day.date;
+        const today = tracker.updateTracker().day.date;
         const { isStrictModeEnabled } = preferences.settings.getValue();
         try {
             if (!preferences.settings.getState().isLoaded) {

@@ -20,7 +20,7 @@ export type DomainLimitService = ReturnType<typeof createDomainLimitService>;
 
 export function createDomainLimitService({ clock, preferences, tracker, snackbar }: Dependencies) {
     const { getValue: getLimits, setValue: setLimits } = preferences.domainLimits;
-    const getToday = () => tracker.getCurrentState().day.date;
+    const getToday = () => tracker.updateTracker().day.date;
     const isLocked = (limit: DomainLimit) => preferences.settings.getValue().isStrictModeEnabled && limit.enabled;
 
     function replaceLimit(newLimit: DomainLimit) {

@@ -98,7 +98,8 @@ export function createTracker({ clock, preferences, usage, tabs, reminders }: De
         return Math.min(nextSessionSecondMs, remainingQuotaMs, usage.getCheckpointDelayMs());
     }
 
-    function updateTracker() {
+    /** Counts the time since the last update and applies every rule. Returns the resulting state. */
+    function updateTracker(): TrackerState {
         const now = clock.getTime();
         const previous = store.getState();
         const sessionLimit = preferences.sessionLimit.getValue();
@@ -132,6 +133,7 @@ export function createTracker({ clock, preferences, usage, tabs, reminders }: De
         if (endingQuota && now + endingQuota.remainingMs < day.end) {
             reminders.warnAboutQuota(endingQuota.limit.domain);
         }
+        return store.getState();
     }
 
     function setSession(session: SessionState) {
@@ -139,18 +141,13 @@ export function createTracker({ clock, preferences, usage, tabs, reminders }: De
         updateTracker();
     }
 
-    function getCurrentState(): TrackerState {
-        updateTracker();
-        return store.getState();
-    }
-
     function setTimerHidden(isTimerHidden: boolean) {
-        setSession({ ...getCurrentState().session, isTimerHidden });
+        setSession({ ...updateTracker().session, isTimerHidden });
     }
 
     /** Exempts `host` from the interstitial for this session, whose timeout restarts. */
     function confirmHost(host: string) {
-        setSession({ ...addOpenedHost(getCurrentState().session, host), pausedAt: lastUpdateTime });
+        setSession({ ...addOpenedHost(updateTracker().session, host), pausedAt: lastUpdateTime });
     }
 
     function recordPlaybackReport(tabId: string, playedMs: number) {
@@ -162,5 +159,5 @@ export function createTracker({ clock, preferences, usage, tabs, reminders }: De
     [tabs.store, ...Object.values(preferences)].forEach(inputStore => inputStore.subscribe(updateTracker));
     usage.store.subscribe((state, previous) => state.revision !== previous.revision && updateTracker());
 
-    return { store, updateTracker, getCurrentState, setTimerHidden, confirmHost, recordPlaybackReport };
+    return { store, updateTracker, setTimerHidden, confirmHost, recordPlaybackReport };
 }

@@ -45,15 +45,27 @@ export function createUsage(storage: Storage) {
         store.setState(({ revision }) => ({ revision: revision + 1 }));
     }
 
+    function applyStoredDay(date: string, storedDay: DayUsage) {
+        const unmergedIntervals = checkpoint.filter(interval => interval.date === date);
+        setDay(date, unmergedIntervals.reduce(addInterval, storedDay));
+        incrementRevision();
+    }
+
+    /** Totals are all that the quotas need, so launch does not wait for the far more numerous segments. */
+    async function readTotals(date: string) {
+        const totals = await storage.readValue(createTotalsEntry(date));
+        if (!loadedDates.has(date)) {
+            applyStoredDay(date, { totals, segments: [] });
+        }
+    }
+
     async function readDay(date: string) {
         const [totals, segments] = await Promise.all([
             storage.readValue(createTotalsEntry(date)),
             storage.readValue(createSegmentsEntry(date)),
         ]);
-        const unmergedIntervals = checkpoint.filter(interval => interval.date === date);
         loadedDates.add(date);
-        setDay(date, unmergedIntervals.reduce(addInterval, { totals, segments }));
-        incrementRevision();
+        applyStoredDay(date, { totals, segments });
     }
 
     function loadDay(date: string): Promise<void> {
@@ -145,6 +157,7 @@ export function createUsage(storage: Storage) {
         store,
         getDay,
         loadDay,
+        loadTotals: (date: string) => storage.loadWithRetry(() => readTotals(date)),
         loadCheckpoint: () => storage.loadWithRetry(readCheckpoint),
         recordInterval,
         getCheckpointDelayMs: () => CHECKPOINT_INTERVAL_MS - unsavedMs,

@@ -7,6 +7,7 @@ import type {
     UsageInterval,
     UsageSegment,
 } from '../types/usage';
+import { memoizeByKey } from '../utils/memoize';
 import { createEncodedListEntry, createObjectEntry, type StorageEntry } from './entry';
 
 // Usage rows are stored as tuples, which take about a third of the bytes of objects. Segments and totals
@@ -40,6 +41,11 @@ type SegmentRow = z.infer<typeof segmentRowSchema>;
 type CheckpointRow = z.infer<typeof checkpointRowSchema>;
 type TotalRow = z.infer<typeof totalRowSchema>;
 
+const MAX_INTERNED_HOST_COUNT = 10_000;
+
+// With one string per host, six months of totals take less memory and are faster to group.
+const internHost = memoizeByKey(host => host, MAX_INTERNED_HOST_COUNT);
+
 function encodeInterval({ domain, start, end, category, background, isSearchPage }: UsageInterval): IntervalRow {
     return [domain, start, end - start, category, background, isSearchPage];
 }
@@ -72,7 +78,7 @@ export function createSegmentsEntry(date: string): StorageEntry<UsageSegment[]> 
 export function createTotalsEntry(date: string): StorageEntry<DailyDomainTotal[]> {
     return createEncodedListEntry(`totals:${date}`, totalRowSchema, {
         decodeRow([domain, seconds, focusSeconds, distractionSeconds, remainderMs]) {
-            return { date, domain, seconds, focusSeconds, distractionSeconds, remainderMs };
+            return { date, domain: internHost(domain), seconds, focusSeconds, distractionSeconds, remainderMs };
         },
         encodeRow: (total): TotalRow => [
             total.domain,

@@ -3,6 +3,8 @@ import { isUrlInDomains } from './domain';
 import { trimInput } from './url';
 
 const MAX_SUGGESTION_COUNT = 8;
+// Bounds the URLs that are parsed to withhold distracting sites.
+const MAX_UNPROMPTED_CANDIDATE_COUNT = 50;
 
 export type AddressSuggestion = { url: string; title: string } & (
     { source: 'tab'; tabId: string } | { source: 'bookmark' | 'visited' }
@@ -43,7 +45,9 @@ export function getAddressSuggestions(input: string, sources: SuggestionSources)
         ...sources.visitedPages.map(({ url, title }) => ({ source: 'visited' as const, url, title })),
     ];
     const suggestions: AddressSuggestion[] = [];
-    for (const candidate of query ? findMatches(candidates, query) : candidates) {
+    for (const candidate of query
+        ? findMatches(candidates, query)
+        : candidates.slice(0, MAX_UNPROMPTED_CANDIDATE_COUNT)) {
         const isWithheld = !candidate.url || (!query && isUrlInDomains(candidate.url, sources.distractingDomains));
         if (!isWithheld && !suggestions.some(({ url }) => url === candidate.url)) {
             suggestions.push(candidate);

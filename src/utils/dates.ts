@@ -1,6 +1,5 @@
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
-import { lightFormat } from 'date-fns/lightFormat';
 import { DAY_MS, MINUTE_MS } from '../constants/time';
 import type { TimeInterval } from '../types/usage';
 
@@ -36,15 +35,15 @@ export function getWeekday(date: string): number {
 
 /** The wall-clock time of `time` in `timeZone`, as milliseconds after 00:00 on `date`. */
 export function getWallClockMs(time: number, date: string, timeZone: string): number {
-    const wallClockTime = lightFormat(toZonedTime(time, timeZone), "yyyy-MM-dd'T'HH:mm:ss.SSS'Z'");
-    return Date.parse(wallClockTime) - Date.parse(date);
+    const zonedTime = toZonedTime(time, timeZone);
+    return zonedTime.getTime() - zonedTime.getTimezoneOffset() * MINUTE_MS - Date.parse(date);
 }
 
 /** The epoch time at which the clocks of `timeZone` show `minuteOfDay` on `date`. */
 export function getEpochTime(date: string, minuteOfDay: number, timeZone: string): number {
     const wallClockMs = minuteOfDay * MINUTE_MS;
-    const wallClockTime = new Date(Date.parse(date) + wallClockMs).toISOString().slice(0, 16);
-    const time = fromZonedTime(wallClockTime, timeZone).getTime();
+    const timeIfUtc = Date.parse(date) + wallClockMs;
+    const time = timeIfUtc - getTimezoneOffset(timeZone, timeIfUtc);
     // date-fns-tz resolves a time that daylight saving skips to before the transition; move it after.
     return time + Math.max(0, wallClockMs - getWallClockMs(time, date, timeZone));
 }

@@ -3,6 +3,7 @@ import { URL } from 'react-native-url-polyfill';
 import { parse as parseHostname } from 'tldts';
 import { SEARCH_ENGINES } from '../constants/searchEngines';
 import type { SearchEngine } from '../types/settings';
+import { memoizeByKey } from './memoize';
 
 const HTTP_PREFIX = /^https?:\/\//i;
 const LOCAL_HOST = /(^|\.)localhost$|\.(local|lan|internal)$/;
@@ -12,10 +13,8 @@ const TYPED_IP_ADDRESS = /^(\d{1,3}(\.\d{1,3}){3}|\[[\da-f:.]+\])([:/?#]|$)/i;
 const TYPED_USERINFO = /^[^/?#]*@/;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const LONE_SURROGATES = /[\ud800-\udfff]/gu;
-const MAX_CACHED_HOST_COUNT = 100;
-
 // Each tracker update needs the host of every mounted tab several times, and the URL parser is slow.
-const hostByUrl = new Map<string, string | null>();
+const MAX_CACHED_HOST_COUNT = 100;
 
 /** Trims `text` and removes the zero-width and direction marks that pasting brings along. */
 export function trimInput(text: string): string {
@@ -44,14 +43,7 @@ function parseHost(url: string): string | null {
 }
 
 /** The normalized host under which time on `url` is counted, or null if `url` is not http(s). */
-export function getHost(url: string): string | null {
-    if (hostByUrl.size >= MAX_CACHED_HOST_COUNT) {
-        hostByUrl.clear();
-    }
-    const host = hostByUrl.get(url) ?? parseHost(url);
-    hostByUrl.set(url, host);
-    return host;
-}
+export const getHost = memoizeByKey(parseHost, MAX_CACHED_HOST_COUNT);
 
 /** The lowercase scheme without its colon, or an empty string. */
 export function getScheme(url: string): string {

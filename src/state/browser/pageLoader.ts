@@ -13,7 +13,7 @@ export type PageLoader = ReturnType<typeof createPageLoader>;
 
 /** Every load passes through here, so every load is checked against the quotas. */
 export function createPageLoader(tabs: Tabs, tracker: Tracker) {
-    const findRestriction = (url: string) => findUrlRestriction(url, tracker.getCurrentState().rules);
+    const findRestriction = (url: string) => findUrlRestriction(url, tracker.updateTracker().rules);
 
     function refuseNavigation(tabId: string, url: string) {
         tabs.updateTab(tabId, { attemptedUrl: url, pendingUrl: null, error: null, isLoading: false });

@@ -28,7 +28,7 @@ export function createRestrictionControls({ storage, tabs, tracker, pageLoader }
 
     /** Returns to the last allowed page outside the restricted domain, or else to the start page. */
     function leaveRestrictedSite() {
-        const { rules, day } = tracker.getCurrentState();
+        const { rules, day } = tracker.updateTracker();
         const tab = tabs.getActiveTab();
         const restriction = findTabRestriction(tab, rules);
         if (!restriction) {
@@ -49,7 +49,7 @@ export function createRestrictionControls({ storage, tabs, tracker, pageLoader }
     }
 
     function continueToSite() {
-        const { rules } = tracker.getCurrentState();
+        const { rules } = tracker.updateTracker();
         const tab = tabs.getActiveTab();
         const restriction = findTabRestriction(tab, rules);
         if (restriction && restriction.kind !== 'blocked') {

@@ -1,5 +1,6 @@
 import type { DailyDomainTotal } from '../../types/usage';
 import { createDomainSet, findCoveringDomain, getRegistrableDomain } from '../../utils/domain';
+import { memoizeByKey } from '../../utils/memoize';
 import type { UsageSummary } from './summary';
 
 export interface DomainUsage extends UsageSummary {
@@ -13,35 +14,29 @@ export interface DomainGrouping {
 
 export function createDomainGrouping(namedRows: readonly { domain: string }[]): DomainGrouping {
     const namedDomains = createDomainSet(namedRows);
-    const reportDomainByHost = new Map<string, string>();
-
-    function getReportDomain(host: string): string {
-        let domain = reportDomainByHost.get(host);
-        if (domain === undefined) {
-            domain = findCoveringDomain(host, namedDomains) ?? getRegistrableDomain(host);
-            reportDomainByHost.set(host, domain);
-        }
-        return domain;
-    }
-
-    return { getReportDomain };
+    return {
+        getReportDomain: memoizeByKey(host => findCoveringDomain(host, namedDomains) ?? getRegistrableDomain(host)),
+    };
 }
 
 /** The usage of each report domain over `days`, largest first. */
 export function rankDomains(days: DailyDomainTotal[][], { getReportDomain }: DomainGrouping): DomainUsage[] {
     const usageByDomain = new Map<string, DomainUsage>();
+    const getUsageOfHost = memoizeByKey(host => {
+        const domain = getReportDomain(host);
+        const usage = usageByDomain.get(domain) ?? { domain, seconds: 0, focusSeconds: 0, distractionSeconds: 0 };
+        usageByDomain.set(domain, usage);
+        return usage;
+    });
     for (const totals of days) {
-        for (const { domain: host, seconds, focusSeconds, distractionSeconds } of totals) {
-            const domain = getReportDomain(host);
-            const usage = usageByDomain.get(domain);
-            if (usage) {
-                usage.seconds += seconds;
-                usage.focusSeconds += focusSeconds;
-                usage.distractionSeconds += distractionSeconds;
-            } else if (seconds > 0) {
-                usageByDomain.set(domain, { domain, seconds, focusSeconds, distractionSeconds });
-            }
+        for (const total of totals) {
+            const usage = getUsageOfHost(total.domain);
+            usage.seconds += total.seconds;
+            usage.focusSeconds += total.focusSeconds;
+            usage.distractionSeconds += total.distractionSeconds;
         }
     }
-    return [...usageByDomain.values()].sort((first, second) => second.seconds - first.seconds);
+    return [...usageByDomain.values()]
+        .filter(usage => usage.seconds > 0)
+        .sort((first, second) => second.seconds - first.seconds);
 }

@@ -1,6 +1,7 @@
 import { TOP_DOMAIN_COUNT } from '../../constants/reports';
 import type { DailyDomainTotal } from '../../types/usage';
 import { findCoveringDomain } from '../../utils/domain';
+import { memoizeByKey } from '../../utils/memoize';
 import { rankDomains, type DomainGrouping, type DomainUsage } from './domainRanking';
 import { getPercentChange, summarizeUsage, type UsageSummary } from './summary';
 
@@ -38,9 +39,10 @@ function getSeries(
     const seriesByDomain = new Map(
         domains.map(({ domain }, rank) => [domain, series[Math.min(rank, TOP_DOMAIN_COUNT)]]),
     );
+    const getValuesOfHost = memoizeByKey(host => seriesByDomain.get(getReportDomain(host))?.values ?? null);
     days.forEach((totals, dayIndex) => {
         for (const total of totals) {
-            const values = seriesByDomain.get(getReportDomain(total.domain))?.values;
+            const values = getValuesOfHost(total.domain);
             if (values) {
                 values[dayIndex] = (values[dayIndex] ?? 0) + total.seconds;
             }
