@@ -12,8 +12,8 @@ const WORK_HOURS = [9, 9, 10, 10, 11, 13, 14, 14, 15, 16];
 const VISIT_MINUTES = 5;
 
 const SITE_HABITS = [
-    { domain: 'm.youtube.com', weekdayMinutes: 31, weekendMinutes: 42, hours: LEISURE_HOURS },
-    { domain: 'reddit.com', weekdayMinutes: 19, weekendMinutes: 24, hours: LEISURE_HOURS },
+    { domain: 'm.youtube.com', weekdayMinutes: 37, weekendMinutes: 46, hours: LEISURE_HOURS },
+    { domain: 'reddit.com', weekdayMinutes: 24, weekendMinutes: 28, hours: LEISURE_HOURS },
     { domain: 'instagram.com', weekdayMinutes: 8, weekendMinutes: 14, hours: LEISURE_HOURS },
     { domain: 'bbc.com', weekdayMinutes: 12, weekendMinutes: 15, hours: LEISURE_HOURS },
     { domain: 'x.com', weekdayMinutes: 2, weekendMinutes: 4, hours: LEISURE_HOURS },
