@@ -1,20 +1,8 @@
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM_ARGS, findChromium } from './dev/server/findChromium.mts';
+import { CHROMIUM_ARGS, findChromium } from './dev/server/findChromium.mjs';
 
 const PORT = Number(process.env.E2E_PORT ?? 5273);
 const BASE_URL = `http://127.0.0.1:${PORT}`;
-
-// Playwright has one web server for all projects, and the pageScripts project does not use it.
-const isSelected = (projectName: string) =>
-    process.argv.slice(2).some(argument => argument.split(/[=/]/).includes(projectName));
-const isPreviewNeeded = isSelected('app') || !isSelected('pageScripts');
-
-const PREVIEW_SERVER = {
-    // Without --bypass-lock, Vite refuses to start while the developer's own `npm run dev` is running.
-    command: `npm run dev -- --port ${PORT} --strictPort --bypass-lock`,
-    url: BASE_URL,
-    env: { PREVIEW_FIXTURES_ONLY: '1' },
-};
 
 export default defineConfig({
     outputDir: `out/e2e/${PORT}`,
@@ -29,7 +17,12 @@ export default defineConfig({
         launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
         screenshot: 'only-on-failure',
     },
-    webServer: isPreviewNeeded ? PREVIEW_SERVER : undefined,
+    webServer: {
+        // Without --bypass-lock, Vite refuses to start while the developer's own `npm run dev` is running.
+        command: `npm run dev -- --port ${PORT} --strictPort --bypass-lock`,
+        url: BASE_URL,
+        env: { PREVIEW_FIXTURES_ONLY: '1' },
+    },
     projects: [
         { name: 'pageScripts', testDir: 'e2e/pageScripts' },
         { name: 'app', testDir: 'e2e/app', use: { baseURL: BASE_URL, viewport: { width: 390, height: 844 } } },

@@ -3,7 +3,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium } from 'playwright-core';
 import { PNG } from 'pngjs';
-import which from 'which';
+import { CHROMIUM_ARGS, findChromium } from '../dev/server/findChromium.mjs';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '..');
 const ANDROID_DIRECTORY = path.join(ROOT_DIRECTORY, 'android/app/src/main/res');
@@ -110,8 +110,7 @@ async function openLogo(browser) {
     return page;
 }
 
-const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
-const browser = await chromium.launch(executablePath ? { executablePath } : { channel: 'chrome' });
+const browser = await chromium.launch({ executablePath: findChromium(), args: CHROMIUM_ARGS });
 try {
     await writeAndroidImages(await openLogo(browser));
     await writeIosImages(await openLogo(browser));

@@ -1,12 +1,11 @@
 // Synthesizes the reminder sounds as 16-bit mono PCM, which iOS requires of system and notification sounds.
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { encodeWav } from './encodeWav.mjs';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../assets/sounds');
 
 const SAMPLE_RATE_HZ = 22_050;
-const BYTES_PER_SAMPLE = 2;
-const MAX_SAMPLE_VALUE = 32_767;
 
 // A ramp at each end of a note prevents a click.
 const ATTACK_SEC = 0.006;
@@ -75,31 +74,7 @@ function synthesizeSamples({ notes, partials, peakAmplitude }) {
     return samples.map(sample => (sample / maxAmplitude) * peakAmplitude);
 }
 
-function encodeChunk(id, body) {
-    const size = Buffer.alloc(4);
-    size.writeUInt32LE(body.length);
-    return Buffer.concat([Buffer.from(id), size, body]);
-}
-
-function encodeWav(samples) {
-    const format = Buffer.alloc(16);
-    format.writeUInt16LE(1, 0); // Linear PCM.
-    format.writeUInt16LE(1, 2); // Channel count.
-    format.writeUInt32LE(SAMPLE_RATE_HZ, 4);
-    format.writeUInt32LE(SAMPLE_RATE_HZ * BYTES_PER_SAMPLE, 8);
-    format.writeUInt16LE(BYTES_PER_SAMPLE, 12);
-    format.writeUInt16LE(BYTES_PER_SAMPLE * 8, 14);
-
-    const data = Buffer.alloc(samples.length * BYTES_PER_SAMPLE);
-    samples.forEach((sample, index) => {
-        data.writeInt16LE(Math.round(sample * MAX_SAMPLE_VALUE), index * BYTES_PER_SAMPLE);
-    });
-
-    const chunks = [Buffer.from('WAVE'), encodeChunk('fmt ', format), encodeChunk('data', data)];
-    return encodeChunk('RIFF', Buffer.concat(chunks));
-}
-
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 for (const [name, sound] of Object.entries(SOUNDS)) {
-    await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.wav`), encodeWav(synthesizeSamples(sound)));
+    await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.wav`), encodeWav(synthesizeSamples(sound), SAMPLE_RATE_HZ));
 }

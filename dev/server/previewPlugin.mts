@@ -3,7 +3,7 @@ import { chromium, type Browser } from 'playwright-core';
 import type { Plugin } from 'vite';
 import { WebSocketServer } from 'ws';
 import { DEVICE_SCALE_FACTOR, SOCKET_PATH } from '../protocol.mts';
-import { CHROMIUM_ARGS, findChromium } from './findChromium.mts';
+import { CHROMIUM_ARGS, findChromium } from './findChromium.mjs';
 import { serveClient } from './serveClient.mts';
 
 // Fixture requests are answered before name resolution, so these rules affect only other hosts.

@@ -71,11 +71,11 @@ export async function createRemotePage(page: Page, options: RemotePageOptions): 
             case 'touch':
                 return cdp.send('Input.dispatchTouchEvent', {
                     type: action.phase,
-                    touchPoints: action.phase === 'touchEnd' ? [] : [screencast.toPagePoint(action)],
+                    touchPoints: action.phase === 'touchEnd' ? [] : [screencast.convertToPagePoint(action)],
                 });
             case 'wheel':
                 return cdp.send('Input.dispatchMouseEvent', {
-                    ...screencast.toPagePoint(action),
+                    ...screencast.convertToPagePoint(action),
                     type: 'mouseWheel',
                     deltaX: action.deltaX,
                     deltaY: action.deltaY,

@@ -11,7 +11,7 @@ export interface Screencast {
     startStream(width: number, height: number): Promise<void>;
     stopStream(): Promise<unknown>;
     /** Converts a point in the streamed frame to CSS pixels, which differ on a zoomed-out desktop page. */
-    toPagePoint(point: Point): Point;
+    convertToPagePoint(point: Point): Point;
 }
 
 const STALE_FRAME_RETRY_MS = 100;
@@ -49,6 +49,6 @@ export function createScreencast(page: Page, cdp: CDPSession, sendOutput: (outpu
             await restartStream();
         },
         stopStream,
-        toPagePoint: ({ x, y }) => ({ x: x / pageScale, y: y / pageScale }),
+        convertToPagePoint: ({ x, y }) => ({ x: x / pageScale, y: y / pageScale }),
     };
 }

@@ -85,6 +85,15 @@ test('7. switching grayscale off restores the color of a gray page', async ({ pa
     await expect.poll(() => preview.classifyPixel(PLAIN_PAGE.header)).toBe('color');
 });
 
+test('8. with background play, the lock screen shows the media notification', async ({ page, preview }) => {
+    await preview.openApp({ settings: { backgroundPlay: true } });
+    await preview.playVideo();
+
+    await preview.setForeground(false);
+
+    await expect(page.getByLabel('Media notification')).toContainText('An evening on the water');
+});
+
 test('9. without background play, locking stops the session time', async ({ page, preview }) => {
     await preview.openApp();
     await preview.playVideo();

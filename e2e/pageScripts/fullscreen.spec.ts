@@ -11,10 +11,13 @@ const NATIVE_FULLSCREEN_VIDEO = `<video id="player"></video><script>
 const ENTERED = [{ isFullscreen: true }];
 const ENTERED_AND_EXITED = [{ isFullscreen: true }, { isFullscreen: false }];
 
-for (const isInFrame of [false, true]) {
-    test.describe(isInFrame ? 'fullscreen in a cross-origin frame' : 'fullscreen in the top frame', () => {
+for (const { frameName, createHtml } of [
+    { frameName: 'the top frame', createHtml: () => FULLSCREEN_BUTTON },
+    { frameName: 'a cross-origin frame', createHtml: tab => tab.createCrossOriginFrame(FULLSCREEN_BUTTON) },
+]) {
+    test.describe(`fullscreen in ${frameName}`, () => {
         test.beforeEach(async ({ tab }) => {
-            await tab.openDocument(isInFrame ? tab.createCrossOriginFrame(FULLSCREEN_BUTTON) : FULLSCREEN_BUTTON);
+            await tab.openDocument(createHtml(tab));
             await tab.getInnermostFrame().getByRole('button').press('Enter');
             await expect.poll(() => tab.getMessages('fullscreen')).toMatchObject(ENTERED);
         });

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { AUDIBLE_DOCUMENTS, AUDIBLE_VIDEO, OSCILLATOR, RESTARTING_DOCUMENTS } from './support/documents';
+import { AUDIBLE_DOCUMENTS, AUDIBLE_VIDEO, MUTED_VIDEO, OSCILLATOR, RESTARTING_DOCUMENTS } from './support/documents';
 import { test } from './support/tab';
 
 test.describe('suspension', () => {
@@ -124,7 +124,7 @@ test.describe('pauseMedia and resumeMedia', () => {
     });
 
     test('leave a muted video paused', async ({ page, tab }) => {
-        await tab.openDocument('<video id="player" src="/tone.wav" autoplay muted></video>');
+        await tab.openDocument(MUTED_VIDEO);
         await tab.waitForPosition(0);
         await tab.sendCommand({ type: 'pauseMedia' });
 

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
-import { AUDIBLE_VIDEO, OSCILLATOR } from './support/documents';
+import { AUDIBLE_VIDEO, MUTED_VIDEO, OSCILLATOR } from './support/documents';
 import { test } from './support/tab';
 
 const SILENT_DOCUMENTS = {
-    'muted autoplay': '<video id="player" src="/tone.wav" autoplay muted></video>',
+    'muted autoplay': MUTED_VIDEO,
     'a video at volume 0': `${AUDIBLE_VIDEO}<script>player.volume = 0</script>`,
     'an idle AudioContext': `<script>
         var player = new AudioContext();
@@ -28,7 +28,7 @@ test.describe('playback reports', () => {
     }
 
     test('start when a video is unmuted', async ({ page, tab }) => {
-        await tab.openDocument(SILENT_DOCUMENTS['muted autoplay']);
+        await tab.openDocument(MUTED_VIDEO);
         await tab.waitForPosition(0.3);
 
         await page.evaluate('player.muted = false');

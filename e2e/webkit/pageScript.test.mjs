@@ -4,8 +4,15 @@ import { importTypeScript } from './importTypeScript.mjs';
 import { openTab } from './tab.mjs';
 import { waitForValue } from './waitForValue.mjs';
 
-const { AUDIBLE_DOCUMENTS, AUDIBLE_VIDEO, COLORED_DOCUMENTS, FULLSCREEN_BUTTON, RED_SQUARE, RESTARTING_DOCUMENTS } =
-    importTypeScript('e2e/pageScripts/support/documents.ts');
+const {
+    AUDIBLE_DOCUMENTS,
+    AUDIBLE_VIDEO,
+    COLORED_DOCUMENTS,
+    FULLSCREEN_BUTTON,
+    MUTED_VIDEO,
+    RED_SQUARE,
+    RESTARTING_DOCUMENTS,
+} = importTypeScript('e2e/pageScripts/support/documents.ts');
 
 let tab;
 before(async () => (tab = await openTab()));
@@ -83,7 +90,7 @@ describe('media', () => {
     });
 
     it('does not report muted autoplay', async () => {
-        await tab.openDocument('<video id="player" src="/tone.wav" autoplay muted></video>');
+        await tab.openDocument(MUTED_VIDEO);
 
         await waitForValue(tab.isAdvancing, true);
 

@@ -1,13 +1,13 @@
 import { importTypeScript } from './importTypeScript.mjs';
 import { startBrowser } from './webDriver.mjs';
 
-const { createCommandScript, createPageScript } = importTypeScript('src/device/webView/pageScript.ts');
+const { createCommandScript } = importTypeScript('src/device/webView/pageScript.ts');
 const { createFrame } = importTypeScript('e2e/pageScripts/support/documents.ts');
 const { startFixtureServer } = importTypeScript('e2e/pageScripts/support/fixtureServer.ts');
 const { countColoredPixels } = importTypeScript('e2e/pageScripts/support/pixels.ts');
-const { FAKE_BRIDGE_SCRIPT, IS_ADVANCING_EXPRESSION } = importTypeScript('e2e/pageScripts/support/probes.ts');
-
-const DEFAULT_CONFIG = { isGrayscale: false, isMediaSuspended: false, isBackgroundPlayEnabled: false };
+const { createConfigureScript, createInstallScript, FAKE_BRIDGE_SCRIPT, IS_ADVANCING_EXPRESSION } = importTypeScript(
+    'e2e/pageScripts/support/injectedScripts.ts',
+);
 
 /** Drives a WebKit page as the app does: injects the page script, sends commands and reads messages. */
 export async function openTab() {
@@ -16,7 +16,7 @@ export async function openTab() {
 
     // WebDriver has no document-start injection, so the page script is each document's first element.
     function addDocument(html, config, options) {
-        const scriptPath = server.addScript(FAKE_BRIDGE_SCRIPT + createPageScript({ ...DEFAULT_CONFIG, ...config }));
+        const scriptPath = server.addScript(FAKE_BRIDGE_SCRIPT + createInstallScript(config));
         return server.addDocument(`<script src="${scriptPath}"></script>${html}`, options);
     }
 
@@ -35,7 +35,7 @@ export async function openTab() {
         getMessageValues,
         openDocument: (html, config, options) => browser.openUrl(addDocument(html, config, options)),
         createCrossOriginFrame: html => createFrame(addDocument(html, {}, { isCrossOrigin: true })),
-        sendConfig: config => sendCommand({ type: 'configure', config: { ...DEFAULT_CONFIG, ...config } }),
+        sendConfig: config => browser.runScript(createConfigureScript(config)),
         hasColoredPixels: async () => countColoredPixels(await browser.takeScreenshot()) > 0,
         isAdvancing: () => browser.runScript(`return ${IS_ADVANCING_EXPRESSION}`),
         isReportedAudible: async () => (await getMessageValues('playback', 'isAudible')).at(-1) ?? false,

@@ -35,6 +35,8 @@ export const FULLSCREEN_BUTTON =
 
 export const AUDIBLE_VIDEO = '<video id="player" src="/tone.wav" autoplay></video>';
 
+export const MUTED_VIDEO = '<video id="player" src="/tone.wav" autoplay muted></video>';
+
 export const OSCILLATOR = `<script>
     var player = new AudioContext();
     var oscillator = new OscillatorNode(player);

@@ -1,13 +1,16 @@
 import { expect, test as base, type BrowserContext, type Page } from '@playwright/test';
-import { createCommandScript, createPageScript } from '../../../src/device/webView/pageScript';
+import { createCommandScript } from '../../../src/device/webView/pageScript';
 import { parsePageMessage } from '../../../src/device/webView/parsePageMessage';
 import type { PageCommand, PageConfig, PageMessage } from '../../../src/types/page';
 import { createFrame } from './documents';
 import { startFixtureServer, type DocumentOptions, type FixtureServer } from './fixtureServer';
 import { countColoredPixels } from './pixels';
-import { FAKE_BRIDGE_SCRIPT, IS_ADVANCING_EXPRESSION } from './probes';
-
-const DEFAULT_CONFIG: PageConfig = { isGrayscale: false, isMediaSuspended: false, isBackgroundPlayEnabled: false };
+import {
+    createConfigureScript,
+    createInstallScript,
+    FAKE_BRIDGE_SCRIPT,
+    IS_ADVANCING_EXPRESSION,
+} from './injectedScripts';
 
 type MessageOfType<T> = Extract<PageMessage, { type: T }>;
 
@@ -41,7 +44,7 @@ function createTab(page: Page, server: FixtureServer) {
         isReportedAudible,
         waitForPosition,
         async openDocument(html: string, config: Partial<PageConfig> = {}, options?: DocumentOptions) {
-            await page.addInitScript(FAKE_BRIDGE_SCRIPT + createPageScript({ ...DEFAULT_CONFIG, ...config }));
+            await page.addInitScript(FAKE_BRIDGE_SCRIPT + createInstallScript(config));
             await page.goto(server.addDocument(html, options));
         },
         async openDocumentWithoutScript(html: string) {
@@ -55,10 +58,8 @@ function createTab(page: Page, server: FixtureServer) {
         async getTotalPlayedMs() {
             return (await getMessages('playback')).reduce((totalMs, { playedMs }) => totalMs + playedMs, 0);
         },
-        injectScript: (config: Partial<PageConfig>) =>
-            page.evaluate(createPageScript({ ...DEFAULT_CONFIG, ...config })),
-        sendConfig: (config: Partial<PageConfig>) =>
-            sendCommand({ type: 'configure', config: { ...DEFAULT_CONFIG, ...config } }),
+        injectScript: (config: Partial<PageConfig>) => page.evaluate(createInstallScript(config)),
+        sendConfig: (config: Partial<PageConfig>) => page.evaluate(createConfigureScript(config)),
         createSameOriginFrame: (html: string) => createFrame(server.addDocument(html)),
         createCrossOriginFrame: (html: string) => createFrame(server.addDocument(html, { isCrossOrigin: true })),
         countColoredPixels: async () => countColoredPixels(await page.screenshot()),

@@ -20,7 +20,7 @@ export const CHROMIUM_ARGS = [
 ];
 
 /** The path of an installed Chromium or Chrome. `CHROMIUM_PATH` replaces the search. */
-export function findChromium(): string | undefined {
+export function findChromium() {
     const pathMatches = EXECUTABLE_NAMES.flatMap(name => which.sync(name, { nothrow: true }) ?? []);
     const candidates = process.env.CHROMIUM_PATH
         ? [process.env.CHROMIUM_PATH]
