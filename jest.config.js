@@ -1,6 +1,9 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULE_PACKAGES = [
     '@?react-native',
     '@react-navigation',
+    'react-freeze',
     '@notifee',
     '@shopify/flash-list',
     'lucide-react-native',
@@ -20,12 +23,13 @@ function createProject(platform, testPathIgnorePatterns) {
         haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
         testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
         testPathIgnorePatterns,
-        resolver: 'react-native-reanimated/jest/resolver',
+        clearMocks: true,
+        resolver: './test/jestResolver.js',
         setupFiles: [
             'react-native-gesture-handler/jestSetup',
             '@shopify/flash-list/jestSetup',
             './jest.setup.js',
-            './test/webViewMock.ts',
+            './test/webView/jestSetup.ts',
         ],
         transform: { '\\.mjs$': 'babel-jest' },
         transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
@@ -34,6 +38,7 @@ function createProject(platform, testPathIgnorePatterns) {
 
 module.exports = {
     projects: [createProject('ios', [ANDROID_ONLY_TESTS]), createProject('android', [PLATFORM_INDEPENDENT_TESTS])],
-    maxWorkers: 4,
+    // With a cold cache each worker transforms the same modules, so more workers than cores only repeat that work.
+    maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 60_000,
 };

@@ -5,9 +5,6 @@ jest.mock('@react-native-async-storage/async-storage', () => require('@react-nat
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
-// Metro bundles this package's source. Its precompiled entry point logs a deprecation warning at import.
-jest.mock('react-native-webview', () => require('react-native-webview/src'));
-
 // The preset mocks `currentState` as a function; on a phone it is a string.
 AppState.currentState = 'active';
 

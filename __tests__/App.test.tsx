@@ -14,7 +14,7 @@ import {
     renderAppWithPage,
     typeAddress,
 } from '../test/userActions';
-import { completeLoad, getMountedTabIds, getPendingUrl, tapLink } from '../test/webViewEngine';
+import { completeLoad, getMountedTabIds, getPendingUrl, tapLink } from '../test/webView/engine';
 
 describe('launch', () => {
     async function launchWithPendingReads() {

@@ -5,9 +5,9 @@ export interface FakeLifecycle extends Lifecycle {
     setState(state: LifecycleState): void;
 }
 
-export function createFakeLifecycle(initialState: LifecycleState = 'active'): FakeLifecycle {
+export function createFakeLifecycle(): FakeLifecycle {
     const emitter = createEmitter<LifecycleState>();
-    let state = initialState;
+    let state: LifecycleState = 'active';
 
     return {
         getState: () => state,

@@ -5,9 +5,9 @@ export interface FakeNetwork extends Network {
     setOnline(isOnline: boolean): void;
 }
 
-export function createFakeNetwork(isInitiallyOnline = true): FakeNetwork {
+export function createFakeNetwork(): FakeNetwork {
     const emitter = createEmitter<boolean>();
-    let isOnline = isInitiallyOnline;
+    let isOnline = true;
 
     return {
         isOnline: () => isOnline,

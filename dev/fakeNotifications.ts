@@ -16,14 +16,14 @@ export interface FakeNotifications extends Notifications {
     emitMediaAction(action: MediaAction): void;
 }
 
-export function createFakeNotifications(isInitiallyGranted = true): FakeNotifications {
+export function createFakeNotifications(): FakeNotifications {
     const emitter = createEmitter<MediaAction>();
     const recordStore = createStore<NotificationRecords>(() => ({
         reminders: [],
         mediaNotification: null,
         permissionRequestCount: 0,
     }));
-    let isPermissionGranted = isInitiallyGranted;
+    let isPermissionGranted = true;
 
     return {
         recordStore,

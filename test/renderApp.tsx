@@ -4,7 +4,7 @@ import { applySettings } from '../dev/applySettings';
 import { PhonePageView } from '../src/device/webView/PhonePageView';
 import { createServices } from '../src/state/createServices';
 import { createFakeDevice, flushPromises, getRestartOptions } from './fakeDevice';
-import { setViewCommandsHeld } from './webViewEngine';
+import { setViewCommandsHeld } from './webView/engine';
 
 // The app's timeouts run on the device's clock. Jest's timers hold only animation frames,
 // which would otherwise render outside `act`. A constant `now` also speeds up rendering, because React
@@ -14,7 +14,6 @@ beforeEach(() => {
         now: new Date(2027, 2, 10, 10),
         doNotFake: ['nextTick', 'performance', 'queueMicrotask', 'setImmediate'],
     });
-    jest.clearAllMocks();
 });
 
 /** Lets pending storage calls finish, and renders their results. */

@@ -8,7 +8,8 @@ function createServiceDriver(services) {
     const { device, tabs, tracker, usage } = services;
     const commandsByTabId = new Map();
     const getActiveTabId = () => tabs.getActiveTab().id;
-    const getLimit = domain => services.preferences.domainLimits.getValue().find(limit => limit.domain === domain);
+    const getLimits = () => services.preferences.domainLimits.getValue();
+    const getLimit = domain => getLimits().find(limit => limit.domain === domain);
 
     /** The commands sent to the page of `tabId` since it first loaded. */
     function getPageCommands(tabId = getActiveTabId()) {
@@ -66,6 +67,7 @@ function createServiceDriver(services) {
             const edit = { dailyMinutes: limit.dailyMinutes, enabled: limit.enabled, isTodayOnly: false, ...changes };
             return services.domainLimits.updateLimit(limit, domain, edit);
         },
+        getLimits,
         getLimit,
         getTab: (tabId = getActiveTabId()) => tabs.findTab(tabId),
         getTabs: () => tabs.store.getState().tabs,

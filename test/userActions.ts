@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { flushUpdates, renderApp } from './renderApp';
-import { completeLoad } from './webViewEngine';
+import { completeLoad } from './webView/engine';
 
 const ADDRESS_LABEL = 'Search or enter address';
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createDomains } from '../../test/factories';
 import { renderApp } from '../../test/renderApp';
 import {
     fillField,
@@ -17,7 +18,7 @@ import {
     getReceivedCommands,
     postPageMessage,
     tapLink,
-} from '../../test/webViewEngine';
+} from '../../test/webView/engine';
 
 async function openMenu(options = {}) {
     const app = await renderAppWithPage(options);
@@ -97,7 +98,7 @@ describe('menu', () => {
     });
 
     it('says why a site cannot be marked as distracting', async () => {
-        await openMenu({ distractingDomains: Array.from({ length: 500 }, (_, index) => `site${index}.example`) });
+        await openMenu({ distractingDomains: createDomains(500) });
 
         await pressControl('Distracting', 'switch');
 

@@ -2,8 +2,6 @@ import { Vibration } from 'react-native';
 import NativeDevice from '../../specs/NativeDevice';
 import { createPhoneAlerts } from '../../src/device/alerts';
 
-beforeEach(() => jest.clearAllMocks());
-
 it('plays the named sound through the native module', () => {
     createPhoneAlerts().playSound('bell');
 

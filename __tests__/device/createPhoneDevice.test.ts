@@ -3,8 +3,6 @@ import { Appearance } from 'react-native';
 import NativeDevice from '../../specs/NativeDevice';
 import { createPhoneDevice } from '../../src/device/createPhoneDevice';
 
-beforeEach(() => jest.clearAllMocks());
-
 it('requests no notification permission at creation', () => {
     createPhoneDevice();
 

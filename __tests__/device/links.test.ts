@@ -4,7 +4,6 @@ import { createPhoneLinks } from '../../src/device/links';
 const linking = jest.mocked(Linking);
 
 beforeEach(() => {
-    jest.clearAllMocks();
     DeviceEventEmitter.removeAllListeners('url');
     linking.addEventListener.mockImplementation((eventName, listener) =>
         DeviceEventEmitter.addListener(eventName, listener),

@@ -7,8 +7,6 @@ function emitConnection(isConnected: boolean | null) {
     netInfo.addEventListener.mock.lastCall?.[0]({ isConnected, isInternetReachable: false } as NetInfoState);
 }
 
-beforeEach(() => jest.clearAllMocks());
-
 it('disables the reachability probe', () => {
     createPhoneNetwork();
 

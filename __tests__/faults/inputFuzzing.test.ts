@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { parseDomainInput } from '../../src/utils/domain';
 import { getHost, resolveAddressInput } from '../../src/utils/url';
-import { getRunParameters } from '../../test/faults/runParameters';
+import { getRunParameters } from '../../test/runParameters';
 import { addressTextArbitrary, hostArbitrary } from '../../test/faults/textArbitraries';
 
 function checkProperty(arbitrary, checkValue) {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { getRunParameters } from '../../test/faults/runParameters';
+import { getRunParameters } from '../../test/runParameters';
 import { getScenarioSteps } from '../../test/faults/runScenario';
 import { scenarioArbitrary } from '../../test/faults/scenarioArbitrary';
 
@@ -20,7 +20,8 @@ function expectNoStep(isViolation) {
 describe('in any sequence of actions and faults', () => {
     it('nothing throws, recurses or schedules timeouts without end', async () => {
         const property = fc.asyncProperty(scenarioArbitrary, async scenario => {
-            await getScenarioSteps(scenario);
+            // The first page load is a step of its own.
+            expect(await getScenarioSteps(scenario)).toHaveLength(scenario.actions.length + 1);
         });
 
         await fc.assert(property, RUN_PARAMETERS);

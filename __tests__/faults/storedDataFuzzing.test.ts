@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { loadReportNumbers } from '../../test/faults/loadReports';
+import { loadReportNumbers } from '../../test/faults/loadReportNumbers';
 import { limitTimeoutCount } from '../../test/faults/monitoredApp';
-import { getRunParameters } from '../../test/faults/runParameters';
-import { launchWithStoredValues } from '../../test/faults/storageDriver';
+import { getRunParameters } from '../../test/runParameters';
+import { launchWithStoredValues } from '../../test/storage/storageDriver';
 import { garbageStoreArbitrary, nearlyValidStoreArbitrary } from '../../test/faults/storedDataArbitraries';
 
 async function browseSite(app, address) {
@@ -30,7 +30,7 @@ describe.each([
             await browseSite(app, 'news.example.com');
             app.services.distractingDomains.addDomain('docs.example');
             app.services.domainLimits.addLimit('docs.example', 1);
-            app.services.tabs.closeTab(app.services.tabs.getActiveTab().id);
+            app.services.tabs.closeTab(app.getTab().id);
             await app.enterBackground();
             await app.advanceAndFlush(86_400_000);
 

@@ -1,7 +1,7 @@
 import { act, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { launchApp } from '../../test/renderApp';
 import { pressButtons, renderAppWithPage } from '../../test/userActions';
-import { failLoad, tapLink } from '../../test/webViewEngine';
+import { failLoad, tapLink } from '../../test/webView/engine';
 
 const INPUT_HANDLER_NAMES = [
     'onClick',

@@ -22,7 +22,7 @@ import {
     pushState,
     setLoadProgress,
     tapLink,
-} from '../../test/webViewEngine';
+} from '../../test/webView/engine';
 
 describe('start page', () => {
     it('explains each empty section on the first day', async () => {

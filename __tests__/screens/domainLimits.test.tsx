@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { createFakeStore } from '../../dev/fakeStore';
-import { encodeEntry } from '../../dev/storeEntries';
-import { createTotalsEntry } from '../../src/storage/usageEntries';
+import { createTotal } from '../../test/factories';
 import { flushUpdates, renderApp } from '../../test/renderApp';
+import { createStoreWithDays } from '../../test/storage/usageStore';
 import { fillField, getControl, getHeading, pressButtons, pressControl, queryControl } from '../../test/userActions';
 
 const TEN_MINUTE_LIMIT = { domainLimits: [{ domain: 'example.com', dailyMinutes: 10 }] };
@@ -75,8 +74,8 @@ describe('adding a limit', () => {
     });
 
     it('takes one tap for a suggestion from the last seven days', async () => {
-        const total = { domain: 'feed.example', seconds: 8400, focusSeconds: 0, distractionSeconds: 0, remainderMs: 0 };
-        await renderApp({ store: createFakeStore([encodeEntry(createTotalsEntry('2027-03-09'), [total])]) });
+        const store = createStoreWithDays([{ date: '2027-03-09', totals: [createTotal('feed.example', 8400)] }]);
+        await renderApp({ store });
 
         await pressButtons('Limit a site', 'Limit feed.example to 15 min');
 

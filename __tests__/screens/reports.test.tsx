@@ -2,10 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { StyleSheet } from 'react-native';
 import { createFakeStore } from '../../dev/fakeStore';
-import { encodeEntry } from '../../dev/storeEntries';
-import { createTotalsEntry } from '../../src/storage/usageEntries';
 import { listDates } from '../../src/utils/dates';
+import { createDomains, createTotal } from '../../test/factories';
 import { renderApp } from '../../test/renderApp';
+import { createStoreWithDays } from '../../test/storage/usageStore';
 import {
     getControl,
     getHeading,
@@ -14,7 +14,7 @@ import {
     queryControl,
     renderAppWithPage,
 } from '../../test/userActions';
-import { completeLoad } from '../../test/webViewEngine';
+import { completeLoad } from '../../test/webView/engine';
 
 const TODAY = '2027-03-10';
 const MINUTES_BY_DATE = {
@@ -25,18 +25,16 @@ const MINUTES_BY_DATE = {
 };
 
 /** Half of the time on feed.example is distraction, and all of the time on docs.example is focus. */
+function createClassifiedTotal([domain, minutes]) {
+    return createTotal(domain, minutes * 60, {
+        focusSeconds: domain === 'docs.example' ? minutes * 60 : 0,
+        distractionSeconds: domain === 'feed.example' ? minutes * 30 : 0,
+    });
+}
+
 function createUsageStore(minutesByDate) {
-    function encodeTotals([date, minutesByDomain]) {
-        const totals = Object.entries(minutesByDomain).map(([domain, minutes]) => ({
-            domain,
-            seconds: minutes * 60,
-            focusSeconds: domain === 'docs.example' ? minutes * 60 : 0,
-            distractionSeconds: domain === 'feed.example' ? minutes * 30 : 0,
-            remainderMs: 0,
-        }));
-        return encodeEntry(createTotalsEntry(date), totals);
-    }
-    return createFakeStore(Object.entries(minutesByDate).map(encodeTotals));
+    const createDay = date => ({ date, totals: Object.entries(minutesByDate[date]).map(createClassifiedTotal) });
+    return createStoreWithDays(Object.keys(minutesByDate).map(createDay));
 }
 
 async function openHistory(options = {}) {
@@ -212,7 +210,7 @@ describe('History', () => {
     });
 
     it('renders only the first rows of 400 domains over 183 days', async () => {
-        const day = Object.fromEntries(Array.from({ length: 400 }, (_, index) => [`site${index}.example`, 1]));
+        const day = Object.fromEntries(createDomains(400).map(domain => [domain, 1]));
         await openHistory({
             store: createUsageStore(Object.fromEntries(listDates(TODAY, 183).map(date => [date, day]))),
         });

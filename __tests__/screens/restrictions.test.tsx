@@ -18,7 +18,7 @@ import {
     getReceivedCommands,
     getPendingUrl,
     tapLink,
-} from '../../test/webViewEngine';
+} from '../../test/webView/engine';
 
 const TWO_MINUTE_LIMIT = { domainLimits: [{ domain: 'example.com', dailyMinutes: 2 }] };
 

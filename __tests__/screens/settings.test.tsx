@@ -15,7 +15,7 @@ import {
     renderAppWithPage,
     submitAddress,
 } from '../../test/userActions';
-import { getMountedTabIds, getPageConfig, getPendingUrl } from '../../test/webViewEngine';
+import { getMountedTabIds, getPageConfig, getPendingUrl } from '../../test/webView/engine';
 
 async function openSettings(options = {}) {
     const app = await renderApp(options);

@@ -10,7 +10,7 @@ import {
     queryControl,
     renderAppWithPage,
 } from '../../test/userActions';
-import { getPendingUrl, tapLink } from '../../test/webViewEngine';
+import { getPendingUrl, tapLink } from '../../test/webView/engine';
 
 const exitSpy = jest.spyOn(BackHandler, 'exitApp');
 

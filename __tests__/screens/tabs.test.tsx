@@ -8,7 +8,7 @@ import {
     queryControl,
     renderAppWithPage,
 } from '../../test/userActions';
-import { completeLoad, getCurrentUrl, getMountedTabIds, getPendingUrl, openWindow } from '../../test/webViewEngine';
+import { completeLoad, getCurrentUrl, getMountedTabIds, getPendingUrl, openWindow } from '../../test/webView/engine';
 
 async function openTwoTabs() {
     const app = await renderAppWithPage();
@@ -86,7 +86,9 @@ describe('Tabs', () => {
 describe('with 10 tabs', () => {
     async function openFullTabList() {
         const { services } = await renderApp();
-        act(() => Array.from({ length: 9 }).forEach(() => services.tabs.openTab()));
+        for (let tabCount = 1; tabCount < 10; tabCount += 1) {
+            act(() => services.tabs.openTab());
+        }
         await pressButtons('Tabs, 10 open');
     }
 

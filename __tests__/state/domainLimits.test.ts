@@ -3,7 +3,6 @@ import { startBrowsing, startServices } from '../../test/serviceDriver';
 
 const ONE_MINUTE_LIMIT = { time: '2027-03-10T23:50Z', domainLimits: [{ domain: 'reddit.com', dailyMinutes: 1 }] };
 
-const getLimits = app => app.services.preferences.domainLimits.getValue();
 const getAllowedMinutes = app => app.services.tracker.store.getState().rules.quotas[0].allowedMinutes;
 
 describe('the list of limits', () => {
@@ -13,7 +12,7 @@ describe('the list of limits', () => {
         const error = app.services.domainLimits.addLimit(' WWW.Reddit.com ', 30);
 
         expect(error).toEqual({ message: 'Limit already exists' });
-        expect(getLimits(app)).toMatchObject([{ dailyMinutes: 1 }]);
+        expect(app.getLimits()).toMatchObject([{ dailyMinutes: 1 }]);
     });
 
     it('accepts a subdomain of an existing limit', async () => {
@@ -51,7 +50,7 @@ describe('the list of limits', () => {
 
         app.getSnackbar().onUndo();
 
-        expect(getLimits(app)).toEqual([limit]);
+        expect(app.getLimits()).toEqual([limit]);
     });
 });
 

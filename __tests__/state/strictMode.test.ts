@@ -8,7 +8,6 @@ const STRICT_MODE = {
 const UNTIL_MIDNIGHT_MS = 600_000;
 const UNCHANGED_LIMITS = [{ dailyMinutes: 2, enabled: true }];
 
-const getLimits = app => app.services.preferences.domainLimits.getValue();
 const isStrictModeEnabled = app => app.services.preferences.settings.getValue().isStrictModeEnabled;
 
 describe('tightening in strict mode', () => {
@@ -44,7 +43,7 @@ describe('tightening in strict mode', () => {
         app.editLimit('x.com', { dailyMinutes: 1 });
         app.advanceClock(UNTIL_MIDNIGHT_MS);
 
-        expect(getLimits(app)).toMatchObject([{ dailyMinutes: 1 }]);
+        expect(app.getLimits()).toMatchObject([{ dailyMinutes: 1 }]);
     });
 
     it('applies only the tightening part of an edit that also disables', async () => {
@@ -52,7 +51,7 @@ describe('tightening in strict mode', () => {
 
         app.editLimit('x.com', { dailyMinutes: 1, enabled: false });
 
-        expect(getLimits(app)).toMatchObject([{ dailyMinutes: 1, enabled: true }]);
+        expect(app.getLimits()).toMatchObject([{ dailyMinutes: 1, enabled: true }]);
     });
 });
 
@@ -75,7 +74,7 @@ describe.each([
 
         app.advanceClock(UNTIL_MIDNIGHT_MS - 1);
 
-        expect(getLimits(app)).toMatchObject(UNCHANGED_LIMITS);
+        expect(app.getLimits()).toMatchObject(UNCHANGED_LIMITS);
         expect(app.getLimit('x.com').pendingChange).not.toBeNull();
     });
 
@@ -85,7 +84,7 @@ describe.each([
 
         app.advanceClock(UNTIL_MIDNIGHT_MS);
 
-        expect(getLimits(app)).toMatchObject(loosenedLimits);
+        expect(app.getLimits()).toMatchObject(loosenedLimits);
     });
 
     it('can be canceled', async () => {
@@ -95,7 +94,7 @@ describe.each([
         app.services.domainLimits.cancelPendingChange(app.getLimit('x.com'));
         app.advanceClock(UNTIL_MIDNIGHT_MS);
 
-        expect(getLimits(app)).toMatchObject(UNCHANGED_LIMITS);
+        expect(app.getLimits()).toMatchObject(UNCHANGED_LIMITS);
     });
 
     it('does not take effect on a restart before midnight', async () => {
@@ -104,7 +103,7 @@ describe.each([
 
         const restartedApp = await app.restartServices();
 
-        expect(getLimits(restartedApp)).toMatchObject(UNCHANGED_LIMITS);
+        expect(restartedApp.getLimits()).toMatchObject(UNCHANGED_LIMITS);
     });
 
     it('takes effect on a restart after midnight', async () => {
@@ -113,7 +112,7 @@ describe.each([
 
         const restartedApp = await app.restartServices({ time: '2027-03-14T08:00Z' });
 
-        expect(getLimits(restartedApp)).toMatchObject(loosenedLimits);
+        expect(restartedApp.getLimits()).toMatchObject(loosenedLimits);
     });
 
     it('does not stay locked after a wrong date is corrected backward', async () => {
@@ -123,7 +122,7 @@ describe.each([
         const restartedApp = await app.restartServices({ time: '2026-03-10T23:50Z' });
         restartedApp.advanceClock(UNTIL_MIDNIGHT_MS);
 
-        expect(getLimits(restartedApp)).toMatchObject(loosenedLimits);
+        expect(restartedApp.getLimits()).toMatchObject(loosenedLimits);
     });
 });
 

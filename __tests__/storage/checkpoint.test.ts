@@ -1,5 +1,5 @@
-import { launchWithStoredValues } from '../../test/faults/storageDriver';
-import { createCheckpointRow, createTotalRow, STORED_SETTINGS } from '../../test/faults/storedValues';
+import { launchWithStoredValues } from '../../test/storage/storageDriver';
+import { createCheckpointRow, createTotalRow, STORED_SETTINGS } from '../../test/storage/storedValues';
 
 async function browseForDuration(durationMs, options = {}) {
     const app = await launchWithStoredValues({ settings: STORED_SETTINGS }, options);

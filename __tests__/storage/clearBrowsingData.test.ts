@@ -1,6 +1,6 @@
 import { flushPromises } from '../../test/fakeDevice';
-import { launchWithStoredValues } from '../../test/faults/storageDriver';
-import { createStoredTab, createTotalRow } from '../../test/faults/storedValues';
+import { launchWithStoredValues } from '../../test/storage/storageDriver';
+import { createStoredTab, createTotalRow } from '../../test/storage/storedValues';
 
 const VALUES = {
     tabs: [createStoredTab('https://example.com/private')],
@@ -32,7 +32,7 @@ describe('Clear browsing data', () => {
 
         await app.services.dataClearing.clearBrowsingData();
 
-        expect(app.services.tabs.store.getState().tabs).toMatchObject([{ url: '', previousUrls: [] }]);
+        expect(app.getTabs()).toMatchObject([{ url: '', previousUrls: [] }]);
     });
 
     it('clears the cookies, cache and site storage of the web view', async () => {
@@ -58,7 +58,7 @@ describe('Clear browsing data under faults', () => {
 
         await app.services.dataClearing.clearBrowsingData();
 
-        expect(app.getSnackbarMessage()).toBe('Couldn’t clear all browsing data. Try again.');
+        expect(app.getSnackbar().text).toBe('Couldn’t clear all browsing data. Try again.');
     });
 
     it('says that it failed when the web view cannot be cleared', async () => {
@@ -67,7 +67,7 @@ describe('Clear browsing data under faults', () => {
 
         await app.services.dataClearing.clearBrowsingData();
 
-        expect(app.getSnackbarMessage()).toBe('Couldn’t clear all browsing data. Try again.');
+        expect(app.getSnackbar().text).toBe('Couldn’t clear all browsing data. Try again.');
     });
 
     it('is not undone by the retry of an earlier write', async () => {

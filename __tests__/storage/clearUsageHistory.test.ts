@@ -1,11 +1,11 @@
 import { flushPromises } from '../../test/fakeDevice';
-import { launchWithStoredValues } from '../../test/faults/storageDriver';
+import { launchWithStoredValues } from '../../test/storage/storageDriver';
 import {
     createCheckpointRow,
     createStoredLimit,
     createTotalRow,
     STORED_SETTINGS,
-} from '../../test/faults/storedValues';
+} from '../../test/storage/storedValues';
 
 const VALUES = {
     settings: STORED_SETTINGS,
@@ -18,6 +18,7 @@ const VALUES = {
         createCheckpointRow('2027-03-10', 'today.example.com', 4),
     ],
     'backup:totals:2027-03-01': '[["earlier.example.com"',
+    'backup:segments:2027-03-01': '[[600,["earlier.example.com"',
     'backup:checkpoint': '[["earlier.example.com"',
     'backup:bookmarks': '[{',
 };
@@ -81,7 +82,7 @@ describe('Clear usage history under faults', () => {
 
         await clearUsageHistory(app);
 
-        expect(app.getSnackbarMessage()).toBe('Couldn’t clear your usage history. Try again.');
+        expect(app.getSnackbar().text).toBe('Couldn’t clear your usage history. Try again.');
     });
 
     it('keeps showing the usage that it could not delete', async () => {
@@ -171,7 +172,7 @@ describe.each([
     it('reports success exactly when the earlier days are gone', async () => {
         const app = await clearInStrictMode();
 
-        const isSuccessReported = app.getSnackbarMessage() === 'History cleared. Today is kept.';
+        const isSuccessReported = app.getSnackbar().text === 'History cleared. Today is kept.';
 
         expect(isSuccessReported).toBe(app.listKeysContaining('earlier.example.com').length === 0);
     });

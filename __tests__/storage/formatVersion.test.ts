@@ -1,4 +1,4 @@
-import { launchWithStoredValues } from '../../test/faults/storageDriver';
+import { launchWithStoredValues } from '../../test/storage/storageDriver';
 
 const NEWER_VALUES = {
     formatVersion: '2',

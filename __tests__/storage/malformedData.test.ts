@@ -1,11 +1,12 @@
 import { flushPromises } from '../../test/fakeDevice';
-import { launchWithStoredValues } from '../../test/faults/storageDriver';
+import { launchWithStoredValues } from '../../test/storage/storageDriver';
 import {
     createCheckpointRow,
     createStoredLimit,
     createStoredTab,
     createTotalRow,
-} from '../../test/faults/storedValues';
+    LAUNCH_DATA_KEYS,
+} from '../../test/storage/storedValues';
 
 describe('a malformed value', () => {
     it.each(['', '{"minutes":', 'null', '7', '"text"', '[]', '{}'])('%j is replaced by the defaults', async text => {
@@ -18,21 +19,7 @@ describe('a malformed value', () => {
         });
     });
 
-    it.each([
-        'settings',
-        'sessionLimit',
-        'workHours',
-        'domainLimits',
-        'distractingDomains',
-        'tabs',
-        'bookmarks',
-        'visitedPages',
-        'interstitialDismissals',
-        'retention',
-        'checkpoint',
-        'totals:2027-03-10',
-        'segments:2027-03-10',
-    ])('of %s is copied to a backup key', async key => {
+    it.each(LAUNCH_DATA_KEYS)('of %s is copied to a backup key', async key => {
         const app = await launchWithStoredValues({ [key]: '[{"truncated' });
 
         expect(app.store.entries.get(`backup:${key}`)).toBe('[{"truncated');
@@ -99,7 +86,7 @@ describe('a list with a malformed row', () => {
     ])('keeps the valid limit after a row of %s', async (_name, row) => {
         const app = await launchWithStoredValues({ domainLimits: [row, createStoredLimit('example.com', 5)] });
 
-        expect(app.services.preferences.domainLimits.getValue()).toMatchObject([{ domain: 'example.com' }]);
+        expect(app.getLimits()).toMatchObject([{ domain: 'example.com' }]);
     });
 
     it.each([
@@ -131,7 +118,7 @@ describe('a list with a malformed row', () => {
             tabs: [createStoredTab('javascript:void(0)'), createStoredTab('https://example.com/')],
         });
 
-        expect(app.services.tabs.store.getState().tabs).toMatchObject([{ url: 'https://example.com/' }]);
+        expect(app.getTabs()).toMatchObject([{ url: 'https://example.com/' }]);
     });
 
     it('is backed up whole', async () => {

@@ -1,28 +1,12 @@
-import { launchWithStoredValues } from '../../test/faults/storageDriver';
+import { launchWithStoredValues } from '../../test/storage/storageDriver';
 import {
     createCheckpointRow,
     createStoredLimit,
     createStoredTab,
     createTotalRow,
-} from '../../test/faults/storedValues';
+    LAUNCH_DATA_KEYS,
+} from '../../test/storage/storedValues';
 import fixture from '../../test/fixtures/storageVersion1.json';
-
-const LAUNCH_KEYS = [
-    'formatVersion',
-    'settings',
-    'sessionLimit',
-    'workHours',
-    'domainLimits',
-    'distractingDomains',
-    'tabs',
-    'bookmarks',
-    'visitedPages',
-    'interstitialDismissals',
-    'retention',
-    'checkpoint',
-    'totals:2027-03-10',
-    'segments:2027-03-10',
-];
 
 async function changeEveryValue(app) {
     const { preferences, domainLimits, distractingDomains, bookmarks, restrictions } = app.services;
@@ -40,7 +24,7 @@ async function changeEveryValue(app) {
     await app.advanceAndFlush(86_400_000);
 }
 
-describe.each(LAUNCH_KEYS)('a throwing read of %s', key => {
+describe.each(['formatVersion', ...LAUNCH_DATA_KEYS])('a throwing read of %s', key => {
     const launchApp = () => launchWithStoredValues(fixture, { failingReads: new RegExp(`^${key}$`) });
 
     it('is reported', async () => {

@@ -1,5 +1,5 @@
-import { launchWithStoredValues } from '../../test/faults/storageDriver';
-import { createTotalRow } from '../../test/faults/storedValues';
+import { launchWithStoredValues } from '../../test/storage/storageDriver';
+import { createTotalRow } from '../../test/storage/storedValues';
 
 const TOTALS = [createTotalRow('example.com', 60)];
 const DAY_MS = 86_400_000;

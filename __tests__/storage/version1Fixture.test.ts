@@ -1,4 +1,4 @@
-import { launchWithStoredValues } from '../../test/faults/storageDriver';
+import { launchWithStoredValues } from '../../test/storage/storageDriver';
 import fixture from '../../test/fixtures/storageVersion1.json';
 
 // The fixture stands for data on users' phones. A format change adds a new fixture and never edits this one.

@@ -1,5 +1,5 @@
 import { flushPromises } from '../../test/fakeDevice';
-import { launchWithStoredValues } from '../../test/faults/storageDriver';
+import { launchWithStoredValues } from '../../test/storage/storageDriver';
 
 describe('writing', () => {
     it('writes a setting without waiting for the clock', async () => {

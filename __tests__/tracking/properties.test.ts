@@ -10,6 +10,7 @@ import { classifySegment, splitInterval } from '../../src/tracking/segments';
 import { getDaySchedule } from '../../src/tracking/workHours';
 import { sumValues } from '../../src/utils/numbers';
 import { createDomains, createWorkHours } from '../../test/factories';
+import { getRunParameters } from '../../test/runParameters';
 
 const HOSTS = ['example.com', 'm.example.com', 'news.example.com', '192.168.1.1', ...createDomains(6)];
 const DISTRACTING_DOMAINS = new Set(['example.com', 'site0.example']);
@@ -82,7 +83,7 @@ function getExpectedSchedule(time, wallClockFormat, { startMinute, endMinute, we
 }
 
 function assertProperty(scenarios, assertScenario) {
-    fc.assert(fc.property(scenarios, assertScenario), { seed: 1, numRuns: 15 });
+    fc.assert(fc.property(scenarios, assertScenario), getRunParameters(15));
 }
 
 // Santiago and Havana change their clocks at midnight, and Lord Howe by half an hour.

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { URL as NodeUrl } from 'node:url';
 import { getHost, getIntentFallbackUrl, isSearchPageUrl, resolveAddressInput } from '../../src/utils/url';
+import { getRunParameters } from '../../test/runParameters';
 
 describe('getHost', () => {
     it.each([
@@ -52,7 +53,7 @@ describe('getHost', () => {
             expect(getHost(url)).toBe(new NodeUrl(url).hostname.replace(/^www\.|\.$/g, ''));
         });
 
-        fc.assert(property, { seed: 1, numRuns: 300 });
+        fc.assert(property, getRunParameters(300));
     });
 });
 

@@ -1,4 +1,4 @@
-import { launchWithStoredValues } from './storageDriver';
+import { launchWithStoredValues } from '../storage/storageDriver';
 import { getRemainingMs, readStoredUsage, sumNumbers } from './usageOracle';
 
 const MAX_TIMEOUT_COUNT = 5000;
@@ -81,7 +81,7 @@ export function observeApp(app) {
         soundCount: app.device.alerts.calls.sounds.length,
         lifecycleState: app.device.lifecycle.getState(),
         restrictionKind: app.getRestriction()?.kind,
-        limits: app.services.preferences.domainLimits.getValue(),
+        limits: app.getLimits(),
         storedLimits: app.getStoredValue('domainLimits'),
     };
 }

@@ -3,7 +3,7 @@ import { flushPromises } from '../fakeDevice';
 import fixture from '../fixtures/storageVersion1.json';
 import { launchMonitoredApp, observeApp } from './monitoredApp';
 import { SCENARIO_ACTIONS } from './scenarioActions';
-import { createCheckpointRow, createStoredLimit, createTotalRow, STORED_SETTINGS } from './storedValues';
+import { createCheckpointRow, createStoredLimit, createTotalRow, STORED_SETTINGS } from '../storage/storedValues';
 
 const stepsByScenario = new Map();
 

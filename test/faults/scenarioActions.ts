@@ -4,8 +4,6 @@ import { flushPromises } from '../fakeDevice';
 const LATE_TICK_MS = 14_000;
 const RETRY_TICK_COUNT = 3;
 
-const getTabs = app => app.services.tabs.store.getState().tabs;
-const getLimits = app => app.services.preferences.domainLimits.getValue();
 const selectItem = (items, listIndex) => items[listIndex % items.length];
 
 function showBrowserScreen(app) {
@@ -43,8 +41,8 @@ const pageActions = {
         app.emitPageEvent(isCrash ? { type: 'crash' } : { type: 'error', ...failure });
     },
     openTab: app => app.services.tabs.openTab(),
-    selectTab: (app, { listIndex }) => app.services.tabs.selectTab(selectItem(getTabs(app), listIndex).id),
-    closeTab: (app, { listIndex }) => app.services.tabs.closeTab(selectItem(getTabs(app), listIndex).id),
+    selectTab: (app, { listIndex }) => app.services.tabs.selectTab(selectItem(app.getTabs(), listIndex).id),
+    closeTab: (app, { listIndex }) => app.services.tabs.closeTab(selectItem(app.getTabs(), listIndex).id),
     startPlayback: app => app.reportPlayback({ isAudible: true }),
     startBackgroundPlayback(app) {
         app.reportPlayback({ isAudible: true });
@@ -58,13 +56,13 @@ const pageActions = {
 const settingsActions = {
     addLimit: (app, { host, minutes }) => app.services.domainLimits.addLimit(host, minutes),
     editLimit(app, { listIndex, minutes, enabled, isTodayOnly }) {
-        const limit = selectItem(getLimits(app), listIndex);
+        const limit = selectItem(app.getLimits(), listIndex);
         if (limit) {
             app.services.domainLimits.updateLimit(limit, limit.domain, { dailyMinutes: minutes, enabled, isTodayOnly });
         }
     },
     deleteLimit(app, { listIndex }) {
-        const limit = selectItem(getLimits(app), listIndex);
+        const limit = selectItem(app.getLimits(), listIndex);
         if (limit) {
             app.services.domainLimits.deleteLimit(limit);
         }
@@ -93,7 +91,7 @@ const deviceActions = {
             app.reportPlayback({ isAudible: true });
         }
         await app.enterBackground();
-        const audibleTab = getTabs(app).find(tab => tab.isAudible);
+        const audibleTab = app.getTabs().find(tab => tab.isAudible);
         skipTime(app, durationMs);
         app.setForeground(isEndedByUser);
         app.advanceClock(0);

@@ -5,8 +5,6 @@ function getDisplayedNotification() {
     return jest.mocked(notifee.displayNotification).mock.lastCall?.[0];
 }
 
-beforeEach(() => jest.clearAllMocks());
-
 describe('displayMediaNotification', () => {
     it('runs as a media playback foreground service', async () => {
         await displayMediaNotification({ title: 'Rain', domain: 'video.example', isPlaying: true });

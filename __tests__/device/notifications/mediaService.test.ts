@@ -1,16 +1,13 @@
 import notifee, { EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { createMediaService } from '../../../src/device/notifications/mediaService';
+import { flushPromises } from '../../../test/fakeDevice';
 
 const PLAYING = { title: 'Rain', domain: 'video.example', isPlaying: true };
 const PAUSED = { title: 'Rain', domain: 'video.example', isPlaying: false };
 const PAUSE_EVENT = { type: EventType.ACTION_PRESS, detail: { pressAction: { id: 'pause' } } };
 
 const notifeeMock = jest.mocked(notifee);
-
-function flushPromises() {
-    return new Promise(resolve => setImmediate(resolve));
-}
 
 function createPendingPromise() {
     return new Promise<never>(jest.fn());
@@ -31,7 +28,6 @@ async function createStartedService() {
 }
 
 beforeEach(() => {
-    jest.clearAllMocks();
     jest.replaceProperty(Platform, 'OS', 'android');
 });
 afterEach(() => jest.restoreAllMocks());

@@ -2,8 +2,6 @@ import notifee from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { showReminder } from '../../../src/device/notifications/reminder';
 
-beforeEach(() => jest.clearAllMocks());
-
 it('attaches the chosen sound on iOS', async () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
 

@@ -1,5 +1,6 @@
-import { completeLoad, getNativeProps, postPageMessage, tapLink } from '../../../test/webViewEngine';
-import { renderLoadedPageView, selectByPlatform } from '../../../test/webViewHarness';
+import { Platform } from 'react-native';
+import { completeLoad, getNativeProps, postPageMessage, tapLink } from '../../../test/webView/engine';
+import { renderLoadedPageView } from '../../../test/webView/renderPageView';
 
 function renderPage({ isBackgroundPlayEnabled = true, isAudible = true } = {}) {
     const view = renderLoadedPageView();
@@ -30,7 +31,7 @@ describe('autoplay', () => {
 
         postPageMessage({ type: 'playback', isAudible: false, playedMs: 5000 });
 
-        expect(isAutoplayAllowed()).toBe(selectByPlatform({ android: true, ios: false }));
+        expect(isAutoplayAllowed()).toBe(Platform.select({ android: true, ios: false }));
     });
 
     it('is allowed in the next document of the same origin, on Android only', () => {
@@ -39,7 +40,7 @@ describe('autoplay', () => {
         tapLink('https://example.com/track/2');
         completeLoad();
 
-        expect(isAutoplayAllowed()).toBe(selectByPlatform({ android: true, ios: false }));
+        expect(isAutoplayAllowed()).toBe(Platform.select({ android: true, ios: false }));
     });
 
     it('is refused once a link to another origin starts loading', () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import {
     commitLoad,
     completeLoad,
@@ -10,8 +11,8 @@ import {
     replaceState,
     setLoadProgress,
     tapLink,
-} from '../../../test/webViewEngine';
-import { renderLoadedPageView, renderPageView, selectByPlatform } from '../../../test/webViewHarness';
+} from '../../../test/webView/engine';
+import { renderLoadedPageView, renderPageView } from '../../../test/webView/renderPageView';
 
 describe('a failed load', () => {
     it.each([
@@ -27,7 +28,7 @@ describe('a failed load', () => {
         failLoad(kind);
 
         expect(view.getEvents('commit', 'error')).toMatchObject([
-            { type: 'error', url: 'https://example.org/story', error: { kind, code: selectByPlatform<string>(codes) } },
+            { type: 'error', url: 'https://example.org/story', error: { kind, code: Platform.select(codes) } },
         ]);
     });
 
@@ -82,7 +83,7 @@ describe('a failed load', () => {
         failLoad('dns');
 
         expect(view.getEvents('error')).toMatchObject([
-            { isPageReplaced: selectByPlatform({ android: true, ios: false }) },
+            { isPageReplaced: Platform.select({ android: true, ios: false }) },
         ]);
     });
 
@@ -96,7 +97,7 @@ describe('a failed load', () => {
         });
 
         expect(view.getEvents('error')).toMatchObject(
-            selectByPlatform({ android: [{ url: 'https://example.com/', isPageReplaced: true }], ios: [] }),
+            Platform.select({ android: [{ url: 'https://example.com/', isPageReplaced: true }], ios: [] }),
         );
     });
 

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
     commitLoad,
     completeLoad,
@@ -6,8 +7,8 @@ import {
     replaceState,
     tapHashLink,
     tapLink,
-} from '../../../test/webViewEngine';
-import { renderLoadedPageView, renderPageView, selectByPlatform } from '../../../test/webViewHarness';
+} from '../../../test/webView/engine';
+import { renderLoadedPageView, renderPageView } from '../../../test/webView/renderPageView';
 
 describe('a same-document navigation', () => {
     it('commits pushState and leaves nothing loading', () => {
@@ -120,7 +121,7 @@ describe('history', () => {
         emitNativeEvent('onLoadingProgress', { url: 'https://example.org/story', progress: 1, loading: false });
 
         expect(view.getEvents('commit')).toMatchObject(
-            selectByPlatform({ android: [], ios: [{ url: 'https://example.org/story' }] }),
+            Platform.select({ android: [], ios: [{ url: 'https://example.org/story' }] }),
         );
     });
 });

@@ -1,6 +1,6 @@
 import { render } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { PhonePageView } from '../../../src/device/webView/PhonePageView';
 import type { PageHandle } from '../../../src/types/page';
 import {
@@ -11,8 +11,8 @@ import {
     postPageMessage,
     setViewCommandsHeld,
     tapLink,
-} from '../../../test/webViewEngine';
-import { createPageViewProps, renderLoadedPageView, selectByPlatform } from '../../../test/webViewHarness';
+} from '../../../test/webView/engine';
+import { createPageViewProps, renderLoadedPageView } from '../../../test/webView/renderPageView';
 
 describe('a page message', () => {
     it("is forwarded from the page's origin", () => {
@@ -121,6 +121,6 @@ describe('while Android holds view commands', () => {
 
         view.callHandle(handle => handle.reloadPage());
 
-        expect(getPendingUrl()).toBe(selectByPlatform({ android: null, ios: 'https://example.com/' }));
+        expect(getPendingUrl()).toBe(Platform.select({ android: null, ios: 'https://example.com/' }));
     });
 });

@@ -8,8 +8,8 @@ import {
     setLoadProgress,
     submitForm,
     tapLink,
-} from '../../../test/webViewEngine';
-import { renderLoadedPageView, renderPageView } from '../../../test/webViewHarness';
+} from '../../../test/webView/engine';
+import { renderLoadedPageView, renderPageView } from '../../../test/webView/renderPageView';
 
 describe('a request', () => {
     it('commits the first page without a title, then with its title, and ends the load', () => {

@@ -12,8 +12,8 @@ import {
     submitForm,
     tapLink,
     tapLinkWithLateDecision,
-} from '../../../test/webViewEngine';
-import { renderLoadedPageView, selectByPlatform } from '../../../test/webViewHarness';
+} from '../../../test/webView/engine';
+import { renderLoadedPageView } from '../../../test/webView/renderPageView';
 
 afterEach(() => {
     jest.restoreAllMocks();
@@ -80,7 +80,7 @@ describe('a main-frame navigation', () => {
         tapLinkWithLateDecision('https://example.org/story');
 
         expect(view.getEvents('commit')).toMatchObject(
-            selectByPlatform({ android: [{ url: 'https://example.org/story' }], ios: [] }),
+            Platform.select({ android: [{ url: 'https://example.org/story' }], ios: [] }),
         );
     });
 });
@@ -92,7 +92,7 @@ describe('a link that could be an iOS universal link', () => {
         tapLink('https://video.example.com/');
 
         expect(getNativeProps().newSource.uri).toBe(
-            selectByPlatform({ android: 'https://example.com/', ios: 'https://video.example.com/' }),
+            Platform.select({ android: 'https://example.com/', ios: 'https://video.example.com/' }),
         );
     });
 
@@ -197,7 +197,7 @@ describe('an attachment', () => {
         downloadResponse();
 
         expect(view.getEvents('download')).toEqual(
-            selectByPlatform({ android: [], ios: [{ type: 'download', url: 'https://example.com/report.zip' }] }),
+            Platform.select({ android: [], ios: [{ type: 'download', url: 'https://example.com/report.zip' }] }),
         );
     });
 

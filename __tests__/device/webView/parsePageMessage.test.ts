@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { parsePageMessage } from '../../../src/device/webView/parsePageMessage';
+import { getRunParameters } from '../../../test/runParameters';
 
-const FUZZ_OPTIONS = { seed: 20_270_108, numRuns: 1000 };
+const RUN_PARAMETERS = getRunParameters(1000);
 
 describe('parsePageMessage', () => {
     it.each([
@@ -52,7 +53,7 @@ describe('parsePageMessage', () => {
     it('returns null for arbitrary data', () => {
         fc.assert(
             fc.property(fc.oneof(fc.anything(), fc.json()), data => parsePageMessage(data) === null),
-            FUZZ_OPTIONS,
+            RUN_PARAMETERS,
         );
     });
 
@@ -63,7 +64,7 @@ describe('parsePageMessage', () => {
 
                 expect(message !== null).toBe(Number.isFinite(playedMs) && Number(playedMs) >= 0);
             }),
-            FUZZ_OPTIONS,
+            RUN_PARAMETERS,
         );
     });
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
 import { createPageScript } from '../../../src/device/webView/pageScript';
 import {
     completeLoad,
@@ -8,14 +8,14 @@ import {
     getPageConfig,
     getPendingUrl,
     tapLink,
-} from '../../../test/webViewEngine';
-import { renderLoadedPageView, renderPageView, selectByPlatform } from '../../../test/webViewHarness';
+} from '../../../test/webView/engine';
+import { renderLoadedPageView, renderPageView } from '../../../test/webView/renderPageView';
 
 const GRAYSCALE_CONFIG = { isGrayscale: true, isMediaSuspended: false, isBackgroundPlayEnabled: false };
 
 describe('the native view', () => {
     it.each(
-        selectByPlatform<[string, unknown][]>({
+        Platform.select({
             android: [
                 ['allowFileAccess', false],
                 ['allowsFullscreenVideo', true],
@@ -95,7 +95,7 @@ describe('isDesktopSite', () => {
     it('sets a desktop user agent', () => {
         renderPageView({ isDesktopSite: true });
 
-        expect(getNativeProps().userAgent).toContain(selectByPlatform({ android: 'Linux x86_64', ios: 'Macintosh' }));
+        expect(getNativeProps().userAgent).toContain(Platform.select({ android: 'Linux x86_64', ios: 'Macintosh' }));
     });
 
     it("restores the engine's user agent when it is cleared", () => {

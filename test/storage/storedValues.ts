@@ -1,4 +1,22 @@
+import { createDomainLimit } from '../factories';
 import fixture from '../fixtures/storageVersion1.json';
+
+/** The keys that a launch on 2027-03-10 reads after `formatVersion`. */
+export const LAUNCH_DATA_KEYS = [
+    'settings',
+    'sessionLimit',
+    'workHours',
+    'domainLimits',
+    'distractingDomains',
+    'tabs',
+    'bookmarks',
+    'visitedPages',
+    'interstitialDismissals',
+    'retention',
+    'checkpoint',
+    'totals:2027-03-10',
+    'segments:2027-03-10',
+];
 
 /** Valid settings in which nothing restricts browsing or clearing. */
 export const STORED_SETTINGS = {
@@ -10,15 +28,7 @@ export const STORED_SETTINGS = {
 };
 
 export function createStoredLimit(domain, dailyMinutes) {
-    return {
-        id: domain,
-        domain,
-        dailyMinutes,
-        enabled: true,
-        createdAt: '2027-03-01T08:00:00.000Z',
-        override: null,
-        pendingChange: null,
-    };
+    return createDomainLimit({ id: domain, domain, dailyMinutes });
 }
 
 export function createStoredTab(url) {

@@ -1,5 +1,5 @@
-import { IOS_ERROR_CODES, type LoadFailure } from './webViewErrors';
-import { FakeWebView, type Navigation, type SameDocumentChange } from './webViewFake';
+import { IOS_ERROR_CODES, type LoadFailure } from './loadFailures';
+import { FakeWebView, type Navigation, type SameDocumentChange } from './FakeWebView';
 
 export class FakeIosWebView extends FakeWebView {
     protected requestNavigation({ url, type }: Navigation, isRedirect: boolean): boolean {

@@ -31,7 +31,6 @@ export async function launchWithStoredValues(
         /** The keys of each write that has started since the launch. */
         listBatches: () => store.calls.batches.slice(launchBatchCount),
         getStorageStatus: () => driver.services.storage.statusStore.getState(),
-        getSnackbarMessage: () => driver.services.snackbar.store.getState().message?.text,
         /** Advances the clock, then lets the store calls that became due run. */
         async advanceAndFlush(durationMs) {
             await flushPromises();

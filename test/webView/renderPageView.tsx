@@ -1,13 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Platform } from 'react-native';
-import { PhonePageView } from '../src/device/webView/PhonePageView';
-import type { PageEvent, PageHandle, PageViewProps } from '../src/types/page';
-import { completeLoad, flushWebViews } from './webViewEngine';
-
-export function selectByPlatform<Value>(values: { android: Value; ios: Value }): Value {
-    return Platform.OS === 'android' ? values.android : values.ios;
-}
+import { PhonePageView } from '../../src/device/webView/PhonePageView';
+import type { PageEvent, PageHandle, PageViewProps } from '../../src/types/page';
+import { completeLoad, flushWebViews } from './engine';
 
 export function createPageViewProps(overrides: Partial<PageViewProps> = {}): PageViewProps {
     return {

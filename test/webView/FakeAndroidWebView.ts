@@ -1,6 +1,6 @@
-import { parseHttpUrl } from '../src/utils/url';
-import { ANDROID_ERRORS, type LoadFailure } from './webViewErrors';
-import { FakeWebView, type Navigation, type SameDocumentChange } from './webViewFake';
+import { parseHttpUrl } from '../../src/utils/url';
+import { ANDROID_ERRORS, type LoadFailure } from './loadFailures';
+import { FakeWebView, type Navigation, type SameDocumentChange } from './FakeWebView';
 
 export class FakeAndroidWebView extends FakeWebView {
     protected requestNavigation({ url, type, isDecisionLate }: Navigation, isRedirect: boolean): boolean {

@@ -1,9 +1,9 @@
 import { createElement, useImperativeHandle, useLayoutEffect, useState, type Ref } from 'react';
 import { Platform } from 'react-native';
-import NativeDevice from '../specs/NativeDevice';
-import type { FakeWebView, NativeWebViewProps } from './webViewFake';
-import { FakeAndroidWebView } from './webViewFakeAndroid';
-import { FakeIosWebView } from './webViewFakeIos';
+import NativeDevice from '../../specs/NativeDevice';
+import type { FakeWebView, NativeWebViewProps } from './FakeWebView';
+import { FakeAndroidWebView } from './FakeAndroidWebView';
+import { FakeIosWebView } from './FakeIosWebView';
 
 export const HOST_COMPONENT_NAME = 'RNCWebView';
 

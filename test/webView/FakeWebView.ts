@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
-import type { PageCommand, PageConfig } from '../src/types/page';
-import type { LoadFailure } from './webViewErrors';
+import type { PageCommand, PageConfig } from '../../src/types/page';
+import type { LoadFailure } from './loadFailures';
 
 export interface NativeWebViewProps {
     nativeID: string;

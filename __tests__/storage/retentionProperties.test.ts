@@ -1,12 +1,10 @@
 import fc from 'fast-check';
-import { createFakeStore } from '../../dev/fakeStore';
-import { createStorage } from '../../src/storage/createStorage';
-import { createSegmentsEntry, createTotalsEntry } from '../../src/storage/usageEntries';
 import { addInterval, EMPTY_DAY } from '../../src/tracking/dayUsage';
 import { addDaysToDate, listDates } from '../../src/utils/dates';
 import { createDomains, createSegment } from '../../test/factories';
-import { createFakeDevice } from '../../test/fakeDevice';
 import { launchServices } from '../../test/serviceDriver';
+import { createStoreWithDays } from '../../test/storage/usageStore';
+import { getRunParameters } from '../../test/runParameters';
 
 // Each retention boundary has a day on both of its sides.
 const AGES_IN_DAYS = [1, 7, 13, 14, 30, 182, 183];
@@ -32,17 +30,6 @@ function createDay(date, visits) {
         .reduce(addInterval, EMPTY_DAY);
 }
 
-async function createStoreWithDays(daysByDate) {
-    const store = createFakeStore();
-    const storage = createStorage(store, createFakeDevice().clock);
-    for (const [date, { totals, segments }] of daysByDate) {
-        storage.writeValue(createTotalsEntry(date), totals);
-        storage.writeValue(createSegmentsEntry(date), segments);
-    }
-    await storage.flushPendingWrites();
-    return store;
-}
-
 async function loadRows(cache, today, dayCount) {
     await cache.loadDays(today, dayCount);
     return listDates(today, dayCount).map(date => cache.store.getState().rowsByDate[date]);
@@ -59,10 +46,10 @@ describe('retention', () => {
         const today = time.slice(0, 10);
         const dates = AGES_IN_DAYS.map(age => addDaysToDate(today, -age));
         const property = fc.asyncProperty(dailyVisitsArbitrary, async dailyVisits => {
-            const daysByDate = new Map(dates.map((date, index) => [date, createDay(date, dailyVisits[index])]));
+            const days = dates.map((date, index) => ({ date, ...createDay(date, dailyVisits[index]) }));
             const listStoredDays = dayCount =>
-                listDates(today, dayCount).map(date => daysByDate.get(date) ?? EMPTY_DAY);
-            const app = await launchServices({ time, timeZone, store: await createStoreWithDays(daysByDate) });
+                listDates(today, dayCount).map(date => days.find(day => day.date === date) ?? EMPTY_DAY);
+            const app = await launchServices({ time, timeZone, store: createStoreWithDays(days) });
 
             const { history } = (await app.restartServices()).services;
 
@@ -72,6 +59,6 @@ describe('retention', () => {
             expect(await loadRows(history.totals, dates.at(-1), 1)).toEqual([[]]);
         });
 
-        await fc.assert(property, { seed: 1, numRuns: 4 });
+        await fc.assert(property, getRunParameters(4));
     });
 });
