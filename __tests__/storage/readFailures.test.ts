@@ -25,16 +25,16 @@ async function changeEveryValue(app) {
 }
 
 describe.each(['formatVersion', ...LAUNCH_DATA_KEYS])('a throwing read of %s', key => {
-    const launchApp = () => launchWithStoredValues(fixture, { failingReads: new RegExp(`^${key}$`) });
+    const launchWithFailingRead = () => launchWithStoredValues(fixture, { failingReads: new RegExp(`^${key}$`) });
 
     it('is reported', async () => {
-        const app = await launchApp();
+        const app = await launchWithFailingRead();
 
         expect(app.getStorageStatus().isReadFailing).toBe(true);
     });
 
     it('never leads to overwriting the key', async () => {
-        const app = await launchApp();
+        const app = await launchWithFailingRead();
 
         await changeEveryValue(app);
 
@@ -42,7 +42,7 @@ describe.each(['formatVersion', ...LAUNCH_DATA_KEYS])('a throwing read of %s', k
     });
 
     it('is retried until it succeeds', async () => {
-        const app = await launchApp();
+        const app = await launchWithFailingRead();
         await app.advanceAndFlush(30_000);
         app.store.setFailingReads(null);
 
@@ -53,14 +53,14 @@ describe.each(['formatVersion', ...LAUNCH_DATA_KEYS])('a throwing read of %s', k
 });
 
 describe('unread settings', () => {
-    const launchApp = () =>
+    const launchWithFailingRead = () =>
         launchWithStoredValues(
             { sessionLimit: { minutes: 45, sound: 'bell', repeatEveryMin: 0 } },
             { failingReads: /sessionLimit|domainLimits/ },
         );
 
     it('have their defaults in memory', async () => {
-        const app = await launchApp();
+        const app = await launchWithFailingRead();
 
         expect(app.services.preferences.sessionLimit.getValue()).toEqual({
             minutes: 20,
@@ -70,7 +70,7 @@ describe('unread settings', () => {
     });
 
     it('cannot be edited', async () => {
-        const app = await launchApp();
+        const app = await launchWithFailingRead();
 
         app.services.preferences.sessionLimit.updateFields({ minutes: 5 });
 
@@ -78,7 +78,7 @@ describe('unread settings', () => {
     });
 
     it('refuse a new limit with a message', async () => {
-        const app = await launchApp();
+        const app = await launchWithFailingRead();
 
         expect(app.services.domainLimits.addLimit('example.com', 5)).toEqual({
             message: 'Couldn’t read your limits, so nothing was saved',
@@ -86,7 +86,7 @@ describe('unread settings', () => {
     });
 
     it('load on Retry', async () => {
-        const app = await launchApp();
+        const app = await launchWithFailingRead();
 
         await app.restoreReads();
 
@@ -94,7 +94,7 @@ describe('unread settings', () => {
     });
 
     it('are still read once every 30 s after a failed Retry', async () => {
-        const app = await launchApp();
+        const app = await launchWithFailingRead();
         await app.advanceAndFlush(10_000);
         await app.services.storage.retryFailedLoads();
         const earlierReadCount = app.store.calls.readKeys.length;

@@ -1,7 +1,7 @@
 import { launchWithStoredValues } from '../../test/storage/storageDriver';
 import fixture from '../../test/fixtures/storageVersion1.json';
 
-// The fixture stands for data on users' phones. A format change adds a new fixture and never edits this one.
+// The fixture represents data on users' phones. A format change adds a new fixture and never edits this one.
 describe('the version 1 fixture', () => {
     it.each(['settings', 'sessionLimit', 'workHours', 'domainLimits', 'distractingDomains'])('loads %s', async key => {
         const { services } = await launchWithStoredValues(fixture);

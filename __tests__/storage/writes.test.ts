@@ -128,7 +128,7 @@ describe('a failed write', () => {
         expect(app.getStoredValue('sessionLimit').minutes).toBe(5);
     });
 
-    it('does not hold back a change made while its retry is in flight', async () => {
+    it('does not delay a change made while its retry is in flight', async () => {
         const app = await failSessionLimitWrite();
         app.store.setWritesFailing(false);
         app.store.pauseOperations();

@@ -121,7 +121,7 @@ const storageActions = {
         app.monitor.isStorageWorking = false;
         app.store.pauseOperations();
     },
-    /** Ends all failures and waits out the 30 s retry interval. */
+    /** Ends all failures and advances past the 30 s retry interval. */
     async restoreStorage(app) {
         app.store.setFailingReads(null);
         app.store.setWritesFailing(false);

@@ -1,5 +1,5 @@
 /**
- * Plays the native engine beneath react-native-webview's JavaScript, with the callback sequences of `Platform.OS`.
+ * Simulates the native engine beneath react-native-webview's JavaScript, with the callback sequences of `Platform.OS`.
  * Each function first applies the source changes and view commands that the app has issued.
  */
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
