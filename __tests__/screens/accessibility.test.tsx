@@ -80,7 +80,7 @@ describe('every control has a role and a name', () => {
         ['Settings', ['Back', 'Settings']],
         ['Session limit', ['Back', 'Settings', 'Session limit']],
         ['Distracting domains', ['Back', 'Settings', 'Distracting domains']],
-        ['Grayscale', ['Back', 'Settings', 'Applies to']],
+        ['Grayscale', ['Back', 'Settings', 'Grayscale applies to']],
         ['Search engine', ['Back', 'Settings', 'Search engine']],
         ['Appearance', ['Back', 'Settings', 'Theme, color and timer']],
     ])('on %s', async (_, buttonNames) => {

@@ -275,7 +275,7 @@ describe('one domain', () => {
         await renderApp({ store: createUsageStore(MINUTES_BY_DATE) });
         await pressButtons('Dashboard', 'feed.example');
 
-        await pressButtons('Limit this site', 'Save', 'Back');
+        await pressButtons('Limit this site', 'Save');
 
         expect(screen.getByText('Limit 30 min')).toBeOnTheScreen();
         expect(screen.getByLabelText('At limit, 1 day')).toBeOnTheScreen();

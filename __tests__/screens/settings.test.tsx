@@ -43,7 +43,7 @@ describe('browsing settings', () => {
 
     it('restores the color of a page outside the selected grayscale scope', async () => {
         await openSettingsOverPage({ settings: { grayscale: true } });
-        await pressButtons('Applies to');
+        await pressButtons('Grayscale applies to');
 
         await pressControl('Distracting sites only', 'radio');
 
