@@ -27,6 +27,13 @@ export const REPORT_STATES = {
         await preview.applySettings({ settings: { isInterstitialEnabled: true } });
         await pressButtons(page, 'Dashboard');
     },
+    'error-boundary': async (page, preview) => {
+        await preview.openApp(EMPTY);
+        // The Dashboard's subtitle needs this method, so its render throws.
+        await page.evaluate(() => delete Date.prototype.getDay);
+        await pressButtons(page, 'Dashboard');
+        await page.getByText('Something went wrong').waitFor();
+    },
     history: (page, preview) => openHistory(page, preview, '30 days'),
     'history-six-months': (page, preview) => openHistory(page, preview, '6 months'),
     'history-six-months-per-day': async (page, preview) => {

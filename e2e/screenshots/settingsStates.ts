@@ -29,6 +29,15 @@ export const SETTINGS_STATES = {
         await page.evaluate(() => window.preview.setWritesFailing(true));
         await preview.applySettings({ settings: { grayscale: true } });
     },
+    'settings-reads-failing': async page => {
+        await page.addInitScript(() => {
+            Storage.prototype.getItem = () => {
+                throw new Error('Simulated read failure');
+            };
+        });
+        await page.goto('/');
+        await pressButtons(page, 'Settings');
+    },
     'session-limit': createSettingsState(SAMPLE, 'Session limit'),
     limits: createSettingsState(SAMPLE, 'Domain limits'),
     'limits-empty': createSettingsState(EMPTY, 'Domain limits'),
@@ -65,7 +74,7 @@ export const SETTINGS_STATES = {
     },
     'distracting-domains': createSettingsState(SAMPLE, 'Distracting domains'),
     'distracting-domains-empty': createSettingsState(EMPTY, 'Distracting domains'),
-    'grayscale-scope': createSettingsState({ settings: { grayscale: true } }, 'Applies to'),
+    'grayscale-scope': createSettingsState({ settings: { grayscale: true } }, 'Grayscale applies to'),
     'search-engine': createSettingsState(EMPTY, 'Search engine'),
     appearance: createSettingsState({ settings: { accentColor: 'teal' } }, 'Theme, color and timer'),
     about: createSettingsState(EMPTY, 'About'),

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsLandscape } from '../hooks/useWindowShape';
 import { layout } from '../theme/layout';
 import { SPACING } from '../theme/tokens';
+import { ScrollArea } from './ScrollArea';
 
 interface DecisionLayoutProps {
     children: ReactNode;
@@ -19,11 +20,9 @@ export function DecisionLayout({ children, primaryButton, secondaryButton, conte
     const paddingBottom = Math.max(insets.bottom, SPACING.lg);
     return (
         <>
-            <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[layout.pageColumn, styles.content, contentStyle]}>
+            <ScrollArea contentContainerStyle={[layout.pageColumn, styles.content, contentStyle]}>
                 {children}
-            </ScrollView>
+            </ScrollArea>
             <View style={[layout.pageColumn, styles.buttons, isLandscape && layout.row, { paddingBottom }]}>
                 <View style={isLandscape && layout.fill}>{primaryButton}</View>
                 {secondaryButton && <View style={isLandscape && layout.fill}>{secondaryButton}</View>}

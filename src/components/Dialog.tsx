@@ -1,24 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import {
-    Keyboard,
-    KeyboardAvoidingView,
-    Pressable,
-    ScrollView,
-    StyleSheet,
-    useWindowDimensions,
-    View,
-} from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../hooks/useColors';
 import { layout } from '../theme/layout';
-import { MOTION_DURATION_MS, PAGE_MARGIN, SPACING } from '../theme/tokens';
+import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, PAGE_MARGIN, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { ButtonPair } from './ButtonPair';
 import { Card } from './Card';
 import { IconBox } from './IconBox';
+import { ScrollArea } from './ScrollArea';
 
 interface DialogProps {
     icon: LucideIcon;
@@ -29,6 +22,8 @@ interface DialogProps {
     onConfirm(): void;
     onCancel(): void;
     headerAction?: ReactNode;
+    /** Stays visible above the buttons, for what changes the meaning of confirming. */
+    footer?: ReactNode;
     /** A form. A tap outside the dialog then does not cancel it, so that typed text is not lost. */
     children?: ReactNode;
 }
@@ -43,6 +38,7 @@ export function Dialog(props: DialogProps) {
     const { width, height } = useWindowDimensions();
     // react-native-modal replaces a duration of 0 with its default.
     const durationMs = useReducedMotion() ? 1 : MOTION_DURATION_MS;
+    const maxWidth = children && width > height ? MAX_CONTENT_WIDTH : MAX_WIDTH;
     const marginStyle = { marginTop: insets.top + SPACING.sm, marginBottom: insets.bottom + SPACING.sm };
     const backdrop = (
         <Pressable
@@ -66,11 +62,8 @@ export function Dialog(props: DialogProps) {
             onBackButtonPress={onCancel}
             style={styles.modal}>
             <KeyboardAvoidingView behavior="padding" style={styles.container}>
-                <Card aria-modal onAccessibilityEscape={onCancel} style={[styles.card, marginStyle]}>
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
-                        alwaysBounceVertical={false}
-                        contentContainerStyle={styles.content}>
+                <Card aria-modal onAccessibilityEscape={onCancel} style={[styles.card, marginStyle, { maxWidth }]}>
+                    <ScrollArea contentContainerStyle={styles.content}>
                         <View style={layout.row}>
                             <IconBox icon={icon} size={40} color={isDestructive ? 'danger' : 'accent'} />
                             <AppText role="heading" variant="headline" style={layout.fill}>
@@ -80,8 +73,9 @@ export function Dialog(props: DialogProps) {
                         </View>
                         {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
                         {children}
-                    </ScrollView>
+                    </ScrollArea>
                     <View style={styles.buttons}>
+                        {props.footer}
                         <ButtonPair
                             secondary={{ label: 'Cancel', onPress: onCancel }}
                             primary={{
@@ -106,7 +100,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: PAGE_MARGIN,
         pointerEvents: 'box-none',
     },
-    card: { width: '100%', maxWidth: MAX_WIDTH, flexShrink: 1, padding: 0 },
+    card: { width: '100%', flexShrink: 1, padding: 0 },
     content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.sm },
-    buttons: { padding: SPACING.xl, paddingTop: SPACING.md },
+    buttons: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: SPACING.md },
 });

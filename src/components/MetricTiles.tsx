@@ -16,7 +16,7 @@ const MAX_LARGE_VALUE_LENGTH = 7;
 export function MetricTiles({ metrics }: { metrics: Metric[] }) {
     const { fontScale } = useWindowDimensions();
     const isNarrow = useIsNarrow();
-    const isCrowded =
+    const isCompact =
         metrics.length > 2 && (isNarrow || metrics.some(({ value }) => value.length > MAX_LARGE_VALUE_LENGTH));
     return (
         <View style={layout.wrapRow}>
@@ -29,7 +29,7 @@ export function MetricTiles({ metrics }: { metrics: Metric[] }) {
                     <AppText variant="overline" color="textSecondary">
                         {label}
                     </AppText>
-                    <AppText variant={isCrowded ? 'headline' : 'title'}>{value}</AppText>
+                    <AppText variant={isCompact ? 'headline' : 'title'}>{value}</AppText>
                 </Card>
             ))}
         </View>
@@ -37,5 +37,5 @@ export function MetricTiles({ metrics }: { metrics: Metric[] }) {
 }
 
 const styles = StyleSheet.create({
-    tile: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.md, paddingRight: SPACING.xs },
+    tile: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.md, paddingRight: 0 },
 });

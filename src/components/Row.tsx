@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useIsLargeText } from '../hooks/useWindowShape';
 import type { ColorRole } from '../theme/colors';
 import { layout } from '../theme/layout';
 import { ROW_HEIGHT, SPACING } from '../theme/tokens';
@@ -18,9 +19,11 @@ export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checke
     iconColor?: ColorRole;
     /** Shows this site's avatar instead of an icon. */
     host?: string;
-    /** Limits each text to one line. The default for a site, whose texts can be very long. */
+    /** Truncates the texts. The default for a site, whose texts can be very long. */
     isTruncated?: boolean;
     descriptionColor?: ColorRole;
+    /** A badge or chip beside the texts, or below them when text is large. */
+    badge?: ReactNode;
     /** Defaults to a chevron when the row can be pressed. */
     trailing?: ReactNode;
     onPress?(): void;
@@ -29,11 +32,13 @@ export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checke
 
 export function Row(props: RowProps) {
     const { title, description, icon, iconColor, host, descriptionColor, trailing, onPress, isDisabled } = props;
-    const lineCount = (props.isTruncated ?? host !== undefined) ? 1 : undefined;
+    const isLargeText = useIsLargeText();
+    const maxLineCount = isLargeText ? 2 : 1;
+    const lineCount = (props.isTruncated ?? host !== undefined) ? maxLineCount : undefined;
     const content = (
         <>
-            {icon && <IconBox icon={icon} color={iconColor} />}
-            {host !== undefined && <SiteAvatar host={host} />}
+            {!isLargeText && icon && <IconBox icon={icon} color={iconColor} />}
+            {!isLargeText && host !== undefined && <SiteAvatar host={host} />}
             <View style={layout.fill}>
                 <AppText weight="500" numberOfLines={lineCount}>
                     {title}
@@ -43,7 +48,9 @@ export function Row(props: RowProps) {
                         {description}
                     </AppText>
                 )}
+                {isLargeText && props.badge && <View style={styles.stackedBadge}>{props.badge}</View>}
             </View>
+            {!isLargeText && props.badge}
             {trailing === undefined && onPress ? <Icon icon={ChevronRight} color="textSecondary" /> : trailing}
         </>
     );
@@ -68,5 +75,6 @@ export function Row(props: RowProps) {
 
 const styles = StyleSheet.create({
     row: { minHeight: ROW_HEIGHT, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
+    stackedBadge: { alignItems: 'flex-start', marginTop: SPACING.xs },
     disabled: { opacity: 0.45 },
 });

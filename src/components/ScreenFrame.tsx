@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useIsLargeText } from '../hooks/useWindowShape';
 import { layout } from '../theme/layout';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -20,6 +21,7 @@ export interface ScreenFrameProps {
 
 export function ScreenFrame({ title, subtitle, action, children }: ScreenFrameProps) {
     const navigation = useAppNavigation();
+    const isLargeText = useIsLargeText();
     const insets = useSafeAreaInsets();
     return (
         <ScreenBackground>
@@ -29,7 +31,7 @@ export function ScreenFrame({ title, subtitle, action, children }: ScreenFramePr
                     <AppText
                         role="heading"
                         variant="title"
-                        numberOfLines={1}
+                        numberOfLines={isLargeText ? 2 : 1}
                         adjustsFontSizeToFit
                         minimumFontScale={0.7}>
                         {title}

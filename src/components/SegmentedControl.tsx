@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../hooks/useColors';
+import { useIsLargeText } from '../hooks/useWindowShape';
 import { layout } from '../theme/layout';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import type { Option } from '../utils/lists';
@@ -14,9 +15,10 @@ interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value>({ options, value, onChange }: SegmentedControlProps<Value>) {
     const colors = useColors();
-    const selectedStyle = { backgroundColor: colors.surface, borderColor: colors.border };
+    const selectedStyle = { backgroundColor: colors.surface, borderColor: colors.textDisabled };
+    const flexDirection = useIsLargeText() ? 'column' : 'row';
     return (
-        <View role="radiogroup" style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
+        <View role="radiogroup" style={[styles.track, { flexDirection, backgroundColor: colors.surfaceVariant }]}>
             {options.map(option => {
                 const isSelected = option.value === value;
                 return (
@@ -26,7 +28,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: SegmentedC
                         role="radio"
                         aria-checked={isSelected}
                         onPress={() => onChange(option.value)}
-                        style={styles.target}>
+                        style={[styles.target, flexDirection === 'row' && layout.fill]}>
                         <View style={[styles.segment, isSelected && selectedStyle]}>
                             <AppText
                                 variant="caption"
@@ -44,8 +46,8 @@ export function SegmentedControl<Value>({ options, value, onChange }: SegmentedC
 }
 
 const styles = StyleSheet.create({
-    track: { flexDirection: 'row', borderRadius: RADIUS.md },
-    target: { flex: 1, minHeight: TOUCH_TARGET_SIZE, padding: 3 },
+    track: { borderRadius: RADIUS.md },
+    target: { minHeight: TOUCH_TARGET_SIZE, padding: 3 },
     segment: {
         flexGrow: 1,
         justifyContent: 'center',

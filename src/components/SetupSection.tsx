@@ -1,22 +1,10 @@
-import Briefcase from 'lucide-react-native/icons/briefcase';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useDomainLimits, useWorkHours } from '../hooks/usePreferences';
 import { Row } from './Row';
 import { RowGroup } from './RowGroup';
 import { Section } from './Section';
-
-export function SetWorkHoursRow() {
-    const navigation = useAppNavigation();
-    return (
-        <Row
-            icon={Briefcase}
-            title="Set your work hours"
-            description="See how much of them is focused"
-            onPress={() => navigation.navigate('WorkHours')}
-        />
-    );
-}
+import { SetWorkHoursRow } from './SetWorkHoursRow';
 
 function LimitSiteRow() {
     const navigation = useAppNavigation();

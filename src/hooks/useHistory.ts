@@ -1,6 +1,7 @@
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { MINUTE_MS } from '../constants/time';
 import type { DayCache } from '../state/history';
 import type { DomainGrouping } from '../tracking/reports/domainRanking';
 import type { DayUsage } from '../types/usage';
@@ -20,6 +21,28 @@ interface RecentDays<Row> extends LoadStatus {
     days: Row[][] | null;
 }
 
+/** Follows counting only once a minute, so that background playback does not recompute a report every second. */
+function useThrottledUsage() {
+    const { usage, device } = useServices();
+    const [usageByDate, setUsageByDate] = useState(usage.store.getState().usageByDate);
+
+    useEffect(() => {
+        let refreshTime = device.clock.getTime();
+        function refreshUsage() {
+            refreshTime = device.clock.getTime();
+            setUsageByDate(usage.store.getState().usageByDate);
+        }
+        refreshUsage();
+        return usage.store.subscribe((state, previous) => {
+            if (state.revision !== previous.revision || device.clock.getTime() - refreshTime >= MINUTE_MS) {
+                refreshUsage();
+            }
+        });
+    }, [usage, device]);
+
+    return usageByDate;
+}
+
 function useRecentDays<Row>(
     cache: DayCache<Row>,
     getRows: (day: DayUsage) => Row[],
@@ -27,12 +50,12 @@ function useRecentDays<Row>(
 ): RecentDays<Row> {
     const today = useToday().date;
     const dates = useMemo(() => listDates(today, dayCount), [today, dayCount]);
-    const openDays = useStore(useServices().usage.store, state => state.openDays);
+    const usageByDate = useThrottledUsage();
     const isReadFailing = useStore(cache.store, state => state.isReadFailing);
     const days = useStore(
         cache.store,
         useShallow(({ rowsByDate }) => {
-            const loadedDays = dates.map(date => (openDays[date] ? getRows(openDays[date]) : rowsByDate[date]));
+            const loadedDays = dates.map(date => (usageByDate[date] ? getRows(usageByDate[date]) : rowsByDate[date]));
             return loadedDays.every(rows => rows !== undefined) ? loadedDays : null;
         }),
     );

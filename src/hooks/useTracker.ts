@@ -15,7 +15,7 @@ export function useToday(): LocalDay {
 /** Changes every second while time is counted. */
 export function useTodayUsage(): DayUsage {
     const { date } = useToday();
-    return useStore(useServices().usage.store, state => state.openDays[date] ?? EMPTY_DAY);
+    return useStore(useServices().usage.store, state => state.usageByDate[date] ?? EMPTY_DAY);
 }
 
 /** Changes every second while time is counted. */

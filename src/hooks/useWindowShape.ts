@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 const NARROW_WINDOW_WIDTH = 360;
+const LARGE_FONT_SCALE = 1.5;
 
 export function useIsLandscape(): boolean {
     const { width, height } = useWindowDimensions();
@@ -11,4 +12,8 @@ export function useIsLandscape(): boolean {
 export function useIsNarrow(): boolean {
     const { width, fontScale } = useWindowDimensions();
     return width / fontScale < NARROW_WINDOW_WIDTH;
+}
+
+export function useIsLargeText(): boolean {
+    return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 }

@@ -42,7 +42,7 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 const RESTRICTION_OPTIONS: NativeStackNavigationOptions = { animation: 'none', gestureEnabled: false };
 
 export function RootNavigator() {
-    const { preferences, incomingLinks } = useServices();
+    const { device, preferences, incomingLinks } = useServices();
     const navigationRef = useNavigationContainerRef<RouteParams>();
     const { background } = useColors();
     const baseTheme = useAppColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -55,7 +55,11 @@ export function RootNavigator() {
     }, [incomingLinks, navigationRef, isWelcomeDue]);
 
     return (
-        <NavigationContainer ref={navigationRef} theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+        <NavigationContainer
+            ref={navigationRef}
+            // A banner left over from one screen would cover the next one's header.
+            onStateChange={device.alerts.hideBanner}
+            theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
             <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
                 {isWelcomeDue ? (
                     <>

@@ -30,7 +30,7 @@ function getMetrics({ seconds, dailySeconds }: DomainReport, limitMinutes: numbe
     ];
 }
 
-export function DomainScreen({ navigation, route: { params } }: ScreenProps<'Domain'>) {
+export function DomainScreen({ route: { params } }: ScreenProps<'Domain'>) {
     const { domain } = params;
     const [range, setRange] = useState(params.range ?? 'week');
     const { dates, days, ...loadStatus } = useRecentTotals(RANGE_DAY_COUNTS[range]);
@@ -62,10 +62,7 @@ export function DomainScreen({ navigation, route: { params } }: ScreenProps<'Dom
                     )}
                 </View>
                 <Section title="Manage">
-                    <SiteRuleRows
-                        domain={domain}
-                        onEditLimit={formDomain => navigation.navigate('DomainLimits', { formDomain })}
-                    />
+                    <SiteRuleRows domain={domain} />
                 </Section>
             </ScrollContent>
         </ScreenFrame>

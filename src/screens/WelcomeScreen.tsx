@@ -4,6 +4,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
+import { Columns } from '../components/Columns';
 import { DecisionLayout } from '../components/DecisionLayout';
 import { HelpText } from '../components/HelpText';
 import { Logo } from '../components/Logo';
@@ -11,7 +12,7 @@ import { Row } from '../components/Row';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenBackground } from '../components/ScreenBackground';
 import { useServices } from '../hooks/useServices';
-import { layout } from '../theme/layout';
+import { useIsNarrow } from '../hooks/useWindowShape';
 import { SPACING } from '../theme/tokens';
 import type { ScreenProps } from '../types/navigation';
 
@@ -23,34 +24,40 @@ const HIGHLIGHTS = [
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     const { setup } = useServices();
+    const isNarrow = useIsNarrow();
     return (
         <ScreenBackground>
             <DecisionLayout
                 contentStyle={styles.content}
                 primaryButton={<Button label="Choose my limits" onPress={() => navigation.navigate('Setup')} />}
                 secondaryButton={<Button label="Just browse" variant="plain" onPress={setup.skipSetup} />}>
-                <Logo size={72} />
-                <View style={layout.stack}>
-                    <AppText role="heading" variant="display">
-                        {'Browse awhile.\nThen get on with your\u00a0day.'}
-                    </AppText>
-                    <AppText variant="headline" weight="400" color="textSecondary">
-                        {'Every site stays open to you.\nYou decide for how long.'}
-                    </AppText>
-                </View>
-                <View>
-                    <RowGroup>
-                        {HIGHLIGHTS.map(highlight => (
-                            <Row key={highlight.title} {...highlight} iconColor="accent" />
-                        ))}
-                    </RowGroup>
-                    <HelpText>Only time in Awhile is measured, not time in other apps or browsers.</HelpText>
-                </View>
+                <Columns gap={isNarrow ? SPACING.md : SPACING.xxl}>
+                    <>
+                        <View style={!isNarrow && styles.logo}>
+                            <Logo size={isNarrow ? 44 : 72} />
+                        </View>
+                        <AppText role="heading" variant={isNarrow ? 'title' : 'display'}>
+                            {'Browse awhile.\nThen get on with your\u00a0day.'}
+                        </AppText>
+                        <AppText variant={isNarrow ? 'body' : 'headline'} weight="400" color="textSecondary">
+                            {'Every site stays open to you.\nYou decide for how long.'}
+                        </AppText>
+                    </>
+                    <View>
+                        <RowGroup>
+                            {HIGHLIGHTS.map(highlight => (
+                                <Row key={highlight.title} {...highlight} iconColor="accent" />
+                            ))}
+                        </RowGroup>
+                        <HelpText>Only time in Awhile is measured, not time in other apps or browsers.</HelpText>
+                    </View>
+                </Columns>
             </DecisionLayout>
         </ScreenBackground>
     );
 }
 
 const styles = StyleSheet.create({
-    content: { justifyContent: 'center', gap: SPACING.xxl, paddingTop: SPACING.lg },
+    content: { justifyContent: 'center', paddingTop: SPACING.lg },
+    logo: { marginBottom: SPACING.md },
 });

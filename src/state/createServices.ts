@@ -13,14 +13,16 @@ import { createRestrictionControls } from './browser/restrictionControls';
 import { loadTabs } from './browser/tabPersistence';
 import { createTabs } from './browser/tabs';
 import { createVisitedPages } from './browser/visitedPages';
-import { startReclassification, startRetention, startScheduledChanges } from './dailyTasks';
 import { createDataClearing } from './dataClearing';
 import { createDistractingDomainService } from './distractingDomains';
 import { createDomainLimitService } from './domainLimits';
 import { createHistory } from './history';
 import { createNotificationService } from './notifications';
 import { createPreferences } from './preferences';
+import { startReclassification } from './reclassification';
 import { createReminders } from './reminders';
+import { startRetention } from './retention';
+import { startScheduledChanges } from './scheduledChanges';
 import { createSetup } from './setup';
 import { createSnackbarService } from './snackbar';
 import { createTracker } from './tracker';
@@ -58,7 +60,7 @@ export function createServices(device: Device) {
         loadTabs(storage, tabs),
         bookmarks.store.loadValue(),
         usage.loadCheckpoint(),
-        usage.loadTotals(tracker.store.getState().day.date),
+        usage.loadTotals(tracker.getToday()),
     ]);
     const incomingLinks = createIncomingLinks(device.links, pageLoader, firstScreenData);
 

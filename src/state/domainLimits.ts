@@ -20,8 +20,12 @@ export type DomainLimitService = ReturnType<typeof createDomainLimitService>;
 
 export function createDomainLimitService({ clock, preferences, tracker, snackbar }: Dependencies) {
     const { getValue: getLimits, setValue: setLimits } = preferences.domainLimits;
-    const getToday = () => tracker.updateTracker().day.date;
-    const isLocked = (limit: DomainLimit) => preferences.settings.getValue().isStrictModeEnabled && limit.enabled;
+
+    /** Whether strict mode guards `limit`. Settings that cannot be read might have it on. */
+    function isLimitLocked(limit: DomainLimit): boolean {
+        const { value: settings, isLoaded } = preferences.settings.getState();
+        return limit.enabled && (settings.isStrictModeEnabled || !isLoaded);
+    }
 
     function replaceLimit(newLimit: DomainLimit) {
         setLimits(getLimits().map(limit => (limit.id === newLimit.id ? newLimit : limit)));
@@ -57,8 +61,8 @@ export function createDomainLimitService({ clock, preferences, tracker, snackbar
 
     /** In strict mode the domain of an enabled limit cannot change, so `domainInput` is ignored. */
     function updateLimit(limit: DomainLimit, domainInput: string, edit: LimitEdit): DomainInputError | undefined {
-        const today = getToday();
-        if (isLocked(limit)) {
+        const today = tracker.updateTracker().day.date;
+        if (isLimitLocked(limit)) {
             replaceLimit(editLimitInStrictMode(limit, edit, today));
             return undefined;
         }
@@ -70,8 +74,8 @@ export function createDomainLimitService({ clock, preferences, tracker, snackbar
     }
 
     function deleteLimit(limit: DomainLimit) {
-        const today = getToday();
-        if (isLocked(limit)) {
+        const today = tracker.updateTracker().day.date;
+        if (isLimitLocked(limit)) {
             replaceLimit({ ...limit, pendingChange: { kind: 'delete', requestDate: today } });
             return;
         }
@@ -93,9 +97,9 @@ export function createDomainLimitService({ clock, preferences, tracker, snackbar
         preferences.settings.updateFields(
             isEnabled
                 ? { isStrictModeEnabled: true, strictModeExitRequestDate: null }
-                : { strictModeExitRequestDate: getToday() },
+                : { strictModeExitRequestDate: tracker.updateTracker().day.date },
         );
     }
 
-    return { addLimit, updateLimit, deleteLimit, cancelPendingChange, setStrictModeEnabled };
+    return { isLimitLocked, addLimit, updateLimit, deleteLimit, cancelPendingChange, setStrictModeEnabled };
 }

@@ -79,7 +79,7 @@ export function createElapsedTimeCounter(recordActivity: RecordActivity) {
         confirmPlayback,
         applyConfirmedPlayback,
         resetBackgroundHour,
-        hasBackgroundTimeLeft: () => remainingBackgroundMs > 0,
+        hasRemainingBackgroundTime: () => remainingBackgroundMs > 0,
         isAwaitingReports: () => unconfirmed !== null,
     };
 }

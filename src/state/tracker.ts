@@ -24,7 +24,7 @@ import type { Preferences } from './preferences';
 import type { Reminders } from './reminders';
 import type { Usage } from './usage';
 
-export interface TrackerState {
+interface TrackerState {
     day: LocalDay;
     session: SessionState;
     activity: Activity | null;
@@ -86,7 +86,7 @@ export function createTracker({ clock, preferences, usage, tabs, reminders }: De
 
     function getCountedActivity(rules: AccessRules): Activity | null {
         const activity = getActivity(tabs.store.getState(), rules, preferences.settings.getValue().backgroundPlay);
-        return activity?.background && !counter.hasBackgroundTimeLeft() ? null : activity;
+        return activity?.background && !counter.hasRemainingBackgroundTime() ? null : activity;
     }
 
     function getNextUpdateDelayMs({ day, session, activity, rules }: TrackerState, now: number): number {
@@ -126,7 +126,7 @@ export function createTracker({ clock, preferences, usage, tabs, reminders }: De
 
         if (shouldRemind) {
             reminders.showReminder(session, isAppActive());
-        } else if (session.alertedAt === null) {
+        } else if (store.getState().session.alertedAt === null) {
             reminders.hideReminder();
         }
         const endingQuota = activity && findQuotaToWarnAbout(previous.rules.quotas, rules.quotas, activity.host);
@@ -134,6 +134,10 @@ export function createTracker({ clock, preferences, usage, tabs, reminders }: De
             reminders.warnAboutQuota(endingQuota.limit.domain);
         }
         return store.getState();
+    }
+
+    function subscribeToDateChange(listener: () => void) {
+        store.subscribe((state, previous) => state.day.date !== previous.day.date && listener());
     }
 
     function setSession(session: SessionState) {
@@ -159,5 +163,13 @@ export function createTracker({ clock, preferences, usage, tabs, reminders }: De
     [tabs.store, ...Object.values(preferences)].forEach(inputStore => inputStore.subscribe(updateTracker));
     usage.store.subscribe((state, previous) => state.revision !== previous.revision && updateTracker());
 
-    return { store, updateTracker, setTimerHidden, confirmHost, recordPlaybackReport };
+    return {
+        store,
+        getToday: () => store.getState().day.date,
+        subscribeToDateChange,
+        updateTracker,
+        setTimerHidden,
+        confirmHost,
+        recordPlaybackReport,
+    };
 }

@@ -13,8 +13,8 @@ const MERGE_INTERVAL_MS = 10 * MINUTE_MS;
 
 interface UsageState {
     /** Each date that this run has counted on: its stored usage, once read, plus the checkpoint's. */
-    openDays: Record<string, DayUsage>;
-    /** Increments when usage changes other than by counting: it was loaded or cleared. */
+    usageByDate: Record<string, DayUsage>;
+    /** Increments when usage changes other than by counting: it was loaded, reclassified or cleared. */
     revision: number;
 }
 
@@ -25,7 +25,7 @@ export type Usage = ReturnType<typeof createUsage>;
  * empties the checkpoint in one atomic write, so each interval is on disk exactly once.
  */
 export function createUsage(storage: Storage) {
-    const store = createStore<UsageState>(() => ({ openDays: {}, revision: 0 }));
+    const store = createStore<UsageState>(() => ({ usageByDate: {}, revision: 0 }));
     const dayLoads = new Map<string, Promise<void>>();
     const loadedDates = new Set<string>();
     let checkpoint: UsageInterval[] = [];
@@ -34,11 +34,11 @@ export function createUsage(storage: Storage) {
     let unmergedMs = 0;
 
     function getDay(date: string): DayUsage {
-        return store.getState().openDays[date] ?? EMPTY_DAY;
+        return store.getState().usageByDate[date] ?? EMPTY_DAY;
     }
 
     function setDay(date: string, day: DayUsage) {
-        store.setState(({ openDays }) => ({ openDays: { ...openDays, [date]: day } }));
+        store.setState(({ usageByDate }) => ({ usageByDate: { ...usageByDate, [date]: day } }));
     }
 
     function incrementRevision() {
@@ -134,6 +134,7 @@ export function createUsage(storage: Storage) {
         if (loadedDates.has(date) && day !== getDay(date)) {
             setDay(date, day);
             mergeDay(date);
+            incrementRevision();
         }
     }
 
@@ -147,7 +148,7 @@ export function createUsage(storage: Storage) {
         await storage.deleteKeys(key => isUsageKey(key) && !isRetainedKey(key));
         checkpoint = checkpoint.filter(interval => interval.date === retainedDate);
         writeCheckpoint();
-        Object.keys(store.getState().openDays)
+        Object.keys(store.getState().usageByDate)
             .filter(date => date !== retainedDate)
             .forEach(date => setDay(date, EMPTY_DAY));
         incrementRevision();

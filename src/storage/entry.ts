@@ -34,7 +34,7 @@ export function createObjectEntry<Value extends object>(
     return { key, defaultValue, decodeValue, encodeValue: value => value };
 }
 
-export interface RowCodec<Row, Item> {
+interface RowCodec<Row, Item> {
     decodeRow(row: Row): Item;
     encodeRow(item: Item): Row;
 }

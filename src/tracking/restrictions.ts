@@ -31,7 +31,8 @@ export function findUrlRestriction(url: string | null, rules: AccessRules): Rest
 }
 
 export function findTabRestriction(tab: OpenTab, rules: AccessRules): Restriction | null {
-    const displayedUrl = tab.error ? null : tab.url;
+    const isPageGone = tab.error !== null || (!tab.isCommitted && tab.pendingUrl !== null);
+    const displayedUrl = isPageGone ? null : tab.url;
     const restriction = findUrlRestriction(tab.attemptedUrl, rules) ?? findUrlRestriction(displayedUrl, rules);
     return restriction ?? (tab.blockedDomain ? { kind: 'unblocked', domain: tab.blockedDomain } : null);
 }

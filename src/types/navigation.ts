@@ -25,5 +25,5 @@ export type RouteParams = {
     About: undefined;
 };
 
-export type RouteName = keyof RouteParams;
+type RouteName = keyof RouteParams;
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;

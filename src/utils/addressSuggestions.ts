@@ -48,8 +48,8 @@ export function getAddressSuggestions(input: string, sources: SuggestionSources)
     for (const candidate of query
         ? findMatches(candidates, query)
         : candidates.slice(0, MAX_UNPROMPTED_CANDIDATE_COUNT)) {
-        const isWithheld = !candidate.url || (!query && isUrlInDomains(candidate.url, sources.distractingDomains));
-        if (!isWithheld && !suggestions.some(({ url }) => url === candidate.url)) {
+        const isExcluded = !candidate.url || (!query && isUrlInDomains(candidate.url, sources.distractingDomains));
+        if (!isExcluded && !suggestions.some(({ url }) => url === candidate.url)) {
             suggestions.push(candidate);
         }
         if (suggestions.length === MAX_SUGGESTION_COUNT) {

@@ -1,6 +1,6 @@
 import { getDomain } from 'tldts';
 import { MAX_DOMAIN_LENGTH } from '../constants/limits';
-import { getHost, trimInput } from './url';
+import { getHost, hasKnownSuffix, trimInput } from './url';
 
 export interface DomainInputError {
     message: string;
@@ -10,6 +10,7 @@ export interface DomainInputError {
 
 export type DomainInputResult = { domain: string; error?: undefined } | { domain?: undefined; error: DomainInputError };
 
+const IPV4_ADDRESS = /^[\d.]+$/;
 const VALID_DOMAIN = /^[a-z\d_-]+(\.[a-z\d_-]+)+$/;
 
 /** Whether `host` is `domain` or one of its subdomains. */
@@ -52,7 +53,7 @@ export function getMobileParentDomain(domain: string): string | null {
 
 function findDomainInUrl(text: string): string | undefined {
     const host = getHost(`https://${text.replace(/^[a-z][a-z\d+.-]*:\/+/i, '')}`);
-    return host && VALID_DOMAIN.test(host) ? (getMobileParentDomain(host) ?? host) : undefined;
+    return host ? parseDomainInput(getMobileParentDomain(host) ?? host).domain : undefined;
 }
 
 /** Validates and normalizes the text of a domain field. Error messages are shown to the user. */
@@ -80,12 +81,15 @@ export function parseDomainInput(input: string): DomainInputResult {
     }
     const domain = getHost(`https://${text}`);
     // The URL parser expands a number such as 2.5 to the IP address 2.0.0.5.
-    const isExpandedNumber = domain !== null && /^[\d.]+$/.test(domain) && !text.includes(domain);
+    const isExpandedNumber = domain !== null && IPV4_ADDRESS.test(domain) && !text.includes(domain);
     if (!domain || !VALID_DOMAIN.test(domain) || isExpandedNumber) {
         return { error: { message: 'Use letters, numbers, dots and hyphens, like example.com' } };
     }
     if (domain.length > MAX_DOMAIN_LENGTH) {
         return { error: { message: `A site can have up to ${MAX_DOMAIN_LENGTH} characters` } };
+    }
+    if (!IPV4_ADDRESS.test(domain) && !hasKnownSuffix(domain)) {
+        return { error: { message: 'No site has that ending. Check the spelling.' } };
     }
     return { domain };
 }

@@ -62,12 +62,18 @@ export function isSearchPageUrl(text: string): boolean {
 
 /** The web page that an Android intent: link offers when its app is missing. */
 export function getIntentFallbackUrl(intentUrl: string): string | null {
-    const encodedUrl = /;S\.browser_fallback_url=([^;]+)/.exec(intentUrl)?.[1] ?? '';
+    const encodedUrl = /^intent:.*;S\.browser_fallback_url=([^;]+)/i.exec(intentUrl)?.[1] ?? '';
     try {
         return parseHttpUrl(decodeURIComponent(encodedUrl))?.href ?? null;
     } catch {
         return null;
     }
+}
+
+/** Whether `host` ends in a public, reserved or local suffix. */
+export function hasKnownSuffix(host: string): boolean {
+    const hasPublicSuffix = host.includes('.') && parseHostname(host, { extractHostname: false }).isIcann === true;
+    return hasPublicSuffix || RESERVED_HOST.test(host) || LOCAL_HOST.test(host);
 }
 
 function inferScheme(text: string): 'http' | 'https' | null {
@@ -78,8 +84,8 @@ function inferScheme(text: string): 'http' | 'https' | null {
     if (TYPED_IP_ADDRESS.test(text) || LOCAL_HOST.test(host)) {
         return 'http';
     }
-    const hasPublicSuffix = host.includes('.') && parseHostname(host).isIcann;
-    return hasPublicSuffix || RESERVED_HOST.test(host) ? 'https' : null;
+    const isValidHostname = parseHostname(host).hostname !== null;
+    return isValidHostname && hasKnownSuffix(host) ? 'https' : null;
 }
 
 /** The URL that trimmed address bar text stands for, or null if it is a search. */

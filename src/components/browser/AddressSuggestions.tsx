@@ -24,8 +24,8 @@ interface AddressSuggestionsProps {
     onClose(): void;
 }
 
-const SOURCE_MARKERS = {
-    tab: <Badge label="Open tab" color="accent" />,
+const SOURCE_ICONS = {
+    tab: null,
     bookmark: <Icon icon={Bookmark} size={16} color="textSecondary" />,
     visited: <Icon icon={History} size={16} color="textSecondary" />,
 };
@@ -73,7 +73,8 @@ export function AddressSuggestions({ query, onSubmitQuery, onClose }: AddressSug
                                 host={getHost(suggestion.url) ?? ''}
                                 title={suggestion.title || abbreviateUrl(suggestion.url)}
                                 description={abbreviateUrl(suggestion.url)}
-                                trailing={SOURCE_MARKERS[suggestion.source]}
+                                badge={suggestion.source === 'tab' && <Badge label="Open tab" color="accent" />}
+                                trailing={SOURCE_ICONS[suggestion.source]}
                                 onPress={() => openSuggestion(suggestion)}
                             />
                         ))}

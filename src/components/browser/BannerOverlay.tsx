@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSetting } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { FLOATING_SHADOW, SPACING } from '../../theme/tokens';
 import { getReminderText } from '../../utils/reminderText';
@@ -20,6 +21,7 @@ interface BannerOverlayProps {
 }
 
 const MAX_WIDTH = 460;
+const TIMER_CLEARANCE = 88;
 
 function Reminder({ sessionMinutes, onOpenDashboard }: BannerOverlayProps & { sessionMinutes: number }) {
     const { device, playback } = useServices();
@@ -64,11 +66,13 @@ function QuotaWarning({ domain }: { domain: string }) {
 export function BannerOverlay({ onOpenDashboard }: BannerOverlayProps) {
     const insets = useSafeAreaInsets();
     const { banner } = useStore(useServices().device.alerts.bannerStore);
+    const isTimerAtTop = useSetting('timerCorner').startsWith('t');
+    const top = insets.top + (isTimerAtTop ? TIMER_CLEARANCE : SPACING.sm);
     if (!banner) {
         return null;
     }
     return (
-        <FadeInView startOffset={-SPACING.lg} style={[styles.container, { top: insets.top + SPACING.sm }]}>
+        <FadeInView startOffset={-SPACING.lg} style={[styles.container, { top }]}>
             <Card style={styles.card}>
                 {banner.kind === 'reminder' ? (
                     <Reminder sessionMinutes={banner.sessionMinutes} onOpenDashboard={onOpenDashboard} />

@@ -13,7 +13,7 @@ interface BottomSheetProps {
     children: ReactNode;
 }
 
-const MAX_WIDTH = 480;
+const MAX_WIDTH = 720;
 const SLIDE_DISTANCE = 48;
 const SNACKBAR_AREA_HEIGHT = 64;
 

@@ -18,6 +18,8 @@ import { useActiveTab } from '../../hooks/useTabs';
 import { layout } from '../../theme/layout';
 import { hasLoadedPage } from '../../utils/tabs';
 import { getHost } from '../../utils/url';
+import { AppText } from '../AppText';
+import { Columns } from '../Columns';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 import { SettingSwitch } from '../settings/SettingSwitch';
@@ -36,6 +38,7 @@ export function BrowserMenu({ onClose, onFind }: BrowserMenuProps) {
     const navigation = useAppNavigation();
     const { getReportDomain } = useDomainGrouping();
     const { url, title, isDesktopSite } = useActiveTab(tab => tab);
+    const host = getHost(url) ?? '';
     const hasPage = useActiveTab(hasLoadedPage);
     const canOpenTab = useStore(tabs.store, state => state.tabs.length < MAX_TAB_COUNT);
     const isBookmarked = useStore(bookmarks.store, state => state.value.some(bookmark => bookmark.url === url));
@@ -56,75 +59,79 @@ export function BrowserMenu({ onClose, onFind }: BrowserMenuProps) {
         }
     }
 
-    function editLimit(formDomain: string) {
-        onClose();
-        navigation.navigate('DomainLimits', { formDomain });
-    }
-
     return (
         <BottomSheet closeLabel="Close" onClose={onClose}>
             {hasPage && (
+                <AppText role="heading" variant="caption" weight="600" numberOfLines={1} style={layout.centeredText}>
+                    {host}
+                </AppText>
+            )}
+            <Columns>
+                {hasPage && (
+                    <>
+                        <View style={layout.wrapRow}>
+                            <MenuTile
+                                icon={isBookmarked ? BookmarkCheck : Bookmark}
+                                label={isBookmarked ? 'Bookmarked' : 'Bookmark'}
+                                accessibilityLabel={isBookmarked ? 'Remove bookmark' : 'Bookmark'}
+                                isActive={isBookmarked}
+                                onPress={createClosingHandler(toggleBookmark)}
+                            />
+                            <MenuTile
+                                icon={Share}
+                                label="Share"
+                                onPress={createClosingHandler(() => externalLinks.shareUrl(url))}
+                            />
+                            <MenuTile icon={TextSearch} label="Find in page" onPress={onFind} />
+                        </View>
+                        <SiteRuleRows domain={getReportDomain(host)} />
+                    </>
+                )}
                 <>
+                    <RowGroup>
+                        {hasPage && (
+                            <SwitchRow
+                                icon={Monitor}
+                                title="Desktop site"
+                                isOn={isDesktopSite}
+                                onChange={createClosingHandler(() => browser.setDesktopSite(!isDesktopSite))}
+                            />
+                        )}
+                        <SettingSwitch name="grayscale" />
+                        {isTimerHidden && (
+                            <Row
+                                icon={Timer}
+                                title="Show timer"
+                                trailing={null}
+                                onPress={createClosingHandler(() => tracker.setTimerHidden(false))}
+                            />
+                        )}
+                    </RowGroup>
                     <View style={layout.wrapRow}>
                         <MenuTile
-                            icon={isBookmarked ? BookmarkCheck : Bookmark}
-                            label={isBookmarked ? 'Bookmarked' : 'Bookmark'}
-                            accessibilityLabel={isBookmarked ? 'Remove bookmark' : 'Bookmark'}
-                            isActive={isBookmarked}
-                            onPress={createClosingHandler(toggleBookmark)}
+                            icon={Plus}
+                            label="New tab"
+                            isDisabled={!canOpenTab}
+                            onPress={createClosingHandler(tabs.openTab)}
                         />
                         <MenuTile
-                            icon={Share}
-                            label="Share"
-                            onPress={createClosingHandler(() => externalLinks.shareUrl(url))}
+                            icon={Library}
+                            label="Bookmarks"
+                            onPress={createClosingHandler(() => navigation.navigate('Bookmarks'))}
                         />
-                        <MenuTile icon={TextSearch} label="Find in page" onPress={onFind} />
+                        <MenuTile
+                            icon={ChartArea}
+                            label="History"
+                            onPress={createClosingHandler(() => navigation.navigate('History'))}
+                        />
+                        <MenuTile
+                            icon={Settings}
+                            label="Settings"
+                            onPress={createClosingHandler(() => navigation.navigate('Settings'))}
+                        />
                     </View>
-                    <SiteRuleRows domain={getReportDomain(getHost(url) ?? '')} onEditLimit={editLimit} />
                 </>
-            )}
-            <RowGroup>
-                {hasPage && (
-                    <SwitchRow
-                        icon={Monitor}
-                        title="Desktop site"
-                        isOn={isDesktopSite}
-                        onChange={createClosingHandler(() => browser.setDesktopSite(!isDesktopSite))}
-                    />
-                )}
-                <SettingSwitch name="grayscale" />
-                {isTimerHidden && (
-                    <Row
-                        icon={Timer}
-                        title="Show timer"
-                        trailing={null}
-                        onPress={createClosingHandler(() => tracker.setTimerHidden(false))}
-                    />
-                )}
-            </RowGroup>
-            <View style={layout.wrapRow}>
-                <MenuTile
-                    icon={Plus}
-                    label="New tab"
-                    isDisabled={!canOpenTab}
-                    onPress={createClosingHandler(tabs.openTab)}
-                />
-                <MenuTile
-                    icon={Library}
-                    label="Bookmarks"
-                    onPress={createClosingHandler(() => navigation.navigate('Bookmarks'))}
-                />
-                <MenuTile
-                    icon={ChartArea}
-                    label="History"
-                    onPress={createClosingHandler(() => navigation.navigate('History'))}
-                />
-                <MenuTile
-                    icon={Settings}
-                    label="Settings"
-                    onPress={createClosingHandler(() => navigation.navigate('Settings'))}
-                />
-            </View>
+            </Columns>
         </BottomSheet>
     );
 }

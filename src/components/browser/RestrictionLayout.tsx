@@ -8,6 +8,7 @@ import { SPACING } from '../../theme/tokens';
 import { DecisionLayout } from '../DecisionLayout';
 import { MetricTiles, type Metric } from '../MetricTiles';
 import { ScreenBackground } from '../ScreenBackground';
+import { TabCountButton } from './TabCountButton';
 
 interface RestrictionLayoutProps {
     illustration: ReactNode;
@@ -34,6 +35,9 @@ export function RestrictionLayout({ illustration, children, metrics, ...buttons 
 
     return (
         <ScreenBackground>
+            <View style={styles.header}>
+                <TabCountButton />
+            </View>
             <DecisionLayout {...buttons} contentStyle={[isLandscape && layout.row, styles.content]}>
                 <View style={styles.illustration}>{illustration}</View>
                 <View style={[styles.details, isLandscape && layout.fill]}>
@@ -46,7 +50,8 @@ export function RestrictionLayout({ illustration, children, metrics, ...buttons 
 }
 
 const styles = StyleSheet.create({
-    content: { justifyContent: 'center', gap: SPACING.xxl, paddingVertical: SPACING.lg },
+    header: { alignItems: 'flex-end', paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
+    content: { justifyContent: 'center', gap: SPACING.xxl },
     illustration: { alignItems: 'center' },
     details: { gap: SPACING.xxl },
     texts: { gap: SPACING.xs },

@@ -39,13 +39,8 @@ export function TabCard({ tab, isActive, onSelect }: TabCardProps) {
                 title={title}
                 description={host ?? 'Nothing open yet'}
                 aria-valuetext={states.filter(Boolean).join(', ')}
-                trailing={
-                    isBlocked ? (
-                        <Badge label="Used up" color="danger" />
-                    ) : (
-                        tab.isAudible && <Icon icon={Volume} color="accent" />
-                    )
-                }
+                badge={isBlocked && <Badge label="Used up" color="danger" />}
+                trailing={tab.isAudible && <Icon icon={Volume} color="accent" />}
                 onPress={onSelect}>
                 <IconButton icon={X} label={`Close ${title}`} variant="subtle" onPress={() => tabs.closeTab(tab.id)} />
             </RowWithActions>

@@ -72,7 +72,7 @@ function SiteDetails({ reading: { domain, quota, todayText } }: { reading: Timer
     );
 }
 
-/** The only component on the Browser screen that renders every second. */
+/** The only component over a page that renders every second. */
 export function TimerReadout({ host, isExpanded, ...accessibilityProps }: TimerReadoutProps) {
     const colors = useColors();
     const reading = useTimerReading(host);

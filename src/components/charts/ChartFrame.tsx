@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Line, Text } from 'react-native-svg';
 import { useColors } from '../../hooks/useColors';
+import { useIsLandscape } from '../../hooks/useWindowShape';
 import { FONT_FAMILY, TEXT_STYLES } from '../../theme/typography';
 import { clampNumber } from '../../utils/numbers';
 import type { AxisLabel } from './dateAxis';
@@ -18,7 +19,7 @@ export interface Plot {
 interface ChartFrameProps {
     /** What a screen reader says instead of the drawing. */
     summary: string;
-    plotHeight: number;
+    plotHeight?: number;
     maxSeconds: number;
     labels: AxisLabel[];
     /** Receives the finger's position across the plot, from 0 to 1, and null on release. */
@@ -26,23 +27,26 @@ interface ChartFrameProps {
     renderPlot(plot: Plot): ReactNode;
 }
 
+const PLOT_HEIGHTS = { portrait: 150, landscape: 110 };
 const MARGIN = { top: 8, right: 38, bottom: 22 };
 const GRID_LINE_SPACING = 50;
 const DRAG_THRESHOLD = 6;
 const LABEL_CHARACTER_WIDTH = 6.4;
 
+function createTimeAxis(maxSeconds: number, plotHeight: number) {
+    const ticks = getTimeTicks(maxSeconds, Math.max(1.5, plotHeight / GRID_LINE_SPACING));
+    return { ticks, getY: scaleLinear([0, ticks.at(-1)?.seconds ?? 0], [MARGIN.top + plotHeight, MARGIN.top]) };
+}
+
 /** The axes, grid and touch handling that all charts share. The time axis starts at zero. */
-export function ChartFrame({ summary, plotHeight, maxSeconds, labels, onTouch, renderPlot }: ChartFrameProps) {
+export function ChartFrame({ summary, maxSeconds, labels, onTouch, renderPlot, ...props }: ChartFrameProps) {
+    const defaultHeight = useIsLandscape() ? PLOT_HEIGHTS.landscape : PLOT_HEIGHTS.portrait;
+    const plotHeight = props.plotHeight ?? defaultHeight;
     const colors = useColors();
     const [frameWidth, setFrameWidth] = useState(0);
     const width = frameWidth - MARGIN.right;
     const height = MARGIN.top + plotHeight + MARGIN.bottom;
-    const ticks = getTimeTicks(maxSeconds, Math.max(1.5, plotHeight / GRID_LINE_SPACING));
-    const axisSeconds = ticks.at(-1)?.seconds ?? 0;
-    const getY = useMemo(
-        () => scaleLinear([0, axisSeconds], [MARGIN.top + plotHeight, MARGIN.top]),
-        [axisSeconds, plotHeight],
-    );
+    const { ticks, getY } = useMemo(() => createTimeAxis(maxSeconds, plotHeight), [maxSeconds, plotHeight]);
     const textProps = { fill: colors.textSecondary, fontFamily: FONT_FAMILY, fontSize: TEXT_STYLES.footnote.fontSize };
 
     function handleTouch({ x }: { x: number }) {
@@ -103,6 +107,6 @@ export function ChartFrame({ summary, plotHeight, maxSeconds, labels, onTouch, r
 }
 
 const styles = StyleSheet.create({
-    // Keeps `locationX` relative to the frame instead of the touched shape.
+    // Absolute, so that the drawing never holds the frame at its previous width.
     drawing: { position: 'absolute', pointerEvents: 'none', userSelect: 'none' },
 });

@@ -5,11 +5,11 @@ import { ChartFrame, type Plot } from './ChartFrame';
 import type { AxisLabel } from './dateAxis';
 
 /** The stacked parts of one column, bottom first. */
-export type Column = { seconds: number; color: string }[];
+type Column = { seconds: number; color: string }[];
 
 interface ColumnChartProps {
     summary: string;
-    plotHeight: number;
+    plotHeight?: number;
     columns: Column[];
     labels: AxisLabel[];
     limitSeconds?: number;

@@ -24,7 +24,6 @@ interface AreaLayerProps extends Pick<Plot, 'width' | 'getY'> {
     color: string;
 }
 
-const PLOT_HEIGHT = 150;
 // Outlines would hide the layers where days are closer than this.
 const MIN_OUTLINED_DAY_WIDTH = 4;
 
@@ -97,7 +96,6 @@ export function StackedAreaChart({ summary, dates, series, selectedIndex, onSele
     return (
         <ChartFrame
             summary={summary}
-            plotHeight={PLOT_HEIGHT}
             maxSeconds={Math.max(0, ...(layers.at(-1) ?? []).map(band => band[1]))}
             labels={getDateLabels(dates, index => index / lastIndex)}
             onTouch={position => onSelect(position === null ? null : Math.round(position * lastIndex))}

@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 
-export interface AxisTick {
+interface AxisTick {
     seconds: number;
     label: string;
 }

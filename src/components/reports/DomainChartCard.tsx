@@ -18,8 +18,6 @@ interface DomainChartCardProps {
     limitMinutes: number | undefined;
 }
 
-const PLOT_HEIGHT = 150;
-
 function formatPeriod({ firstDate, lastDate }: DailyAverage): string {
     return firstDate === lastDate
         ? formatFullDate(firstDate)
@@ -58,7 +56,6 @@ export function DomainChartCard({ dates, dailySeconds, limitMinutes }: DomainCha
             </View>
             <ColumnChart
                 summary={`${title}, over ${dates.length} days. Highest: ${formatDuration(Math.max(...periods.map(period => period.seconds)))}.`}
-                plotHeight={PLOT_HEIGHT}
                 columns={periods.map(({ seconds }) => [{ seconds, color: colors.accent }])}
                 labels={getDateLabels(
                     periods.map(period => period.lastDate),

@@ -1,8 +1,11 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { TOP_DOMAIN_COUNT } from '../../constants/reports';
+import { useColors } from '../../hooks/useColors';
+import { getRankColor } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { accumulateSeries, type RangeReport } from '../../tracking/reports/rangeReport';
-import { formatAxisDate, formatDuration, formatFullDate } from '../../utils/formatting';
+import { formatAxisDate, formatCount, formatDuration, formatFullDate } from '../../utils/formatting';
 import { sumValues } from '../../utils/numbers';
 import { Card } from '../Card';
 import { StackedAreaChart } from '../charts/StackedAreaChart';
@@ -10,6 +13,7 @@ import { SegmentedControl } from '../SegmentedControl';
 import { CardHeading } from './CardHeading';
 import { ChangeBadge } from './ChangeBadge';
 import { ChartHeadline } from './ChartHeadline';
+import { LegendLabel } from './LegendLabel';
 
 interface RangeChartCardProps {
     title: string;
@@ -23,6 +27,8 @@ const MODE_OPTIONS = [
 ];
 
 export function RangeChartCard({ title, dates, report }: RangeChartCardProps) {
+    const colors = useColors();
+    const otherCount = report.domains.length - TOP_DOMAIN_COUNT;
     const [isCumulative, setCumulative] = useState(true);
     const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
     const series = useMemo(
@@ -60,6 +66,12 @@ export function RangeChartCard({ title, dates, report }: RangeChartCardProps) {
                 selectedIndex={selectedIndex}
                 onSelect={setSelectedIndex}
             />
+            {otherCount > 0 && (
+                <LegendLabel
+                    label={`Other · ${formatCount(otherCount, 'site')} below the top five`}
+                    color={getRankColor(colors.series, TOP_DOMAIN_COUNT)}
+                />
+            )}
             <SegmentedControl options={MODE_OPTIONS} value={isCumulative} onChange={setCumulative} />
         </Card>
     );

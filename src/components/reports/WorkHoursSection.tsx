@@ -11,8 +11,9 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
-import { SetWorkHoursRow } from '../SetupSection';
+import { SetWorkHoursRow } from '../SetWorkHoursRow';
 import { FocusRing } from './FocusRing';
+import { LegendLabel } from './LegendLabel';
 
 export function WorkHoursSection({ summary }: { summary: UsageSummary }) {
     const colors = useColors();
@@ -45,12 +46,7 @@ export function WorkHoursSection({ summary }: { summary: UsageSummary }) {
                 <View style={styles.legend}>
                     {rows.map(({ label, color, value }) => (
                         <View key={label} accessible aria-label={`${label}, ${value}`} style={layout.spreadRow}>
-                            <View style={styles.category}>
-                                <View style={[styles.dot, { backgroundColor: colors[color] }]} />
-                                <AppText variant="caption" color="textSecondary">
-                                    {label}
-                                </AppText>
-                            </View>
+                            <LegendLabel label={label} color={colors[color]} />
                             <AppText variant="caption" weight="600" isTabular>
                                 {value}
                             </AppText>
@@ -65,6 +61,4 @@ export function WorkHoursSection({ summary }: { summary: UsageSummary }) {
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
     legend: { flex: 1, gap: 10 },
-    category: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-    dot: { width: 8, height: 8, borderRadius: 4 },
 });

@@ -27,7 +27,7 @@ export function BrowsingSection() {
                 {isGrayscale && (
                     <Row
                         icon={SlidersHorizontal}
-                        title="Applies to"
+                        title="Grayscale applies to"
                         description={scopeLabel}
                         onPress={() => navigation.navigate('Grayscale')}
                     />

@@ -5,12 +5,13 @@ import { View } from 'react-native';
 import { MAX_DAILY_MINUTES } from '../../constants/limits';
 import { DAILY_MINUTE_PRESETS, DEFAULT_DAILY_MINUTES } from '../../constants/presets';
 import { useDomainField } from '../../hooks/useDomainField';
-import { useSetting } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { layout } from '../../theme/layout';
+import { SPACING } from '../../theme/tokens';
 import { isLooseningEdit, type LimitEdit } from '../../tracking/limitChanges';
 import type { DomainLimit } from '../../types/settings';
 import { AppText } from '../AppText';
+import { Columns } from '../Columns';
 import { Dialog } from '../Dialog';
 import { IconButton } from '../IconButton';
 import { RowGroup } from '../RowGroup';
@@ -44,7 +45,7 @@ function getInitialEdit(limit: DomainLimit | undefined, isLocked: boolean): Limi
 
 export function LimitDialog({ limit, initialDomain, onClose }: LimitDialogProps) {
     const { domainLimits } = useServices();
-    const isLocked = useSetting('isStrictModeEnabled') && limit?.enabled === true;
+    const isLocked = limit !== undefined && domainLimits.isLimitLocked(limit);
     const { fieldProps, setError } = useDomainField(initialDomain);
     const [edit, setEdit] = useState(() => getInitialEdit(limit, isLocked));
     const isRaised = limit !== undefined && edit.enabled && edit.dailyMinutes > limit.dailyMinutes;
@@ -64,6 +65,25 @@ export function LimitDialog({ limit, initialDomain, onClose }: LimitDialogProps)
         domainLimits.deleteLimit(existingLimit);
     }
 
+    function renderTiming() {
+        if (isLocked && isLooseningEdit(limit, edit)) {
+            return (
+                <AppText variant="caption" color="warningText">
+                    Strict mode is on, so this change starts at midnight.
+                </AppText>
+            );
+        }
+        return (
+            isRaised && (
+                <SegmentedControl
+                    options={RAISE_OPTIONS}
+                    value={edit.isTodayOnly}
+                    onChange={isTodayOnly => setEdit({ ...edit, isTodayOnly })}
+                />
+            )
+        );
+    }
+
     return (
         <Dialog
             icon={Hourglass}
@@ -71,45 +91,38 @@ export function LimitDialog({ limit, initialDomain, onClose }: LimitDialogProps)
             confirmLabel="Save"
             onConfirm={saveLimit}
             onCancel={onClose}
+            footer={renderTiming()}
             headerAction={
                 limit && (
                     <IconButton icon={Trash} label="Delete limit" variant="danger" onPress={() => deleteLimit(limit)} />
                 )
             }>
-            <DomainField {...fieldProps} autoFocus={initialDomain === ''} readOnly={isLocked} />
-            <View style={layout.tightStack}>
-                <AppText variant="overline" color="textSecondary">
-                    {isRaised && edit.isTodayOnly ? 'Today' : 'Each day'}
-                </AppText>
-                <MinutesControl
-                    label="Daily limit"
-                    minutes={edit.dailyMinutes}
-                    maxMinutes={MAX_DAILY_MINUTES}
-                    presets={DAILY_MINUTE_PRESETS}
-                    onChange={dailyMinutes => setEdit({ ...edit, dailyMinutes })}
-                />
-            </View>
-            {isRaised && !isLocked && (
-                <SegmentedControl
-                    options={RAISE_OPTIONS}
-                    value={edit.isTodayOnly}
-                    onChange={isTodayOnly => setEdit({ ...edit, isTodayOnly })}
-                />
-            )}
-            {isLocked && isLooseningEdit(limit, edit) && (
-                <AppText variant="caption" color="warningText">
-                    Strict mode is on, so this change starts at midnight.
-                </AppText>
-            )}
-            {limit && (
-                <RowGroup>
-                    <SwitchRow
-                        title="Block when used up"
-                        isOn={edit.enabled}
-                        onChange={enabled => setEdit({ ...edit, enabled })}
+            <Columns gap={SPACING.lg}>
+                <>
+                    <DomainField {...fieldProps} autoFocus={initialDomain === ''} readOnly={isLocked} />
+                    {limit && (
+                        <RowGroup>
+                            <SwitchRow
+                                title="Block when used up"
+                                isOn={edit.enabled}
+                                onChange={enabled => setEdit({ ...edit, enabled })}
+                            />
+                        </RowGroup>
+                    )}
+                </>
+                <View style={layout.tightStack}>
+                    <AppText variant="overline" color="textSecondary">
+                        {isRaised && edit.isTodayOnly ? 'Today' : 'Each day'}
+                    </AppText>
+                    <MinutesControl
+                        label="Daily limit"
+                        minutes={edit.dailyMinutes}
+                        maxMinutes={MAX_DAILY_MINUTES}
+                        presets={DAILY_MINUTE_PRESETS}
+                        onChange={dailyMinutes => setEdit({ ...edit, dailyMinutes })}
                     />
-                </RowGroup>
-            )}
+                </View>
+            </Columns>
         </Dialog>
     );
 }

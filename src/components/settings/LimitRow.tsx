@@ -2,7 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
-import { useIsNarrow } from '../../hooks/useWindowShape';
+import { useIsLargeText, useIsNarrow } from '../../hooks/useWindowShape';
 import type { ColorRole } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
@@ -35,6 +35,7 @@ function formatPendingChange(change: PendingLimitChange): string {
 export function LimitRow({ quota, onPress }: LimitRowProps) {
     const { domainLimits } = useServices();
     const isNarrow = useIsNarrow();
+    const isLargeText = useIsLargeText();
     const { limit } = quota;
     const usageText = limit.enabled ? formatQuotaUsage(quota) : `${formatMinutes(limit.dailyMinutes)} a day`;
     const statusText = limit.enabled ? formatQuotaStatus(quota) : 'Off';
@@ -48,7 +49,7 @@ export function LimitRow({ quota, onPress }: LimitRowProps) {
                 <View style={layout.row}>
                     {!isNarrow && <SiteAvatar host={limit.domain} size={36} />}
                     <View style={[layout.fill, layout.spreadRow]}>
-                        <View style={styles.texts}>
+                        <View style={[styles.texts, isLargeText && styles.fullWidth]}>
                             <AppText weight="500" numberOfLines={1}>
                                 {limit.domain}
                             </AppText>
@@ -94,6 +95,7 @@ export function LimitRow({ quota, onPress }: LimitRowProps) {
 const styles = StyleSheet.create({
     row: { gap: 10, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
     texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+    fullWidth: { flexBasis: '100%' },
     chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
     pendingChange: {
         flexDirection: 'row',

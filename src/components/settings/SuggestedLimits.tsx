@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { RANGE_DAY_COUNTS } from '../../constants/reports';
 import { useWeekRanking } from '../../hooks/useReports';
 import { useServices } from '../../hooks/useServices';
@@ -31,12 +30,11 @@ export function SuggestedLimits({ limitedDomains }: { limitedDomains: ReadonlySe
                         host={domain}
                         title={domain}
                         description={`${formatDuration(dailySeconds)} a day`}
-                        trailing={
+                        badge={
                             <Chip
                                 label={`Limit to ${formatMinutes(dailyMinutes)}`}
                                 accessibilityLabel={`Limit ${domain} to ${formatMinutes(dailyMinutes)}`}
                                 onPress={() => addLimit(domain, dailyMinutes)}
-                                style={styles.chip}
                             />
                         }
                     />
@@ -45,7 +43,3 @@ export function SuggestedLimits({ limitedDomains }: { limitedDomains: ReadonlySe
         </Section>
     );
 }
-
-const styles = StyleSheet.create({
-    chip: { maxWidth: '55%' },
-});

@@ -3,9 +3,9 @@ import type { Links } from '../../types/device';
 import { getScheme } from '../../utils/url';
 import type { SnackbarService } from '../snackbar';
 
-export type ExternalLinkKind = 'tel' | 'mailto' | 'sms' | 'download';
+type ExternalLinkKind = 'tel' | 'mailto' | 'sms' | 'download';
 
-export interface ExternalLink {
+interface ExternalLink {
     kind: ExternalLinkKind;
     url: string;
 }

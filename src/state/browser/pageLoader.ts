@@ -11,10 +11,8 @@ export const NO_ATTEMPT = { attemptedUrl: null, error: null, blockedDomain: null
 
 export type PageLoader = ReturnType<typeof createPageLoader>;
 
-/** Every load passes through here, so every load is checked against the quotas. */
+/** Starts and refuses navigations. Those that the engine makes unasked are checked when they commit. */
 export function createPageLoader(tabs: Tabs, tracker: Tracker) {
-    const findRestriction = (url: string) => findUrlRestriction(url, tracker.updateTracker().rules);
-
     function refuseNavigation(tabId: string, url: string) {
         tabs.updateTab(tabId, { attemptedUrl: url, pendingUrl: null, error: null, isLoading: false });
     }
@@ -32,7 +30,7 @@ export function createPageLoader(tabs: Tabs, tracker: Tracker) {
         if (!url || !getHost(url)) {
             return;
         }
-        if (findRestriction(url)) {
+        if (findUrlRestriction(url, tracker.updateTracker().rules)) {
             refuseNavigation(tabId, url);
         } else {
             requestUrl(tabId, url);
@@ -49,12 +47,12 @@ export function createPageLoader(tabs: Tabs, tracker: Tracker) {
 
     /** Decides about an http(s) navigation that the page itself starts. */
     function shouldAllowPageLoad(tab: OpenTab, url: string): boolean {
-        const restriction = findRestriction(url);
+        const { rules } = tracker.updateTracker();
+        const restriction = findUrlRestriction(url, rules);
         if (!restriction) {
             return true;
         }
-        const { interstitialDomains } = tracker.store.getState().rules;
-        const isRedirectFromConfirmedSite = isUrlInDomains(tab.pendingUrl ?? '', interstitialDomains);
+        const isRedirectFromConfirmedSite = isUrlInDomains(tab.pendingUrl ?? '', rules.interstitialDomains);
         if (restriction.kind === 'interstitial' && isRedirectFromConfirmedSite) {
             tracker.confirmHost(restriction.domain);
             return true;

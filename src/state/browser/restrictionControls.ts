@@ -38,11 +38,15 @@ export function createRestrictionControls({ storage, tabs, tracker, pageLoader }
             dismissals.setValue(addDismissals(dismissals.getValue(), { date: day.date, count: 1 }));
         }
         const restrictedDomains = new Set([restriction.domain]);
-        const allowedUrl = getUrlsIncludingCurrent(tab)
+        // An attempt from the start page returns to it, not to a page that the user had already left.
+        const candidateUrls = tab.url ? getUrlsIncludingCurrent(tab) : [];
+        const allowedUrl = candidateUrls
             .filter(url => !isUrlInDomains(url, restrictedDomains) && !findUrlRestriction(url, rules))
             .at(-1);
         if (tab.isCommitted && allowedUrl === tab.url) {
             tabs.updateTab(tab.id, NO_ATTEMPT);
+        } else if (!allowedUrl && tab.hasOpener) {
+            tabs.closeTab(tab.id);
         } else {
             pageLoader.replacePage(tab, allowedUrl ?? '');
         }

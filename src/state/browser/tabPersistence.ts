@@ -2,15 +2,17 @@ import { SECOND_MS } from '../../constants/time';
 import { tabsEntry, type StoredTab } from '../../storage/browserEntries';
 import type { Storage } from '../../storage/createStorage';
 import type { BrowserState } from '../../types/browser';
-import { isStartPage } from '../../utils/tabs';
+import { getDisplayUrl, isStartPage } from '../../utils/tabs';
 import { restoreTab } from './openTab';
 import type { Tabs } from './tabs';
 
 const WRITE_DELAY_MS = 5 * SECOND_MS;
 
 function getStoredTabs({ tabs, activeTabId }: BrowserState): StoredTab[] {
-    return tabs.map(({ id, url, title, createdAt, lastActiveAt }) => {
-        return { id, url, title, createdAt, lastActiveAt, isActive: id === activeTabId };
+    return tabs.map(tab => {
+        const { id, title, createdAt, lastActiveAt } = tab;
+        // A tab whose first page never loaded, such as a link opened offline, keeps that address.
+        return { id, url: tab.url || getDisplayUrl(tab), title, createdAt, lastActiveAt, isActive: id === activeTabId };
     });
 }
 

@@ -26,7 +26,10 @@ export function createVisitedPages(storage: Storage) {
 
     function recordVisit(page: VisitedPage) {
         if (page.url.length <= MAX_URL_LENGTH) {
-            store.setValue(addVisits(store.getValue(), [page]));
+            // Some pages change their fragment on every scroll, which would fill the list.
+            const pages = store.getValue();
+            const isSameDocument = pages[0]?.url.split('#')[0] === page.url.split('#')[0];
+            store.setValue(addVisits(isSameDocument ? pages.slice(1) : pages, [page]));
         }
     }
 

@@ -23,7 +23,7 @@ export function getNeutralSeconds(summary: UsageSummary): number {
 }
 
 /** A rounded percentage, or null when `whole` is 0. */
-export function getPercentage(part: number, whole: number): number | null {
+function getPercentage(part: number, whole: number): number | null {
     return whole === 0 ? null : Math.round((part / whole) * 100);
 }
 
