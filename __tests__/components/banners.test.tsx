@@ -44,6 +44,15 @@ describe('reminder banner', () => {
 
         expect(getReceivedCommands()).toContainEqual({ type: 'pauseMedia' });
     });
+
+    it('closes when another screen opens', async () => {
+        const app = await renderAppWithPage(ONE_MINUTE_SESSION);
+        app.advanceClock(60_000);
+
+        await pressButtons('Tabs, 1 open');
+
+        expect(queryControl('Take a break')).not.toBeOnTheScreen();
+    });
 });
 
 describe('quota warning banner', () => {

@@ -151,6 +151,14 @@ describe('Blocked', () => {
 
         expect(screen.getByText('Available again at 00:00')).toBeOnTheScreen();
     });
+
+    it('leads to a new tab and keeps the blocked one', async () => {
+        await exhaustQuota();
+
+        await pressButtons('Tabs, 1 open', 'New tab', 'Tabs, 2 open');
+
+        expect(screen.getByText('Used up')).toBeOnTheScreen();
+    });
 });
 
 describe('interstitial', () => {

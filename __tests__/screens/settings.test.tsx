@@ -245,3 +245,12 @@ describe('storage failure', () => {
         expect(getControl('Just browse')).toBeOnTheScreen();
     });
 });
+
+it('requests the notification permission for background play on Android only', async () => {
+    const app = await openSettings();
+
+    await pressControl('Background play', 'switch');
+
+    const { permissionRequestCount } = app.device.notifications.recordStore.getState();
+    expect(permissionRequestCount).toBe(Platform.select({ android: 1, ios: 0 }));
+});

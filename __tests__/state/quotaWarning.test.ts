@@ -80,4 +80,12 @@ describe('the quota warning', () => {
 
         expect(app.device.alerts.calls.banners).toEqual([]);
     });
+
+    it('is followed by the undismissed reminder that it replaced', async () => {
+        const options = { sessionLimit: { minutes: 1 }, domainLimits: [{ domain: 'example.com', dailyMinutes: 3 }] };
+
+        const app = await startBrowsing('example.com', 130_000, options);
+
+        expect(app.device.alerts.bannerStore.getState().banner).toEqual({ kind: 'reminder', sessionMinutes: 1 });
+    });
 });

@@ -48,6 +48,16 @@ describe('session states', () => {
 
         expect(app.getSession()).toMatchObject(expected);
     });
+
+    it('ends a paused session when the clock is set back an hour', async () => {
+        const app = await startBrowsing('example.com', 60_000);
+        app.setForeground(false);
+
+        app.device.clock.setTime(Date.parse('2027-03-10T09:00:00Z'));
+        app.setForeground(true);
+
+        expect(app.getSession().activeSec).toBe(0);
+    });
 });
 
 describe('a hidden timer', () => {

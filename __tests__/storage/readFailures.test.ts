@@ -209,3 +209,14 @@ describe('a throwing read of an earlier day', () => {
         expect(app.services.history.totals.store.getState().rowsByDate['2027-03-09']).toMatchObject([{ seconds: 60 }]);
     });
 });
+
+it('defers the deletion of a limit while the strict mode setting is unread', async () => {
+    const app = await launchWithStoredValues(
+        { domainLimits: [createStoredLimit('example.com', 2)] },
+        { failingReads: /settings/ },
+    );
+
+    app.services.domainLimits.deleteLimit(app.getLimit('example.com'));
+
+    expect(app.getLimit('example.com').pendingChange).toMatchObject({ kind: 'delete' });
+});

@@ -1,3 +1,4 @@
+import { startServices } from '../../test/serviceDriver';
 import { launchWithStoredValues } from '../../test/storage/storageDriver';
 import { createCheckpointRow, createStoredLimit, createStoredTab } from '../../test/storage/storedValues';
 
@@ -16,5 +17,16 @@ describe('a restored tab', () => {
         });
 
         expect(app.getTab().request).toBeNull();
+    });
+
+    it('loads an address that had failed offline', async () => {
+        const app = await startServices();
+        app.services.browser.submitAddress('example.com');
+        app.failLoad('offline');
+        app.setForeground(false);
+
+        const restartedApp = await app.restartServices();
+
+        expect(restartedApp.getTab().pendingUrl).toBe('https://example.com/');
     });
 });

@@ -58,6 +58,10 @@ describe('parseDomainInput', () => {
         expect(parseDomainInput('2.5').domain).toBeUndefined();
     });
 
+    it.each(['youtube.con', 'www.reddit'])('rejects the unknown suffix of %s', input => {
+        expect(parseDomainInput(input)).toEqual({ error: { message: 'No site has that ending. Check the spelling.' } });
+    });
+
     it('accepts 253 characters', () => {
         expect(parseDomainInput(LONGEST_DOMAIN).domain).toHaveLength(253);
     });

@@ -220,3 +220,25 @@ describe('"Go back" on Blocked', () => {
         expect(app.getTab()).toMatchObject({ url: '', request: null });
     });
 });
+
+describe('leaving Blocked without a page underneath', () => {
+    it('stays on the start page from which the site was attempted', async () => {
+        const app = await startOnAllowedPage();
+        app.services.browser.goBack();
+        app.loadPage('example.com');
+
+        app.services.restrictions.leaveRestrictedSite();
+
+        expect(app.getTab()).toMatchObject({ url: '', request: null });
+    });
+
+    it('closes a tab that a link opened', async () => {
+        const app = await startOnAllowedPage();
+        const openerId = app.getTab().id;
+        app.emitPageEvent({ type: 'openWindow', url: 'https://example.com/' });
+
+        app.services.restrictions.leaveRestrictedSite();
+
+        expect(app.getTab().id).toBe(openerId);
+    });
+});

@@ -198,3 +198,17 @@ describe('"Not now"', () => {
         expect(getDismissals(app).count).toBe(0);
     });
 });
+
+it('shows no interstitial for the replaced page when a failed load is retried in a new session', async () => {
+    const app = await startServices({ settings: { isInterstitialEnabled: true }, distractingDomains: ['example.com'] });
+    app.loadPage('example.com');
+    app.services.restrictions.continueToSite();
+    app.completeLoad();
+    app.services.browser.submitAddress('example.org');
+    app.failLoad('offline', true);
+    app.advanceClock(300_000);
+
+    app.services.browser.reloadPage();
+
+    expect(app.getRestriction()).toBeNull();
+});

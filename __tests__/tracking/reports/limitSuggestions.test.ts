@@ -1,5 +1,5 @@
 import { listUncoveredDomains, suggestLimits } from '../../../src/tracking/reports/limitSuggestions';
-import { createTotals } from '../../../test/factories';
+import { createTotal, createTotals } from '../../../test/factories';
 
 describe('limit suggestions', () => {
     it.each([
@@ -22,5 +22,9 @@ describe('limit suggestions', () => {
         const domains = createTotals({ localhost: 900, '[::1]': 800, 'x.com': 700 });
 
         expect(listUncoveredDomains(domains, new Set())).toMatchObject([{ domain: 'x.com' }]);
+    });
+
+    it('suggests nothing for a site whose time is mostly focused', () => {
+        expect(suggestLimits([createTotal('github.com', 7000, { focusSeconds: 3501 })], 7)).toEqual([]);
     });
 });
