@@ -58,7 +58,13 @@ export default defineConfig(
         languageOptions: { globals: { ...globals.node, ...globals.jest } },
         rules: { '@typescript-eslint/no-require-imports': 'off' },
     },
-    { files: ['{dev,e2e}/**/*.{js,mjs}'], languageOptions: { globals: globals.browser } },
+    {
+        // Tests are not type-checked, so nothing else reports an undefined name.
+        files: ['{__tests__,test,e2e}/**/*.{ts,tsx}'],
+        languageOptions: { globals: { ...globals.node, ...globals.jest } },
+        rules: { 'no-undef': 'error' },
+    },
+    { files: ['{dev,e2e}/**/*.{js,mjs,ts}'], languageOptions: { globals: globals.browser } },
     {
         files: ['App.tsx', 'src/**/*.{ts,tsx}'],
         languageOptions: { parserOptions: { projectService: true } },

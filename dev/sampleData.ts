@@ -14,7 +14,7 @@ import { createSampleDay } from './sampleUsage';
 import { createSeededRandom } from './seededRandom';
 import { encodeDay, encodeEntry, type StoreEntry } from './storeEntries';
 
-const SEED = 80;
+const SEED = 127;
 const LIMIT_AGE_DAYS = 75;
 const INITIAL_LEISURE_FACTOR = 2.1;
 

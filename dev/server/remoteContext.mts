@@ -1,5 +1,5 @@
 import type { Browser } from 'playwright-core';
-import { DEVICE_SCALE_FACTOR, type ClientMessage, type ServerMessage } from '../protocol.mts';
+import type { ClientMessage, ServerMessage } from '../protocol.mts';
 import { createRemotePage, type RemotePage } from './remotePage.mts';
 
 export interface RemoteContext {
@@ -12,9 +12,8 @@ export async function createRemoteContext(
     sendMessage: (message: ServerMessage) => void,
 ): Promise<RemoteContext> {
     const context = await browser.newContext({
-        viewport: { width: 390, height: 844 },
-        deviceScaleFactor: DEVICE_SCALE_FACTOR,
-        isMobile: true,
+        // The screencast emulates the phone's screen.
+        viewport: null,
         hasTouch: true,
         acceptDownloads: false,
         // A service worker would answer navigations before they are intercepted.

@@ -26,7 +26,7 @@ export async function createRemotePage(page: Page, options: RemotePageOptions): 
     const mainFrameId = (await cdp.send('Page.getFrameTree')).frameTree.frame.id;
     await reportPageEvents({ page, cdp, mainFrameId, sendOutput });
     const resolveNavigation = await interceptRequests({ cdp, mainFrameId, isOnline, sendOutput });
-    const screencast = createScreencast(page, cdp, sendOutput);
+    const screencast = createScreencast(cdp, sendOutput);
     const enqueueTask = createTaskQueue();
     let pageScript: Disposable | undefined;
 

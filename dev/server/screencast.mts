@@ -1,5 +1,5 @@
-import type { CDPSession, Page } from 'playwright-core';
-import type { PageOutput } from '../protocol.mts';
+import type { CDPSession } from 'playwright-core';
+import { DEVICE_SCALE_FACTOR, type PageOutput } from '../protocol.mts';
 import { logUnexpectedError } from './taskQueue.mts';
 
 interface Point {
@@ -14,39 +14,27 @@ export interface Screencast {
     convertToPagePoint(point: Point): Point;
 }
 
-const STALE_FRAME_RETRY_MS = 100;
-
-export function createScreencast(page: Page, cdp: CDPSession, sendOutput: (output: PageOutput) => void): Screencast {
+export function createScreencast(cdp: CDPSession, sendOutput: (output: PageOutput) => void): Screencast {
     let pageScale = 1;
-    let isStreaming = false;
-
-    function stopStream() {
-        isStreaming = false;
-        return cdp.send('Page.stopScreencast');
-    }
-
-    function restartStream() {
-        return Promise.all([
-            cdp.send('Page.stopScreencast'),
-            cdp.send('Page.startScreencast', { format: 'jpeg', quality: 90 }),
-        ]);
-    }
+    const stopStream = () => cdp.send('Page.stopScreencast');
 
     cdp.on('Page.screencastFrame', ({ data, metadata, sessionId }) => {
         pageScale = metadata.pageScaleFactor;
         sendOutput({ type: 'frame', jpegBase64: data });
         cdp.send('Page.screencastFrameAck', { sessionId }).catch(logUnexpectedError);
-        // A frame can predate a resize, and a static page would send no further one.
-        if (isStreaming && Math.round(metadata.deviceHeight) !== page.viewportSize()?.height) {
-            setTimeout(() => isStreaming && restartStream().catch(logUnexpectedError), STALE_FRAME_RETRY_MS);
-        }
     });
 
     return {
         async startStream(width, height) {
-            await page.setViewportSize({ width, height });
-            isStreaming = true;
-            await restartStream();
+            await stopStream();
+            // Playwright's setViewportSize also resizes the window, which sometimes leaves frames at the window's size.
+            await cdp.send('Emulation.setDeviceMetricsOverride', {
+                width,
+                height,
+                deviceScaleFactor: DEVICE_SCALE_FACTOR,
+                mobile: true,
+            });
+            await cdp.send('Page.startScreencast', { format: 'jpeg', quality: 90 });
         },
         stopStream,
         convertToPagePoint: ({ x, y }) => ({ x: x / pageScale, y: y / pageScale }),

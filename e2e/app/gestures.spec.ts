@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getTimer, pressButtons } from '../controls';
+import { getControl, getTimer, pressButtons } from '../controls';
 import { test } from '../preview';
 
 async function dragTimer(page, x, y) {
@@ -58,4 +58,15 @@ test('dragging the session slider to its end sets the maximum', async ({ page, p
     await pressButtons(page, 'Back');
 
     await expect(page.getByText('4 h · Chime · once')).toBeVisible();
+});
+
+test('the plus button stays in position when a limit is raised', async ({ page, preview }) => {
+    await preview.openApp({ domainLimits: [{ domain: 'example.com', dailyMinutes: 10 }] });
+    await pressButtons(page, 'Limits', 'example.com');
+    const plusButton = getControl(page, 'Increase daily limit');
+    const expectedBox = await plusButton.boundingBox();
+
+    await plusButton.click();
+
+    expect(await plusButton.boundingBox()).toEqual(expectedBox);
 });

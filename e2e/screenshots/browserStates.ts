@@ -24,6 +24,10 @@ export const BROWSER_STATES = {
     'start-page': (page, preview) => preview.openApp(SAMPLE),
     'start-page-first-day': (page, preview) => preview.openApp(EMPTY),
     timer: (page, preview) => openArticle(preview, 504_000),
+    'timer-red-past-an-hour': async (page, preview) => {
+        await openArticle(preview, 4_510_000, { domainLimits: [] });
+        await pressButtons(page, 'Dismiss');
+    },
     'timer-amber-expanded': async (page, preview) => {
         await openArticle(preview, 17 * MINUTE_MS, { domainLimits: [] });
         await getTimer(page).click();

@@ -29,13 +29,13 @@ export const SETTINGS_STATES = {
         await page.evaluate(() => window.preview.setWritesFailing(true));
         await preview.applySettings({ settings: { grayscale: true } });
     },
-    'settings-reads-failing': async page => {
-        await page.addInitScript(() => {
-            Storage.prototype.getItem = () => {
-                throw new Error('Simulated read failure');
-            };
+    'settings-reads-failing': async (page, preview) => {
+        await preview.openApp(EMPTY);
+        await page.evaluate(() => {
+            // An object without getItem makes every read throw.
+            Object.defineProperty(window, 'localStorage', { value: {} });
+            return window.preview.resetData();
         });
-        await page.goto('/');
         await pressButtons(page, 'Settings');
     },
     'session-limit': createSettingsState(SAMPLE, 'Session limit'),

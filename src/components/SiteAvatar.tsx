@@ -13,7 +13,7 @@ interface SiteAvatarProps {
 }
 
 function getTextHash(text: string): number {
-    return [...text].reduce((hash, character) => (hash * 37 + character.charCodeAt(0)) % 2 ** 32, 0);
+    return [...text].reduce((hash, character) => (hash * 127 + character.charCodeAt(0)) % 2 ** 32, 0);
 }
 
 export function SiteAvatar({ host, size = 32, rank }: SiteAvatarProps) {

@@ -1,4 +1,4 @@
-import { startBrowsing } from '../../../test/serviceDriver';
+import { startBrowsing, startServices } from '../../../test/serviceDriver';
 
 const INTERSTITIAL_ENABLED = {
     time: '2027-03-10T23:59Z',

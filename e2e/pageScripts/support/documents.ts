@@ -63,7 +63,7 @@ export function createFrame(url: string): string {
     return `<iframe src="${url}" allow="autoplay; fullscreen"></iframe>`;
 }
 
-function createShadowVideo(mode: ShadowRootMode): string {
+function createShadowVideo(mode): string {
     return `<div></div><script>
         const root = document.querySelector('div').attachShadow({ mode: '${mode}' });
         root.innerHTML = '${AUDIBLE_VIDEO}';

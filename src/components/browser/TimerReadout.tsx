@@ -41,6 +41,7 @@ function SessionClock({ reading, isExpanded }: { reading: TimerReading; isExpand
                 </AppText>
                 <AppText
                     variant={isExpanded ? 'caption' : 'footnote'}
+                    numberOfLines={isExpanded ? 2 : 1}
                     color="textSecondary"
                     maxFontSizeMultiplier={MAX_FONT_SCALE}>
                     {isExpanded ? sessionText : todayText}

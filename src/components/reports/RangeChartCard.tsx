@@ -68,7 +68,7 @@ export function RangeChartCard({ title, dates, report }: RangeChartCardProps) {
             />
             {otherCount > 0 && (
                 <LegendLabel
-                    label={`Other · ${formatCount(otherCount, 'site')} below the top five`}
+                    label={`Other · ${formatCount(otherCount, 'site')}`}
                     color={getRankColor(colors.series, TOP_DOMAIN_COUNT)}
                 />
             )}

@@ -56,7 +56,7 @@ export function DataSection() {
                 <Row
                     icon={Info}
                     title="About"
-                    description="What is stored, and what leaves the phone"
+                    description="Version and privacy"
                     onPress={() => navigation.navigate('About')}
                 />
             </RowGroup>

@@ -8,16 +8,16 @@ import { useDomainField } from '../../hooks/useDomainField';
 import { useServices } from '../../hooks/useServices';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-import { isLooseningEdit, type LimitEdit } from '../../tracking/limitChanges';
+import type { LimitEdit } from '../../tracking/limitChanges';
 import type { DomainLimit } from '../../types/settings';
 import { AppText } from '../AppText';
 import { Columns } from '../Columns';
 import { Dialog } from '../Dialog';
 import { IconButton } from '../IconButton';
 import { RowGroup } from '../RowGroup';
-import { SegmentedControl } from '../SegmentedControl';
 import { SwitchRow } from '../SwitchRow';
 import { DomainField } from './DomainField';
+import { LimitTiming } from './LimitTiming';
 import { MinutesControl } from './MinutesControl';
 
 interface LimitDialogProps {
@@ -26,11 +26,6 @@ interface LimitDialogProps {
     initialDomain: string;
     onClose(): void;
 }
-
-const RAISE_OPTIONS = [
-    { value: false, label: 'Every day' },
-    { value: true, label: 'Today only' },
-];
 
 function getInitialEdit(limit: DomainLimit | undefined, isLocked: boolean): LimitEdit {
     if (!limit) {
@@ -48,7 +43,6 @@ export function LimitDialog({ limit, initialDomain, onClose }: LimitDialogProps)
     const isLocked = limit !== undefined && domainLimits.isLimitLocked(limit);
     const { fieldProps, setError } = useDomainField(initialDomain);
     const [edit, setEdit] = useState(() => getInitialEdit(limit, isLocked));
-    const isRaised = limit !== undefined && edit.enabled && edit.dailyMinutes > limit.dailyMinutes;
 
     function saveLimit() {
         const error = limit
@@ -65,25 +59,6 @@ export function LimitDialog({ limit, initialDomain, onClose }: LimitDialogProps)
         domainLimits.deleteLimit(existingLimit);
     }
 
-    function renderTiming() {
-        if (isLocked && isLooseningEdit(limit, edit)) {
-            return (
-                <AppText variant="caption" color="warningText">
-                    Strict mode is on, so this change starts at midnight.
-                </AppText>
-            );
-        }
-        return (
-            isRaised && (
-                <SegmentedControl
-                    options={RAISE_OPTIONS}
-                    value={edit.isTodayOnly}
-                    onChange={isTodayOnly => setEdit({ ...edit, isTodayOnly })}
-                />
-            )
-        );
-    }
-
     return (
         <Dialog
             icon={Hourglass}
@@ -91,7 +66,7 @@ export function LimitDialog({ limit, initialDomain, onClose }: LimitDialogProps)
             confirmLabel="Save"
             onConfirm={saveLimit}
             onCancel={onClose}
-            footer={renderTiming()}
+            footer={limit && <LimitTiming limit={limit} edit={edit} isLocked={isLocked} onChange={setEdit} />}
             headerAction={
                 limit && (
                     <IconButton icon={Trash} label="Delete limit" variant="danger" onPress={() => deleteLimit(limit)} />
@@ -112,7 +87,7 @@ export function LimitDialog({ limit, initialDomain, onClose }: LimitDialogProps)
                 </>
                 <View style={layout.tightStack}>
                     <AppText variant="overline" color="textSecondary">
-                        {isRaised && edit.isTodayOnly ? 'Today' : 'Each day'}
+                        {limit ? 'Time allowed' : 'Each day'}
                     </AppText>
                     <MinutesControl
                         label="Daily limit"

@@ -3,7 +3,7 @@ import type { PageCommand } from '../../types/page';
 import { addGlobalListener } from '../dom/listeners';
 import type { PlaybackSample } from '../media/players';
 
-export type FrameCommand = Exclude<PageCommand, { type: 'setPlaybackTimeout' | 'find' }>;
+export type FrameCommand = Exclude<PageCommand, { type: 'setPlaybackTimeout' | 'find' | 'dismissKeyboard' }>;
 
 export interface FrameSample extends PlaybackSample {
     isFullscreen: boolean;
