@@ -86,7 +86,8 @@ test.describe('playback reports', () => {
 
     test('count simultaneous frames once', async ({ page, tab }) => {
         await tab.openDocument(AUDIBLE_VIDEO + tab.createSameOriginFrame(AUDIBLE_VIDEO).repeat(2));
-        await tab.waitForPosition(1);
+        // Between two samples, so that each frame has unreported time when it pauses.
+        await tab.waitForPosition(1.15);
 
         await tab.sendCommand({ type: 'pauseMedia' });
 

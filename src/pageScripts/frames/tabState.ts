@@ -12,19 +12,26 @@ const reportInterval = createInterval(reportPlayback, REPORT_INTERVAL_MS);
 const expiryInterval = createInterval(deleteExpiredFrames, EXPIRY_CHECK_INTERVAL_MS);
 /** The frames that are audible or fullscreen. */
 const activeFrames = new Map<Window, { sample: FrameSample; missedCheckCount: number }>();
+/**
+ * Simultaneous playback counts once: for the first audible frame. A frame takes over only after one of its
+ * own samples, because that sample overlaps the time of the previous frame.
+ */
+let countedFrame: Window | null = null;
 let isAudible = false;
 let isFullscreen = false;
 let unreportedPlayedMs = 0;
 
 /** Returns the playback time that `sample` adds to the tab. */
 export function recordFrameSample(frame: Window, sample: FrameSample): number {
-    // Simultaneous playback counts once: for the first audible frame.
-    const playedMs = frame === findAudibleFrame() && sample.playedMs > 0 ? sample.playedMs : 0;
+    const playedMs = frame === countedFrame && sample.playedMs > 0 ? sample.playedMs : 0;
     unreportedPlayedMs += playedMs;
     if (sample.isAudible || sample.isFullscreen) {
         activeFrames.set(frame, { sample, missedCheckCount: 0 });
     } else {
         activeFrames.delete(frame);
+    }
+    if (frame === findAudibleFrame()) {
+        countedFrame = frame;
     }
     reportChanges();
     return playedMs;
