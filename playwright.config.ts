@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_ARGS, findChromium } from './dev/server/findChromium.mjs';
 
@@ -7,7 +8,7 @@ const BASE_URL = `http://127.0.0.1:${PORT}`;
 export default defineConfig({
     outputDir: `out/e2e/${PORT}`,
     fullyParallel: true,
-    workers: 3,
+    workers: Math.min(3, availableParallelism()),
     forbidOnly: Boolean(process.env.CI),
     retries: 0,
     timeout: 60_000,
