@@ -19,6 +19,7 @@ export type DayCache<Row> = ReturnType<typeof createDayCache<Row>>;
 /** The stored rows of earlier days, read on demand. Days that this run counts on are in the usage store. */
 function createDayCache<Row>(storage: Storage, createEntry: (date: string) => StorageEntry<Row[]>) {
     const store = createStore<DayCacheState<Row>>(() => ({ rowsByDate: {}, isReadFailing: false }));
+    let lastRead: Promise<unknown> = Promise.resolve();
 
     async function readDates(dates: string[]) {
         const missingDates = dates.filter(date => !store.getState().rowsByDate[date]);
@@ -29,13 +30,20 @@ function createDayCache<Row>(storage: Storage, createEntry: (date: string) => St
         }
     }
 
+    /** Waits for earlier reads, so that overlapping loads do not read and validate a date twice. */
+    function queueRead(dates: string[]): Promise<void> {
+        const read = lastRead.then(() => readDates(dates));
+        lastRead = Promise.allSettled([read]);
+        return read;
+    }
+
     /** Loads the newest days first, so that a short range is ready before the rest. */
     async function loadDays(lastDate: string, dayCount: number) {
         const dates = listDates(lastDate, dayCount).reverse();
         store.setState({ isReadFailing: false });
         try {
             for (let index = 0; index < dates.length; index += DATES_PER_READ) {
-                await readDates(dates.slice(index, index + DATES_PER_READ));
+                await queueRead(dates.slice(index, index + DATES_PER_READ));
             }
         } catch {
             store.setState({ isReadFailing: true });

@@ -26,6 +26,9 @@ export function getAllowedMinutes(limit: DomainLimit, date: string): number {
 
 /** One quota for each of `limits`, enabled or not, given the `totals` of `date`. */
 export function getQuotas(limits: DomainLimit[], totals: DailyDomainTotal[], date: string): Quota[] {
+    if (limits.length === 0) {
+        return [];
+    }
     const usedMsByDomain = new Map<string, number>();
     for (const total of totals) {
         for (const domain of listCoveringDomains(total.domain)) {
