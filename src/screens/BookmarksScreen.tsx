@@ -13,9 +13,8 @@ import { EditorFrame } from '../components/settings/EditorFrame';
 import { useServices } from '../hooks/useServices';
 import type { Bookmark } from '../types/browser';
 import type { ScreenProps } from '../types/navigation';
-import { abbreviateUrl } from '../utils/addressSuggestions';
 import { formatCount } from '../utils/formatting';
-import { getHost } from '../utils/url';
+import { abbreviateUrl, getHost } from '../utils/url';
 
 export function BookmarksScreen({ navigation }: ScreenProps<'Bookmarks'>) {
     const { bookmarks, browser } = useServices();

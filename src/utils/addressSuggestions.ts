@@ -1,6 +1,6 @@
 import type { Bookmark, Tab, VisitedPage } from '../types/browser';
 import { isUrlInDomains } from './domain';
-import { trimInput } from './url';
+import { abbreviateUrl, trimInput } from './url';
 
 const MAX_SUGGESTION_COUNT = 8;
 // Bounds the URLs that are parsed to withhold distracting sites.
@@ -15,11 +15,6 @@ interface SuggestionSources {
     bookmarks: Bookmark[];
     visitedPages: VisitedPage[];
     distractingDomains: ReadonlySet<string>;
-}
-
-/** `url` as people write it: without its scheme, www. or a final slash. */
-export function abbreviateUrl(url: string): string {
-    return url.replace(/^(https?:\/\/)?(www\.)?/i, '').replace(/\/$/, '');
 }
 
 /** The candidates that contain every word of `query`, those whose address starts with it first. */
@@ -38,16 +33,15 @@ function findMatches(candidates: AddressSuggestion[], query: string): AddressSug
 
 /** Distracting sites are suggested only once something has been typed. */
 export function getAddressSuggestions(input: string, sources: SuggestionSources): AddressSuggestion[] {
-    const query = abbreviateUrl(trimInput(input)).toLowerCase();
+    const query = abbreviateUrl(trimInput(input).toLowerCase());
     const candidates: AddressSuggestion[] = [
         ...sources.otherTabs.map(({ id, url, title }) => ({ source: 'tab' as const, tabId: id, url, title })),
         ...sources.bookmarks.map(({ url, title }) => ({ source: 'bookmark' as const, url, title })),
         ...sources.visitedPages.map(({ url, title }) => ({ source: 'visited' as const, url, title })),
     ];
+    const matches = query ? findMatches(candidates, query) : candidates.slice(0, MAX_UNPROMPTED_CANDIDATE_COUNT);
     const suggestions: AddressSuggestion[] = [];
-    for (const candidate of query
-        ? findMatches(candidates, query)
-        : candidates.slice(0, MAX_UNPROMPTED_CANDIDATE_COUNT)) {
+    for (const candidate of matches) {
         const isExcluded = !candidate.url || (!query && isUrlInDomains(candidate.url, sources.distractingDomains));
         if (!isExcluded && !suggestions.some(({ url }) => url === candidate.url)) {
             suggestions.push(candidate);

@@ -45,6 +45,21 @@ function parseHost(url: string): string | null {
 /** The normalized host under which time on `url` is counted, or null if `url` is not http(s). */
 export const getHost = memoizeByKey(parseHost, MAX_CACHED_HOST_COUNT);
 
+/** The normalized form of `text`, or null unless it is an http(s) URL with a host that time can be counted under. */
+export function getLoadableUrl(text: string): string | null {
+    const url = parseHttpUrl(text)?.href;
+    return url && getHost(url) ? url : null;
+}
+
+export function removeFragment(url: string): string {
+    return url.replace(/#.*/, '');
+}
+
+/** `url` as people write it: without its scheme, www. or a final slash. */
+export function abbreviateUrl(url: string): string {
+    return url.replace(/^(https?:\/\/)?(www\.)?/, '').replace(/\/$/, '');
+}
+
 /** The lowercase scheme without its colon, or an empty string. */
 export function getScheme(url: string): string {
     return /^([a-z][a-z\d+.-]*):/i.exec(url)?.[1]?.toLowerCase() ?? '';
@@ -91,8 +106,7 @@ function inferScheme(text: string): 'http' | 'https' | null {
 /** The URL that trimmed address bar text stands for, or null if it is a search. */
 export function parseTypedAddress(text: string): string | null {
     const scheme = inferScheme(text);
-    const url = parseHttpUrl(scheme ? `${scheme}://${text}` : text)?.href;
-    return url && getHost(url) ? url : null;
+    return getLoadableUrl(scheme ? `${scheme}://${text}` : text);
 }
 
 /** The URL to load for address bar text: the address itself, a search for it, or null for empty input. */

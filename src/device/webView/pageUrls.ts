@@ -1,4 +1,4 @@
-import { parseHttpUrl } from '../../utils/url';
+import { abbreviateUrl, parseHttpUrl, removeFragment } from '../../utils/url';
 
 type UrlComponent = 'href' | 'origin' | 'hostname';
 
@@ -6,17 +6,6 @@ type UrlComponent = 'href' | 'origin' | 'hostname';
 function hasSameComponent(component: UrlComponent, url: string, otherUrl: string | null): boolean {
     const value = parseHttpUrl(url)?.[component];
     return value !== undefined && otherUrl !== null && value === parseHttpUrl(otherUrl)?.[component];
-}
-
-function removeFragment(url: string): string {
-    return url.replace(/#.*/, '');
-}
-
-function abbreviateUrl(url: string): string {
-    return url
-        .replace(/^https?:\/\//, '')
-        .replace(/^www\./, '')
-        .replace(/\/$/, '');
 }
 
 export function isHttpUrl(url: string): boolean {

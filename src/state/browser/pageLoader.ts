@@ -2,7 +2,7 @@ import { findUrlRestriction } from '../../tracking/restrictions';
 import type { OpenTab } from '../../types/browser';
 import { isUrlInDomains } from '../../utils/domain';
 import { isStartPage } from '../../utils/tabs';
-import { getHost, parseHttpUrl } from '../../utils/url';
+import { getLoadableUrl } from '../../utils/url';
 import type { Tracker } from '../tracker';
 import { getUnmountChanges, getUrlsIncludingCurrent } from './openTab';
 import type { Tabs } from './tabs';
@@ -26,8 +26,8 @@ export function createPageLoader(tabs: Tabs, tracker: Tracker) {
 
     /** Ignores anything but an http(s) URL with a host, since other sources crash the iOS web view. */
     function loadUrl(tabId: string, unvalidatedUrl: string) {
-        const url = parseHttpUrl(unvalidatedUrl)?.href;
-        if (!url || !getHost(url)) {
+        const url = getLoadableUrl(unvalidatedUrl);
+        if (!url) {
             return;
         }
         if (findUrlRestriction(url, tracker.updateTracker().rules)) {

@@ -3,6 +3,7 @@ import { MAX_BACKGROUND_MS } from '../../constants/limits';
 import { getRemainingQuotaMs } from '../../tracking/quota';
 import { SESSION_TIMEOUT_MS } from '../../tracking/session';
 import type { CancelTimeout, Device, MediaAction, MediaNotification } from '../../types/device';
+import type { PageCommand } from '../../types/page';
 import { getHost } from '../../utils/url';
 import type { Preferences } from '../preferences';
 import type { Tracker } from '../tracker';
@@ -26,24 +27,24 @@ export function createPlayback({ device: { clock, media, notifications }, prefer
     const findPlaybackTab = () => tabs.findTab(tabs.store.getState().playbackTabId);
     const releasePlaybackTab = () => tabs.store.setState({ playbackTabId: null });
 
-    function pausePlayback() {
+    function sendToPlaybackTab(command: PageCommand) {
         const tab = findPlaybackTab();
         if (tab) {
-            tabs.sendCommand(tab.id, { type: 'pauseMedia' });
+            tabs.sendCommand(tab.id, command);
         }
     }
 
     function stopPlayback() {
-        pausePlayback();
+        sendToPlaybackTab({ type: 'pauseMedia' });
         releasePlaybackTab();
     }
 
     function handleMediaAction(action: MediaAction) {
         switch (action) {
             case 'play':
-                return tabs.sendCommand(findPlaybackTab()?.id ?? '', { type: 'resumeMedia' });
+                return sendToPlaybackTab({ type: 'resumeMedia' });
             case 'pause':
-                return pausePlayback();
+                return sendToPlaybackTab({ type: 'pauseMedia' });
             case 'stop':
                 return stopPlayback();
         }
@@ -95,13 +96,11 @@ export function createPlayback({ device: { clock, media, notifications }, prefer
         }
     }
 
-    tracker.store.subscribe((state, previous) => {
+    tracker.store.subscribe(() => {
         syncPlaybackTab();
         syncMediaNotification();
-        if (state.day.date !== previous.day.date) {
-            syncPlaybackTimeout();
-        }
     });
+    tracker.subscribeToDateChange(syncPlaybackTimeout);
     preferences.settings.subscribe(({ value }) => media.setBackgroundPlayEnabled(value.backgroundPlay));
     notifications.subscribeToMediaActions(handleMediaAction);
 

@@ -4,6 +4,7 @@ import { visitedPagesEntry } from '../../storage/browserEntries';
 import type { Storage } from '../../storage/createStorage';
 import type { VisitedPage } from '../../types/browser';
 import { removeDuplicateUrls } from '../../utils/lists';
+import { removeFragment } from '../../utils/url';
 import { createPersistedStore } from '../persistedStore';
 
 // The list is large and only feeds suggestions, so it is mostly saved when the app goes to the background.
@@ -28,7 +29,7 @@ export function createVisitedPages(storage: Storage) {
         if (page.url.length <= MAX_URL_LENGTH) {
             // Some pages change their fragment on every scroll, which would fill the list.
             const pages = store.getValue();
-            const isSameDocument = pages[0]?.url.split('#')[0] === page.url.split('#')[0];
+            const isSameDocument = removeFragment(pages[0]?.url ?? '') === removeFragment(page.url);
             store.setValue(addVisits(isSameDocument ? pages.slice(1) : pages, [page]));
         }
     }
