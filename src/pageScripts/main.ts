@@ -1,4 +1,4 @@
-import type { PageConfig } from '../types/page';
+import type { PageConfig } from '../types/pageScript';
 import { COMMAND_HANDLER_NAME } from './commandHandlerName';
 import { preserveListeners } from './dom/listeners';
 import { trackShadowRoots } from './dom/shadowRoots';

@@ -1,4 +1,4 @@
-import type { PageMessage } from '../types/page';
+import type { PageMessage } from '../types/pageScript';
 
 export function postPageMessage(message: PageMessage): void {
     // The script also runs in about:blank and in the engine's error documents, which are not pages.

@@ -1,5 +1,6 @@
 import type { LifecycleState } from './device';
-import type { PageConfig, PageError, PageRequest } from './page';
+import type { PageError, PageRequest } from './page';
+import type { PageConfig } from './pageScript';
 
 export interface Tab {
     id: string;

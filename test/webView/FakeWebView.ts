@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
-import type { PageCommand, PageConfig } from '../../src/types/page';
+import type { PageCommand, PageConfig } from '../../src/types/pageScript';
 import type { LoadFailure } from './loadFailures';
 
 export interface NativeWebViewProps {

@@ -4,7 +4,7 @@
  */
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import type { PageCommand, PageConfig, PageMessage } from '../../src/types/page';
+import type { PageCommand, PageConfig, PageMessage } from '../../src/types/pageScript';
 import type { LoadFailure } from './loadFailures';
 import type { FakeWebView, NativeWebViewProps } from './FakeWebView';
 import { findMountedView, flushOperations, HOST_COMPONENT_NAME, setQueueHeld } from './nativeComponent';

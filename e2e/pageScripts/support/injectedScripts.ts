@@ -1,6 +1,6 @@
 // Scripts that the tests of both engines evaluate in a fixture document.
 import { createCommandScript, createPageScript } from '../../../src/device/webView/pageScript';
-import type { PageConfig } from '../../../src/types/page';
+import type { PageConfig } from '../../../src/types/pageScript';
 
 const DEFAULT_CONFIG: PageConfig = { isGrayscale: false, isMediaSuspended: false, isBackgroundPlayEnabled: false };
 

@@ -1,7 +1,7 @@
 import { expect, test as base, type BrowserContext, type Page } from '@playwright/test';
 import { createCommandScript } from '../../../src/device/webView/pageScript';
 import { parsePageMessage } from '../../../src/device/webView/parsePageMessage';
-import type { PageCommand, PageConfig, PageMessage } from '../../../src/types/page';
+import type { PageCommand, PageConfig, PageMessage } from '../../../src/types/pageScript';
 import { createFrame } from './documents';
 import { startFixtureServer, type DocumentOptions, type FixtureServer } from './fixtureServer';
 import { countColoredPixels } from './pixels';

@@ -1,6 +1,6 @@
 import { PAGE_SCRIPT_BUNDLE } from '../../generated/pageScript';
 import { COMMAND_HANDLER_NAME } from '../../pageScripts/commandHandlerName';
-import type { PageCommand, PageConfig } from '../../types/page';
+import type { PageCommand, PageConfig } from '../../types/pageScript';
 
 // Both scripts end with `true;` because WKWebView reports an error for a result that it cannot serialize.
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_PAGE_MESSAGE_LENGTH, MAX_TITLE_LENGTH } from '../../constants/limits';
-import type { PageMessage } from '../../types/page';
+import type { PageMessage } from '../../types/pageScript';
 
 const countSchema = z.int().nonnegative();
 

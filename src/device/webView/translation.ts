@@ -1,6 +1,7 @@
 import type { WebViewMessage, WebViewNativeEvent } from 'react-native-webview/lib/WebViewTypes';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
-import type { PageError, PageMessage, PageViewProps } from '../../types/page';
+import type { PageError, PageViewProps } from '../../types/page';
+import type { PageMessage } from '../../types/pageScript';
 import { isHttpUrl, isPlaceholderTitle, isSameOrigin, isSameUrlIgnoringFragment } from './pageUrls';
 import { parsePageMessage } from './parsePageMessage';
 

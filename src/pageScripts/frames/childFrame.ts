@@ -1,4 +1,4 @@
-import type { PageConfig } from '../../types/page';
+import type { PageConfig } from '../../types/pageScript';
 import { addFrameMessageListener, postFrameMessage } from './frameMessages';
 import { runFrameCommand, startLocalFrame } from './localFrame';
 

@@ -1,5 +1,5 @@
 // A frame at any depth exchanges messages directly with the top frame, so the frames between them need no script.
-import type { PageCommand } from '../../types/page';
+import type { PageCommand } from '../../types/pageScript';
 import { addGlobalListener } from '../dom/listeners';
 import type { PlaybackSample } from '../media/players';
 

@@ -1,4 +1,4 @@
-import type { PageCommand, PageConfig } from '../../types/page';
+import type { PageCommand, PageConfig } from '../../types/pageScript';
 import { addGlobalListener } from '../dom/listeners';
 import { findInPage } from '../find/findInPage';
 import { installRootFilter, setRootFilterEnabled } from '../grayscale/rootFilter';

@@ -1,5 +1,5 @@
 import type { Network } from '../../types/device';
-import type { PageCommand } from '../../types/page';
+import type { PageCommand } from '../../types/pageScript';
 import { getDisplayUrl, hasLoadedPage, isStartPage } from '../../utils/tabs';
 import { resolveAddressInput } from '../../utils/url';
 import type { Preferences } from '../preferences';

@@ -3,7 +3,7 @@ import { isMediaAllowed, isTabOnScreen } from '../../tracking/activity';
 import { findTabRestriction } from '../../tracking/restrictions';
 import { isSessionLimitExceeded } from '../../tracking/session';
 import type { OpenTab } from '../../types/browser';
-import type { PageConfig } from '../../types/page';
+import type { PageConfig } from '../../types/pageScript';
 import { createDomainSet, isUrlInDomains } from '../../utils/domain';
 import type { Preferences } from '../preferences';
 import type { Tracker } from '../tracker';

@@ -3,7 +3,7 @@ import { MAX_BACKGROUND_MS } from '../../constants/limits';
 import { getRemainingQuotaMs } from '../../tracking/quota';
 import { SESSION_TIMEOUT_MS } from '../../tracking/session';
 import type { CancelTimeout, Device, MediaAction, MediaNotification } from '../../types/device';
-import type { PageCommand } from '../../types/page';
+import type { PageCommand } from '../../types/pageScript';
 import { getHost } from '../../utils/url';
 import type { Preferences } from '../preferences';
 import type { Tracker } from '../tracker';
