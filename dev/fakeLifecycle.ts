@@ -1,5 +1,5 @@
 import type { Lifecycle, LifecycleState } from '../src/types/device';
-import { createEmitter } from './emitter';
+import { createEmitter } from '../src/utils/emitter';
 
 export interface FakeLifecycle extends Lifecycle {
     setState(state: LifecycleState): void;

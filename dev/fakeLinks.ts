@@ -1,5 +1,5 @@
 import type { Links } from '../src/types/device';
-import { createEmitter } from './emitter';
+import { createEmitter } from '../src/utils/emitter';
 
 export type LinkCall =
     { type: 'openExternalUrl' | 'shareUrl'; url: string } | { type: 'openAppSettings' | 'openDefaultBrowserSettings' };

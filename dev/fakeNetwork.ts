@@ -1,5 +1,5 @@
 import type { Network } from '../src/types/device';
-import { createEmitter } from './emitter';
+import { createEmitter } from '../src/utils/emitter';
 
 export interface FakeNetwork extends Network {
     setOnline(isOnline: boolean): void;

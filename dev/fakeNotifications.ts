@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { MediaAction, MediaNotification, Notifications, ReminderNotification } from '../src/types/device';
-import { createEmitter } from './emitter';
+import { createEmitter } from '../src/utils/emitter';
 
 export interface NotificationRecords {
     /** The reminders shown, oldest first. As on a phone, none is shown without permission. */

@@ -1,9 +1,7 @@
-import { createBannerAlerts } from '../src/device/banner';
 import type { Alerts } from '../src/types/device';
 
 export function createPreviewAlerts(logEvent: (text: string) => void): Alerts {
     return {
-        ...createBannerAlerts(),
         playSound(sound) {
             logEvent(`Played the ${sound} sound`);
             new Audio(new URL(`../assets/sounds/${sound}.wav`, import.meta.url).href)

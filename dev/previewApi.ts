@@ -1,3 +1,4 @@
+import { listAudibleHosts } from '../src/utils/tabs';
 import { applySettings, type SettingsInput } from './applySettings';
 import type { PreviewState } from './previewState';
 import { createSampleEntries } from './sampleData';
@@ -43,8 +44,8 @@ export function createPreviewApi({ store, updateConditions, restartApp }: Previe
             const { device, services } = store.getState();
             device.clock.holdTime();
             device.clock.setTime(time);
-            // A held clock fires no timeout that would make the tracker read the new time.
-            services.tracker.updateTracker();
+            // A held clock fires no timeout that would make the runtime read the new time.
+            services.runtime.dispatch({ type: 'tick' });
         },
         setTimeZone(name) {
             const { clock, lifecycle } = getDevice();
@@ -67,6 +68,6 @@ export function createPreviewApi({ store, updateConditions, restartApp }: Previe
         applySettings: input => applySettings(store.getState().services, input),
         openLink: url => getDevice().links.emitUrl(url),
         getEventLog: () => store.getState().eventLog,
-        listAudibleHosts: () => store.getState().services.tabs.listAudibleHosts(),
+        listAudibleHosts: () => listAudibleHosts(store.getState().services.runtime.getState().browser),
     };
 }

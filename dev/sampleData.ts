@@ -1,13 +1,8 @@
 import { TOTALS_RETENTION_DAYS } from '../src/constants/limits';
 import { bookmarksEntry, tabsEntry, visitedPagesEntry } from '../src/storage/browserEntries';
 import { FORMAT_VERSION, FORMAT_VERSION_KEY } from '../src/storage/keys';
-import {
-    distractingDomainsEntry,
-    domainLimitsEntry,
-    settingsEntry,
-    workHoursEntry,
-} from '../src/storage/settingsEntries';
-import { getDaySchedule } from '../src/tracking/workHours';
+import { PREFERENCE_ENTRIES } from '../src/storage/settingsEntries';
+import { getCalendar } from '../src/tracking/calendar';
 import type { DomainLimit } from '../src/types/settings';
 import { addDaysToDate, getDayOfDate, getLocalDay, listDates } from '../src/utils/dates';
 import { createSampleDay } from './sampleUsage';
@@ -18,7 +13,7 @@ const SEED = 127;
 const LIMIT_AGE_DAYS = 75;
 const INITIAL_LEISURE_FACTOR = 2.1;
 
-const WORK_HOURS = { ...workHoursEntry.defaultValue, enabled: true };
+const WORK_HOURS = { ...PREFERENCE_ENTRIES.workHours.defaultValue, enabled: true };
 const DISTRACTING_DOMAINS = ['youtube.com', 'reddit.com', 'instagram.com', 'x.com', 'feed.example'];
 const LIMITS = [
     { domain: 'reddit.com', dailyMinutes: 25, enabled: true },
@@ -44,7 +39,7 @@ function encodeUsage(now: number, timeZone: string): StoreEntry[] {
     const getRandom = createSeededRandom(SEED);
     const dayEntries = listDates(today, TOTALS_RETENTION_DAYS).flatMap((date, index) => {
         const day = createSampleDay({
-            schedule: getDaySchedule(getDayOfDate(date, timeZone).start, timeZone, WORK_HOURS),
+            schedule: getCalendar(getDayOfDate(date, timeZone).start, timeZone, WORK_HOURS),
             now,
             leisureFactor: INITIAL_LEISURE_FACTOR - ((INITIAL_LEISURE_FACTOR - 0.9) * index) / TOTALS_RETENTION_DAYS,
             limits: date >= limitsDate ? limits : [],
@@ -53,7 +48,7 @@ function encodeUsage(now: number, timeZone: string): StoreEntry[] {
         });
         return encodeDay(date, today, day);
     });
-    return [encodeEntry(domainLimitsEntry, limits), ...dayEntries];
+    return [encodeEntry(PREFERENCE_ENTRIES.domainLimits, limits), ...dayEntries];
 }
 
 /** The stored data of someone who has used the app for six months up to `now`, and uses it less and less. */
@@ -67,9 +62,12 @@ export function createSampleEntries(now: number, timeZone: string): Record<strin
     });
     return Object.fromEntries([
         [FORMAT_VERSION_KEY, String(FORMAT_VERSION)],
-        encodeEntry(settingsEntry, { ...settingsEntry.defaultValue, isWelcomeCompleted: true }),
-        encodeEntry(workHoursEntry, WORK_HOURS),
-        encodeEntry(distractingDomainsEntry, distractingDomains),
+        encodeEntry(PREFERENCE_ENTRIES.settings, {
+            ...PREFERENCE_ENTRIES.settings.defaultValue,
+            isWelcomeCompleted: true,
+        }),
+        encodeEntry(PREFERENCE_ENTRIES.workHours, WORK_HOURS),
+        encodeEntry(PREFERENCE_ENTRIES.distractingDomains, distractingDomains),
         encodeEntry(bookmarksEntry, bookmarks),
         encodeEntry(visitedPagesEntry, visitedPages),
         encodeEntry(tabsEntry, tabs),

@@ -1,8 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '../src/constants/time';
+import type { Calendar } from '../src/tracking/calendar';
 import { addInterval, EMPTY_DAY } from '../src/tracking/dayUsage';
 import { getQuotas, getRemainingQuotaMs } from '../src/tracking/quota';
 import { classifySegment, splitInterval } from '../src/tracking/segments';
-import type { DaySchedule } from '../src/tracking/workHours';
 import type { DomainLimit } from '../src/types/settings';
 import type { DayUsage } from '../src/types/usage';
 import { getWeekday } from '../src/utils/dates';
@@ -25,7 +25,7 @@ const SITE_HABITS = [
 ];
 
 interface SampleDayOptions {
-    schedule: DaySchedule;
+    schedule: Calendar;
     now: number;
     /** Multiplies the time on leisure sites. */
     leisureFactor: number;

@@ -1,11 +1,23 @@
 import { applySettings } from '../dev/applySettings';
 import { createServices } from '../src/state/createServices';
 import { summarizeUsage } from '../src/tracking/reports/summary';
-import { findTabRestriction } from '../src/tracking/restrictions';
+import { getVisibleBanner } from '../src/tracking/banners';
+import { EMPTY_DAY } from '../src/tracking/dayUsage';
+import { listDates } from '../src/utils/dates';
+import { findTab } from '../src/utils/tabs';
 import { createFakeDevice, flushPromises, getRestartOptions } from './fakeDevice';
 
 function createServiceDriver(services) {
-    const { device, tabs, tracker, usage } = services;
+    const { device, tabs, runtime } = services;
+    const { getState } = runtime;
+    const getDay = (date = getState().calendar.date) => getState().usage.days[date] ?? EMPTY_DAY;
+    const shownBanners = [];
+    runtime.store.subscribe(state => {
+        const banner = getVisibleBanner(state);
+        if (banner && !shownBanners.includes(banner)) {
+            shownBanners.push(banner);
+        }
+    });
     const commandsByTabId = new Map();
     const getActiveTabId = () => tabs.getActiveTab().id;
     const getLimits = () => services.preferences.domainLimits.getValue();
@@ -23,7 +35,7 @@ function createServiceDriver(services) {
 
     function commitPage(url, title = '') {
         const tabId = getActiveTabId();
-        tabs.setPageHandle(tabId, { sendCommand: command => getPageCommands(tabId).push(command) });
+        services.pages.setHandle(tabId, { sendCommand: command => getPageCommands(tabId).push(command) });
         emitPageEvent({ type: 'commit', url, title, canGoBack: false, canGoForward: false });
         emitPageEvent({ type: 'loadEnd' });
     }
@@ -36,6 +48,11 @@ function createServiceDriver(services) {
         }
     }
 
+    function loadPage(address, title = '') {
+        services.browser.submitAddress(address);
+        completeLoad(title);
+    }
+
     return {
         services,
         device,
@@ -43,9 +60,12 @@ function createServiceDriver(services) {
         emitPageEvent,
         commitPage,
         completeLoad,
-        loadPage(address, title = '') {
-            services.browser.submitAddress(address);
-            completeLoad(title);
+        loadPage,
+        loadPagesInNewTabs(addresses) {
+            for (const address of addresses) {
+                tabs.openTab();
+                loadPage(address);
+            }
         },
         followLink(url, title = '') {
             if (services.pageEvents.shouldAllowNavigation(getActiveTabId(), url)) {
@@ -69,14 +89,21 @@ function createServiceDriver(services) {
         },
         getLimits,
         getLimit,
-        getTab: (tabId = getActiveTabId()) => tabs.findTab(tabId),
-        getTabs: () => tabs.store.getState().tabs,
+        getTab: (tabId = getActiveTabId()) => findTab(getState().browser, tabId),
+        getTabs: () => getState().browser.tabs,
         getSnackbar: () => services.snackbar.store.getState().message,
         advanceClock: device.clock.advanceTime,
         setForeground: isForeground => device.lifecycle.setState(isForeground ? 'active' : 'background'),
-        getSession: () => tracker.store.getState().session,
-        getRestriction: () => findTabRestriction(tabs.getActiveTab(), tracker.store.getState().rules),
-        getUsage: (date = tracker.store.getState().day.date) => summarizeUsage(usage.getDay(date).totals),
+        getSession: () => getState().session,
+        getRestriction: () => getState().restriction,
+        getUsage: date => summarizeUsage(getDay(date).totals),
+        getState,
+        getDay,
+        /** Each banner that has been on screen, once. */
+        shownBanners,
+        getBanner: () => getVisibleBanner(getState()),
+        /** `rowType` is 'totals' or 'segments'. */
+        loadDays: (rowType, lastDate, dayCount) => services.reports[rowType].loadDays(listDates(lastDate, dayCount)),
         /** Kills the app once its started writes have finished, and launches it on the same stored data. */
         async restartServices(deviceOptions = {}) {
             await flushPromises();

@@ -59,7 +59,7 @@ describe.each([
 
             const { services } = await app.restartServices();
 
-            expect(services.usage.getDay('2027-03-10').totals).toContainEqual(
+            expect(services.runtime.getState().usage.days['2027-03-10'].totals).toContainEqual(
                 expect.objectContaining({ domain: 'new.example', seconds: 2 }),
             );
         });

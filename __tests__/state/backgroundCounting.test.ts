@@ -16,7 +16,7 @@ describe('background playback while the app runs', () => {
         app.setForeground(false);
         app.advanceClock(20_000);
 
-        expect(app.services.usage.getDay('2027-03-10').segments).toMatchObject([
+        expect(app.getDay('2027-03-10').segments).toMatchObject([
             { domain: 'example.com', durationSec: 10, background: false },
             { domain: 'example.com', durationSec: 20, background: true },
         ]);
@@ -38,7 +38,7 @@ describe('background playback while the app runs', () => {
         app.loadPage('example.org');
         app.advanceClock(20_000);
 
-        expect(app.services.usage.getDay('2027-03-10').totals).toMatchObject([{ domain: 'example.org', seconds: 20 }]);
+        expect(app.getDay('2027-03-10').totals).toMatchObject([{ domain: 'example.org', seconds: 20 }]);
     });
 
     it('is not counted with background play off', async () => {

@@ -49,7 +49,7 @@ describe('what is counted', () => {
         app.commitPage(url);
         app.advanceClock(9500);
 
-        expect(app.services.usage.getDay('2027-03-10').segments).toMatchObject([{ durationSec: 20 }]);
+        expect(app.getDay('2027-03-10').segments).toMatchObject([{ durationSec: 20 }]);
     });
 
     it('charges a pending navigation to the page that is still shown', async () => {
@@ -58,7 +58,7 @@ describe('what is counted', () => {
         app.services.browser.submitAddress('example.org');
         app.advanceClock(10_000);
 
-        expect(app.services.usage.getDay('2027-03-10').totals).toMatchObject([{ domain: 'example.com', seconds: 20 }]);
+        expect(app.getDay('2027-03-10').totals).toMatchObject([{ domain: 'example.com', seconds: 20 }]);
     });
 
     it('keeps counting a loaded page offline', async () => {
@@ -99,7 +99,7 @@ describe('what is counted', () => {
         app.emitPageEvent({ type: 'message', message: { type: 'title', title: 'https://example.org/' } });
         app.advanceClock(10_000);
 
-        expect(app.services.usage.getDay('2027-03-10').totals).toMatchObject([{ domain: 'example.com' }]);
+        expect(app.getDay('2027-03-10').totals).toMatchObject([{ domain: 'example.com' }]);
     });
 });
 
@@ -128,7 +128,7 @@ describe('the clock', () => {
         const app = await startBrowsing('example.com', 60_000);
 
         app.device.clock.setTime(app.device.clock.getTime() + hours * HOUR_MS);
-        app.services.tracker.updateTracker();
+        app.services.runtime.dispatch({ type: 'tick' });
         app.advanceClock(60_000);
 
         expect(app.getUsage().seconds).toBe(120);

@@ -16,8 +16,8 @@ async function startWithTwoDays(options = {}) {
 }
 
 async function loadDailySeconds(app) {
-    await app.services.usage.loadDay('2027-03-10');
-    return [app.getUsage('2027-03-10').seconds, app.getUsage('2027-03-11').seconds];
+    const days = await app.loadDays('totals', '2027-03-11', 2);
+    return days.map(totals => totals[0]?.seconds ?? 0);
 }
 
 describe.each([
@@ -43,11 +43,11 @@ describe.each([
 
     it('empties the earlier days that reports have loaded', async () => {
         const app = await startWithTwoDays(options);
-        await app.services.history.totals.loadDays('2027-03-11', 2);
+        await app.loadDays('totals', '2027-03-11', 2);
 
         await app.services.dataClearing.clearUsageHistory();
 
-        expect(app.services.history.totals.store.getState().rowsByDate['2027-03-10']).toEqual([]);
+        expect(await app.loadDays('totals', '2027-03-10', 1)).toEqual([[]]);
     });
 });
 

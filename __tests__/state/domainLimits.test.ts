@@ -3,7 +3,7 @@ import { startBrowsing, startServices } from '../../test/serviceDriver';
 
 const ONE_MINUTE_LIMIT = { time: '2027-03-10T23:50Z', domainLimits: [{ domain: 'reddit.com', dailyMinutes: 1 }] };
 
-const getAllowedMinutes = app => app.services.tracker.store.getState().rules.quotas[0].allowedMinutes;
+const getAllowedMinutes = app => app.services.runtime.getState().policy.quotas[0].allowedMinutes;
 
 describe('the list of limits', () => {
     it('refuses a duplicate after normalization and saves nothing', async () => {

@@ -1,4 +1,4 @@
-import { workHoursSchema } from '../../src/storage/settingsEntries';
+import { workHoursSchema } from '../../src/types/settings';
 import { createDomains, createWorkHours } from '../../test/factories';
 import { launchServices, startServices } from '../../test/serviceDriver';
 

@@ -7,19 +7,20 @@ describe('the quota warning', () => {
     it('is absent while more than a minute is left', async () => {
         const app = await startBrowsing('example.com', 59_999, TWO_MINUTE_LIMIT);
 
-        expect(app.device.alerts.calls.banners).toEqual([]);
+        expect(app.shownBanners).toEqual([]);
     });
 
     it('appears without sound or vibration when one minute is left', async () => {
         const app = await startBrowsing('news.example.com', 60_000, TWO_MINUTE_LIMIT);
 
-        expect(app.device.alerts.calls).toEqual({ sounds: [], vibrationCount: 0, banners: [WARNING] });
+        expect(app.device.alerts.calls).toEqual({ sounds: [], vibrationCount: 0 });
+        expect(app.shownBanners).toEqual([WARNING]);
     });
 
     it('hides by itself', async () => {
         const app = await startBrowsing('example.com', 90_000, TWO_MINUTE_LIMIT);
 
-        expect(app.device.alerts.bannerStore.getState().banner).toBeNull();
+        expect(app.getBanner()).toBeNull();
     });
 
     it('does not repeat on a return to the site', async () => {
@@ -29,7 +30,7 @@ describe('the quota warning', () => {
         app.loadPage('example.com');
         app.advanceClock(60_000);
 
-        expect(app.device.alerts.calls.banners).toEqual([WARNING]);
+        expect(app.shownBanners).toEqual([WARNING]);
     });
 
     it('does not repeat after a restart', async () => {
@@ -39,7 +40,7 @@ describe('the quota warning', () => {
         restartedApp.loadPage('example.com');
         restartedApp.advanceClock(30_000);
 
-        expect(restartedApp.device.alerts.calls.banners).toEqual([]);
+        expect(restartedApp.shownBanners).toEqual([]);
     });
 
     it('appears again for the next day’s quota', async () => {
@@ -49,13 +50,13 @@ describe('the quota warning', () => {
         app.services.restrictions.continueToSite();
         app.advanceClock(60_000);
 
-        expect(app.device.alerts.calls.banners).toEqual([WARNING, WARNING]);
+        expect(app.shownBanners).toEqual([WARNING, WARNING]);
     });
 
     it('is absent when midnight resets the quota before it runs out', async () => {
         const app = await startBrowsing('example.com', 100_000, { ...TWO_MINUTE_LIMIT, time: '2027-03-10T23:58:30Z' });
 
-        expect(app.device.alerts.calls.banners).toEqual([]);
+        expect(app.shownBanners).toEqual([]);
     });
 
     it('appears again before a raised quota runs out', async () => {
@@ -64,13 +65,13 @@ describe('the quota warning', () => {
         app.editLimit('example.com', { dailyMinutes: 3 });
         app.advanceClock(50_000);
 
-        expect(app.device.alerts.calls.banners).toEqual([WARNING, WARNING]);
+        expect(app.shownBanners).toEqual([WARNING, WARNING]);
     });
 
     it('still appears when the session reminder is due in the same second', async () => {
         const app = await startBrowsing('example.com', 90_000, { ...TWO_MINUTE_LIMIT, sessionLimit: { minutes: 1 } });
 
-        expect(app.device.alerts.calls.banners).toContainEqual(WARNING);
+        expect(app.shownBanners).toContainEqual(WARNING);
     });
 
     it('is absent for a disabled limit', async () => {
@@ -78,7 +79,7 @@ describe('the quota warning', () => {
 
         const app = await startBrowsing('example.com', 90_000, { domainLimits });
 
-        expect(app.device.alerts.calls.banners).toEqual([]);
+        expect(app.shownBanners).toEqual([]);
     });
 
     it('is followed by the undismissed reminder that it replaced', async () => {
@@ -86,6 +87,6 @@ describe('the quota warning', () => {
 
         const app = await startBrowsing('example.com', 130_000, options);
 
-        expect(app.device.alerts.bannerStore.getState().banner).toEqual({ kind: 'reminder', sessionMinutes: 1 });
+        expect(app.getBanner()).toEqual({ kind: 'reminder', sessionMinutes: 1 });
     });
 });

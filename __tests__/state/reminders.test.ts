@@ -11,8 +11,8 @@ describe('the session reminder', () => {
         expect(app.device.alerts.calls).toEqual({
             sounds: ['bell'],
             vibrationCount: 1,
-            banners: [{ kind: 'reminder', sessionMinutes: 1 }],
         });
+        expect(app.shownBanners).toEqual([{ kind: 'reminder', sessionMinutes: 1 }]);
     });
 
     it.each([
@@ -70,7 +70,7 @@ describe('the session reminder', () => {
 
         app.services.preferences.sessionLimit.updateFields({ minutes: 2 });
 
-        expect(app.device.alerts.bannerStore.getState().banner).toBeNull();
+        expect(app.getBanner()).toBeNull();
     });
 
     it('ends fullscreen so that the banner is visible', async () => {
@@ -109,20 +109,21 @@ describe('the reminder notification', () => {
     it('requests permission when it is switched on', async () => {
         const app = await startServices();
 
-        await app.services.notifications.setNotificationsEnabled(true);
+        await app.services.notifications.requestPermission();
 
         expect(app.device.notifications.recordStore.getState().permissionRequestCount).toBe(1);
     });
 
     it('falls back to sound and banner when permission is denied', async () => {
-        const app = await startPlayback(ONE_MINUTE_SESSION);
+        const app = await startPlayback({ ...ONE_MINUTE_SESSION, settings: { notificationsOn: true } });
         app.device.notifications.setPermissionGranted(false);
-        await app.services.notifications.setNotificationsEnabled(true);
+        await app.services.notifications.requestPermission();
         app.setForeground(false);
 
         app.advanceClock(60_000);
 
-        expect(app.device.alerts.calls).toMatchObject({ sounds: ['chime'], banners: [{ kind: 'reminder' }] });
+        expect(app.device.alerts.calls).toMatchObject({ sounds: ['chime'] });
+        expect(app.shownBanners).toMatchObject([{ kind: 'reminder' }]);
     });
 
     it('detects on resume that permission was revoked', async () => {

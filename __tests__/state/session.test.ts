@@ -66,7 +66,7 @@ describe('a hidden timer', () => {
         [300_000, false],
     ])('after a pause of %d ms has isTimerHidden %s', async (pauseMs, isTimerHidden) => {
         const app = await startBrowsing('example.com', 1000);
-        app.services.tracker.setTimerHidden(true);
+        app.services.runtime.dispatch({ type: 'timerVisibilityChanged', isTimerHidden: true });
         app.setForeground(false);
         app.advanceClock(pauseMs);
 
@@ -77,7 +77,7 @@ describe('a hidden timer', () => {
 
     it('does not suppress the reminder', async () => {
         const app = await startBrowsing('example.com', 0, ONE_MINUTE_SESSION);
-        app.services.tracker.setTimerHidden(true);
+        app.services.runtime.dispatch({ type: 'timerVisibilityChanged', isTimerHidden: true });
 
         app.advanceClock(60_000);
 
@@ -86,7 +86,7 @@ describe('a hidden timer', () => {
 
     it('does not suppress a block', async () => {
         const app = await startBrowsing('x.com', 0, { domainLimits: [{ domain: 'x.com', dailyMinutes: 1 }] });
-        app.services.tracker.setTimerHidden(true);
+        app.services.runtime.dispatch({ type: 'timerVisibilityChanged', isTimerHidden: true });
 
         app.advanceClock(60_000);
 

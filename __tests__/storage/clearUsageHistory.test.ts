@@ -59,12 +59,11 @@ describe('Clear usage history', () => {
 
     it.each(['totals', 'segments'])('removes the %s of earlier days from memory', async cacheName => {
         const app = await launchWithStoredValues(VALUES);
-        const cache = app.services.history[cacheName];
-        await cache.loadDays('2027-03-10', 7);
+        await app.loadDays(cacheName, '2027-03-10', 7);
 
         await clearUsageHistory(app);
 
-        expect(Object.values(cache.store.getState().rowsByDate).flat()).toEqual([]);
+        expect((await app.loadDays(cacheName, '2027-03-10', 7)).flat()).toEqual([]);
     });
 
     it('resets the count of dismissed interstitials', async () => {
@@ -139,12 +138,15 @@ describe('Clear usage history under faults', () => {
 
     it('is not undone by a History read that is in flight', async () => {
         const app = await launchWithStoredValues(VALUES);
-        const { totals } = app.services.history;
         app.store.pauseOperations();
 
-        await Promise.all([totals.loadDays('2027-03-10', 183), clearUsageHistory(app), app.store.resumeOperations()]);
+        await Promise.all([
+            app.loadDays('totals', '2027-03-10', 183),
+            clearUsageHistory(app),
+            app.store.resumeOperations(),
+        ]);
 
-        expect(Object.values(totals.store.getState().rowsByDate).flat()).toEqual([]);
+        expect((await app.loadDays('totals', '2027-03-10', 183)).flat()).toEqual([]);
     });
 });
 

@@ -28,7 +28,7 @@ describe('a malformed value', () => {
     it('of an earlier day is copied to a backup key when History reads it', async () => {
         const app = await launchWithStoredValues({ 'totals:2027-03-08': '[["truncated' });
 
-        await app.services.history.totals.loadDays('2027-03-10', 7);
+        await app.loadDays('totals', '2027-03-10', 7);
         await flushPromises();
 
         expect(app.store.entries.get('backup:totals:2027-03-08')).toBe('[["truncated');

@@ -98,9 +98,9 @@ describe('retention after a date jump', () => {
     it('hides old data at once', async () => {
         const app = await launchOnDates(values, ['2027-03-10', '2027-04-10']);
 
-        await app.services.history.totals.loadDays('2027-04-10', 183);
+        const days = await app.loadDays('totals', '2027-04-10', 183);
 
-        expect(Object.values(app.services.history.totals.store.getState().rowsByDate).flat()).toEqual([]);
+        expect(days.flat()).toEqual([]);
     });
 
     it('keeps old data when the clock jumps while the app runs', async () => {

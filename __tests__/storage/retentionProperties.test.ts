@@ -30,11 +30,6 @@ function createDay(date, visits) {
         .reduce(addInterval, EMPTY_DAY);
 }
 
-async function loadRows(cache, today, dayCount) {
-    await cache.loadDays(today, dayCount);
-    return listDates(today, dayCount).map(date => cache.store.getState().rowsByDate[date]);
-}
-
 describe('retention', () => {
     it.each([
         ['America/New_York', '2027-03-14T23:59-04:00'],
@@ -51,12 +46,12 @@ describe('retention', () => {
                 listDates(today, dayCount).map(date => days.find(day => day.date === date) ?? EMPTY_DAY);
             const app = await launchServices({ time, timeZone, store: createStoreWithDays(days) });
 
-            const { history } = (await app.restartServices()).services;
+            const { loadDays } = await app.restartServices();
 
-            expect(await loadRows(history.totals, today, 183)).toEqual(listStoredDays(183).map(day => day.totals));
-            expect(await loadRows(history.segments, today, 8)).toEqual(listStoredDays(8).map(day => day.segments));
+            expect(await loadDays('totals', today, 183)).toEqual(listStoredDays(183).map(day => day.totals));
+            expect(await loadDays('segments', today, 8)).toEqual(listStoredDays(8).map(day => day.segments));
             // Confirms that retention has run.
-            expect(await loadRows(history.totals, dates.at(-1), 1)).toEqual([[]]);
+            expect(await loadDays('totals', dates.at(-1), 1)).toEqual([[]]);
         });
 
         await fc.assert(property, getRunParameters(4));

@@ -18,7 +18,7 @@ describe('the version 1 fixture', () => {
     it('restores the tabs and requests only the active page', async () => {
         const { services } = await launchWithStoredValues(fixture);
 
-        expect(services.tabs.store.getState()).toMatchObject({
+        expect(services.runtime.getState().browser).toMatchObject({
             activeTabId: 'tab-2',
             tabs: [
                 { id: 'tab-1', url: '', request: null },
@@ -42,7 +42,7 @@ describe('the version 1 fixture', () => {
     it('loads the segments of today', async () => {
         const { services } = await launchWithStoredValues(fixture);
 
-        expect(services.usage.getDay('2027-03-10').segments).toMatchObject([
+        expect(services.runtime.getState().usage.days['2027-03-10'].segments).toMatchObject([
             { domain: 'video.example', durationSec: 180, category: 'neutral', inWorkHours: false, background: true },
             { domain: 'duckduckgo.com', durationSec: 20, category: 'focus', inWorkHours: true, isSearchPage: true },
             { domain: 'news.example.com', category: 'distraction', start: 1804669220000, end: 1804669520250 },
@@ -53,7 +53,7 @@ describe('the version 1 fixture', () => {
     it('applies the stored usage and the today-only raise to the quota', async () => {
         const { services } = await launchWithStoredValues(fixture);
 
-        expect(services.tracker.store.getState().rules.quotas[0]).toMatchObject({
+        expect(services.runtime.getState().policy.quotas[0]).toMatchObject({
             allowedMinutes: 15,
             usedMs: 300_250,
         });
@@ -63,11 +63,11 @@ describe('the version 1 fixture', () => {
         ['totals', { domain: 'example.com', seconds: 600, focusSeconds: 0, distractionSeconds: 600 }],
         ['segments', { domain: 'example.com', durationSec: 600, start: 1804582800000, end: 1804583400000 }],
     ])('loads the %s of an earlier day', async (cacheName, expectedRow) => {
-        const { services } = await launchWithStoredValues(fixture);
+        const app = await launchWithStoredValues(fixture);
 
-        await services.history[cacheName].loadDays('2027-03-10', 7);
+        const [rows] = await app.loadDays(cacheName, '2027-03-09', 1);
 
-        expect(services.history[cacheName].store.getState().rowsByDate['2027-03-09']).toMatchObject([expectedRow]);
+        expect(rows).toMatchObject([expectedRow]);
     });
 
     it('continues to count the dates since a date jump', async () => {

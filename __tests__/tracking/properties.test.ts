@@ -7,7 +7,7 @@ import { accumulateSeries, getRangeReport } from '../../src/tracking/reports/ran
 import { getNeutralSeconds, summarizeUsage } from '../../src/tracking/reports/summary';
 import { getHourlySeconds, listHours } from '../../src/tracking/reports/todayReport';
 import { classifySegment, splitInterval } from '../../src/tracking/segments';
-import { getDaySchedule } from '../../src/tracking/workHours';
+import { getCalendar } from '../../src/tracking/calendar';
 import { sumValues } from '../../src/utils/numbers';
 import { createDomains, createWorkHours } from '../../test/factories';
 import { getRunParameters } from '../../test/runParameters';
@@ -49,7 +49,7 @@ function splitVisits({ visits, timeZone, workHours }) {
 
     function getSchedule(time) {
         if (!schedule || time >= schedule.end) {
-            schedule = getDaySchedule(time, timeZone, workHours);
+            schedule = getCalendar(time, timeZone, workHours);
         }
         return schedule;
     }

@@ -1,11 +1,11 @@
 import { classifySegment, splitInterval } from '../../src/tracking/segments';
-import { getDaySchedule } from '../../src/tracking/workHours';
+import { getCalendar } from '../../src/tracking/calendar';
 import { createWorkHours } from '../../test/factories';
 
 function listParts(startTime, durationSec, workHours = createWorkHours()) {
     const start = Date.parse(startTime);
     const interval = { start, end: start + durationSec * 1000 };
-    return splitInterval(interval, time => getDaySchedule(time, 'UTC', workHours)).map(part => ({
+    return splitInterval(interval, time => getCalendar(time, 'UTC', workHours)).map(part => ({
         date: part.date,
         seconds: (part.end - part.start) / 1000,
         inWorkHours: part.inWorkHours,

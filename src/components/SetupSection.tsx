@@ -1,6 +1,6 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useDomainLimits, useWorkHours } from '../hooks/usePreferences';
+import { usePreference } from '../hooks/usePreferences';
 import { Row } from './Row';
 import { RowGroup } from './RowGroup';
 import { Section } from './Section';
@@ -20,8 +20,8 @@ function LimitSiteRow() {
 
 /** The setup steps that are still open. */
 export function SetupSection() {
-    const hasWorkHours = useWorkHours().enabled;
-    const hasLimits = useDomainLimits().length > 0;
+    const hasWorkHours = usePreference('workHours').enabled;
+    const hasLimits = usePreference('domainLimits').length > 0;
     if (hasWorkHours && hasLimits) {
         return null;
     }

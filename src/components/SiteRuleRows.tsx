@@ -1,7 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Magnet from 'lucide-react-native/icons/magnet';
 import { useState } from 'react';
-import { useDistractingDomains, useDomainLimits } from '../hooks/usePreferences';
+import { useDistractingDomains, usePreference } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import type { DomainLimit } from '../types/settings';
 import { createDomainSet, findCoveringDomain } from '../utils/domain';
@@ -28,7 +28,7 @@ function formatLimitSummary(limit: DomainLimit | undefined, domain: string): str
 export function SiteRuleRows({ domain }: { domain: string }) {
     const { distractingDomains } = useServices();
     const [isFormOpen, setFormOpen] = useState(false);
-    const limits = useDomainLimits();
+    const limits = usePreference('domainLimits');
     const limitDomain = findCoveringDomain(domain, createDomainSet(limits));
     const limit = limits.find(candidate => candidate.domain === limitDomain);
     const markedDomain = findCoveringDomain(domain, useDistractingDomains());

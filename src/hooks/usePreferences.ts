@@ -1,26 +1,21 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
-import type { Settings } from '../types/settings';
+import type { PreferenceName, Preferences, Settings } from '../types/settings';
 import { createDomainSet } from '../utils/domain';
-import { useServices } from './useServices';
+import { useRuntimeState } from './useRuntime';
+
+export function usePreference<Name extends PreferenceName>(name: Name): Preferences[Name] {
+    return useRuntimeState(state => state.preferences[name]);
+}
+
+export function useIsPreferenceLoaded(name: PreferenceName): boolean {
+    return useRuntimeState(state => !state.unreadPreferences.includes(name));
+}
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
-    return useStore(useServices().preferences.settings, state => state.value[name]);
-}
-
-export function useSessionLimit() {
-    return useStore(useServices().preferences.sessionLimit).value;
-}
-
-export function useWorkHours() {
-    return useStore(useServices().preferences.workHours).value;
-}
-
-export function useDomainLimits() {
-    return useStore(useServices().preferences.domainLimits).value;
+    return useRuntimeState(state => state.preferences.settings[name]);
 }
 
 export function useDistractingDomains(): ReadonlySet<string> {
-    const rows = useStore(useServices().preferences.distractingDomains).value;
+    const rows = usePreference('distractingDomains');
     return useMemo(() => createDomainSet(rows), [rows]);
 }

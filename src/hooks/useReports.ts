@@ -1,56 +1,69 @@
-import { useEffect, useMemo } from 'react';
-import { TOTALS_RETENTION_DAYS } from '../constants/limits';
-import { RANGE_DAY_COUNTS } from '../constants/reports';
+import { useCallback, useEffect, useState } from 'react';
 import { MINUTE_MS } from '../constants/time';
-import { rankDomains, type DomainUsage } from '../tracking/reports/domainRanking';
-import { getRangeReport } from '../tracking/reports/rangeReport';
-import { getUsualSeconds } from '../tracking/reports/todayReport';
+import type { DomainGrouping, DomainUsage } from '../tracking/reports/domainRanking';
 import type { ReportRange } from '../types/navigation';
 import { useCurrentTime } from './useCurrentTime';
-import { useDomainGrouping, useRecentSegments, useRecentTotals } from './useHistory';
-import { useDistractingDomains } from './usePreferences';
+import { useRuntimeState } from './useRuntime';
 import { useServices } from './useServices';
-import { useToday } from './useTracker';
 
-/** The mean usage by this time of day over the previous seven days; null while loading or without data. */
+export interface LoadStatus {
+    isReadFailing: boolean;
+    retryLoad(): void;
+}
+
+interface LoadResult<Report> {
+    loadReport(): Promise<Report>;
+    report: Report | null;
+    isReadFailing: boolean;
+}
+
+/** `report` is null while it loads. It follows counting once a minute, not every second. */
+function useReport<Report>(loadReport: () => Promise<Report>) {
+    const [result, setResult] = useState<LoadResult<Report> | null>(null);
+    const [attemptCount, setAttemptCount] = useState(1);
+    const time = useCurrentTime(MINUTE_MS);
+    const preferences = useRuntimeState(state => state.preferences);
+    const savedDays = useRuntimeState(state => state.usage.savedDays);
+    const loadedDates = useRuntimeState(state => state.usage.loadedDates);
+
+    useEffect(() => {
+        let isCurrent = true;
+        loadReport().then(
+            report => isCurrent && setResult({ loadReport, report, isReadFailing: false }),
+            () => isCurrent && setResult({ loadReport, report: null, isReadFailing: true }),
+        );
+        return () => {
+            isCurrent = false;
+        };
+    }, [loadReport, attemptCount, time, preferences, savedDays, loadedDates]);
+
+    const { report = null, isReadFailing = false } = result?.loadReport === loadReport ? result : {};
+    const loadStatus: LoadStatus = { isReadFailing, retryLoad: () => setAttemptCount(attemptCount + 1) };
+    return { report, loadStatus };
+}
+
+export function useDomainGrouping(): DomainGrouping {
+    return useRuntimeState(useServices().reports.getGrouping);
+}
+
+/** Null while loading or without data. */
 export function useUsualSeconds(): number | null {
-    const today = useToday();
-    const now = useCurrentTime(MINUTE_MS);
-    const { days } = useRecentSegments(RANGE_DAY_COUNTS.week + 1);
-    return useMemo(() => days && getUsualSeconds(days.slice(0, -1), today, now), [days, today, now]);
+    return useReport(useServices().reports.loadUsualSeconds).report;
 }
 
 /** The most used domains of the last seven days; empty while loading. */
 export function useWeekRanking(): DomainUsage[] {
-    const { days } = useRecentTotals(RANGE_DAY_COUNTS.week);
-    const grouping = useDomainGrouping();
-    return useMemo(() => rankDomains(days ?? [], grouping), [days, grouping]);
-}
-
-/** Loads all six months in the background, so that switching the range does not wait for storage. */
-export function useHistoryPrefetch() {
-    const { history } = useServices();
-    const { date } = useToday();
-    useEffect(() => void history.totals.loadDays(date, TOTALS_RETENTION_DAYS), [history, date]);
+    return useReport(useServices().reports.loadWeekRanking).report ?? [];
 }
 
 export function useRangeReport(range: ReportRange, isDistractingOnly: boolean) {
-    const dayCount = RANGE_DAY_COUNTS[range];
-    // The period before the range is loaded too, for the comparison.
-    const { dates, days, ...loadStatus } = useRecentTotals(Math.min(2 * dayCount, TOTALS_RETENTION_DAYS));
-    const grouping = useDomainGrouping();
-    const distractingDomains = useDistractingDomains();
-    const domainFilter = isDistractingOnly ? distractingDomains : undefined;
-    const report = useMemo(
-        () =>
-            days &&
-            getRangeReport({
-                days: days.slice(-dayCount),
-                previousDays: days.slice(0, -dayCount),
-                grouping,
-                domainFilter,
-            }),
-        [days, dayCount, grouping, domainFilter],
+    const { reports } = useServices();
+    return useReport(
+        useCallback(() => reports.loadRangeReport(range, isDistractingOnly), [reports, range, isDistractingOnly]),
     );
-    return { dates: dates.slice(-dayCount), report, loadStatus };
+}
+
+export function useDomainReport(domain: string, range: ReportRange) {
+    const { reports } = useServices();
+    return useReport(useCallback(() => reports.loadDomainReport(domain, range), [reports, domain, range]));
 }

@@ -1,21 +1,17 @@
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { findTabRestriction } from '../tracking/restrictions';
-import type { OpenTab, Restriction } from '../types/browser';
+import type { BrowserState, OpenTab, Restriction } from '../types/browser';
 import { getActiveTab } from '../utils/tabs';
-import { useServices } from './useServices';
+import { useRuntimeState } from './useRuntime';
 
 /** Re-renders only when the selection changes, compared shallowly. */
-export function useActiveTab<Selection>(selectValue: (tab: OpenTab) => Selection): Selection {
-    const selectFromActiveTab = useShallow(selectValue);
-    return useStore(useServices().tabs.store, state => selectFromActiveTab(getActiveTab(state)));
+export function useBrowserState<Selection>(selectValue: (browser: BrowserState) => Selection): Selection {
+    return useRuntimeState(useShallow(state => selectValue(state.browser)));
 }
 
-/** The active tab's restriction. Subscribing to the tracker is enough, as it updates after each tab change. */
+export function useActiveTab<Selection>(selectValue: (tab: OpenTab) => Selection): Selection {
+    return useBrowserState(browser => selectValue(getActiveTab(browser)));
+}
+
 export function useRestriction(): Restriction | null {
-    const { tracker, tabs } = useServices();
-    return useStore(
-        tracker.store,
-        useShallow(({ rules }) => findTabRestriction(tabs.getActiveTab(), rules)),
-    );
+    return useRuntimeState(state => state.restriction);
 }

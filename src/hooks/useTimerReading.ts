@@ -1,12 +1,10 @@
-import { useStore } from 'zustand';
 import { findTightestQuota, getUsageLevel } from '../tracking/quota';
 import { isHostInDomain } from '../utils/domain';
 import { formatCount, formatDuration, formatQuotaStatus, formatTimer } from '../utils/formatting';
 import { sumValues } from '../utils/numbers';
-import { useDomainGrouping } from './useHistory';
-import { useSessionLimit } from './usePreferences';
-import { useServices } from './useServices';
-import { useQuotas, useTodayUsage } from './useTracker';
+import { usePreference } from './usePreferences';
+import { useDomainGrouping } from './useReports';
+import { useQuotas, useRuntimeState, useTodayUsage } from './useRuntime';
 
 export type TimerReading = ReturnType<typeof useTimerReading>;
 
@@ -19,8 +17,8 @@ function formatSessionStatus(remainingSec: number): string {
 
 /** Everything that the timer shows for `host`. Changes every second. */
 export function useTimerReading(host: string) {
-    const activeSec = useStore(useServices().tracker.store, state => Math.floor(state.session.activeSec));
-    const limitSec = useSessionLimit().minutes * 60;
+    const activeSec = useRuntimeState(state => Math.floor(state.session.activeSec));
+    const limitSec = usePreference('sessionLimit').minutes * 60;
     const quota = findTightestQuota(useQuotas(), host);
     const reportDomain = useDomainGrouping().getReportDomain(host);
     const domain = quota?.limit.domain ?? reportDomain;

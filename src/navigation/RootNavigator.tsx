@@ -3,9 +3,9 @@ import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 import { BannerOverlay } from '../components/browser/BannerOverlay';
 import { useAppColorScheme, useColors } from '../hooks/useColors';
+import { useIsPreferenceLoaded, useSetting } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AppearanceScreen } from '../screens/AppearanceScreen';
@@ -42,23 +42,24 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 const RESTRICTION_OPTIONS: NativeStackNavigationOptions = { animation: 'none', gestureEnabled: false };
 
 export function RootNavigator() {
-    const { device, preferences, incomingLinks } = useServices();
+    const { runtime, incomingLinks } = useServices();
     const navigationRef = useNavigationContainerRef<RouteParams>();
     const { background } = useColors();
     const baseTheme = useAppColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
     const animation = useReducedMotion() ? 'none' : 'default';
-    const isWelcomeDue = useStore(preferences.settings, ({ value, isLoaded }) => isLoaded && !value.isWelcomeCompleted);
+    const isWelcomeCompleted = useSetting('isWelcomeCompleted');
+    const isWelcomeDue = useIsPreferenceLoaded('settings') && !isWelcomeCompleted;
 
     useEffect(() => {
         const showBrowser = () => navigationRef.navigate('Browser', undefined, { pop: true });
-        return isWelcomeDue ? undefined : incomingLinks.store.subscribe(showBrowser);
+        return isWelcomeDue ? undefined : incomingLinks.subscribeToOpenedLinks(showBrowser);
     }, [incomingLinks, navigationRef, isWelcomeDue]);
 
     return (
         <NavigationContainer
             ref={navigationRef}
             // A banner left over from one screen would cover the next one's header.
-            onStateChange={device.alerts.hideBanner}
+            onStateChange={() => runtime.dispatch({ type: 'bannerDismissed' })}
             theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
             <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
                 {isWelcomeDue ? (

@@ -2,7 +2,6 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import { useStore } from 'zustand';
 import { HelpText } from '../components/HelpText';
 import { RadioRow } from '../components/RadioRow';
 import { RowGroup } from '../components/RowGroup';
@@ -12,6 +11,7 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import { AccentPicker } from '../components/settings/AccentPicker';
 import { EditorFrame } from '../components/settings/EditorFrame';
 import { ACCENT_LABELS, CORNER_LABELS, THEME_MODE_LABELS } from '../constants/labels';
+import { useIsPreferenceLoaded, usePreference } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import { listOptions } from '../utils/lists';
 
@@ -19,9 +19,9 @@ const CORNER_ICONS = { tl: ArrowUpLeft, tr: ArrowUpRight, bl: ArrowDownLeft, br:
 
 export function AppearanceScreen() {
     const store = useServices().preferences.settings;
-    const settings = useStore(store).value;
+    const settings = usePreference('settings');
     return (
-        <EditorFrame store={store} title="Appearance" subtitle="Theme, color and timer">
+        <EditorFrame isLoaded={useIsPreferenceLoaded('settings')} title="Appearance" subtitle="Theme, color and timer">
             <ScrollContent>
                 <Section title="Theme" isFirst>
                     <SegmentedControl

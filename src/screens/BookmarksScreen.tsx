@@ -59,7 +59,10 @@ export function BookmarksScreen({ navigation }: ScreenProps<'Bookmarks'>) {
     );
 
     return (
-        <EditorFrame store={bookmarks.store} title="Bookmarks" subtitle={formatCount(items.length, 'saved page')}>
+        <EditorFrame
+            isLoaded={useStore(bookmarks.store).isLoaded}
+            title="Bookmarks"
+            subtitle={formatCount(items.length, 'saved page')}>
             <GroupedList
                 items={items}
                 getKey={bookmark => bookmark.url}

@@ -33,7 +33,7 @@ export function BrowserScreen() {
         }, [tabs, externalLinks, closePanel]),
     );
     useEffect(() => tabs.unmountAllPages, [tabs]);
-    useEffect(() => incomingLinks.store.subscribe(closePanel), [incomingLinks, closePanel]);
+    useEffect(() => incomingLinks.subscribeToOpenedLinks(closePanel), [incomingLinks, closePanel]);
     useSystemBack(() => {
         closePanel();
         return panel !== null || browser.goBack();

@@ -13,7 +13,7 @@ import { EditorFrame } from '../components/settings/EditorFrame';
 import { SiteChips } from '../components/settings/SiteChips';
 import { POPULAR_SITES } from '../constants/popularSites';
 import { useDomainField } from '../hooks/useDomainField';
-import { useDistractingDomains } from '../hooks/usePreferences';
+import { useDistractingDomains, useIsPreferenceLoaded } from '../hooks/usePreferences';
 import { useWeekRanking } from '../hooks/useReports';
 import { useServices } from '../hooks/useServices';
 import { listUncoveredDomains } from '../tracking/reports/limitSuggestions';
@@ -62,7 +62,7 @@ function Suggestions({ markedDomains }: { markedDomains: ReadonlySet<string> }) 
 }
 
 export function DistractingDomainsScreen() {
-    const { distractingDomains, preferences } = useServices();
+    const { distractingDomains } = useServices();
     const domains = useDistractingDomains();
 
     function renderRow(domain: string) {
@@ -93,7 +93,7 @@ export function DistractingDomainsScreen() {
 
     return (
         <EditorFrame
-            store={preferences.distractingDomains}
+            isLoaded={useIsPreferenceLoaded('distractingDomains')}
             title="Distracting domains"
             subtitle="They count against your focus">
             <GroupedList

@@ -11,15 +11,13 @@ import { LimitRow } from '../components/settings/LimitRow';
 import { SiteChips } from '../components/settings/SiteChips';
 import { SuggestedLimits } from '../components/settings/SuggestedLimits';
 import { POPULAR_SITES } from '../constants/popularSites';
-import { useDomainLimits, useSetting } from '../hooks/usePreferences';
-import { useServices } from '../hooks/useServices';
-import { useQuotas } from '../hooks/useTracker';
+import { useIsPreferenceLoaded, usePreference, useSetting } from '../hooks/usePreferences';
+import { useQuotas } from '../hooks/useRuntime';
 import type { ScreenProps } from '../types/navigation';
 import { createDomainSet } from '../utils/domain';
 
 export function DomainLimitsScreen({ route }: ScreenProps<'DomainLimits'>) {
-    const { preferences } = useServices();
-    const limits = useDomainLimits();
+    const limits = usePreference('domainLimits');
     const quotas = useQuotas();
     const isStrictModeEnabled = useSetting('isStrictModeEnabled');
     // Null while the form is closed, and empty for a blank form.
@@ -38,7 +36,7 @@ export function DomainLimitsScreen({ route }: ScreenProps<'DomainLimits'>) {
 
     return (
         <EditorFrame
-            store={preferences.domainLimits}
+            isLoaded={useIsPreferenceLoaded('domainLimits')}
             title="Domain limits"
             subtitle={isStrictModeEnabled ? 'Strict mode is on' : 'Reset every day at midnight'}
             action={<IconButton icon={Plus} label="Add a limit" variant="primary" onPress={openBlankForm} />}>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { MetricTiles } from '../components/MetricTiles';
 import { OptionChips } from '../components/OptionChips';
@@ -9,12 +9,13 @@ import { ScrollContent } from '../components/ScrollContent';
 import { Section } from '../components/Section';
 import { SiteRuleRows } from '../components/SiteRuleRows';
 import { RANGE_DAY_COUNTS, RANGE_OPTIONS } from '../constants/reports';
-import { useDomainGrouping, useRecentTotals } from '../hooks/useHistory';
-import { useDomainLimits } from '../hooks/usePreferences';
-import { useHistoryPrefetch } from '../hooks/useReports';
+import { usePreference } from '../hooks/usePreferences';
+import { useDomainReport } from '../hooks/useReports';
+import { useToday } from '../hooks/useRuntime';
 import { layout } from '../theme/layout';
-import { getDomainReport, type DomainReport } from '../tracking/reports/domainReport';
+import type { DomainReport } from '../tracking/reports/domainReport';
 import type { ScreenProps } from '../types/navigation';
+import { listDates } from '../utils/dates';
 import { formatCompactDuration, formatCount, formatShare } from '../utils/formatting';
 
 function getMetrics({ seconds, dailySeconds }: DomainReport, limitMinutes: number | undefined) {
@@ -33,11 +34,11 @@ function getMetrics({ seconds, dailySeconds }: DomainReport, limitMinutes: numbe
 export function DomainScreen({ route: { params } }: ScreenProps<'Domain'>) {
     const { domain } = params;
     const [range, setRange] = useState(params.range ?? 'week');
-    const { dates, days, ...loadStatus } = useRecentTotals(RANGE_DAY_COUNTS[range]);
-    const grouping = useDomainGrouping();
-    const report = useMemo(() => days && getDomainReport(days, domain, grouping), [days, domain, grouping]);
-    const limitMinutes = useDomainLimits().find(limit => limit.enabled && limit.domain === domain)?.dailyMinutes;
-    useHistoryPrefetch();
+    const dates = listDates(useToday().date, RANGE_DAY_COUNTS[range]);
+    const { report, loadStatus } = useDomainReport(domain, range);
+    const limitMinutes = usePreference('domainLimits').find(
+        limit => limit.enabled && limit.domain === domain,
+    )?.dailyMinutes;
 
     return (
         <ScreenFrame

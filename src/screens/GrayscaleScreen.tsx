@@ -6,7 +6,7 @@ import { RowGroup } from '../components/RowGroup';
 import { ScrollContent } from '../components/ScrollContent';
 import { EditorFrame } from '../components/settings/EditorFrame';
 import { GRAYSCALE_SCOPE_LABELS } from '../constants/labels';
-import { useSetting } from '../hooks/usePreferences';
+import { useIsPreferenceLoaded, useSetting } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import { listOptions } from '../utils/lists';
 
@@ -20,7 +20,10 @@ export function GrayscaleScreen() {
     const { settings } = useServices().preferences;
     const scope = useSetting('grayscaleScope');
     return (
-        <EditorFrame store={settings} title="Grayscale" subtitle="Where pages lose their color">
+        <EditorFrame
+            isLoaded={useIsPreferenceLoaded('settings')}
+            title="Grayscale"
+            subtitle="Where pages lose their color">
             <ScrollContent>
                 <RowGroup>
                     {listOptions(GRAYSCALE_SCOPE_LABELS).map(({ value, label }) => (

@@ -12,12 +12,14 @@ import { RangeChartCard } from '../components/reports/RangeChartCard';
 import { RankedDomainRow } from '../components/reports/RankedDomainRow';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { Section } from '../components/Section';
-import { RANGE_OPTIONS } from '../constants/reports';
-import { useHistoryPrefetch, useRangeReport } from '../hooks/useReports';
+import { RANGE_DAY_COUNTS, RANGE_OPTIONS } from '../constants/reports';
+import { useRangeReport } from '../hooks/useReports';
+import { useToday } from '../hooks/useRuntime';
 import { layout } from '../theme/layout';
 import type { DomainUsage } from '../tracking/reports/domainRanking';
 import { getFocusRatio, getWorkSeconds, type UsageSummary } from '../tracking/reports/summary';
 import type { ReportRange, ScreenProps } from '../types/navigation';
+import { listDates } from '../utils/dates';
 import { formatCompactDuration, formatDateRange, formatDuration, formatRatio, formatShare } from '../utils/formatting';
 
 function getFocusMetrics(summary: UsageSummary) {
@@ -30,9 +32,9 @@ function getFocusMetrics(summary: UsageSummary) {
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
     const [range, setRange] = useState<ReportRange>('week');
     const [isDistractingOnly, setDistractingOnly] = useState(false);
-    const { dates, report, loadStatus } = useRangeReport(range, isDistractingOnly);
+    const dates = listDates(useToday().date, RANGE_DAY_COUNTS[range]);
+    const { report, loadStatus } = useRangeReport(range, isDistractingOnly);
     const domains = report?.domains ?? [];
-    useHistoryPrefetch();
 
     function renderOverview() {
         if (!report) {

@@ -4,7 +4,7 @@ import { RowGroup } from '../components/RowGroup';
 import { ScrollContent } from '../components/ScrollContent';
 import { EditorFrame } from '../components/settings/EditorFrame';
 import { SEARCH_ENGINES } from '../constants/searchEngines';
-import { useSetting } from '../hooks/usePreferences';
+import { useIsPreferenceLoaded, useSetting } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import { listKeys } from '../utils/lists';
 
@@ -12,7 +12,10 @@ export function SearchEngineScreen() {
     const { settings } = useServices().preferences;
     const selectedEngine = useSetting('searchEngine');
     return (
-        <EditorFrame store={settings} title="Search engine" subtitle="For anything that isn’t an address">
+        <EditorFrame
+            isLoaded={useIsPreferenceLoaded('settings')}
+            title="Search engine"
+            subtitle="For anything that isn’t an address">
             <ScrollContent>
                 <RowGroup>
                     {listKeys(SEARCH_ENGINES).map(searchEngine => {

@@ -12,7 +12,7 @@ import { MinutesControl } from '../components/settings/MinutesControl';
 import { SOUND_LABELS } from '../constants/labels';
 import { MAX_REPEAT_MINUTES, MAX_SESSION_MINUTES } from '../constants/limits';
 import { REPEAT_MINUTE_PRESETS, SESSION_MINUTE_PRESETS } from '../constants/presets';
-import { useSessionLimit } from '../hooks/usePreferences';
+import { useIsPreferenceLoaded, usePreference } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import type { ReminderSound } from '../types/settings';
 import { formatMinutes } from '../utils/formatting';
@@ -27,7 +27,7 @@ function formatRepeatInterval(minutes: number): string {
 export function SessionLimitScreen() {
     const { device, preferences } = useServices();
     const { updateFields } = preferences.sessionLimit;
-    const sessionLimit = useSessionLimit();
+    const sessionLimit = usePreference('sessionLimit');
 
     function selectSound(sound: ReminderSound) {
         updateFields({ sound });
@@ -35,7 +35,10 @@ export function SessionLimitScreen() {
     }
 
     return (
-        <EditorFrame store={preferences.sessionLimit} title="Session limit" subtitle="When the reminder sounds">
+        <EditorFrame
+            isLoaded={useIsPreferenceLoaded('sessionLimit')}
+            title="Session limit"
+            subtitle="When the reminder sounds">
             <ScrollContent>
                 <Section title="Remind me after" isFirst>
                     <Card>

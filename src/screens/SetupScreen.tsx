@@ -16,7 +16,7 @@ import { NotificationsSwitch } from '../components/settings/NotificationsSwitch'
 import { SettingSwitch } from '../components/settings/SettingSwitch';
 import { POPULAR_SITES } from '../constants/popularSites';
 import { DAILY_MINUTE_PRESETS, DEFAULT_DAILY_MINUTES, SESSION_MINUTE_PRESETS } from '../constants/presets';
-import { useSessionLimit, useWorkHours } from '../hooks/usePreferences';
+import { usePreference } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import { layout } from '../theme/layout';
 import type { ScreenProps } from '../types/navigation';
@@ -29,10 +29,10 @@ function getMinuteOptions(presets: number[]) {
 
 export function SetupScreen({ navigation }: ScreenProps<'Setup'>) {
     const { setup } = useServices();
-    const workHours = useWorkHours();
+    const workHours = usePreference('workHours');
     const [domains, setDomains] = useState<string[]>([]);
     const [dailyMinutes, setDailyMinutes] = useState(DEFAULT_DAILY_MINUTES);
-    const [sessionMinutes, setSessionMinutes] = useState(useSessionLimit().minutes);
+    const [sessionMinutes, setSessionMinutes] = useState(usePreference('sessionLimit').minutes);
     return (
         <ScreenFrame title="Your limits" subtitle="You can change all of this later">
             <DecisionLayout

@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useStore } from 'zustand';
 import { TabCard } from '../components/browser/TabCard';
 import { HelpText } from '../components/HelpText';
 import { IconButton } from '../components/IconButton';
@@ -7,11 +6,12 @@ import { ScreenFrame } from '../components/ScreenFrame';
 import { ScreenList } from '../components/ScreenList';
 import { MAX_TAB_COUNT } from '../constants/limits';
 import { useServices } from '../hooks/useServices';
+import { useBrowserState } from '../hooks/useTabs';
 import type { ScreenProps } from '../types/navigation';
 
 export function TabsScreen({ navigation }: ScreenProps<'Tabs'>) {
-    const { store, openTab, selectTab } = useServices().tabs;
-    const { tabs, activeTabId } = useStore(store);
+    const { openTab, selectTab } = useServices().tabs;
+    const { tabs, activeTabId } = useBrowserState(state => state);
     const isAtMaximum = tabs.length >= MAX_TAB_COUNT;
 
     function showNewTab() {

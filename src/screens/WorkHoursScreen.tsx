@@ -7,17 +7,17 @@ import { EditorFrame } from '../components/settings/EditorFrame';
 import { WeekdayCard } from '../components/settings/WeekdayCard';
 import { WorkWindowCard } from '../components/settings/WorkWindowCard';
 import { SwitchRow } from '../components/SwitchRow';
-import { useWorkHours } from '../hooks/usePreferences';
+import { useIsPreferenceLoaded, usePreference } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
-import { getWindowMinutes } from '../tracking/workHours';
+import { getWindowMinutes } from '../tracking/calendar';
 import { formatCount, formatMinutes } from '../utils/formatting';
 
 export function WorkHoursScreen() {
     const { preferences } = useServices();
-    const workHours = useWorkHours();
+    const workHours = usePreference('workHours');
     const summary = `${formatMinutes(getWindowMinutes(workHours))} a day · ${formatCount(workHours.weekdays.length, 'day')} a week`;
     return (
-        <EditorFrame store={preferences.workHours} title="Work hours" subtitle="When focus is measured">
+        <EditorFrame isLoaded={useIsPreferenceLoaded('workHours')} title="Work hours" subtitle="When focus is measured">
             <ScrollContent>
                 <RowGroup>
                     <SwitchRow

@@ -6,27 +6,27 @@ import { createBrowserControls } from './browser/browserControls';
 import { createExternalLinks } from './browser/externalLinks';
 import { createIncomingLinks } from './browser/incomingLinks';
 import { createPageEvents } from './browser/pageEvents';
-import { createPageLoader } from './browser/pageLoader';
-import { startPageSync } from './browser/pageSync';
-import { createPlayback } from './browser/playback';
+import { createPageHandles } from './browser/pageHandles';
+import { createPlaybackControls } from './browser/playbackControls';
 import { createRestrictionControls } from './browser/restrictionControls';
-import { loadTabs } from './browser/tabPersistence';
-import { createTabs } from './browser/tabs';
+import { createTabControls } from './browser/tabs';
 import { createVisitedPages } from './browser/visitedPages';
 import { createDataClearing } from './dataClearing';
 import { createDistractingDomainService } from './distractingDomains';
 import { createDomainLimitService } from './domainLimits';
-import { createHistory } from './history';
+import { createPageConfigEffect } from './effects/pageConfig';
+import { createBackgroundPlayEffect, createPlaybackTimeoutEffect } from './effects/playback';
+import { createReminderEffect } from './effects/reminder';
 import { createNotificationService } from './notifications';
-import { createPreferences } from './preferences';
-import { startReclassification } from './reclassification';
-import { createReminders } from './reminders';
-import { startRetention } from './retention';
-import { startScheduledChanges } from './scheduledChanges';
+import { createPreferencePersistence } from './persistence/preferences';
+import { createTabPersistence } from './persistence/tabs';
+import { createUsagePersistence } from './persistence/usage';
+import { createPreferenceControls } from './preferences';
+import { createReports } from './reports';
+import { createRetention } from './retention';
+import { createRuntime } from './runtime';
 import { createSetup } from './setup';
 import { createSnackbarService } from './snackbar';
-import { createTracker } from './tracker';
-import { createUsage } from './usage';
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -36,96 +36,101 @@ export function createServices(device: Device) {
     const launchStore = createStore(() => ({ isLoaded: false }));
     const storage = createStorage(device.store, clock);
     const snackbar = createSnackbarService(clock);
-    const preferences = createPreferences(storage);
-    const usage = createUsage(storage);
-    const history = createHistory(storage, preferences);
-    const tabs = createTabs(device, snackbar);
+    const pages = createPageHandles();
     const bookmarks = createBookmarks(storage, snackbar);
     const visitedPages = createVisitedPages(storage);
     const externalLinks = createExternalLinks(device.links, snackbar);
-    const notifications = createNotificationService(device.notifications, preferences);
-    const reminders = createReminders({ device, preferences, tabs, notifications });
-    const tracker = createTracker({ clock, preferences, usage, tabs, reminders });
-    const domainLimits = createDomainLimitService({ clock, preferences, tracker, snackbar });
+    const notifications = createNotificationService(device.notifications);
+    const retention = createRetention(storage);
+    const preferencePersistence = createPreferencePersistence(storage);
+    const tabPersistence = createTabPersistence(storage);
+    const usagePersistence = createUsagePersistence(storage);
+
+    const runtime = createRuntime(device, [
+        createPageConfigEffect(pages),
+        createPlaybackTimeoutEffect(pages),
+        createBackgroundPlayEffect(device),
+        createReminderEffect(device.alerts, notifications, pages),
+        visitedPages.recordVisit,
+        preferencePersistence.writeChanges,
+        tabPersistence.writeChanges,
+        usagePersistence.writeChanges,
+        usagePersistence.loadNewDays,
+        retention.deleteOnDateChange,
+    ]);
+    const { getState, dispatch } = runtime;
+
+    const preferences = createPreferenceControls(runtime);
+    const tabs = createTabControls(runtime, snackbar);
+    const reports = createReports(runtime, storage);
+    const playback = createPlaybackControls(runtime, pages);
+    const restrictions = createRestrictionControls(runtime, storage);
+    const domainLimits = createDomainLimitService({ clock, preferences, runtime, snackbar });
     const distractingDomains = createDistractingDomainService({ clock, preferences, snackbar });
-    const pageLoader = createPageLoader(tabs, tracker);
-    const restrictions = createRestrictionControls({ storage, tabs, tracker, pageLoader });
-    startScheduledChanges(preferences, tracker);
-    startReclassification(preferences, usage, tracker);
-    startPageSync({ preferences, tabs, tracker, pageLoader });
-    const playback = createPlayback({ device, preferences, tabs, tracker });
 
     const firstScreenData = Promise.all([
-        ...Object.values(preferences).map(store => store.loadValue()),
-        loadTabs(storage, tabs),
+        preferencePersistence.loadPreferences(dispatch),
+        tabPersistence.loadTabs(dispatch),
         bookmarks.store.loadValue(),
-        usage.loadCheckpoint(),
-        usage.loadTotals(tracker.getToday()),
+        usagePersistence.loadQuotaUsage(getState().calendar.date, dispatch),
     ]);
-    const incomingLinks = createIncomingLinks(device.links, pageLoader, firstScreenData);
+
+    async function refreshNotificationPermission() {
+        if (getState().preferences.settings.notificationsOn) {
+            await notifications.refreshPermission();
+        }
+    }
 
     async function loadServices() {
         await firstScreenData;
-        const { day } = tracker.updateTracker();
         launchStore.setState({ isLoaded: true });
         await Promise.all([
-            usage.loadDay(day.date),
+            usagePersistence.loadDay(getState().calendar.date, dispatch),
             visitedPages.store.loadValue(),
             restrictions.dismissals.loadValue(),
-            notifications.refreshPermission(),
-            startRetention(storage, tracker),
+            retention.store.loadValue(),
+            refreshNotificationPermission(),
         ]);
+        await retention.deleteExpiredUsage(getState().calendar.date);
     }
 
     function handleLifecycleChange(lifecycleState: LifecycleState) {
-        tabs.store.setState({ lifecycleState });
-        playback.syncPlaybackTimeout();
+        const timeZone = lifecycleState === 'active' ? clock.getTimeZone() : getState().calendar.timeZone;
+        dispatch({ type: 'lifecycleChanged', lifecycleState, timeZone });
         if (lifecycleState === 'background') {
-            usage.mergeCheckpoint();
-            usage.saveUnsavedTime();
             void storage.flushPendingWrites();
         } else if (lifecycleState === 'active') {
-            void notifications.refreshPermission();
+            void refreshNotificationPermission();
         }
     }
 
     device.lifecycle.subscribe(handleLifecycleChange);
+    device.notifications.subscribeToMediaActions(playback.handleMediaAction);
 
     return {
         device,
         launchStore,
         /** Resolves once every launch read has been attempted, which is after the first screen can be shown. */
         loadPromise: loadServices(),
+        runtime,
         storage,
         snackbar,
         preferences,
-        usage,
-        history,
-        tracker,
+        reports,
         tabs,
+        pages,
         bookmarks,
         visitedPages,
         externalLinks,
-        incomingLinks,
         notifications,
         restrictions,
         playback,
         domainLimits,
         distractingDomains,
-        browser: createBrowserControls({ network, preferences, tabs, pageLoader }),
-        pageEvents: createPageEvents({ device, tabs, tracker, pageLoader, externalLinks, visitedPages, playback }),
+        incomingLinks: createIncomingLinks(device.links, runtime, firstScreenData),
+        browser: createBrowserControls({ network, runtime, tabs, pages }),
+        pageEvents: createPageEvents(runtime, network, externalLinks),
         setup: createSetup({ preferences, domainLimits, distractingDomains }),
-        dataClearing: createDataClearing({
-            device,
-            storage,
-            preferences,
-            usage,
-            history,
-            tracker,
-            tabs,
-            visitedPages,
-            restrictions,
-            snackbar,
-        }),
+        dataClearing: createDataClearing({ device, storage, runtime, reports, visitedPages, restrictions, snackbar }),
     };
 }

@@ -1,44 +1,40 @@
 import type { Storage } from '../storage/createStorage';
-import { isBrowsingKey } from '../storage/keys';
-import { interstitialDismissalsEntry } from '../storage/usageEntries';
+import { isBrowsingKey, isUsageKey } from '../storage/keys';
+import { checkpointEntry, interstitialDismissalsEntry } from '../storage/usageEntries';
 import type { Device } from '../types/device';
 import type { RestrictionControls } from './browser/restrictionControls';
-import type { Tabs } from './browser/tabs';
 import type { VisitedPages } from './browser/visitedPages';
-import type { History } from './history';
-import type { Preferences } from './preferences';
+import type { Reports } from './reports';
+import type { Runtime } from './runtime';
 import type { SnackbarService } from './snackbar';
-import type { Tracker } from './tracker';
-import type { Usage } from './usage';
 
 interface Dependencies {
     device: Device;
     storage: Storage;
-    preferences: Preferences;
-    usage: Usage;
-    history: History;
-    tracker: Tracker;
-    tabs: Tabs;
+    runtime: Runtime;
+    reports: Reports;
     visitedPages: VisitedPages;
     restrictions: RestrictionControls;
     snackbar: SnackbarService;
 }
 
 export function createDataClearing(dependencies: Dependencies) {
-    const { device, storage, preferences, usage, history, tracker, tabs, visitedPages, snackbar } = dependencies;
+    const { device, storage, runtime, reports, visitedPages, snackbar } = dependencies;
     const { dismissals } = dependencies.restrictions;
 
     /** Strict mode retains today's usage, since clearing it would reset the quotas. */
     async function clearUsageHistory() {
-        const today = tracker.updateTracker().day.date;
-        const { isStrictModeEnabled } = preferences.settings.getValue();
+        const { calendar, preferences, unreadPreferences, usage } = runtime.getState();
+        const { isStrictModeEnabled } = preferences.settings;
+        const isRetainedKey = (key: string) =>
+            isStrictModeEnabled && (key === checkpointEntry.key || key.endsWith(calendar.date));
         try {
-            if (!preferences.settings.getState().isLoaded) {
-                throw new Error('isStrictModeEnabled is unknown until settings have been read');
+            if (unreadPreferences.includes('settings') || (isStrictModeEnabled && !usage.isCheckpointLoaded)) {
+                throw new Error('settings, and in strict mode the checkpoint, must be read before usage is cleared');
             }
-            await usage.clearUsage(isStrictModeEnabled ? today : null);
-            history.totals.clearRows();
-            history.segments.clearRows();
+            await storage.deleteKeys(key => isUsageKey(key) && !isRetainedKey(key));
+            reports.clearCache();
+            runtime.dispatch({ type: 'usageCleared', retainedDate: isStrictModeEnabled ? calendar.date : null });
             dismissals.setValue(isStrictModeEnabled ? dismissals.getValue() : interstitialDismissalsEntry.defaultValue);
             snackbar.showMessage(isStrictModeEnabled ? 'History cleared. Today is kept.' : 'Usage history cleared');
         } catch {
@@ -50,7 +46,7 @@ export function createDataClearing(dependencies: Dependencies) {
         try {
             await storage.deleteKeys(isBrowsingKey);
             // Pages close first, so that none writes a cookie after the engine has been cleared.
-            tabs.closeAllTabs();
+            runtime.dispatch({ type: 'allTabsClosed' });
             visitedPages.store.setValue([]);
             await storage.flushPendingWrites();
             await device.clearBrowsingData();

@@ -1,12 +1,12 @@
 import { MAX_LIST_LENGTH } from '../constants/limits';
 import type { Clock } from '../types/device';
 import { parseDomainInput, type DomainInputError } from '../utils/domain';
-import type { Preferences } from './preferences';
+import type { PreferenceControls } from './preferences';
 import type { SnackbarService } from './snackbar';
 
 interface Dependencies {
     clock: Clock;
-    preferences: Preferences;
+    preferences: PreferenceControls;
     snackbar: SnackbarService;
 }
 
@@ -20,7 +20,7 @@ export function createDistractingDomainService({ clock, preferences, snackbar }:
         if (error) {
             return error;
         }
-        if (!preferences.distractingDomains.getState().isLoaded) {
+        if (!preferences.distractingDomains.isLoaded()) {
             return { message: 'Couldn’t read your distracting sites, so nothing was saved' };
         }
         if (getRows().some(row => row.domain === domain)) {

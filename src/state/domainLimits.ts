@@ -5,26 +5,26 @@ import type { DomainLimit } from '../types/settings';
 import { parseDomainInput, type DomainInputError, type DomainInputResult } from '../utils/domain';
 import { createId } from '../utils/ids';
 import { insertItem } from '../utils/lists';
-import type { Preferences } from './preferences';
+import type { PreferenceControls } from './preferences';
+import type { Runtime } from './runtime';
 import type { SnackbarService } from './snackbar';
-import type { Tracker } from './tracker';
 
 interface Dependencies {
     clock: Clock;
-    preferences: Preferences;
-    tracker: Tracker;
+    preferences: PreferenceControls;
+    runtime: Runtime;
     snackbar: SnackbarService;
 }
 
 export type DomainLimitService = ReturnType<typeof createDomainLimitService>;
 
-export function createDomainLimitService({ clock, preferences, tracker, snackbar }: Dependencies) {
+export function createDomainLimitService({ clock, preferences, runtime, snackbar }: Dependencies) {
     const { getValue: getLimits, setValue: setLimits } = preferences.domainLimits;
 
     /** Whether strict mode guards `limit`. Settings that cannot be read might have it on. */
     function isLimitLocked(limit: DomainLimit): boolean {
-        const { value: settings, isLoaded } = preferences.settings.getState();
-        return limit.enabled && (settings.isStrictModeEnabled || !isLoaded);
+        const { getValue, isLoaded } = preferences.settings;
+        return limit.enabled && (getValue().isStrictModeEnabled || !isLoaded());
     }
 
     function replaceLimit(newLimit: DomainLimit) {
@@ -33,7 +33,7 @@ export function createDomainLimitService({ clock, preferences, tracker, snackbar
 
     /** Validates `domainInput` as the domain of a new limit, or of the existing limit `limitId`. */
     function validateDomain(domainInput: string, limitId?: string): DomainInputResult {
-        if (!preferences.domainLimits.getState().isLoaded) {
+        if (!preferences.domainLimits.isLoaded()) {
             return { error: { message: 'Couldn’t read your limits, so nothing was saved' } };
         }
         const result = parseDomainInput(domainInput);
@@ -61,7 +61,7 @@ export function createDomainLimitService({ clock, preferences, tracker, snackbar
 
     /** In strict mode the domain of an enabled limit cannot change, so `domainInput` is ignored. */
     function updateLimit(limit: DomainLimit, domainInput: string, edit: LimitEdit): DomainInputError | undefined {
-        const today = tracker.updateTracker().day.date;
+        const today = runtime.getState().calendar.date;
         if (isLimitLocked(limit)) {
             replaceLimit(editLimitInStrictMode(limit, edit, today));
             return undefined;
@@ -74,7 +74,7 @@ export function createDomainLimitService({ clock, preferences, tracker, snackbar
     }
 
     function deleteLimit(limit: DomainLimit) {
-        const today = tracker.updateTracker().day.date;
+        const today = runtime.getState().calendar.date;
         if (isLimitLocked(limit)) {
             replaceLimit({ ...limit, pendingChange: { kind: 'delete', requestDate: today } });
             return;
@@ -97,7 +97,7 @@ export function createDomainLimitService({ clock, preferences, tracker, snackbar
         preferences.settings.updateFields(
             isEnabled
                 ? { isStrictModeEnabled: true, strictModeExitRequestDate: null }
-                : { strictModeExitRequestDate: tracker.updateTracker().day.date },
+                : { strictModeExitRequestDate: runtime.getState().calendar.date },
         );
     }
 

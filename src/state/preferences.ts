@@ -1,22 +1,30 @@
-import type { Storage } from '../storage/createStorage';
-import {
-    distractingDomainsEntry,
-    domainLimitsEntry,
-    sessionLimitEntry,
-    settingsEntry,
-    workHoursEntry,
-} from '../storage/settingsEntries';
-import { createPersistedStore } from './persistedStore';
+import type { PreferenceName, Preferences } from '../types/settings';
+import type { Runtime } from './runtime';
 
-export type Preferences = ReturnType<typeof createPreferences>;
+export type PreferenceControls = ReturnType<typeof createPreferenceControls>;
 
-/** Everything that the user sets under Settings. Each change is written at once. */
-export function createPreferences(storage: Storage) {
+/** Reads and edits what the user sets under Settings. Each change is written at once. */
+export function createPreferenceControls({ getState, dispatch }: Runtime) {
+    function createControl<Name extends PreferenceName>(name: Name) {
+        const getValue = () => getState().preferences[name];
+        const isLoaded = () => !getState().unreadPreferences.includes(name);
+
+        /** Ignored until the stored value has been read. */
+        function setValue(value: Preferences[Name]) {
+            if (isLoaded()) {
+                dispatch({ type: 'preferencesEdited', preferences: { [name]: value } });
+            }
+        }
+
+        const updateFields = (fields: Partial<Preferences[Name]>) => setValue({ ...getValue(), ...fields });
+        return { getValue, isLoaded, setValue, updateFields };
+    }
+
     return {
-        settings: createPersistedStore(storage, settingsEntry),
-        sessionLimit: createPersistedStore(storage, sessionLimitEntry),
-        workHours: createPersistedStore(storage, workHoursEntry),
-        domainLimits: createPersistedStore(storage, domainLimitsEntry),
-        distractingDomains: createPersistedStore(storage, distractingDomainsEntry),
+        settings: createControl('settings'),
+        sessionLimit: createControl('sessionLimit'),
+        workHours: createControl('workHours'),
+        domainLimits: createControl('domainLimits'),
+        distractingDomains: createControl('distractingDomains'),
     };
 }

@@ -2,24 +2,26 @@ import type { Storage } from '../storage/createStorage';
 import { isExpiredKey } from '../storage/keys';
 import { retentionEntry } from '../storage/usageEntries';
 import { isClockTrusted, recordRunDate } from '../tracking/retention';
+import type { StateChange } from '../tracking/runtimeState';
 import { createPersistedStore } from './persistedStore';
-import type { Tracker } from './tracker';
 
-/** Deletes expired usage now and on each date change. */
-export async function startRetention(storage: Storage, tracker: Tracker) {
-    const retention = createPersistedStore(storage, retentionEntry);
+export function createRetention(storage: Storage) {
+    const store = createPersistedStore(storage, retentionEntry);
 
-    async function deleteExpiredUsage() {
-        const today = tracker.getToday();
-        retention.setValue(recordRunDate(retention.getValue(), today));
-        const { value, isLoaded } = retention.getState();
+    async function deleteExpiredUsage(today: string) {
+        store.setValue(recordRunDate(store.getValue(), today));
+        const { value, isLoaded } = store.getState();
         if (isLoaded && isClockTrusted(value)) {
             // Reports never read expired keys, so a failed deletion can wait for the next run.
             await Promise.allSettled([storage.deleteKeys(key => isExpiredKey(key, today))]);
         }
     }
 
-    await retention.loadValue();
-    tracker.subscribeToDateChange(deleteExpiredUsage);
-    await deleteExpiredUsage();
+    function deleteOnDateChange({ previous, state }: StateChange) {
+        if (state.calendar.date !== previous.calendar.date) {
+            void deleteExpiredUsage(state.calendar.date);
+        }
+    }
+
+    return { store, deleteExpiredUsage, deleteOnDateChange };
 }

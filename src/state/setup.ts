@@ -1,9 +1,9 @@
 import type { DistractingDomainService } from './distractingDomains';
 import type { DomainLimitService } from './domainLimits';
-import type { Preferences } from './preferences';
+import type { PreferenceControls } from './preferences';
 
 interface Dependencies {
-    preferences: Preferences;
+    preferences: PreferenceControls;
     domainLimits: DomainLimitService;
     distractingDomains: DistractingDomainService;
 }

@@ -1,11 +1,7 @@
 import { z } from 'zod';
-import type { Bookmark, Tab, VisitedPage } from '../types/browser';
+import type { Bookmark, StoredTab, VisitedPage } from '../types/browser';
 import { getHost } from '../utils/url';
 import { createListEntry } from './entry';
-
-export interface StoredTab extends Tab {
-    isActive: boolean;
-}
 
 export const tabsEntry = createListEntry<StoredTab>(
     'tabs',

@@ -14,12 +14,10 @@ export interface StorageEntry<Value> {
     encodeValue(value: Value): unknown;
 }
 
-/** An object in which each malformed field falls back to its default. */
-export function createObjectEntry<Value extends object>(
-    key: string,
-    schema: ZodType<Value>,
-    defaultValue: Value,
-): StorageEntry<Value> {
+/** An object in which each malformed field falls back to its default in `schema`. */
+export function createObjectEntry<Value extends object>(key: string, schema: ZodType<Value>): StorageEntry<Value> {
+    const defaultValue = schema.parse({});
+
     function decodeValue(json: unknown): DecodeResult<Value> {
         const result = schema.safeParse(json);
         if (result.success) {
@@ -27,7 +25,7 @@ export function createObjectEntry<Value extends object>(
         }
         const malformedFields = result.error.issues.map(issue => issue.path[0]);
         const validFields = Object.entries(json ?? {}).filter(([field]) => !malformedFields.includes(field));
-        const repaired = schema.safeParse({ ...defaultValue, ...Object.fromEntries(validFields) });
+        const repaired = schema.safeParse(Object.fromEntries(validFields));
         return { value: repaired.data ?? defaultValue, isIntact: false };
     }
 

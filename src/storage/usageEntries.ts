@@ -92,12 +92,10 @@ export function createTotalsEntry(date: string): StorageEntry<DailyDomainTotal[]
 
 export const retentionEntry = createObjectEntry<RetentionState>(
     'retention',
-    z.object({ lastRunDate: z.iso.date().nullable(), datesSinceJump: z.array(z.iso.date()) }),
-    { lastRunDate: null, datesSinceJump: [] },
+    z.object({ lastRunDate: z.iso.date().nullable().default(null), datesSinceJump: z.array(z.iso.date()).default([]) }),
 );
 
 export const interstitialDismissalsEntry = createObjectEntry<InterstitialDismissals>(
     'interstitialDismissals',
-    z.object({ date: z.iso.date().nullable(), count: z.int().nonnegative() }),
-    { date: null, count: 0 },
+    z.object({ date: z.iso.date().nullable().default(null), count: z.int().nonnegative().default(0) }),
 );

@@ -1,4 +1,4 @@
-import type { DomainLimit } from '../types/settings';
+import type { DomainLimit, Preferences } from '../types/settings';
 import { getAllowedMinutes } from './quota';
 
 export interface LimitEdit {
@@ -44,4 +44,19 @@ export function applyDueChanges(limit: DomainLimit, date: string): DomainLimit |
             : editLimit(limit, { ...pendingChange, isTodayOnly: false }, date);
     }
     return override && override.date !== date ? { ...limit, override: null } : limit;
+}
+
+/** Reverts "Today only" raises and applies the changes that strict mode deferred. */
+export function applyScheduledChanges(preferences: Preferences, date: string): Preferences {
+    const { domainLimits, settings } = preferences;
+    const isLimitDue = domainLimits.some(limit => applyDueChanges(limit, date) !== limit);
+    const isExitDue = (settings.strictModeExitRequestDate ?? date) !== date;
+    if (!isLimitDue && !isExitDue) {
+        return preferences;
+    }
+    return {
+        ...preferences,
+        domainLimits: isLimitDue ? domainLimits.flatMap(limit => applyDueChanges(limit, date) ?? []) : domainLimits,
+        settings: isExitDue ? { ...settings, isStrictModeEnabled: false, strictModeExitRequestDate: null } : settings,
+    };
 }

@@ -1,12 +1,12 @@
 import type { TimeInterval, UsageCategory, UsageInterval } from '../types/usage';
 import { isInInterval } from '../utils/dates';
 import { findCoveringDomain } from '../utils/domain';
-import type { DaySchedule } from './workHours';
+import type { Calendar } from './calendar';
 
 type IntervalPart = Pick<UsageInterval, 'start' | 'end' | 'date' | 'inWorkHours'>;
 
 /** Splits `interval` at each midnight and work-hour edge. A negative interval has no parts. */
-export function splitInterval(interval: TimeInterval, getSchedule: (time: number) => DaySchedule): IntervalPart[] {
+export function splitInterval(interval: TimeInterval, getSchedule: (time: number) => Calendar): IntervalPart[] {
     const parts: IntervalPart[] = [];
     let start = interval.start;
     while (start < interval.end) {

@@ -23,8 +23,13 @@ export function addActiveTime(session: SessionState, durationMs: number): Sessio
     return { ...session, activeSec: (getActiveMs(session) + durationMs) / SECOND_MS };
 }
 
-export function addOpenedHost(session: SessionState, host: string): SessionState {
+function addOpenedHost(session: SessionState, host: string): SessionState {
     return session.openedHosts.includes(host) ? session : { ...session, openedHosts: [...session.openedHosts, host] };
+}
+
+/** Exempts `host` from the interstitial for this session, whose timeout restarts at `now`. */
+export function confirmHost(session: SessionState, host: string, now: number): SessionState {
+    return { ...addOpenedHost(session, host), pausedAt: now };
 }
 
 /** Ends `session` in hindsight, keeping the `activeMs` since `startedAt` as the start of a new one. */

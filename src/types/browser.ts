@@ -11,6 +11,10 @@ export interface Tab {
     lastActiveAt: string;
 }
 
+export interface StoredTab extends Tab {
+    isActive: boolean;
+}
+
 /** A stored tab plus the state that lasts only while the app runs. */
 export interface OpenTab extends Tab {
     /** What the page view was last asked to load; null while it is unmounted. */
@@ -46,8 +50,12 @@ export interface BrowserState {
     /** Never empty. */
     tabs: OpenTab[];
     activeTabId: string;
+    /** Since launch; part of each new tab's id. */
+    createdTabCount: number;
     /** The tab that was audible most recently: the only one that may play off screen. */
     playbackTabId: string | null;
+    /** The epoch time since which the tab of `playbackTabId` has been silent. */
+    silenceStartedAt: number | null;
     /** Whether the Browser screen is on top of the navigation stack. */
     isBrowserFocused: boolean;
     lifecycleState: LifecycleState;

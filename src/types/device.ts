@@ -1,5 +1,4 @@
 import type { ComponentType } from 'react';
-import type { StoreApi } from 'zustand/vanilla';
 import type { PageViewProps } from './page';
 import type { ReminderSound, ThemeMode } from './settings';
 
@@ -15,14 +14,9 @@ export interface Store {
     getAllKeys(): Promise<string[]>;
 }
 
-export type Banner = { kind: 'reminder'; sessionMinutes: number } | { kind: 'quotaWarning'; domain: string };
-
 export interface Alerts {
     playSound(sound: ReminderSound): void;
     vibrateDevice(): void;
-    showBanner(banner: Banner): void;
-    hideBanner(): void;
-    bannerStore: StoreApi<{ banner: Banner | null }>;
 }
 
 export interface Haptics {

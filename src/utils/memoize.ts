@@ -14,3 +14,14 @@ export function memoizeByKey<Value>(computeValue: (key: string) => Value, maxSiz
         return value;
     };
 }
+
+/** Caches the result of the last call, for as long as each argument keeps its identity. */
+export function memoizeLastCall<Arguments extends unknown[], Value>(computeValue: (...args: Arguments) => Value) {
+    let lastCall: { args: Arguments; value: Value } | undefined;
+    return (...args: Arguments): Value => {
+        if (!lastCall?.args.every((argument, index) => argument === args[index])) {
+            lastCall = { args, value: computeValue(...args) };
+        }
+        return lastCall.value;
+    };
+}

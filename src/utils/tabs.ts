@@ -1,4 +1,9 @@
 import type { BrowserState, OpenTab } from '../types/browser';
+import { getHost } from './url';
+
+export function findTab({ tabs }: BrowserState, tabId: string | null): OpenTab | undefined {
+    return tabs.find(tab => tab.id === tabId);
+}
 
 export function getActiveTab({ tabs, activeTabId }: BrowserState): OpenTab {
     const activeTab = tabs.find(tab => tab.id === activeTabId);
@@ -25,4 +30,8 @@ export function hasLoadedPage(tab: OpenTab): boolean {
 /** From the start page, Forward reopens the page that Back left. */
 export function canTabGoForward(tab: OpenTab): boolean {
     return isStartPage(tab) ? tab.previousUrls.length > 0 : tab.canGoForward && !tab.error;
+}
+
+export function listAudibleHosts({ tabs }: BrowserState): string[] {
+    return tabs.flatMap(tab => (tab.isAudible && getHost(tab.url)) || []);
 }

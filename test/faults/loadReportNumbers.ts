@@ -16,13 +16,11 @@ function listNumbers(value) {
 }
 
 /** Every duration, count and share that the reports derive from the two dates of the fixture. */
-export async function loadReportNumbers({ device, history, tracker, usage }) {
-    await Promise.all([history.totals.loadDays(YESTERDAY, 1), history.segments.loadDays(YESTERDAY, 1)]);
-    const earlierTotals = history.totals.store.getState().rowsByDate[YESTERDAY];
-    const earlierSegments = history.segments.store.getState().rowsByDate[YESTERDAY];
-    const { totals, segments } = usage.getDay(TODAY);
-    const { day, rules } = tracker.store.getState();
-    const grouping = history.groupingStore.getState();
+export async function loadReportNumbers({ device, reports, runtime }) {
+    const [earlierTotals, totals] = await reports.totals.loadDays([YESTERDAY, TODAY]);
+    const [earlierSegments, segments] = await reports.segments.loadDays([YESTERDAY, TODAY]);
+    const { calendar: day, policy } = runtime.getState();
+    const grouping = reports.getGrouping();
     const days = [earlierTotals, totals];
     const { summary, domains, series } = getRangeReport({ days, previousDays: [], grouping });
 
@@ -37,6 +35,6 @@ export async function loadReportNumbers({ device, history, tracker, usage }) {
         getHourlySeconds(segments, HOURS),
         getUsualSeconds([earlierSegments], day, device.clock.getTime()),
         countOpens(segments, 'example.com'),
-        rules.quotas,
+        policy.quotas,
     ]);
 }

@@ -16,21 +16,35 @@ export function limitTimeoutCount(clock) {
     };
 }
 
-function monitorCharges(services, monitor) {
-    const { recordInterval } = services.usage;
-    services.usage.recordInterval = interval => {
-        const durationMs = interval.end - interval.start;
-        const remainingMs = Math.max(0, getRemainingMs(services, interval.domain, interval.date));
-        monitor.countedMs += durationMs;
-        monitor.backgroundMs += interval.background ? durationMs : 0;
-        monitor.overQuotaMs += Math.max(0, durationMs - remainingMs);
-        recordInterval(interval);
-    };
+/** The time that one event added to the segments of `date`, which only its last ones can hold. */
+function listCharges(previous, state, date) {
+    const earlierSegments = previous.usage.days[date]?.segments ?? [];
+    const getDurationMs = segment => (segment ? segment.end - segment.start : 0);
+    return state.usage.days[date].segments
+        .map((segment, index) => ({
+            ...segment,
+            durationMs: getDurationMs(segment) - getDurationMs(earlierSegments[index]),
+        }))
+        .filter(charge => charge.durationMs > 0);
 }
 
-function monitorSessionLimitCrossings({ tracker, preferences }, monitor) {
+function monitorCharges({ runtime }, monitor) {
+    runtime.store.subscribe((state, previous) => {
+        const isLoad =
+            state.usage.loadedDates !== previous.usage.loadedDates ||
+            state.usage.isCheckpointLoaded !== previous.usage.isCheckpointLoaded;
+        const charges = isLoad ? [] : Object.keys(state.usage.days).flatMap(date => listCharges(previous, state, date));
+        for (const { domain, date, background, durationMs } of charges) {
+            monitor.countedMs += durationMs;
+            monitor.backgroundMs += background ? durationMs : 0;
+            monitor.overQuotaMs += Math.max(0, durationMs - Math.max(0, getRemainingMs(previous, domain, date)));
+        }
+    });
+}
+
+function monitorSessionLimitCrossings({ runtime, preferences }, monitor) {
     let wasExceeded = false;
-    tracker.store.subscribe(({ session }) => {
+    runtime.store.subscribe(({ session }) => {
         const isExceeded = session.activeSec >= preferences.sessionLimit.getValue().minutes * 60;
         monitor.crossingCount += isExceeded && !wasExceeded ? 1 : 0;
         wasExceeded = isExceeded;
@@ -56,7 +70,7 @@ export async function launchMonitoredApp(values, options) {
 
 /** The hosts of the page that the Browser screen displays and of every page that may play media. */
 function listAccessibleHosts(app) {
-    const { tabs, activeTabId } = app.services.tabs.store.getState();
+    const { tabs, activeTabId } = app.services.runtime.getState().browser;
     const isDisplayed = tab => tab.id === activeTabId && !tab.error && !app.getRestriction();
     return tabs
         .filter(tab => tab.isCommitted && (!tab.pageConfig.isMediaSuspended || isDisplayed(tab)))
@@ -65,7 +79,7 @@ function listAccessibleHosts(app) {
 
 /** Everything that the invariants need to know about `app` now. */
 export function observeApp(app) {
-    const { date } = app.services.tracker.store.getState().day;
+    const { date } = app.services.runtime.getState().calendar;
     const storedUsage = readStoredUsage(app.store.entries);
     const savedMs = sumNumbers(Object.values(storedUsage)) - sumNumbers(Object.values(app.launchUsage));
     return {
@@ -76,7 +90,7 @@ export function observeApp(app) {
         unsavedMs: app.monitor.countedMs - savedMs,
         keysWrittenUnread: [...app.store.calls.keysWrittenUnread],
         accessibleExhaustedHosts: listAccessibleHosts(app).filter(
-            host => getRemainingMs(app.services, host, date) <= 0,
+            host => getRemainingMs(app.getState(), host, date) <= 0,
         ),
         soundCount: app.device.alerts.calls.sounds.length,
         lifecycleState: app.device.lifecycle.getState(),

@@ -39,6 +39,8 @@ async function runScenario({ time, settings, failingReads, firstHost, actions })
             await SCENARIO_ACTIONS[action.type](app, action);
         }
         app.completeLoad();
+        // Leaves no elapsed time for a load event to count, where the monitor could not tell it from loaded usage.
+        app.services.runtime.dispatch({ type: 'tick' });
         await flushPromises();
         const after = observeApp(app);
         steps.push({ action, before, after });

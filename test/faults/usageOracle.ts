@@ -10,10 +10,10 @@ function isCoveredBy(host, limit) {
 
 /** The time left for `host` on `date` under the loaded limits and usage; Infinity without a limit. */
 export function getRemainingMs({ preferences, usage }, host, date) {
-    const limits = preferences.domainLimits.getValue().filter(limit => limit.enabled && isCoveredBy(host, limit));
+    const limits = preferences.domainLimits.filter(limit => limit.enabled && isCoveredBy(host, limit));
     const remainingTimes = limits.map(limit => {
         const { dailyMinutes } = limit.override?.date === date ? limit.override : limit;
-        const totals = usage.getDay(date).totals.filter(total => isCoveredBy(total.domain, limit));
+        const totals = (usage.days[date]?.totals ?? []).filter(total => isCoveredBy(total.domain, limit));
         return dailyMinutes * 60_000 - sumNumbers(totals.map(total => total.seconds * 1000 + total.remainderMs));
     });
     return Math.min(...remainingTimes);

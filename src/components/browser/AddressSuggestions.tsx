@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { SEARCH_ENGINES } from '../../constants/searchEngines';
 import { useDistractingDomains, useSetting } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
+import { useBrowserState } from '../../hooks/useTabs';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { getAddressSuggestions, type AddressSuggestion } from '../../utils/addressSuggestions';
@@ -33,7 +34,7 @@ const SOURCE_ICONS = {
 export function AddressSuggestions({ query, onSubmitQuery, onClose }: AddressSuggestionsProps) {
     const { browser, tabs, bookmarks, visitedPages } = useServices();
     const engineName = SEARCH_ENGINES[useSetting('searchEngine')].name;
-    const browserState = useStore(tabs.store);
+    const browserState = useBrowserState(state => state);
     const isAddress = parseTypedAddress(query) !== null;
     const suggestions = getAddressSuggestions(query, {
         otherTabs: browserState.tabs.filter(tab => tab.id !== browserState.activeTabId),

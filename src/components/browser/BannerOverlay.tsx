@@ -3,11 +3,12 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSetting } from '../../hooks/usePreferences';
+import { useRuntimeState } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
 import { FLOATING_SHADOW, SPACING } from '../../theme/tokens';
+import { getVisibleBanner } from '../../tracking/banners';
 import { getReminderText } from '../../utils/reminderText';
 import { ButtonPair } from '../ButtonPair';
 import { Card } from '../Card';
@@ -24,12 +25,13 @@ const MAX_WIDTH = 460;
 const TIMER_CLEARANCE = 88;
 
 function Reminder({ sessionMinutes, onOpenDashboard }: BannerOverlayProps & { sessionMinutes: number }) {
-    const { device, playback } = useServices();
+    const { runtime, playback } = useServices();
+    const dismissBanner = () => runtime.dispatch({ type: 'bannerDismissed' });
     const { title, body } = getReminderText(sessionMinutes);
     useAnnouncement(`${title}. ${body}`);
 
     function handleTakeBreak() {
-        device.alerts.hideBanner();
+        dismissBanner();
         playback.stopPlayback();
         onOpenDashboard();
     }
@@ -39,7 +41,7 @@ function Reminder({ sessionMinutes, onOpenDashboard }: BannerOverlayProps & { se
             <Row icon={BellRing} iconColor="danger" title={title} description={body} />
             <View style={styles.buttons}>
                 <ButtonPair
-                    secondary={{ label: 'Dismiss', isCompact: true, onPress: device.alerts.hideBanner }}
+                    secondary={{ label: 'Dismiss', isCompact: true, onPress: dismissBanner }}
                     primary={{ label: 'Take a break', isCompact: true, onPress: handleTakeBreak }}
                 />
             </View>
@@ -48,7 +50,7 @@ function Reminder({ sessionMinutes, onOpenDashboard }: BannerOverlayProps & { se
 }
 
 function QuotaWarning({ domain }: { domain: string }) {
-    const { alerts } = useServices().device;
+    const { runtime } = useServices();
     const title = `1 minute left on ${domain}`;
     useAnnouncement(title);
     return (
@@ -57,7 +59,12 @@ function QuotaWarning({ domain }: { domain: string }) {
             iconColor="warningText"
             title={title}
             description="Enough to finish what you’re doing.">
-            <IconButton icon={X} label="Dismiss" variant="subtle" onPress={alerts.hideBanner} />
+            <IconButton
+                icon={X}
+                label="Dismiss"
+                variant="subtle"
+                onPress={() => runtime.dispatch({ type: 'bannerDismissed' })}
+            />
         </RowWithActions>
     );
 }
@@ -65,7 +72,7 @@ function QuotaWarning({ domain }: { domain: string }) {
 /** The current banner, above whichever screen is open. */
 export function BannerOverlay({ onOpenDashboard }: BannerOverlayProps) {
     const insets = useSafeAreaInsets();
-    const { banner } = useStore(useServices().device.alerts.bannerStore);
+    const banner = useRuntimeState(getVisibleBanner);
     const isTimerAtTop = useSetting('timerCorner').startsWith('t');
     const top = insets.top + (isTimerAtTop ? TIMER_CLEARANCE : SPACING.sm);
     if (!banner) {

@@ -12,9 +12,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { MAX_TAB_COUNT } from '../../constants/limits';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDomainGrouping } from '../../hooks/useHistory';
+import { useDomainGrouping } from '../../hooks/useReports';
+import { useRuntimeState } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
-import { useActiveTab } from '../../hooks/useTabs';
+import { useActiveTab, useBrowserState } from '../../hooks/useTabs';
 import { layout } from '../../theme/layout';
 import { hasLoadedPage } from '../../utils/tabs';
 import { getHost } from '../../utils/url';
@@ -34,15 +35,15 @@ interface BrowserMenuProps {
 }
 
 export function BrowserMenu({ onClose, onFind }: BrowserMenuProps) {
-    const { browser, tabs, bookmarks, externalLinks, tracker } = useServices();
+    const { browser, tabs, bookmarks, externalLinks, runtime } = useServices();
     const navigation = useAppNavigation();
     const { getReportDomain } = useDomainGrouping();
     const { url, title, isDesktopSite } = useActiveTab(tab => tab);
     const host = getHost(url) ?? '';
     const hasPage = useActiveTab(hasLoadedPage);
-    const canOpenTab = useStore(tabs.store, state => state.tabs.length < MAX_TAB_COUNT);
+    const canOpenTab = useBrowserState(state => state.tabs.length < MAX_TAB_COUNT);
     const isBookmarked = useStore(bookmarks.store, state => state.value.some(bookmark => bookmark.url === url));
-    const isTimerHidden = useStore(tracker.store, state => state.session.isTimerHidden);
+    const isTimerHidden = useRuntimeState(state => state.session.isTimerHidden);
 
     function createClosingHandler(action: () => void) {
         return () => {
@@ -103,7 +104,9 @@ export function BrowserMenu({ onClose, onFind }: BrowserMenuProps) {
                                 icon={Timer}
                                 title="Show timer"
                                 trailing={null}
-                                onPress={createClosingHandler(() => tracker.setTimerHidden(false))}
+                                onPress={createClosingHandler(() =>
+                                    runtime.dispatch({ type: 'timerVisibilityChanged', isTimerHidden: false }),
+                                )}
                             />
                         )}
                     </RowGroup>

@@ -24,7 +24,7 @@ const ACCESSIBILITY_ACTIONS = [
 ];
 
 export function FloatingTimer({ host }: { host: string }) {
-    const { device, preferences, tracker, snackbar } = useServices();
+    const { device, preferences, runtime, snackbar } = useServices();
     const [isExpanded, setExpanded] = useState(false);
 
     function moveTimer(timerCorner: TimerCorner) {
@@ -34,8 +34,10 @@ export function FloatingTimer({ host }: { host: string }) {
 
     function hideTimer() {
         device.haptics.playImpact();
-        tracker.setTimerHidden(true);
-        snackbar.showMessage('Timer hidden for this session', () => tracker.setTimerHidden(false));
+        runtime.dispatch({ type: 'timerVisibilityChanged', isTimerHidden: true });
+        snackbar.showMessage('Timer hidden for this session', () =>
+            runtime.dispatch({ type: 'timerVisibilityChanged', isTimerHidden: false }),
+        );
     }
 
     function toggleExpanded() {

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import { useServices } from '../../hooks/useServices';
-import { useActiveTab } from '../../hooks/useTabs';
+import { useRuntimeState } from '../../hooks/useRuntime';
+import { useActiveTab, useBrowserState } from '../../hooks/useTabs';
 import { getDisplayUrl, hasLoadedPage } from '../../utils/tabs';
 import { getHost } from '../../utils/url';
 import { ErrorPage } from './ErrorPage';
@@ -12,12 +10,8 @@ import { TabPage } from './TabPage';
 
 /** Every mounted page, with the start page, an error page or the timer for the active tab. */
 export function PageArea({ isRestricted }: { isRestricted: boolean }) {
-    const { tabs, tracker } = useServices();
-    const tabIds = useStore(
-        tabs.store,
-        useShallow(state => state.tabs.map(tab => tab.id)),
-    );
-    const isTimerHidden = useStore(tracker.store, state => state.session.isTimerHidden);
+    const tabIds = useBrowserState(state => state.tabs.map(tab => tab.id));
+    const isTimerHidden = useRuntimeState(state => state.session.isTimerHidden);
     const { activeTabId, url, error, isLoaded } = useActiveTab(tab => ({
         activeTabId: tab.id,
         url: getDisplayUrl(tab),

@@ -2,8 +2,8 @@ import House from 'lucide-react-native/icons/house';
 import Volume from 'lucide-react-native/icons/volume-2';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { useColors } from '../../hooks/useColors';
+import { useRuntimeState } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
 import { findExhaustedLimit } from '../../tracking/quota';
 import type { OpenTab } from '../../types/browser';
@@ -22,13 +22,10 @@ interface TabCardProps {
 }
 
 export function TabCard({ tab, isActive, onSelect }: TabCardProps) {
-    const { tabs, tracker } = useServices();
+    const { tabs } = useServices();
     const colors = useColors();
     const host = getHost(getDisplayUrl(tab)) ?? undefined;
-    const isBlocked = useStore(
-        tracker.store,
-        ({ rules }) => findExhaustedLimit(rules.quotas, host ?? '') !== undefined,
-    );
+    const isBlocked = useRuntimeState(({ policy }) => findExhaustedLimit(policy.quotas, host ?? '') !== undefined);
     const title = (!tab.error && tab.title) || host || 'Start page';
     const states = [isActive && 'Current tab', tab.isAudible && 'Playing', isBlocked && 'Used up'];
     return (

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useColors } from '../../hooks/useColors';
-import { useServices } from '../../hooks/useServices';
+import { useBrowserState } from '../../hooks/useTabs';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -10,7 +9,7 @@ import { Touchable } from '../Touchable';
 export function TabCountButton() {
     const colors = useColors();
     const navigation = useAppNavigation();
-    const tabCount = useStore(useServices().tabs.store, state => state.tabs.length);
+    const tabCount = useBrowserState(state => state.tabs.length);
     return (
         <Touchable
             aria-label={`Tabs, ${tabCount} open`}

@@ -1,8 +1,7 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { useServices } from '../../hooks/useServices';
+import { useBrowserState } from '../../hooks/useTabs';
 import type { PageEvent, PageHandle } from '../../types/page';
 
 interface TabPageProps {
@@ -11,22 +10,19 @@ interface TabPageProps {
 }
 
 export const TabPage = memo(function TabPage({ tabId, isVisible }: TabPageProps) {
-    const { device, tabs, pageEvents } = useServices();
-    const page = useStore(
-        tabs.store,
-        useShallow(state => {
-            const tab = state.tabs.find(({ id }) => id === tabId);
-            return (
-                tab && {
-                    request: tab.request,
-                    viewKey: tab.viewKey,
-                    config: tab.pageConfig,
-                    isDesktopSite: tab.isDesktopSite,
-                }
-            );
-        }),
-    );
-    const setHandle = useCallback((handle: PageHandle | null) => tabs.setPageHandle(tabId, handle), [tabs, tabId]);
+    const { device, pages, pageEvents } = useServices();
+    const page = useBrowserState(state => {
+        const tab = state.tabs.find(({ id }) => id === tabId);
+        return (
+            tab && {
+                request: tab.request,
+                viewKey: tab.viewKey,
+                config: tab.pageConfig,
+                isDesktopSite: tab.isDesktopSite,
+            }
+        );
+    });
+    const setHandle = useCallback((handle: PageHandle | null) => pages.setHandle(tabId, handle), [pages, tabId]);
     const handleEvent = useCallback((event: PageEvent) => pageEvents.handleEvent(tabId, event), [pageEvents, tabId]);
     const shouldAllowNavigation = useCallback(
         (url: string) => pageEvents.shouldAllowNavigation(tabId, url),

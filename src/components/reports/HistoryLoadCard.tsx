@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useColors } from '../../hooks/useColors';
-import type { LoadStatus } from '../../hooks/useHistory';
+import type { LoadStatus } from '../../hooks/useReports';
 import { Card } from '../Card';
 import { IconBox } from '../IconBox';
 import { PromptCard } from '../PromptCard';

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { HOUR_AXIS_LABELS } from '../../constants/labels';
 import { useColors } from '../../hooks/useColors';
-import { useWorkHours } from '../../hooks/usePreferences';
+import { usePreference } from '../../hooks/usePreferences';
 import { useUsualSeconds } from '../../hooks/useReports';
-import { useToday } from '../../hooks/useTracker';
+import { useToday } from '../../hooks/useRuntime';
 import { CATEGORY_COLORS } from '../../theme/usageColors';
 import { getPercentChange, getWorkSeconds, type UsageSummary } from '../../tracking/reports/summary';
 import { getHourlySeconds, listHours } from '../../tracking/reports/todayReport';
@@ -31,7 +31,7 @@ export function HourlyUsageCard({ summary, segments }: HourlyUsageCardProps) {
     const colors = useColors();
     const { date, timeZone } = useToday();
     const usualSeconds = useUsualSeconds();
-    const hasCategories = useWorkHours().enabled || getWorkSeconds(summary) > 0;
+    const hasCategories = usePreference('workHours').enabled || getWorkSeconds(summary) > 0;
     const [selectedHour, setSelectedHour] = useState<number | null>(null);
     const hours = useMemo(() => listHours(date, timeZone), [date, timeZone]);
     const hourlySeconds = useMemo(() => getHourlySeconds(segments, hours), [segments, hours]);

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useWorkHours } from '../../hooks/usePreferences';
+import { usePreference } from '../../hooks/usePreferences';
 import { useUsualSeconds } from '../../hooks/useReports';
-import { useTodayUsage } from '../../hooks/useTracker';
+import { useTodayUsage } from '../../hooks/useRuntime';
 import { layout } from '../../theme/layout';
 import { getFocusRatio, summarizeUsage } from '../../tracking/reports/summary';
 import { formatDuration } from '../../utils/formatting';
@@ -28,7 +28,7 @@ export function TodaySummaryCard() {
     const navigation = useAppNavigation();
     const summary = summarizeUsage(useTodayUsage().totals);
     const usualSeconds = useUsualSeconds();
-    const hasWorkHours = useWorkHours().enabled;
+    const hasWorkHours = usePreference('workHours').enabled;
     return (
         <Touchable onPress={() => navigation.navigate('Dashboard')}>
             <Card style={layout.row}>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useColors } from '../../hooks/useColors';
-import { useWorkHours } from '../../hooks/usePreferences';
+import { usePreference } from '../../hooks/usePreferences';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { CATEGORY_COLORS } from '../../theme/usageColors';
@@ -18,7 +18,7 @@ import { LegendLabel } from './LegendLabel';
 export function WorkHoursSection({ summary }: { summary: UsageSummary }) {
     const colors = useColors();
     const navigation = useAppNavigation();
-    const workHours = useWorkHours();
+    const workHours = usePreference('workHours');
     if (!workHours.enabled) {
         return (
             <Section title="Work hours">

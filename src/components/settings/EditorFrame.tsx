@@ -1,16 +1,14 @@
-import { useStore, type StoreApi } from 'zustand';
 import { ScreenFrame, type ScreenFrameProps } from '../ScreenFrame';
 import { ScrollContent } from '../ScrollContent';
 import { StorageNotice } from './StorageNotice';
 
 interface EditorFrameProps extends ScreenFrameProps {
-    /** The persisted store that the screen edits. */
-    store: Pick<StoreApi<{ isLoaded: boolean }>, 'getState' | 'getInitialState' | 'subscribe'>;
+    /** Whether the stored value that the screen edits has been read. */
+    isLoaded: boolean;
 }
 
-/** A ScreenFrame that offers Retry instead of its content while `store` cannot be read. */
-export function EditorFrame({ store, ...frameProps }: EditorFrameProps) {
-    const isLoaded = useStore(store, state => state.isLoaded);
+/** A ScreenFrame that offers Retry instead of its content while `isLoaded` is false. */
+export function EditorFrame({ isLoaded, ...frameProps }: EditorFrameProps) {
     if (isLoaded) {
         return <ScreenFrame {...frameProps} />;
     }

@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { useIsPreferenceLoaded, usePreference } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../Button';
@@ -17,8 +18,17 @@ const DENIED_APPEARANCE = {
 
 export function NotificationsSwitch() {
     const { device, notifications, preferences } = useServices();
-    const { value: settings, isLoaded } = useStore(preferences.settings);
+    const settings = usePreference('settings');
+    const isLoaded = useIsPreferenceLoaded('settings');
     const isDenied = useStore(notifications.store).isPermissionDenied && settings.notificationsOn;
+
+    function handleChange(notificationsOn: boolean) {
+        preferences.settings.updateFields({ notificationsOn });
+        if (notificationsOn) {
+            void notifications.requestPermission();
+        }
+    }
+
     return (
         <>
             <SwitchRow
@@ -26,7 +36,7 @@ export function NotificationsSwitch() {
                 title="Notifications"
                 isOn={settings.notificationsOn}
                 isDisabled={!isLoaded}
-                onChange={notifications.setNotificationsEnabled}
+                onChange={handleChange}
             />
             {isDenied && (
                 <Button

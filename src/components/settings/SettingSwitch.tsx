@@ -1,7 +1,7 @@
 import Contrast from 'lucide-react-native/icons/contrast';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Wind from 'lucide-react-native/icons/wind';
-import { useStore } from 'zustand';
+import { useIsPreferenceLoaded, usePreference } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { SwitchRow } from '../SwitchRow';
 
@@ -22,7 +22,8 @@ interface SettingSwitchProps {
 
 export function SettingSwitch({ name, onEnable }: SettingSwitchProps) {
     const { settings } = useServices().preferences;
-    const { value, isLoaded } = useStore(settings);
+    const value = usePreference('settings');
+    const isLoaded = useIsPreferenceLoaded('settings');
 
     function handleChange(isOn: boolean) {
         settings.updateFields({ [name]: isOn });

@@ -1,13 +1,14 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState } from 'react';
-import { useStore } from 'zustand';
+import { useIsPreferenceLoaded, usePreference } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { Dialog } from '../Dialog';
 import { SwitchRow } from '../SwitchRow';
 
 export function StrictModeSwitch() {
-    const { domainLimits, preferences } = useServices();
-    const { value: settings, isLoaded } = useStore(preferences.settings);
+    const { domainLimits } = useServices();
+    const settings = usePreference('settings');
+    const isLoaded = useIsPreferenceLoaded('settings');
     const [isConfirming, setConfirming] = useState(false);
     const isExitPending = settings.strictModeExitRequestDate !== null;
 

@@ -2,12 +2,10 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Magnet from 'lucide-react-native/icons/magnet';
 import Timer from 'lucide-react-native/icons/timer';
-import { useStore } from 'zustand';
 import { SOUND_LABELS } from '../../constants/labels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useServices } from '../../hooks/useServices';
-import type { PersistedStore } from '../../state/persistedStore';
-import type { SessionLimit, WorkHours } from '../../types/settings';
+import { useIsPreferenceLoaded, usePreference } from '../../hooks/usePreferences';
+import type { PreferenceName, Preferences, SessionLimit, WorkHours } from '../../types/settings';
 import { formatCount, formatMinutes, formatWorkSchedule } from '../../utils/formatting';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
@@ -26,17 +24,17 @@ function formatWorkHours(workHours: WorkHours): string {
     return workHours.enabled ? formatWorkSchedule(workHours) : 'Off';
 }
 
-function useValueText<Value>(store: PersistedStore<Value>, formatValue: (value: Value) => string): string {
-    return useStore(store, ({ value, isLoaded }) => (isLoaded ? formatValue(value) : 'Couldn’t be read'));
+function useValueText<Name extends PreferenceName>(name: Name, formatValue: (value: Preferences[Name]) => string) {
+    const value = usePreference(name);
+    return useIsPreferenceLoaded(name) ? formatValue(value) : 'Couldn’t be read';
 }
 
 export function TimeSection() {
-    const { preferences } = useServices();
     const navigation = useAppNavigation();
-    const sessionLimitText = useValueText(preferences.sessionLimit, formatSessionLimit);
-    const limitsText = useValueText(preferences.domainLimits, formatSiteCount);
-    const workHoursText = useValueText(preferences.workHours, formatWorkHours);
-    const distractingText = useValueText(preferences.distractingDomains, formatSiteCount);
+    const sessionLimitText = useValueText('sessionLimit', formatSessionLimit);
+    const limitsText = useValueText('domainLimits', formatSiteCount);
+    const workHoursText = useValueText('workHours', formatWorkHours);
+    const distractingText = useValueText('distractingDomains', formatSiteCount);
     return (
         <Section title="Time" isFirst>
             <RowGroup>

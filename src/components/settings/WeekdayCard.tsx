@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WEEKDAYS } from '../../constants/labels';
 import { useColors } from '../../hooks/useColors';
-import { useWorkHours } from '../../hooks/usePreferences';
+import { usePreference } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { useIsNarrow } from '../../hooks/useWindowShape';
-import { workHoursSchema } from '../../storage/settingsEntries';
 import { layout } from '../../theme/layout';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { workHoursSchema } from '../../types/settings';
 import { toggleItem } from '../../utils/lists';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -17,7 +17,7 @@ import { Touchable } from '../Touchable';
 export function WeekdayCard() {
     const { preferences } = useServices();
     const colors = useColors();
-    const workHours = useWorkHours();
+    const workHours = usePreference('workHours');
     // Seven touch targets do not fit in a narrow row, so the weekend gets its own.
     const isNarrow = useIsNarrow();
     const [errorMessage, setErrorMessage] = useState<string>();

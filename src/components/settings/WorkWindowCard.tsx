@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useWorkHours } from '../../hooks/usePreferences';
+import { usePreference } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
-import { workHoursSchema } from '../../storage/settingsEntries';
 import { layout } from '../../theme/layout';
-import type { WorkHours } from '../../types/settings';
+import { workHoursSchema, type WorkHours } from '../../types/settings';
 import { getTimeText, parseTimeText, type TimeText } from '../../utils/timeOfDay';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -45,7 +44,7 @@ function parseWindow(text: WindowText, workHours: WorkHours): WindowResult {
 /** Saves each valid keystroke. Invalid text restores the window from before the field was focused. */
 export function WorkWindowCard() {
     const { preferences } = useServices();
-    const workHours = useWorkHours();
+    const workHours = usePreference('workHours');
     const [workHoursAtFocus, setWorkHoursAtFocus] = useState(workHours);
     const [text, setText] = useState({
         start: getTimeText(workHours.startMinute),

@@ -2,27 +2,27 @@ import type { Network } from '../../types/device';
 import type { PageCommand } from '../../types/pageScript';
 import { getDisplayUrl, hasLoadedPage, isStartPage } from '../../utils/tabs';
 import { resolveAddressInput } from '../../utils/url';
-import type { Preferences } from '../preferences';
-import { NO_ATTEMPT, type PageLoader } from './pageLoader';
-import type { Tabs } from './tabs';
+import type { Runtime } from '../runtime';
+import type { PageHandles } from './pageHandles';
+import type { TabControls } from './tabs';
 
 interface Dependencies {
     network: Network;
-    preferences: Preferences;
-    tabs: Tabs;
-    pageLoader: PageLoader;
+    runtime: Runtime;
+    tabs: TabControls;
+    pages: PageHandles;
 }
 
 /** What the address bar, toolbar and menu do to the active tab. */
-export function createBrowserControls({ network, preferences, tabs, pageLoader }: Dependencies) {
-    const sendCommand = (command: PageCommand) => tabs.sendCommand(tabs.getActiveTab().id, command);
+export function createBrowserControls({ network, runtime: { getState, dispatch }, tabs, pages }: Dependencies) {
+    const sendCommand = (command: PageCommand) => pages.sendCommand(tabs.getActiveTab().id, command);
 
     function openUrl(url: string) {
-        pageLoader.loadUrl(tabs.getActiveTab().id, url);
+        dispatch({ type: 'urlOpened', url });
     }
 
     function submitAddress(input: string) {
-        const url = resolveAddressInput(input, preferences.settings.getValue().searchEngine);
+        const url = resolveAddressInput(input, getState().preferences.settings.searchEngine);
         if (url) {
             openUrl(url);
         }
@@ -36,15 +36,15 @@ export function createBrowserControls({ network, preferences, tabs, pageLoader }
         }
         if (tab.isFullscreen) {
             sendCommand({ type: 'exitFullscreen' });
-            tabs.updateTab(tab.id, { isFullscreen: false });
+            dispatch({ type: 'fullscreenExited' });
         } else if (tab.error && tab.isCommitted) {
-            tabs.updateTab(tab.id, NO_ATTEMPT);
+            dispatch({ type: 'errorPageDismissed' });
         } else if (tab.canGoBack) {
-            tabs.getPageHandle(tab.id)?.goBack();
+            pages.getHandle(tab.id)?.goBack();
         } else if (tab.hasOpener) {
             tabs.closeTab(tab.id);
         } else {
-            pageLoader.replacePage(tab, '');
+            dispatch({ type: 'startPageOpened' });
         }
         return true;
     }
@@ -54,15 +54,15 @@ export function createBrowserControls({ network, preferences, tabs, pageLoader }
         if (isStartPage(tab)) {
             openUrl(tab.previousUrls.at(-1) ?? '');
         } else {
-            tabs.getPageHandle(tab.id)?.goForward();
+            pages.getHandle(tab.id)?.goForward();
         }
     }
 
     function reloadPage() {
         const tab = tabs.getActiveTab();
         if (hasLoadedPage(tab)) {
-            tabs.updateTab(tab.id, { isLoading: true, progress: 0 });
-            tabs.getPageHandle(tab.id)?.reloadPage();
+            dispatch({ type: 'reloadStarted' });
+            pages.getHandle(tab.id)?.reloadPage();
         } else {
             openUrl(getDisplayUrl(tab));
         }
@@ -70,8 +70,8 @@ export function createBrowserControls({ network, preferences, tabs, pageLoader }
 
     function stopLoading() {
         const { id } = tabs.getActiveTab();
-        tabs.updateTab(id, { isLoading: false, pendingUrl: null });
-        tabs.getPageHandle(id)?.stopLoading();
+        dispatch({ type: 'loadStopped' });
+        pages.getHandle(id)?.stopLoading();
     }
 
     network.subscribe(isOnline => {
@@ -87,7 +87,7 @@ export function createBrowserControls({ network, preferences, tabs, pageLoader }
         goForward,
         reloadPage,
         stopLoading,
-        setDesktopSite: (isDesktopSite: boolean) => tabs.updateTab(tabs.getActiveTab().id, { isDesktopSite }),
+        setDesktopSite: (isDesktopSite: boolean) => dispatch({ type: 'desktopSiteChanged', isDesktopSite }),
         dismissPageKeyboard: () => sendCommand({ type: 'dismissKeyboard' }),
         findInPage: (query: string, matchIndex: number) => sendCommand({ type: 'find', query, matchIndex }),
     };

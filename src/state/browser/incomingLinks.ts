@@ -1,17 +1,17 @@
-import { createStore } from 'zustand/vanilla';
 import type { Links } from '../../types/device';
+import { createEmitter } from '../../utils/emitter';
 import { getHost } from '../../utils/url';
-import type { PageLoader } from './pageLoader';
+import type { Runtime } from '../runtime';
 
 /** Links from other apps. Each waits for `launchPromise`, so that it is checked against the stored quotas. */
-export function createIncomingLinks(links: Links, pageLoader: PageLoader, launchPromise: Promise<unknown>) {
-    const store = createStore(() => ({ openedLinkCount: 0 }));
+export function createIncomingLinks(links: Links, { dispatch }: Runtime, launchPromise: Promise<unknown>) {
+    const emitter = createEmitter<string>();
 
     async function openLink(url: string | null) {
         await launchPromise;
         if (url && getHost(url)) {
-            pageLoader.loadUrlInNewTab(url, false);
-            store.setState(({ openedLinkCount }) => ({ openedLinkCount: openedLinkCount + 1 }));
+            dispatch({ type: 'urlOpenedInNewTab', url, hasOpener: false });
+            emitter.emitValue(url);
         }
     }
 
@@ -21,5 +21,5 @@ export function createIncomingLinks(links: Links, pageLoader: PageLoader, launch
 
     links.subscribe(openLink);
 
-    return { store, openInitialLink };
+    return { subscribeToOpenedLinks: emitter.subscribe, openInitialLink };
 }

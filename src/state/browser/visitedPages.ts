@@ -2,8 +2,10 @@ import { MAX_LIST_LENGTH } from '../../constants/limits';
 import { MINUTE_MS } from '../../constants/time';
 import { visitedPagesEntry } from '../../storage/browserEntries';
 import type { Storage } from '../../storage/createStorage';
+import type { StateChange } from '../../tracking/runtimeState';
 import type { VisitedPage } from '../../types/browser';
 import { removeDuplicateUrls } from '../../utils/lists';
+import { findTab } from '../../utils/tabs';
 import { removeFragment } from '../../utils/url';
 import { createPersistedStore } from '../persistedStore';
 
@@ -18,6 +20,15 @@ function addVisits(earlierPages: VisitedPage[], laterPages: VisitedPage[]): Visi
     return removeDuplicateUrls([...laterPages, ...earlierPages]).slice(0, MAX_LIST_LENGTH);
 }
 
+function findVisitedPage({ event, state }: StateChange): VisitedPage | null {
+    if (event.type !== 'pageEvent') {
+        return null;
+    }
+    const { type } = event.event.type === 'message' ? event.event.message : event.event;
+    const tab = findTab(state.browser, event.tabId);
+    return tab?.isCommitted && (type === 'commit' || type === 'title') ? { url: tab.url, title: tab.title } : null;
+}
+
 /** The most recently visited pages, newest first. */
 export function createVisitedPages(storage: Storage) {
     const store = createPersistedStore(storage, visitedPagesEntry, {
@@ -25,8 +36,9 @@ export function createVisitedPages(storage: Storage) {
         mergeUnsaved: addVisits,
     });
 
-    function recordVisit(page: VisitedPage) {
-        if (page.url.length <= MAX_URL_LENGTH) {
+    function recordVisit(change: StateChange) {
+        const page = findVisitedPage(change);
+        if (page && page.url.length <= MAX_URL_LENGTH) {
             // Some pages change their fragment on every scroll, which would fill the list.
             const pages = store.getValue();
             const isSameDocument = removeFragment(pages[0]?.url ?? '') === removeFragment(page.url);

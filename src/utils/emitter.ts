@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../src/types/device';
+import type { Unsubscribe } from '../types/device';
 
 export interface Emitter<Value> {
     subscribe(listener: (value: Value) => void): Unsubscribe;

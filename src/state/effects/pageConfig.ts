@@ -1,0 +1,27 @@
+import type { RuntimeEvent } from '../../tracking/runtimeState';
+import { findTab } from '../../utils/tabs';
+import type { PageHandles } from '../browser/pageHandles';
+import type { Effect } from '../runtime';
+
+/** The id of the tab in which `event` may have started a document, or null. */
+export function getNewDocumentTabId(event: RuntimeEvent): string | null {
+    if (event.type !== 'pageEvent') {
+        return null;
+    }
+    const { type } = event.event.type === 'message' ? event.event.message : event.event;
+    return type === 'commit' || type === 'documentStart' ? event.tabId : null;
+}
+
+/** Sends each changed `pageConfig`. A new document gets it again, since Android holds props while paused. */
+export function createPageConfigEffect(pages: PageHandles): Effect {
+    return ({ event, previous, state }) => {
+        if (state.browser.tabs === previous.browser.tabs) {
+            return;
+        }
+        for (const { id, pageConfig } of state.browser.tabs) {
+            if (pageConfig !== findTab(previous.browser, id)?.pageConfig || id === getNewDocumentTabId(event)) {
+                pages.sendCommand(id, { type: 'configure', config: pageConfig });
+            }
+        }
+    };
+}
