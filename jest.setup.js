@@ -1,7 +1,8 @@
-const { AppState, NativeModules } = require('react-native');
+const { AppState, DeviceEventEmitter, NativeModules } = require('react-native');
 
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
+jest.mock('@react-native-clipboard/clipboard', () => require('@react-native-clipboard/clipboard/jest/clipboard-mock'));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
@@ -14,7 +15,16 @@ NativeModules.NativeDevice = {
     playHaptic: jest.fn(),
     clearBrowsingData: jest.fn(() => Promise.resolve()),
     setBackgroundPlayEnabled: jest.fn(),
+    updateMediaSession: jest.fn(),
+    releaseMediaSession: jest.fn(),
+    onMediaAction: listener => DeviceEventEmitter.addListener('onMediaAction', listener),
+    openBrowsableUrl: jest.fn(() => Promise.resolve()),
+    openInOtherBrowser: jest.fn(() => Promise.resolve()),
+    configureWebView: jest.fn(),
+    releaseWebView: jest.fn(),
+    closePopup: jest.fn(),
     evaluateScript: jest.fn(),
+    onWebViewEvent: listener => DeviceEventEmitter.addListener('onWebViewEvent', listener),
 };
 
 NativeModules.RNCWebViewModule = {

@@ -2,7 +2,8 @@ import type { Links } from '../src/types/device';
 import { createEmitter } from '../src/utils/emitter';
 
 export type LinkCall =
-    { type: 'openExternalUrl' | 'shareUrl'; url: string } | { type: 'openAppSettings' | 'openDefaultBrowserSettings' };
+    | { type: 'openExternalUrl' | 'openInOtherBrowser' | 'copyUrl' | 'shareUrl'; url: string }
+    | { type: 'openAppSettings' | 'openDefaultBrowserSettings' };
 
 export interface FakeLinks extends Links {
     /** The outgoing calls that succeeded, oldest first. */
@@ -35,6 +36,8 @@ export function createFakeLinks(initialUrl: string | null = null, onCall?: (call
         getInitialUrl: async () => initialUrl,
         subscribe: emitter.subscribe,
         openExternalUrl: url => recordCall({ type: 'openExternalUrl', url }),
+        openInOtherBrowser: url => recordCall({ type: 'openInOtherBrowser', url }),
+        copyUrl: url => recordCall({ type: 'copyUrl', url }),
         shareUrl: url => recordCall({ type: 'shareUrl', url }),
         openAppSettings: () => recordCall({ type: 'openAppSettings' }),
         openDefaultBrowserSettings: () => recordCall({ type: 'openDefaultBrowserSettings' }),

@@ -31,6 +31,10 @@ function formatLinkCall(call: LinkCall): string {
     switch (call.type) {
         case 'openExternalUrl':
             return `Opened ${call.url}`;
+        case 'openInOtherBrowser':
+            return `Opened ${call.url} in another browser`;
+        case 'copyUrl':
+            return `Copied ${call.url}`;
         case 'shareUrl':
             return `Shared ${call.url}`;
         case 'openAppSettings':

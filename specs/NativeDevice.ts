@@ -1,17 +1,47 @@
-import { TurboModuleRegistry, type TurboModule } from 'react-native';
+import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-native';
 
+export type WebViewEvent = {
+    viewId: string;
+    type: 'dialog' | 'popupOpen' | 'popupRequest' | 'popupCommit' | 'popupError' | 'popupClose';
+    /** The main-frame URL for popupRequest and popupCommit, and otherwise empty. */
+    url: string;
+};
+
+/** Each `viewId` is the `nativeID` of a web view. Unlike props, these calls reach a paused Android activity. */
 export interface Spec extends TurboModule {
     /** `name` is a file in assets/sounds, without its extension. */
     playSound(name: string): void;
     playHaptic(): void;
     /** Deletes cookies, cache and site storage. */
     clearBrowsingData(): Promise<void>;
+
+    /** iOS only. Selects the audio session category. */
     setBackgroundPlayEnabled(isEnabled: boolean): void;
-    /**
-     * Runs `script` in the web view whose `nativeID` is `viewId`. Android only: there, React Native
-     * defers `injectJavaScript` until the activity resumes.
-     */
+    /** Android only. Starts or updates the media session, which receives the buttons of a headset. */
+    updateMediaSession(isPlaying: boolean): void;
+    releaseMediaSession(): void;
+    /** 'play', 'pause' or 'stop' from the media session, and 'pause' when headphones are disconnected. */
+    readonly onMediaAction: CodegenTypes.EventEmitter<string>;
+
+    /** Android only. Starts ACTION_VIEW with CATEGORY_BROWSABLE, and rejects if no activity matches. */
+    openBrowsableUrl(url: string): Promise<void>;
+    /** Android only. Rejects if no other browser is installed. */
+    openInOtherBrowser(url: string): Promise<void>;
+
+    /** May precede the view's mount. `popupScript` runs first in every frame of the view's popups. */
+    configureWebView(
+        viewId: string,
+        isInteractive: boolean,
+        canShowDialog: boolean,
+        shouldKeepVisible: boolean,
+        popupScript: string,
+    ): void;
+    /** Discards the view's configuration and closes its popup. */
+    releaseWebView(viewId: string): void;
+    closePopup(viewId: string): void;
+    /** Android only. */
     evaluateScript(viewId: string, script: string): void;
+    readonly onWebViewEvent: CodegenTypes.EventEmitter<WebViewEvent>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('NativeDevice');

@@ -1,4 +1,6 @@
+import Clipboard from '@react-native-clipboard/clipboard';
 import { DeviceEventEmitter, Linking, Platform, Share } from 'react-native';
+import NativeDevice from '../../specs/NativeDevice';
 import { createPhoneLinks } from '../../src/device/links';
 
 const linking = jest.mocked(Linking);
@@ -42,20 +44,68 @@ describe('incoming links', () => {
 });
 
 describe('openExternalUrl', () => {
-    it.each(['tel:5550100', 'mailto:name@example.com', 'SMS:5550100'])('opens %s', async url => {
+    const openUrl = jest.mocked(Platform.select({ android: NativeDevice.openBrowsableUrl, default: Linking.openURL }));
+
+    it.each([
+        'tel:5550100',
+        'SMS:5550100',
+        'geo:0,0?q=cafe',
+        'upi://pay?pa=shop@bank',
+        'com.example.app:/callback?code=1',
+    ])('opens %s', async url => {
         await createPhoneLinks().openExternalUrl(url);
 
-        expect(linking.openURL).toHaveBeenCalledWith(url);
+        expect(openUrl).toHaveBeenCalledWith(url);
     });
 
-    it.each(['https://example.com/?tel:1', 'intent://scan', 'file:///notes.txt'])('rejects %s', async url => {
+    it.each([
+        'https://example.com/?tel:1',
+        'intent://scan#Intent;component=com.example/.Private;end',
+        'android-app://com.example',
+        'FILE:///notes.txt',
+        ' file:///notes.txt',
+        'content://contacts/1',
+        'javascript:alert(1)',
+        'data:text/html,hello',
+        'example.com',
+    ])('rejects %p', async url => {
         await expect(createPhoneLinks().openExternalUrl(url)).rejects.toThrow(RangeError);
     });
 
     it('rejects when no app handles the URL', async () => {
-        linking.openURL.mockRejectedValueOnce(new Error('No activity found'));
+        openUrl.mockRejectedValueOnce(new Error('No activity found'));
 
         await expect(createPhoneLinks().openExternalUrl('tel:5550100')).rejects.toThrow('No activity found');
+    });
+});
+
+describe('openInOtherBrowser', () => {
+    const openUrl = jest.mocked(
+        Platform.select({ android: NativeDevice.openInOtherBrowser, default: Linking.openURL }),
+    );
+
+    it('opens an https URL', async () => {
+        await createPhoneLinks().openInOtherBrowser('https://example.com/');
+
+        expect(openUrl).toHaveBeenCalledWith('https://example.com/');
+    });
+
+    it('rejects a URL that is not http(s)', async () => {
+        await expect(createPhoneLinks().openInOtherBrowser('file:///notes.txt')).rejects.toThrow(RangeError);
+    });
+
+    it('rejects when there is no other browser', async () => {
+        openUrl.mockRejectedValueOnce(new Error('No other browser'));
+
+        await expect(createPhoneLinks().openInOtherBrowser('https://example.com/')).rejects.toThrow('No other browser');
+    });
+});
+
+describe('copyUrl', () => {
+    it('writes the URL to the clipboard', async () => {
+        await createPhoneLinks().copyUrl('https://example.com/');
+
+        expect(Clipboard.setString).toHaveBeenCalledWith('https://example.com/');
     });
 });
 

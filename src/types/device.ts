@@ -48,8 +48,11 @@ export interface Links {
     getInitialUrl(): Promise<string | null>;
     /** Links that arrive while the app is running, unvalidated. */
     subscribe(listener: (url: string) => void): Unsubscribe;
-    /** Opens a tel:, mailto: or sms: URL. Rejects when no app handles it. */
+    /** Opens another app's URL; for an intent: link, pass its data URI. Rejects when no app handles it. */
     openExternalUrl(url: string): Promise<void>;
+    /** Opens an http(s) URL outside Awhile. Rejects when there is no other browser. */
+    openInOtherBrowser(url: string): Promise<void>;
+    copyUrl(url: string): Promise<void>;
     shareUrl(url: string): Promise<void>;
     openAppSettings(): Promise<void>;
     /** Null where the app cannot be the default browser. */
@@ -76,8 +79,9 @@ export interface Notifications {
     hasPermission(): Promise<boolean>;
     requestPermission(): Promise<boolean>;
     showReminder(reminder: ReminderNotification): Promise<void>;
-    /** Shows or updates the media notification and its foreground service; null removes both. */
+    /** Shows or updates the media notification, foreground service and media session; null removes them. */
     setMediaNotification(notification: MediaNotification | null): void;
+    /** The buttons of the notification and of a headset. Disconnected headphones send 'pause' at any time. */
     subscribeToMediaActions(listener: (action: MediaAction) => void): Unsubscribe;
 }
 

@@ -19,7 +19,10 @@ export type PageEvent =
     /** `isPageReplaced` means that the engine's error document is now the current history entry. */
     | { type: 'error'; url: string; error: PageError; isPageReplaced: boolean }
     | { type: 'message'; message: PageMessage }
+    /** A link that targets a new window, or a download that a popup started. */
     | { type: 'openWindow'; url: string }
+    /** A `window.open` sheet opened or closed. The page view draws it and handles system Back. Not sent at unmount. */
+    | { type: 'popup'; isOpen: boolean }
     /** A file that the engine does not save by itself. */
     | { type: 'download'; url: string }
     | { type: 'crash' };
@@ -38,6 +41,8 @@ export interface PageHandle {
     stopLoading(): void;
     /** Takes effect even while the app is in the background. */
     sendCommand(command: PageCommand): void;
+    /** A new request, `goBack`, `goForward`, `reloadPage` and an unmount also close the popup. */
+    closePopup?(): void;
 }
 
 export interface PageViewProps {
@@ -48,7 +53,21 @@ export interface PageViewProps {
     initialConfig: PageConfig;
     /** A change reloads the page with the other user agent. */
     isDesktopSite: boolean;
+    /**
+     * The tab is on screen, uncovered and unrestricted. Only then can its page show a dialog or open a window.
+     * Turning false closes the page's keyboard on Android, and leaves an open popup in its tab. Default: true.
+     */
+    isInteractive?: boolean;
+    /** With background play on, Android keeps the page playing off screen. For the playing tab. Default: true. */
+    shouldKeepVisible?: boolean;
     /** Called synchronously for main-frame navigations of any scheme, where the engine asks. */
     shouldAllowNavigation(url: string): boolean;
+    /** True keeps a tapped link to `url` from opening its iOS app, at the cost of its referrer. Default: true. */
+    shouldPreventAppLink?(url: string): boolean;
+    /**
+     * False closes the popup. Called for each http(s) URL that it requests or commits, and again when the tab's own
+     * page commits. Its links to other apps go to `shouldAllowNavigation`, which is also the default.
+     */
+    shouldAllowPopupUrl?(url: string): boolean;
     onEvent(event: PageEvent): void;
 }

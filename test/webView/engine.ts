@@ -14,7 +14,7 @@ function findHostElements() {
 }
 
 /** The web view that is not hidden from accessibility, or else the only one. */
-function getDefaultTabId(): string {
+export function getDefaultTabId(): string {
     const elements = findHostElements();
     const visibleElements = elements.filter(element => !isHiddenFromAccessibility(element));
     const [element, ...otherElements] = visibleElements.length > 0 ? visibleElements : elements;

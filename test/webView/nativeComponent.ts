@@ -4,6 +4,7 @@ import NativeDevice from '../../specs/NativeDevice';
 import type { FakeWebView, NativeWebViewProps } from './FakeWebView';
 import { FakeAndroidWebView } from './FakeAndroidWebView';
 import { FakeIosWebView } from './FakeIosWebView';
+import { mockWindowMethods } from './nativeWindowState';
 
 export const HOST_COMPONENT_NAME = 'RNCWebView';
 
@@ -32,6 +33,7 @@ export function findMountedView(nativeId: string): FakeWebView | undefined {
 
 function registerView(view: FakeWebView): void {
     mountedViews.add(view);
+    mockWindowMethods();
     jest.mocked(NativeDevice.evaluateScript).mockImplementation((viewId, script) =>
         findMountedView(viewId)?.evaluateScript(script),
     );

@@ -11,7 +11,11 @@ export function createPageViewProps(overrides: Partial<PageViewProps> = {}): Pag
         request: { url: 'https://example.com/', id: 1 },
         initialConfig: { isGrayscale: false, isMediaSuspended: false, isBackgroundPlayEnabled: false },
         isDesktopSite: false,
+        isInteractive: true,
+        shouldKeepVisible: false,
         shouldAllowNavigation: () => true,
+        shouldPreventAppLink: () => true,
+        shouldAllowPopupUrl: () => true,
         onEvent: () => {},
         ...overrides,
     };
@@ -49,8 +53,8 @@ export function renderPageView(overrides: Partial<PageViewProps> = {}) {
 }
 
 /** Renders the adapter with https://example.com/ loaded and titled "Example". Recording starts after that load. */
-export function renderLoadedPageView() {
-    const view = renderPageView();
+export function renderLoadedPageView(overrides: Partial<PageViewProps> = {}) {
+    const view = renderPageView(overrides);
     completeLoad({ title: 'Example' });
     view.events.length = 0;
     view.shouldAllowNavigation.mockClear();

@@ -1,5 +1,6 @@
 import notifee, { EventType } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import NativeDevice from '../../../specs/NativeDevice';
 import { createMediaService } from '../../../src/device/notifications/mediaService';
 import { flushPromises } from '../../../test/fakeDevice';
 
@@ -170,5 +171,45 @@ describe('subscribeToMediaActions', () => {
         await notifeeMock.onBackgroundEvent.mock.lastCall?.[0](PAUSE_EVENT);
 
         expect(listener).not.toHaveBeenCalled();
+    });
+});
+
+describe('the media session', () => {
+    it('follows isPlaying', async () => {
+        const service = await createStartedService();
+
+        service.setMediaNotification(PAUSED);
+        await flushPromises();
+
+        expect(jest.mocked(NativeDevice.updateMediaSession).mock.calls).toEqual([[true], [false]]);
+    });
+
+    it('ends with the notification', async () => {
+        const service = await createStartedService();
+
+        service.setMediaNotification(null);
+        await flushPromises();
+
+        expect(NativeDevice.releaseMediaSession).toHaveBeenCalledTimes(1);
+    });
+
+    it('ends when Android has refused to start the service', async () => {
+        jest.spyOn(console, 'warn').mockImplementation(() => {});
+        notifeeMock.displayNotification.mockRejectedValueOnce(new Error('Start not allowed'));
+        const service = await createStartedService();
+
+        service.setMediaNotification(null);
+        await flushPromises();
+
+        expect(NativeDevice.releaseMediaSession).toHaveBeenCalledTimes(1);
+    });
+
+    it.each(['play', 'pause', 'stop'])('passes the native action %s to a subscriber', action => {
+        const listener = jest.fn();
+        createMediaService().subscribeToMediaActions(listener);
+
+        DeviceEventEmitter.emit('onMediaAction', action);
+
+        expect(listener.mock.calls).toEqual([[action]]);
     });
 });

@@ -96,6 +96,15 @@ describe('a link that could be an iOS universal link', () => {
         );
     });
 
+    it('keeps its Referer when shouldPreventAppLink is false for its URL', () => {
+        renderLoadedPageView({ shouldPreventAppLink: url => url !== 'https://example.org/story' });
+
+        tapLink('https://example.org/story');
+
+        expect(getNativeProps().newSource.uri).toBe('https://example.com/');
+        expect(getPendingUrl()).toBe('https://example.org/story');
+    });
+
     it('is loaded once', () => {
         renderLoadedPageView();
 

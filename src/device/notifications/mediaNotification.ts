@@ -53,9 +53,10 @@ export async function displayMediaNotification({ title, domain, isPlaying }: Med
     });
 }
 
+export function parseMediaAction(name: string | undefined): MediaAction | undefined {
+    return MEDIA_ACTIONS.find(action => action === name);
+}
+
 export function getMediaAction({ type, detail }: Event): MediaAction | undefined {
-    if (type !== EventType.ACTION_PRESS) {
-        return undefined;
-    }
-    return MEDIA_ACTIONS.find(action => action === detail.pressAction?.id);
+    return type === EventType.ACTION_PRESS ? parseMediaAction(detail.pressAction?.id) : undefined;
 }

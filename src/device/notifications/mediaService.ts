@@ -1,12 +1,13 @@
 import notifee, { type Event } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
+import NativeDevice from '../../../specs/NativeDevice';
 import type { MediaAction, MediaNotification, Notifications } from '../../types/device';
-import { displayMediaNotification, getMediaAction } from './mediaNotification';
+import { displayMediaNotification, getMediaAction, parseMediaAction } from './mediaNotification';
 
 type MediaService = Pick<Notifications, 'setMediaNotification' | 'subscribeToMediaActions'>;
 
-/** Controls Android's media playback foreground service, and registers notifee's handlers. */
+/** Controls Android's media playback foreground service and media session, and registers notifee's handlers. */
 export function createMediaService(): MediaService {
     const listeners = new Set<(action: MediaAction) => void>();
     const taskResolvers: (() => void)[] = [];
@@ -22,17 +23,21 @@ export function createMediaService(): MediaService {
 
     async function startService(notification: MediaNotification): Promise<void> {
         isStarted = true;
+        NativeDevice.updateMediaSession(notification.isPlaying);
         await displayMediaNotification(notification);
     }
 
     async function stopService(): Promise<void> {
         isStarted = false;
+        NativeDevice.releaseMediaSession();
         taskResolvers.splice(0).forEach(resolveTask => resolveTask());
         await notifee.stopForegroundService();
     }
 
     async function updateService(notification: MediaNotification | null): Promise<void> {
-        if (shallow(notification, displayedNotification)) {
+        // A refused start displays nothing, but its media session still needs `stopService`.
+        const isUnchanged = notification ? shallow(notification, displayedNotification) : !isStarted;
+        if (isUnchanged) {
             return;
         }
         try {
@@ -44,16 +49,20 @@ export function createMediaService(): MediaService {
         }
     }
 
-    async function handleEvent(event: Event): Promise<void> {
-        const action = getMediaAction(event);
+    function emitAction(action: MediaAction | undefined): void {
         if (action) {
             listeners.forEach(listener => listener(action));
         }
     }
 
+    async function handleEvent(event: Event): Promise<void> {
+        emitAction(getMediaAction(event));
+    }
+
     notifee.registerForegroundService(runServiceTask);
     notifee.onForegroundEvent(handleEvent);
     notifee.onBackgroundEvent(handleEvent);
+    NativeDevice.onMediaAction(name => emitAction(parseMediaAction(name)));
 
     return {
         setMediaNotification(notification) {

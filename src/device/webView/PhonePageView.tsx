@@ -6,10 +6,13 @@ import type { PageEvent, PageViewProps } from '../../types/page';
 import type { PageCommand } from '../../types/pageScript';
 import { createAndroidCallbacks } from './androidCallbacks';
 import { createIosCallbacks } from './iosCallbacks';
+import { createNavigationState, setPendingUrl } from './navigationState';
 import { createCommandScript, createPageScript } from './pageScript';
 import { isSameUrl } from './pageUrls';
-import { createNavigationState, setPendingUrl } from './translation';
+import { PopupHeader } from './PopupHeader';
 import { useAutoplayPermission } from './useAutoplayPermission';
+import { useNativeConfig } from './useNativeConfig';
+import { usePopup } from './usePopup';
 import { useWebViewSource } from './useWebViewSource';
 import { getAndroidSettings, getIosSettings } from './webViewSettings';
 
@@ -22,28 +25,44 @@ function renderEmptyOverlay() {
     return <></>;
 }
 
-export function PhonePageView({
-    ref,
-    tabId,
-    request,
-    initialConfig,
-    isDesktopSite,
-    shouldAllowNavigation,
-    onEvent,
-}: PageViewProps) {
+export function PhonePageView({ ref, ...props }: PageViewProps) {
+    const { tabId, request, initialConfig, isDesktopSite, shouldAllowNavigation, onEvent } = props;
+    const { shouldPreventAppLink = () => true } = props;
     const webViewRef = useRef<WebView>(null);
     const previousPropsRef = useRef({ requestId: request.id, isDesktopSite });
     const [state] = useState(() => createNavigationState(request.url));
     const { source, loadUrl } = useWebViewSource(request);
     const autoplay = useAutoplayPermission(state, initialConfig.isBackgroundPlayEnabled);
+    const { resetDialogCount } = useNativeConfig(props);
+    const popup = usePopup(props);
     const pageScript = createPageScript(initialConfig);
 
     function handleEvent(event: PageEvent) {
         autoplay.updatePermission(event);
         onEvent(event);
+        if (event.type === 'commit') {
+            popup.recheckUrl();
+        }
+    }
+
+    /** Precedes each navigation that the app starts. One that the page starts could be part of a dialog loop. */
+    function prepareNavigation() {
+        popup.closePopup();
+        resetDialogCount();
+    }
+
+    function goBack() {
+        prepareNavigation();
+        webViewRef.current?.goBack();
+    }
+
+    function goForward() {
+        prepareNavigation();
+        webViewRef.current?.goForward();
     }
 
     function reloadPage() {
+        prepareNavigation();
         setPendingUrl(state, state.engineUrl ?? source.uri);
         webViewRef.current?.reload();
     }
@@ -65,17 +84,19 @@ export function PhonePageView({
     }
 
     useImperativeHandle(ref, () => ({
-        goBack: () => webViewRef.current?.goBack(),
-        goForward: () => webViewRef.current?.goForward(),
+        goBack,
+        goForward,
         reloadPage,
         stopLoading,
         sendCommand,
+        closePopup: popup.closePopup,
     }));
 
     useLayoutEffect(() => {
         const previousProps = previousPropsRef.current;
         previousPropsRef.current = { requestId: request.id, isDesktopSite };
         if (request.id !== previousProps.requestId) {
+            prepareNavigation();
             setPendingUrl(state, request.url);
             // Both engines ignore a `source` that equals their current URL.
             if (isSameUrl(request.url, state.engineUrl)) {
@@ -87,17 +108,27 @@ export function PhonePageView({
     });
 
     return (
-        <WebView
-            ref={webViewRef}
-            nativeID={tabId}
-            source={source}
-            injectedJavaScriptBeforeContentLoaded={pageScript}
-            injectedJavaScript={pageScript}
-            mediaPlaybackRequiresUserAction={!autoplay.isAllowed}
-            renderLoading={renderEmptyOverlay}
-            renderError={renderEmptyOverlay}
-            {...getSettings(isDesktopSite)}
-            {...createCallbacks({ state, shouldAllowNavigation, onEvent: handleEvent, loadUrl })}
-        />
+        <>
+            {popup.state.isOpen && <PopupHeader state={popup.state} onClose={popup.closePopup} />}
+            <WebView
+                ref={webViewRef}
+                nativeID={tabId}
+                source={source}
+                injectedJavaScriptBeforeContentLoaded={pageScript}
+                injectedJavaScript={pageScript}
+                mediaPlaybackRequiresUserAction={!autoplay.isAllowed}
+                renderLoading={renderEmptyOverlay}
+                renderError={renderEmptyOverlay}
+                onTouchStart={resetDialogCount}
+                {...getSettings(isDesktopSite)}
+                {...createCallbacks({
+                    state,
+                    shouldAllowNavigation,
+                    shouldPreventAppLink,
+                    onEvent: handleEvent,
+                    loadUrl,
+                })}
+            />
+        </>
     );
 }

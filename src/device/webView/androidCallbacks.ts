@@ -3,17 +3,17 @@ import { convertAndroidError, isAndroidSslError } from './pageErrors';
 import { isHttpUrl, isSameUrlIgnoringFragment } from './pageUrls';
 import {
     authorizeNavigation,
-    isPendingUrl,
     parseMainFrameMessage,
     reportCommit,
     reportError,
     reportLoadStart,
     reportProgress,
-    type TranslationContext,
-} from './translation';
+    type CallbackContext,
+} from './navigationEvents';
+import { isPendingUrl } from './navigationState';
 
-/** Translates the callbacks of Android's WebView into PageEvents. */
-export function createAndroidCallbacks(context: TranslationContext) {
+/** Converts the callbacks of Android's WebView into PageEvents. */
+export function createAndroidCallbacks(context: CallbackContext) {
     const { state, onEvent } = context;
 
     return {

@@ -1,35 +1,33 @@
 import type { IOSWebViewProps } from 'react-native-webview/lib/WebViewTypes';
-import { getScheme } from '../../utils/url';
 import { convertIosError } from './pageErrors';
-import { isHttpUrl, isSameHostname, isSameOrigin } from './pageUrls';
+import { hasEngineScheme, isHttpUrl, isSameHostname, isSameOrigin } from './pageUrls';
 import {
     authorizeNavigation,
-    isPendingUrl,
     parseMainFrameMessage,
     reportCommit,
     reportError,
     reportLoadStart,
     reportProgress,
-    type TranslationContext,
-} from './translation';
+    type CallbackContext,
+} from './navigationEvents';
+import { isPendingUrl } from './navigationState';
 
-// Must match IFRAME_SCHEMES in PageWebViewClient.kt.
-const IFRAME_SCHEMES = ['http', 'https', 'about', 'data', 'blob'];
-
-/** Translates the callbacks of WKWebView into PageEvents. */
-export function createIosCallbacks(context: TranslationContext) {
-    const { state, onEvent, loadUrl } = context;
+/** Converts the callbacks of WKWebView into PageEvents. */
+export function createIosCallbacks(context: CallbackContext) {
+    const { state, shouldPreventAppLink, onEvent, loadUrl } = context;
 
     return {
         onShouldStartLoadWithRequest({ url, isTopFrame, navigationType }) {
             if (isTopFrame === false) {
-                return IFRAME_SCHEMES.includes(getScheme(url));
+                return hasEngineScheme(url);
             }
             if (!authorizeNavigation(context, url)) {
                 return false;
             }
             // WebKit opens a cross-host link in the app that claims it as a universal link, but never a `source`.
-            if (navigationType === 'click' && isHttpUrl(url) && !isSameHostname(url, state.engineUrl)) {
+            const isCrossHostLink =
+                navigationType === 'click' && isHttpUrl(url) && !isSameHostname(url, state.engineUrl);
+            if (isCrossHostLink && shouldPreventAppLink(url)) {
                 loadUrl(url);
                 return false;
             }

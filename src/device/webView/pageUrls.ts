@@ -1,6 +1,9 @@
-import { abbreviateUrl, parseHttpUrl, removeFragment } from '../../utils/url';
+import { abbreviateUrl, getScheme, parseHttpUrl, removeFragment } from '../../utils/url';
 
 type UrlComponent = 'href' | 'origin' | 'hostname';
+
+// Must match ENGINE_SCHEMES in PageWebViewClient.kt and IsEngineScheme in PagePopup.mm.
+const ENGINE_SCHEMES = ['http', 'https', 'about', 'data', 'blob'];
 
 /** False unless both URLs are http(s). */
 function hasSameComponent(component: UrlComponent, url: string, otherUrl: string | null): boolean {
@@ -10,6 +13,11 @@ function hasSameComponent(component: UrlComponent, url: string, otherUrl: string
 
 export function isHttpUrl(url: string): boolean {
     return parseHttpUrl(url) !== null;
+}
+
+/** False for a URL that only another app can open. */
+export function hasEngineScheme(url: string): boolean {
+    return ENGINE_SCHEMES.includes(getScheme(url));
 }
 
 export function isSameUrl(url: string, otherUrl: string | null): boolean {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import type { PageEvent } from '../../types/page';
 import { isSameOrigin } from './pageUrls';
-import type { NavigationState } from './translation';
+import type { NavigationState } from './navigationState';
 
 /**
  * Android requires a user gesture for each new media element, which would end background play at a

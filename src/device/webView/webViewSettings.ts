@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import type { WebViewProps } from 'react-native-webview';
+import { APP_VERSION } from '../../constants/labels';
 
 // JavaScript cannot read the installed engine's version before a page loads, so this one is fixed.
 const ANDROID_DESKTOP_USER_AGENT =
@@ -17,7 +18,8 @@ const SHARED_SETTINGS: WebViewProps = {
 const ANDROID_SETTINGS: WebViewProps = {
     ...SHARED_SETTINGS,
     allowsFullscreenVideo: true,
-    allowsProtectedMedia: true,
+    // Appended to the default user agent, from which PageWebViewManager.kt removes the `wv` token.
+    applicationNameForUserAgent: `Awhile/${APP_VERSION}`,
     mixedContentMode: 'compatibility',
     thirdPartyCookiesEnabled: false,
 };

@@ -21,6 +21,12 @@
         <intent>
             <action android:name="android.settings.MANAGE_DEFAULT_APPS_SETTINGS" />
         </intent>
+        <!-- The installed browsers, for "Open in another browser". -->
+        <intent>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="https" />
+        </intent>
     </queries>
 
     <!-- Cleartext is for http pages. supportsRtl is off because the interface is English only. -->
@@ -37,9 +43,10 @@
 
         <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
 
+        <!-- A change that configChanges omits recreates the activity, which destroys every page. -->
         <activity
             android:name=".MainActivity"
-            android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+            android:configChanges="colorMode|density|fontScale|fontWeightAdjustment|grammaticalGender|keyboard|keyboardHidden|layoutDirection|locale|mcc|mnc|navigation|orientation|screenLayout|screenSize|smallestScreenSize|touchscreen|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
             android:windowSoftInputMode="adjustResize">
@@ -57,7 +64,19 @@
                 <data android:scheme="http" />
                 <data android:scheme="https" />
             </intent-filter>
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="awhile" />
+            </intent-filter>
         </activity>
+
+        <!-- notifee exports this activity, although only the app's own PendingIntents start it. -->
+        <activity
+            android:name="app.notifee.core.NotificationReceiverActivity"
+            android:exported="false"
+            tools:replace="android:exported" />
 
         <!-- notifee declares the type shortService, which times out after 3 minutes. -->
         <service

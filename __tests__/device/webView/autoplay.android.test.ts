@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import { completeLoad, getNativeProps, postPageMessage, tapLink } from '../../../test/webView/engine';
 import { renderLoadedPageView } from '../../../test/webView/renderPageView';
 
@@ -26,21 +25,21 @@ describe('autoplay', () => {
         expect(isAutoplayAllowed()).toBe(false);
     });
 
-    it('is allowed after a track ends, on Android only', () => {
+    it('is allowed after a track ends', () => {
         renderPage();
 
         postPageMessage({ type: 'playback', isAudible: false, playedMs: 5000 });
 
-        expect(isAutoplayAllowed()).toBe(Platform.select({ android: true, ios: false }));
+        expect(isAutoplayAllowed()).toBe(true);
     });
 
-    it('is allowed in the next document of the same origin, on Android only', () => {
+    it('is allowed in the next document of the same origin', () => {
         renderPage();
 
         tapLink('https://example.com/track/2');
         completeLoad();
 
-        expect(isAutoplayAllowed()).toBe(Platform.select({ android: true, ios: false }));
+        expect(isAutoplayAllowed()).toBe(true);
     });
 
     it('is refused once a link to another origin starts loading', () => {

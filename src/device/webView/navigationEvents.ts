@@ -1,54 +1,22 @@
-import type { WebViewMessage, WebViewNativeEvent } from 'react-native-webview/lib/WebViewTypes';
+import type { WebViewMessage } from 'react-native-webview/lib/WebViewTypes';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import type { PageError, PageViewProps } from '../../types/page';
 import type { PageMessage } from '../../types/pageScript';
-import { isHttpUrl, isPlaceholderTitle, isSameOrigin, isSameUrlIgnoringFragment } from './pageUrls';
+import { isPendingUrl, setPendingUrl, type NavigationState, type Page } from './navigationState';
+import { isHttpUrl, isPlaceholderTitle, isSameOrigin } from './pageUrls';
 import { parsePageMessage } from './parsePageMessage';
 
-type Page = Pick<WebViewNativeEvent, 'url' | 'title' | 'canGoBack' | 'canGoForward'>;
-
-/** What one web view's callbacks leave out of their payloads, retained from earlier callbacks. */
-export interface NavigationState {
-    /** The last commit reported. Null before the first one and while the engine's error document is current. */
-    page: Page | null;
-    /** The engine's own current URL, which can also be a failed URL or have any scheme. */
-    engineUrl: string | null;
-    /** The target of the latest main-frame navigation, until it commits or fails. */
-    pendingUrl: string | null;
-    /** True from an error until the next commit. */
-    hasError: boolean;
-    isErrorDocumentCurrent: boolean;
-    /** Android only: the failed URL, from onError until the engine commits its error document. */
-    pendingErrorDocumentUrl: string | null;
-}
-
-export interface TranslationContext extends Pick<PageViewProps, 'shouldAllowNavigation' | 'onEvent'> {
+/** What a platform's web view callbacks need to emit PageEvents. */
+export interface CallbackContext extends Required<
+    Pick<PageViewProps, 'shouldAllowNavigation' | 'shouldPreventAppLink' | 'onEvent'>
+> {
     state: NavigationState;
     /** Loads `url` through the `source` prop. */
     loadUrl(url: string): void;
 }
 
-export function createNavigationState(initialUrl: string): NavigationState {
-    return {
-        page: null,
-        engineUrl: null,
-        pendingUrl: initialUrl,
-        hasError: false,
-        isErrorDocumentCurrent: false,
-        pendingErrorDocumentUrl: null,
-    };
-}
-
-export function setPendingUrl(state: NavigationState, url: string): void {
-    state.pendingUrl = url;
-}
-
-export function isPendingUrl(state: NavigationState, url: string): boolean {
-    return isSameUrlIgnoringFragment(url, state.pendingUrl);
-}
-
 /** Returns the app's decision about a main-frame navigation. */
-export function authorizeNavigation({ shouldAllowNavigation, onEvent }: TranslationContext, url: string): boolean {
+export function authorizeNavigation({ shouldAllowNavigation, onEvent }: CallbackContext, url: string): boolean {
     let isAllowed = false;
     try {
         isAllowed = shouldAllowNavigation(url);
@@ -62,14 +30,14 @@ export function authorizeNavigation({ shouldAllowNavigation, onEvent }: Translat
     return isAllowed;
 }
 
-export function reportLoadStart({ state, onEvent }: TranslationContext, url: string): void {
+export function reportLoadStart({ state, onEvent }: CallbackContext, url: string): void {
     setPendingUrl(state, url);
     if (isHttpUrl(url)) {
         onEvent({ type: 'loadStart', url });
     }
 }
 
-export function reportProgress({ onEvent }: TranslationContext, progress: number): void {
+export function reportProgress({ onEvent }: CallbackContext, progress: number): void {
     onEvent({ type: 'progress', progress });
     // A load that is cancelled or fails after its commit has no other closing callback.
     if (progress === 1) {
@@ -93,7 +61,7 @@ function shouldReportCommit(state: NavigationState, page: Page): boolean {
     );
 }
 
-export function reportCommit({ state, onEvent }: TranslationContext, nativePage: Page): void {
+export function reportCommit({ state, onEvent }: CallbackContext, nativePage: Page): void {
     state.engineUrl = nativePage.url;
     // An about:, data: or blob: document is attributed to the page that preceded it.
     const url = isHttpUrl(nativePage.url) ? nativePage.url : state.page?.url;
@@ -117,7 +85,7 @@ export function reportCommit({ state, onEvent }: TranslationContext, nativePage:
     onEvent({ type: 'commit', ...page });
 }
 
-export function reportError({ state, onEvent }: TranslationContext, url: string, error: PageError): void {
+export function reportError({ state, onEvent }: CallbackContext, url: string, error: PageError): void {
     state.pendingUrl = null;
     if (!isHttpUrl(url)) {
         onEvent({ type: 'loadEnd' });
