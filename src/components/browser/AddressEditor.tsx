@@ -1,5 +1,5 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { useRef, useState, type ComponentRef } from 'react';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { ADDRESS_LABEL } from '../../constants/labels';
 import { MAX_ADDRESS_LENGTH } from '../../constants/limits';
@@ -19,6 +19,9 @@ import { BottomBar } from './BottomBar';
 
 const TOO_LONG_MESSAGE = `That’s too long. An address can have up to ${MAX_ADDRESS_LENGTH.toLocaleString('en-US')} characters.`;
 
+// On iOS, `autoFocus` skips `selectTextOnFocus`, which only the focus command applies.
+const CAN_AUTO_FOCUS = Platform.OS !== 'ios';
+
 export function AddressEditor({ onClose }: { onClose(): void }) {
     const { browser, tabs } = useServices();
     const colors = useColors();
@@ -27,6 +30,12 @@ export function AddressEditor({ onClose }: { onClose(): void }) {
     const [text, setText] = useState(initialText);
     const address = trimInput(text);
     const isTooLong = address.length > MAX_ADDRESS_LENGTH;
+
+    useEffect(() => {
+        if (!CAN_AUTO_FOCUS) {
+            inputRef.current?.focus();
+        }
+    }, []);
 
     function submitAddress() {
         if (address !== '' && !isTooLong) {
@@ -58,7 +67,7 @@ export function AddressEditor({ onClose }: { onClose(): void }) {
                             value={text}
                             onChangeText={setText}
                             onSubmitEditing={submitAddress}
-                            autoFocus
+                            autoFocus={CAN_AUTO_FOCUS}
                             selectTextOnFocus
                             keyboardType={Platform.OS === 'ios' ? 'web-search' : 'url'}
                             returnKeyType="go"
