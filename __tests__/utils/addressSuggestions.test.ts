@@ -5,7 +5,7 @@ const SOURCES = {
     otherTabs: [{ id: 'tab-1', url: 'https://docs.example/', title: 'Feed reader manual' }],
     bookmarks: [{ url: 'https://www.recipes.example/', title: 'Weeknight pasta' }],
     visitedPages: [{ url: 'https://feed.social.example/', title: 'Latest posts' }],
-    distractingDomains: new Set(),
+    isDistractingUrl: () => false,
 };
 
 function listSuggestedUrls(input, sources = {}) {
@@ -22,19 +22,31 @@ describe('getAddressSuggestions', () => {
     });
 
     it.each(['', '  '])('withholds distracting sites of every source for the input %j', input => {
-        const distractingDomains = new Set(['docs.example', 'recipes.example', 'social.example']);
+        expect(listSuggestedUrls(input, { isDistractingUrl: () => true })).toEqual([]);
+    });
 
-        expect(listSuggestedUrls(input, { distractingDomains })).toEqual([]);
+    it('withholds only the distracting URLs', () => {
+        const isDistractingUrl = url => url !== 'https://docs.example/';
+
+        expect(listSuggestedUrls('', { isDistractingUrl })).toEqual(['https://docs.example/']);
     });
 
     it('offers a distracting site once it is typed', () => {
-        const distractingDomains = new Set(['social.example']);
-
-        expect(listSuggestedUrls('soc', { distractingDomains })).toEqual(['https://feed.social.example/']);
+        expect(listSuggestedUrls('soc', { isDistractingUrl: () => true })).toEqual(['https://feed.social.example/']);
     });
 
     it.each(['RECIPES', 'pasta week', 'https://www.recipes.example/'])('matches %j by address or title', input => {
         expect(listSuggestedUrls(input)).toEqual(['https://www.recipes.example/']);
+    });
+
+    it.each([
+        ['alpine', 'Älpine trip'],
+        ['älpine', 'Alpine trip'],
+        ["don't", 'Don’t miss'],
+    ])('matches %j with the title %j', (input, title) => {
+        const bookmarks = [{ url: 'https://travel.example/', title }];
+
+        expect(listSuggestedUrls(input, { bookmarks })).toEqual(['https://travel.example/']);
     });
 
     it.each(['pasta manual', '.*', '('])('offers nothing for %j', input => {

@@ -1,10 +1,17 @@
+import { MAX_LIST_LENGTH } from '../constants/limits';
 import type { Bookmark, Tab, VisitedPage } from '../types/browser';
-import { isUrlInDomains } from './domain';
+import { foldText } from './foldText';
+import { memoizeByKey } from './memoize';
 import { abbreviateUrl, trimInput } from './url';
 
 const MAX_SUGGESTION_COUNT = 8;
 // Bounds the URLs that are parsed to withhold distracting sites.
 const MAX_UNPROMPTED_CANDIDATE_COUNT = 50;
+// Holds every bookmark, visited page and tab, so that only the first keystroke folds them.
+const FOLD_CACHE_SIZE = 3 * MAX_LIST_LENGTH;
+
+const foldTitle = memoizeByKey(foldText, FOLD_CACHE_SIZE);
+const foldUrl = memoizeByKey(url => foldText(abbreviateUrl(url)), FOLD_CACHE_SIZE);
 
 export type AddressSuggestion = { url: string; title: string } & (
     { source: 'tab'; tabId: string } | { source: 'bookmark' | 'visited' }
@@ -14,7 +21,7 @@ interface SuggestionSources {
     otherTabs: Tab[];
     bookmarks: Bookmark[];
     visitedPages: VisitedPage[];
-    distractingDomains: ReadonlySet<string>;
+    isDistractingUrl(url: string): boolean;
 }
 
 /** The candidates that contain every word of `query`, those whose address starts with it first. */
@@ -23,7 +30,7 @@ function findMatches(candidates: AddressSuggestion[], query: string): AddressSug
     const prefixMatches: AddressSuggestion[] = [];
     const otherMatches: AddressSuggestion[] = [];
     for (const candidate of candidates) {
-        const text = `${abbreviateUrl(candidate.url)} ${candidate.title}`.toLowerCase();
+        const text = `${foldUrl(candidate.url)} ${foldTitle(candidate.title)}`;
         if (words.every(word => text.includes(word))) {
             (text.startsWith(query) ? prefixMatches : otherMatches).push(candidate);
         }
@@ -33,7 +40,7 @@ function findMatches(candidates: AddressSuggestion[], query: string): AddressSug
 
 /** Distracting sites are suggested only once something has been typed. */
 export function getAddressSuggestions(input: string, sources: SuggestionSources): AddressSuggestion[] {
-    const query = abbreviateUrl(trimInput(input).toLowerCase());
+    const query = abbreviateUrl(foldText(trimInput(input)));
     const candidates: AddressSuggestion[] = [
         ...sources.otherTabs.map(({ id, url, title }) => ({ source: 'tab' as const, tabId: id, url, title })),
         ...sources.bookmarks.map(({ url, title }) => ({ source: 'bookmark' as const, url, title })),
@@ -42,7 +49,7 @@ export function getAddressSuggestions(input: string, sources: SuggestionSources)
     const matches = query ? findMatches(candidates, query) : candidates.slice(0, MAX_UNPROMPTED_CANDIDATE_COUNT);
     const suggestions: AddressSuggestion[] = [];
     for (const candidate of matches) {
-        const isExcluded = !candidate.url || (!query && isUrlInDomains(candidate.url, sources.distractingDomains));
+        const isExcluded = !candidate.url || (!query && sources.isDistractingUrl(candidate.url));
         if (!isExcluded && !suggestions.some(({ url }) => url === candidate.url)) {
             suggestions.push(candidate);
         }

@@ -11,6 +11,7 @@ import { useBrowserState } from '../../hooks/useTabs';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { getAddressSuggestions, type AddressSuggestion } from '../../utils/addressSuggestions';
+import { isUrlInDomains } from '../../utils/domain';
 import { abbreviateUrl, getHost, parseTypedAddress } from '../../utils/url';
 import { Badge } from '../Badge';
 import { HelpText } from '../HelpText';
@@ -35,12 +36,13 @@ export function AddressSuggestions({ query, onSubmitQuery, onClose }: AddressSug
     const { browser, tabs, bookmarks, visitedPages } = useServices();
     const engineName = SEARCH_ENGINES[useSetting('searchEngine')].name;
     const browserState = useBrowserState(state => state);
+    const distractingDomains = useDistractingDomains();
     const isAddress = parseTypedAddress(query) !== null;
     const suggestions = getAddressSuggestions(query, {
         otherTabs: browserState.tabs.filter(tab => tab.id !== browserState.activeTabId),
         bookmarks: useStore(bookmarks.store).value,
         visitedPages: useStore(visitedPages.store).value,
-        distractingDomains: useDistractingDomains(),
+        isDistractingUrl: url => isUrlInDomains(url, distractingDomains),
     });
 
     function openSuggestion(suggestion: AddressSuggestion) {
