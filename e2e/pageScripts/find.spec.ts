@@ -1,24 +1,19 @@
 import { expect } from '@playwright/test';
-import { countPixelsOfColor, type Color } from './support/pixels';
+import {
+    COUNT_CASES,
+    CURRENT_MATCH_COLOR,
+    FRAMED_DOCUMENT,
+    MATCH_COLOR,
+    REACHABLE_DOCUMENTS,
+    UNREACHABLE_DOCUMENTS,
+} from './support/findCases';
+import { countPixelsOfColor } from './support/pixels';
 import { test } from './support/tab';
 
-const MATCH_COLOR: Color = [255, 224, 102];
-const CURRENT_MATCH_COLOR: Color = [194, 65, 12];
+const CURRENT_MATCH_EXPRESSION = `String([...CSS.highlights.get('awhile-current-match')])`;
+const LARGE_DOCUMENT = `<p>green tea</p>${'x<br>'.repeat(4000)}`;
 
-const HIDDEN_TEXT = `<p hidden>tea</p><p style="visibility: hidden">tea</p><script>'tea'</script>
-    <details>tea</details><video>tea</video><canvas>tea</canvas><noscript>tea</noscript>`;
-const SHADOW_TEXT = `<p></p>
-    <script>document.querySelector('p').attachShadow({ mode: 'closed' }).innerHTML = '<b>tea</b>'</script>`;
-
-for (const { name, html, query, matchCount } of [
-    { name: 'ignores case', html: 'Café CAFÉ café', query: 'cAfé', matchCount: 3 },
-    { name: 'skips hidden text', html: `<p>tea</p>${HIDDEN_TEXT}`, query: 'tea', matchCount: 1 },
-    { name: 'treats a pattern as text', html: 'a.c abc a-c', query: 'a.c', matchCount: 1 },
-    { name: 'accepts an invalid pattern', html: 'x([\\y', query: '([\\', matchCount: 1 },
-    { name: 'matches across inline elements', html: 'green\n  <b>t</b>ea', query: 'green tea', matchCount: 1 },
-    { name: 'does not match across blocks', html: '<p>te</p><p>a</p>te<br>a', query: 'tea', matchCount: 0 },
-    { name: 'stops at 1,000 matches', html: 'a '.repeat(1500), query: 'a', matchCount: 1000 },
-]) {
+for (const { name, html, query = 'tea', matchCount } of COUNT_CASES) {
     test(name, async ({ tab }) => {
         await tab.openDocument(html);
 
@@ -27,6 +22,90 @@ for (const { name, html, query, matchCount } of [
         expect(await tab.getMessages('findResult')).toMatchObject([{ matchCount, matchIndex: 0 }]);
     });
 }
+
+for (const [name, html] of Object.entries(UNREACHABLE_DOCUMENTS)) {
+    test(`skips ${name}`, async ({ tab }) => {
+        await tab.openDocument(html);
+
+        await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
+
+        expect(await tab.getMessages('findResult')).toMatchObject([{ matchCount: 0 }]);
+    });
+}
+
+test('skips a cross-origin frame', async ({ tab }) => {
+    await tab.openDocument(`tea${tab.createCrossOriginFrame('tea')}`);
+
+    await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
+
+    expect(await tab.getMessages('findResult')).toMatchObject([{ matchCount: 1 }]);
+});
+
+for (const { html, query, expectedText } of [
+    { html: 'ﬁne 🍵 Straße x', query: 'strasse', expectedText: 'Straße' },
+    { html: 'a&shy;b cafe\u0301 x', query: 'cafe', expectedText: 'cafe\u0301' },
+    { html: 'Œuf <b>tea</b>&shy;<i>pots</i>', query: 'teapot', expectedText: 'tea\u00adpot' },
+]) {
+    test(`highlights exactly the source text of "${query}"`, async ({ page, tab }) => {
+        await tab.openDocument(html);
+
+        await tab.sendCommand({ type: 'find', query, matchIndex: 0 });
+
+        expect(await page.evaluate(CURRENT_MATCH_EXPRESSION)).toBe(expectedText);
+    });
+}
+
+test('highlights match 1,120', async ({ page, tab }) => {
+    await tab.openDocument(`${'tea '.repeat(1119)}TEA`);
+
+    await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 1119 });
+
+    expect(await page.evaluate(CURRENT_MATCH_EXPRESSION)).toBe('TEA');
+});
+
+test('counts text that the page adds between keystrokes', async ({ page, tab }) => {
+    await tab.openDocument('tea');
+    await tab.sendCommand({ type: 'find', query: 'te', matchIndex: 0 });
+    await page.evaluate(`document.body.append(' tea')`);
+
+    await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
+
+    expect(await tab.getMessages('findResult')).toMatchObject([{ matchCount: 1 }, { matchCount: 2 }]);
+});
+
+for (const { name, script, matchCount } of [
+    { name: 'adds', script: `document.body.append('tea')`, matchCount: 2 },
+    { name: 'removes', script: `document.querySelector('p').remove()`, matchCount: 0 },
+    { name: 'shortens', script: `document.querySelector('p').firstChild.data = 'x'`, matchCount: 0 },
+]) {
+    test(`corrects the count after a delay when a large page ${name} text`, async ({ page, tab }) => {
+        await tab.openDocument(LARGE_DOCUMENT);
+        await tab.sendCommand({ type: 'find', query: 'te', matchIndex: 0 });
+        await page.evaluate(script);
+
+        await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
+
+        await expect
+            .poll(() => tab.getMessages('findResult'))
+            .toMatchObject([{ matchCount: 1 }, { matchCount: 1 }, { matchCount }]);
+    });
+}
+
+test('does not scroll to a match that is already visible', async ({ page, tab }) => {
+    await tab.openDocument('<p style="margin: 200px 0 2000px">tea</p>');
+
+    await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
+
+    expect(await page.evaluate('scrollY')).toBe(0);
+});
+
+test('opens only the details of the current match', async ({ page, tab }) => {
+    await tab.openDocument('<details>green tea</details><details>black tea</details>');
+
+    await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 1 });
+
+    await expect(page.locator('details[open]')).toHaveText(['black tea']);
+});
 
 for (const { matchIndex, expectedIndex } of [
     { matchIndex: 4, expectedIndex: 1 },
@@ -52,12 +131,7 @@ test('highlights the matches under a strict Content Security Policy', async ({ p
     expect(countPixelsOfColor(screenshot, MATCH_COLOR)).toBeGreaterThan(0);
 });
 
-for (const [name, html] of Object.entries({
-    'in a closed shadow root': SHADOW_TEXT,
-    'near the end of a tall element': `<pre>${'\n'.repeat(300)}tea${'\n'.repeat(50)}</pre>`,
-    'in a scroll container': '<div style="height: 99px; overflow: auto"><p style="margin: 900px">tea</p></div>',
-    'in a body that scrolls': `<style>html, body { height: 100%; overflow: auto }</style><p style="margin: 900px 0">tea`,
-})) {
+for (const [name, html] of Object.entries(REACHABLE_DOCUMENTS)) {
     test(`shows a match ${name}`, async ({ page, tab }) => {
         await tab.openDocument(html);
 
@@ -67,8 +141,8 @@ for (const [name, html] of Object.entries({
     });
 }
 
-test('clears the highlights for an empty query', async ({ tab }) => {
-    await tab.openDocument('tea and tea');
+test('clears the highlights of every frame for an empty query', async ({ tab }) => {
+    await tab.openDocument(FRAMED_DOCUMENT);
     await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
 
     await tab.sendCommand({ type: 'find', query: '', matchIndex: 0 });

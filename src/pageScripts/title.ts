@@ -1,4 +1,5 @@
 import { MAX_TITLE_LENGTH } from '../constants/limits';
+import { getDocumentProperty } from './dom/builtIns';
 import { addGlobalListener } from './dom/listeners';
 import { postPageMessage } from './postPageMessage';
 
@@ -18,7 +19,7 @@ export function resetTitleReport(): void {
 
 function updateTitle(): void {
     observeTitleAncestors();
-    const title = document.title.slice(0, MAX_TITLE_LENGTH);
+    const title = getDocumentProperty(document, 'title').slice(0, MAX_TITLE_LENGTH);
     if (title !== reportedTitle) {
         reportedTitle = title;
         postPageMessage({ type: 'title', title });
@@ -27,10 +28,12 @@ function updateTitle(): void {
 
 // Observing the whole document instead would add a cost to every mutation of the body.
 function observeTitleAncestors(): void {
-    if (document.documentElement) {
-        observer.observe(document.documentElement, { childList: true });
+    const root = getDocumentProperty(document, 'documentElement');
+    if (!root) {
+        return;
     }
-    for (const element of [document.head, document.querySelector('title')]) {
+    observer.observe(root, { childList: true });
+    for (const element of [getDocumentProperty(document, 'head'), root.querySelector('title')]) {
         if (element) {
             observer.observe(element, { childList: true, characterData: true, subtree: true });
         }

@@ -1,38 +1,60 @@
-import { createInjectedSheet, type StyleRoot } from '../dom/styleSheet';
+import { CSS, Highlight } from '../dom/builtIns';
+import type { StyleRoot } from '../dom/styleSheet';
+import { getWindow } from './renderedTree';
 
 const MATCH_HIGHLIGHT_NAME = 'awhile-match';
 const CURRENT_HIGHLIGHT_NAME = 'awhile-current-match';
 
 // The two backgrounds differ in lightness, so that they stay distinct in grayscale.
-const sheet = createInjectedSheet(
+const HIGHLIGHT_CSS =
     `::highlight(${MATCH_HIGHLIGHT_NAME}){background-color:#ffe066;color:#000}` +
-        `::highlight(${CURRENT_HIGHLIGHT_NAME}){background-color:#c2410c;color:#fff}`,
-);
-let removeHighlights: (() => void) | null = null;
+    `::highlight(${CURRENT_HIGHLIGHT_NAME}){background-color:#c2410c;color:#fff}`;
 
-export function highlightMatches(matches: Range[], currentMatch: Range): void {
+const sheetsByRoot = new Map<StyleRoot, CSSStyleSheet>();
+const cleanups: (() => void)[] = [];
+
+export function highlightMatch(range: Range, isCurrent: boolean): void {
+    const frame = getWindow(range.startContainer);
     // Safari has custom highlights from 17.2.
-    removeHighlights = 'highlights' in CSS ? addCustomHighlights(matches, currentMatch) : selectRange(currentMatch);
+    const registry: HighlightRegistry | undefined = (frame === window ? CSS : frame.CSS)?.highlights;
+    if (registry) {
+        const name = isCurrent ? CURRENT_HIGHLIGHT_NAME : MATCH_HIGHLIGHT_NAME;
+        if (!registry.has(name)) {
+            registry.set(name, new Highlight());
+            cleanups.push(() => {
+                // WebKit repaints on `Highlight.clear`, but not on `HighlightRegistry.delete`.
+                registry.get(name)?.clear();
+                registry.delete(name);
+            });
+        }
+        registry.get(name)?.add(range);
+        attachSheet(range.startContainer.getRootNode() as StyleRoot, frame);
+    } else if (isCurrent) {
+        const selection = frame.document.getSelection();
+        selection?.empty();
+        selection?.addRange(range);
+        cleanups.push(() => selection?.empty());
+    }
 }
 
 export function clearHighlights(): void {
-    removeHighlights?.();
-    removeHighlights = null;
+    cleanups.splice(0).forEach(runCleanup => runCleanup());
 }
 
-function addCustomHighlights(matches: Range[], currentMatch: Range): () => void {
-    const roots = new Set(matches.map(match => match.startContainer.getRootNode() as StyleRoot));
-    roots.forEach(root => sheet.attachTo(root));
-    CSS.highlights.set(MATCH_HIGHLIGHT_NAME, new Highlight(...matches.filter(match => match !== currentMatch)));
-    CSS.highlights.set(CURRENT_HIGHLIGHT_NAME, new Highlight(currentMatch));
-    return () => {
-        CSS.highlights.delete(MATCH_HIGHLIGHT_NAME);
-        CSS.highlights.delete(CURRENT_HIGHLIGHT_NAME);
-        roots.forEach(root => sheet.detachFrom(root));
-    };
+/** Separate from `clearHighlights`, because a change of sheets recalculates the style of every element. */
+export function detachHighlightSheets(): void {
+    sheetsByRoot.forEach((sheet, root) => {
+        root.adoptedStyleSheets = root.adoptedStyleSheets.filter(adoptedSheet => adoptedSheet !== sheet);
+    });
+    sheetsByRoot.clear();
 }
 
-function selectRange(range: Range): () => void {
-    getSelection()?.setBaseAndExtent(range.startContainer, range.startOffset, range.endContainer, range.endOffset);
-    return () => getSelection()?.removeAllRanges();
+/** `root` can adopt only a sheet that its own `frame` constructed. */
+function attachSheet(root: StyleRoot, frame: typeof window): void {
+    if (!sheetsByRoot.has(root)) {
+        const sheet = new frame.CSSStyleSheet();
+        sheet.replaceSync(HIGHLIGHT_CSS);
+        root.adoptedStyleSheets.push(sheet);
+        sheetsByRoot.set(root, sheet);
+    }
 }
