@@ -15,6 +15,10 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066
 const LONE_SURROGATES = /[\ud800-\udfff]/gu;
 // Each tracker update needs the host of every mounted tab several times, and the URL parser is slow.
 const MAX_CACHED_HOST_COUNT = 100;
+const MAX_PARSED_LENGTH = 8192;
+const RAW_PATH = /^https?:[/\\]*[^/\\?#]*([^?#]*)/i;
+// Matches a path that the URL parser may change: a possible dot segment, or a character that it rewrites.
+const UNNORMALIZED_PATH = /\/(\.|%2e)|[^\w/.~%!$&'()*+,;=:@-]/i;
 
 /** Trims `text` and removes the zero-width and direction marks that pasting brings along. */
 export function trimInput(text: string): string {
@@ -49,6 +53,21 @@ export const getHost = memoizeByKey(parseHost, MAX_CACHED_HOST_COUNT);
 export function getLoadableUrl(text: string): string | null {
     const url = parseHttpUrl(text)?.href;
     return url && getHost(url) ? url : null;
+}
+
+/** The path in the first 8,192 characters of an http(s) `url`, with dot segments resolved; "/" for any other URL. */
+export function getPath(url: string): string {
+    const path = RAW_PATH.exec(url.slice(0, MAX_PARSED_LENGTH))?.[1] || '/';
+    return UNNORMALIZED_PATH.test(path) ? new URL(`http://h${path}`).pathname : path;
+}
+
+/** `domain` as lists and reports show it: xn--bcher-kva.de reads bücher.de. Invalid punycode is returned unchanged. */
+export function getUnicodeDomain(domain: string): string {
+    try {
+        return punycode.toUnicode(domain);
+    } catch {
+        return domain;
+    }
 }
 
 export function removeFragment(url: string): string {
