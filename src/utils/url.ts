@@ -1,64 +1,77 @@
 import punycode from 'punycode/punycode.js';
 import { URL } from 'react-native-url-polyfill';
 import { parse as parseHostname } from 'tldts';
+import { MAX_ADDRESS_LENGTH } from '../constants/limits';
 import { SEARCH_ENGINES } from '../constants/searchEngines';
 import type { SearchEngine } from '../types/settings';
-import { memoizeByKey } from './memoize';
+import { getTextBefore, joinUrlParts, splitHttpUrl } from './urlParts';
 
-const HTTP_PREFIX = /^https?:\/\//i;
+// The usual form of a URL from the engine: a lowercase domain name without userinfo or port.
+const NORMALIZED_ORIGIN = /^https?:\/\/([a-z\d.-]{1,253}\.[a-z]{2,63})(?=\/)/;
+// Matches a path that the URL parser may change: a possible dot segment, or a character that it rewrites.
+const UNNORMALIZED_PATH = /\/(\.|%2[eE])|[^\w/.~%!$&'()*+,;=:@-]/;
 const LOCAL_HOST = /(^|\.)localhost$|\.(local|lan|internal)$/;
 const RESERVED_HOST = /\.(example|test)$/;
 // Matched against the typed text, because the URL parser also reads "2.5" as an IP address.
 const TYPED_IP_ADDRESS = /^(\d{1,3}(\.\d{1,3}){3}|\[[\da-f:.]+\])([:/?#]|$)/i;
+const TYPED_LABEL_WITH_PORT = /^\d*[a-z][\w-]*:\d+([/?#]|$)/i;
+// A scheme followed by a number would otherwise read as a label with a port.
+const TYPED_NON_HTTP_SCHEME = /^(javascript|file|data|tel|sms):/i;
 const TYPED_USERINFO = /^[^/?#]*@/;
+const SPACE_BEFORE_PATH = /^[^/]*\s/;
+const LEADING_DELIMITER = /^[/\\.]/;
+const SEARCH_PATTERNS = [TYPED_NON_HTTP_SCHEME, TYPED_USERINFO, SPACE_BEFORE_PATH, LEADING_DELIMITER];
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const LONE_SURROGATES = /[\ud800-\udfff]/gu;
-// Each tracker update needs the host of every mounted tab several times, and the URL parser is slow.
-const MAX_CACHED_HOST_COUNT = 100;
-const MAX_PARSED_LENGTH = 8192;
-const RAW_PATH = /^https?:[/\\]*[^/\\?#]*([^?#]*)/i;
-// Matches a path that the URL parser may change: a possible dot segment, or a character that it rewrites.
-const UNNORMALIZED_PATH = /\/(\.|%2e)|[^\w/.~%!$&'()*+,;=:@-]/i;
 
 /** Trims `text` and removes the zero-width and direction marks that pasting brings along. */
 export function trimInput(text: string): string {
     return text.replace(INVISIBLE_CHARACTERS, '').trim();
 }
 
-/** Returns null unless `text` is an http(s) URL with a host. The hostname is in punycode. */
+/**
+ * Returns null unless `text` is an http(s) URL with a host. The hostname is in punycode. A URL longer than
+ * MAX_ADDRESS_LENGTH is truncated and loses its userinfo, so load the result of `getLoadableUrl` instead.
+ */
 export function parseHttpUrl(text: string): URL | null {
-    if (!HTTP_PREFIX.test(text)) {
+    const parts = splitHttpUrl(text);
+    if (!parts) {
         return null;
     }
+    const url = joinUrlParts(parts);
+    // Truncation inside the userinfo would make it read as the host.
+    const shortenedUrl = url.length > MAX_ADDRESS_LENGTH ? joinUrlParts({ ...parts, userinfo: '' }) : url;
     try {
-        const url = new URL(text);
-        const hostname = punycode.toASCII(url.hostname.normalize('NFKC').toLowerCase());
-        // The setter ignores or truncates a hostname in which normalization produced a delimiter.
-        url.hostname = hostname;
-        return url.hostname === hostname ? url : null;
+        return new URL(shortenedUrl.slice(0, MAX_ADDRESS_LENGTH));
     } catch {
         return null;
     }
 }
 
-function parseHost(url: string): string | null {
-    const hostname = parseHttpUrl(url)?.hostname;
-    return hostname?.replace(/\.+$/, '').replace(/^(www\.)+(?=.+\.)/, '') || null;
-}
-
 /** The normalized host under which time on `url` is counted, or null if `url` is not http(s). */
-export const getHost = memoizeByKey(parseHost, MAX_CACHED_HOST_COUNT);
-
-/** The normalized form of `text`, or null unless it is an http(s) URL with a host that time can be counted under. */
-export function getLoadableUrl(text: string): string | null {
-    const url = parseHttpUrl(text)?.href;
-    return url && getHost(url) ? url : null;
+export function getHost(url: string): string | null {
+    const hostname = NORMALIZED_ORIGIN.exec(url)?.[1] ?? splitHttpUrl(url)?.hostname.replace(/\.+$/, '');
+    return hostname?.replace(/^(www\.)+(?=.+\.)/, '') || null;
 }
 
-/** The path in the first 8,192 characters of an http(s) `url`, with dot segments resolved; "/" for any other URL. */
+/**
+ * The normalized form of `text`, or null unless it is an http(s) URL with a host that time can be counted under.
+ * In a URL longer than MAX_ADDRESS_LENGTH only the scheme and the host are normalized.
+ */
+export function getLoadableUrl(text: string): string | null {
+    const parts = splitHttpUrl(text);
+    if (!parts || !getHost(text)) {
+        return null;
+    }
+    const url = joinUrlParts(parts);
+    return url.length > MAX_ADDRESS_LENGTH ? url : (parseHttpUrl(url)?.href ?? null);
+}
+
+/** The path in the first MAX_ADDRESS_LENGTH characters of `url`, with dot segments resolved; "/" if it is not http(s). */
 export function getPath(url: string): string {
-    const path = RAW_PATH.exec(url.slice(0, MAX_PARSED_LENGTH))?.[1] || '/';
-    return UNNORMALIZED_PATH.test(path) ? new URL(`http://h${path}`).pathname : path;
+    const origin = NORMALIZED_ORIGIN.exec(url)?.[0];
+    const path = origin && /^[^?#]*/.exec(url.slice(origin.length, MAX_ADDRESS_LENGTH))?.[0];
+    return path && !UNNORMALIZED_PATH.test(path) ? path : (parseHttpUrl(url)?.pathname ?? '/');
 }
 
 /** `domain` as lists and reports show it: xn--bcher-kva.de reads bücher.de. Invalid punycode is returned unchanged. */
@@ -71,17 +84,18 @@ export function getUnicodeDomain(domain: string): string {
 }
 
 export function removeFragment(url: string): string {
-    return url.replace(/#.*/, '');
+    return getTextBefore(url, '#');
 }
 
 /** `url` as people write it: without its scheme, www. or a final slash. */
 export function abbreviateUrl(url: string): string {
-    return url.replace(/^(https?:\/\/)?(www\.)?/, '').replace(/\/$/, '');
+    const address = url.replace(/^(https?:\/\/)?(www\.)?/, '');
+    return address.endsWith('/') ? address.slice(0, -1) : address;
 }
 
 /** The lowercase scheme without its colon, or an empty string. */
 export function getScheme(url: string): string {
-    return /^([a-z][a-z\d+.-]*):/i.exec(url)?.[1]?.toLowerCase() ?? '';
+    return /^([a-z][a-z\d+.-]*):/i.exec(url.slice(0, MAX_ADDRESS_LENGTH))?.[1]?.toLowerCase() ?? '';
 }
 
 export function isSearchPageUrl(text: string): boolean {
@@ -98,7 +112,7 @@ export function isSearchPageUrl(text: string): boolean {
 export function getIntentFallbackUrl(intentUrl: string): string | null {
     const encodedUrl = /^intent:.*;S\.browser_fallback_url=([^;]+)/i.exec(intentUrl)?.[1] ?? '';
     try {
-        return parseHttpUrl(decodeURIComponent(encodedUrl))?.href ?? null;
+        return getLoadableUrl(decodeURIComponent(encodedUrl));
     } catch {
         return null;
     }
@@ -112,10 +126,11 @@ export function hasKnownSuffix(host: string): boolean {
 
 function inferScheme(text: string): 'http' | 'https' | null {
     const host = getHost(`https://${text}`);
-    if (!host || /\s|^[/\\.]/.test(text) || TYPED_USERINFO.test(text)) {
+    if (!host || SEARCH_PATTERNS.some(pattern => pattern.test(text))) {
         return null;
     }
-    if (TYPED_IP_ADDRESS.test(text) || LOCAL_HOST.test(host)) {
+    const halfWidthText = text.normalize('NFKC').replace(/。/g, '.');
+    if (TYPED_IP_ADDRESS.test(halfWidthText) || TYPED_LABEL_WITH_PORT.test(halfWidthText) || LOCAL_HOST.test(host)) {
         return 'http';
     }
     const isValidHostname = parseHostname(host).hostname !== null;
@@ -124,7 +139,7 @@ function inferScheme(text: string): 'http' | 'https' | null {
 
 /** The URL that trimmed address bar text stands for, or null if it is a search. */
 export function parseTypedAddress(text: string): string | null {
-    const scheme = inferScheme(text);
+    const scheme = inferScheme(text.slice(0, MAX_ADDRESS_LENGTH));
     return getLoadableUrl(scheme ? `${scheme}://${text}` : text);
 }
 
