@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ROW_HEIGHT } from '../../theme/tokens';
 import { MAX_FONT_SCALES, TEXT_STYLES } from '../../theme/typography';
-import { getTimeText, parseTimeText, type TimeText } from '../../utils/timeOfDay';
+import { formatTimeText, updateTimeText, type TimeText } from '../../utils/timeOfDay';
 import { AppText } from '../AppText';
 import { AppTextInput } from '../AppTextInput';
 import { FieldBox } from '../FieldBox';
@@ -15,25 +15,17 @@ interface TimeFieldProps {
 }
 
 export function TimeField({ label, text, hasError, onFocus, onChange }: TimeFieldProps) {
-    function padText() {
-        const result = parseTimeText(text);
-        if (result.errorMessage === undefined) {
-            onChange(getTimeText(result.minuteOfDay));
-        }
-    }
-
     function renderInput(part: keyof TimeText) {
         return (
             <AppTextInput
                 aria-label={`${label} ${part}`}
                 value={text[part]}
-                onChangeText={partText => onChange({ ...text, [part]: partText })}
+                onChangeText={partText => onChange(updateTimeText(text, part, partText))}
                 onFocus={onFocus}
-                onBlur={padText}
+                onBlur={() => onChange(formatTimeText(text))}
                 selectTextOnFocus
                 keyboardType="number-pad"
                 returnKeyType="done"
-                maxLength={2}
                 maxFontSizeMultiplier={MAX_FONT_SCALES.title}
                 style={[styles.input, { textAlign: part === 'hour' ? 'right' : 'left' }]}
             />
