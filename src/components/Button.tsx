@@ -17,6 +17,8 @@ interface ButtonProps {
     icon?: LucideIcon;
     isCompact?: boolean;
     isDisabled?: boolean;
+    /** Accepts presses in quick succession. Otherwise a double tap acts once. */
+    isRepeatable?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
@@ -27,7 +29,8 @@ const VARIANT_COLORS: Record<Variant, { text: ColorRole; fill?: ColorRole; borde
     danger: { text: 'textOnAccent', fill: 'danger', border: 'danger' },
 };
 
-export function Button({ label, onPress, variant = 'primary', icon, isCompact, isDisabled, style }: ButtonProps) {
+export function Button(props: ButtonProps) {
+    const { label, onPress, variant = 'primary', icon, isCompact, isDisabled, isRepeatable, style } = props;
     const colors = useColors();
     const { text, fill, border } = VARIANT_COLORS[isDisabled ? 'secondary' : variant];
     const textColor = isDisabled ? 'textSecondary' : text;
@@ -35,6 +38,7 @@ export function Button({ label, onPress, variant = 'primary', icon, isCompact, i
     return (
         <Touchable
             hasHaptics
+            shouldGuardDoubleTap={!isRepeatable}
             disabled={isDisabled}
             onPress={onPress}
             style={[styles.button, isCompact && styles.compact, colorStyle, style]}>

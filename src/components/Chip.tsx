@@ -29,6 +29,7 @@ export function Chip({ label, onPress, accessibilityLabel, icon, role = 'button'
     return (
         <Touchable
             hasHaptics
+            shouldGuardDoubleTap={role === 'button'}
             role={role}
             aria-label={accessibilityLabel}
             aria-checked={isSelected}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -10,6 +10,8 @@ import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, PAGE_MARGIN, SPACING } from '../
 import { AppText } from './AppText';
 import { ButtonPair } from './ButtonPair';
 import { Card } from './Card';
+import { guardLastTap } from './doubleTapGuard';
+import { DoubleTapOverlay } from './DoubleTapOverlay';
 import { IconBox } from './IconBox';
 import { ScrollArea } from './ScrollArea';
 
@@ -40,6 +42,10 @@ export function Dialog(props: DialogProps) {
     const durationMs = useReducedMotion() ? 1 : MOTION_DURATION_MS;
     const maxWidth = children && width > height ? MAX_CONTENT_WIDTH : MAX_WIDTH;
     const marginStyle = { marginTop: insets.top + SPACING.sm, marginBottom: insets.bottom + SPACING.sm };
+
+    // A double tap on the control that opens the dialog must neither confirm nor cancel it.
+    useEffect(guardLastTap, []);
+
     const backdrop = (
         <Pressable
             aria-hidden
@@ -86,6 +92,7 @@ export function Dialog(props: DialogProps) {
                         />
                     </View>
                 </Card>
+                <DoubleTapOverlay />
             </KeyboardAvoidingView>
         </Modal>
     );

@@ -1,4 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Trash from 'lucide-react-native/icons/trash-2';
+import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 import { useColors } from '../hooks/useColors';
 import type { ColorRole } from '../theme/colors';
@@ -24,13 +26,21 @@ const VARIANT_STYLES: Record<Variant, { iconSize: number; color: ColorRole; fill
     danger: { iconSize: 19, color: 'danger', border: 'border' },
 };
 
+/** These remove or dismiss something, so a double tap on them acts once. Every other icon button is repeatable. */
+const REMOVAL_ICONS = [X, Trash];
+
 export function IconButton({ icon, label, onPress, variant = 'plain', isDisabled }: IconButtonProps) {
     const colors = useColors();
     const { iconSize, color, fill, border } =
         VARIANT_STYLES[isDisabled && variant === 'primary' ? 'outlined' : variant];
     const colorStyle = { backgroundColor: fill && colors[fill], borderColor: border ? colors[border] : 'transparent' };
     return (
-        <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={[styles.button, colorStyle]}>
+        <Touchable
+            aria-label={label}
+            disabled={isDisabled}
+            onPress={onPress}
+            shouldGuardDoubleTap={REMOVAL_ICONS.includes(icon)}
+            style={[styles.button, colorStyle]}>
             <Icon icon={icon} size={iconSize} color={isDisabled ? 'textDisabled' : color} />
         </Touchable>
     );

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../hooks/useColors';
 import { layout } from '../theme/layout';
+import { DoubleTapOverlay } from './DoubleTapOverlay';
 
 interface ScreenBackgroundProps {
     children?: ReactNode;
@@ -23,6 +24,7 @@ export function ScreenBackground({ children, shouldAvoidKeyboard = true }: Scree
                 { paddingTop: top, paddingLeft: left, paddingRight: right, backgroundColor: colors.background },
             ]}>
             {children}
+            <DoubleTapOverlay />
         </KeyboardAvoidingView>
     );
 }

@@ -35,7 +35,7 @@ export function Snackbar({ bottomInset = 0 }: { bottomInset?: number }) {
                     {message.text}
                 </AppText>
                 {message.onUndo && (
-                    <Touchable onPress={handleUndo} style={styles.undoButton}>
+                    <Touchable shouldGuardDoubleTap onPress={handleUndo} style={styles.undoButton}>
                         <AppText weight="600" color="accent">
                             Undo
                         </AppText>
