@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { FIXTURE_SITES } from '../fixtureSites.mts';
@@ -10,10 +11,20 @@ interface FixtureResponse {
 
 const FIXTURE_DIRECTORY = path.join(import.meta.dirname, '../fixtures');
 
+const CONTENT_TYPES: Record<string, string> = {
+    '.css': 'text/css',
+    '.js': 'text/javascript',
+    '.svg': 'image/svg+xml',
+    '.ttf': 'font/ttf',
+};
+
+/** File names by URL path. Every site serves these, and its own document at any other path. */
 const SHARED_ASSETS = new Map([
-    ['/base.css', { fileName: 'base.css', contentType: 'text/css' }],
-    ['/regular.ttf', { fileName: '../../assets/fonts/Inter-Regular.ttf', contentType: 'font/ttf' }],
-    ['/bold.ttf', { fileName: '../../assets/fonts/Inter-Bold.ttf', contentType: 'font/ttf' }],
+    ...readdirSync(FIXTURE_DIRECTORY, { recursive: true, encoding: 'utf8' })
+        .filter(fileName => path.extname(fileName) in CONTENT_TYPES)
+        .map(fileName => [`/${fileName.replaceAll(path.sep, '/')}`, fileName] as const),
+    ['/regular.ttf', '../../assets/fonts/Inter-Regular.ttf'],
+    ['/bold.ttf', '../../assets/fonts/Inter-Bold.ttf'],
 ]);
 
 export const FIXTURE_URL_PATTERNS = FIXTURE_SITES.map(({ host }) => `*${host}/*`);
@@ -38,7 +49,7 @@ export async function getFixtureResponse(url: URL): Promise<FixtureResponse | nu
     if (redirectTarget) {
         return { status: 302, headers: { Location: redirectTarget.href } };
     }
-    const file = SHARED_ASSETS.get(url.pathname) ?? { fileName: site.fileName, contentType: 'text/html' };
-    const body = await readFile(path.join(FIXTURE_DIRECTORY, file.fileName));
-    return { status: 200, headers: { 'Content-Type': file.contentType }, body };
+    const fileName = SHARED_ASSETS.get(url.pathname) ?? site.fileName;
+    const body = await readFile(path.join(FIXTURE_DIRECTORY, fileName));
+    return { status: 200, headers: { 'Content-Type': CONTENT_TYPES[path.extname(fileName)] ?? 'text/html' }, body };
 }
