@@ -18,7 +18,13 @@ const pageActionSchema = z.discriminatedUnion('type', [
     z.object({ type: z.literal('setDesktopSite'), isDesktopSite: z.boolean() }),
     z.object({ type: z.literal('show'), width: lengthSchema, height: lengthSchema }),
     z.object({ type: z.literal('hide') }),
-    z.object({ type: z.literal('touch'), phase: z.enum(['touchStart', 'touchMove', 'touchEnd']), ...pointShape }),
+    z.object({
+        type: z.literal('touch'),
+        phase: z.enum(['touchStart', 'touchMove', 'touchEnd', 'touchCancel']),
+        /** The time of the pointer event, on the client's monotonic clock. */
+        timestampMs: z.number(),
+        ...pointShape,
+    }),
     z.object({ type: z.literal('wheel'), deltaX: z.number(), deltaY: z.number(), ...pointShape }),
     z.object({ type: z.literal('pressKey'), key: z.string() }),
     z.object({ type: z.literal('typeText'), text: z.string() }),
@@ -33,6 +39,7 @@ export const clientMessageSchema = z.discriminatedUnion('type', [
 ]);
 
 export type PageAction = z.infer<typeof pageActionSchema>;
+export type TouchAction = Extract<PageAction, { type: 'touch' }>;
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 
 export type PageOutput =

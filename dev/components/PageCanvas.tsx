@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import type { KeyboardEvent, MouseEvent, PointerEvent, Ref } from 'react';
-import type { PageAction } from '../protocol.mts';
+import type { PageAction, TouchAction } from '../protocol.mts';
 
 export interface PageCanvasHandle {
     drawFrame(jpegBase64: string): void;
@@ -71,13 +71,13 @@ export function PageCanvas({ ref, loadedUrl, onAction }: PageCanvasProps) {
     function startTouch(event: PointerEvent) {
         if (event.button === 0) {
             event.currentTarget.setPointerCapture(event.pointerId);
-            onAction({ type: 'touch', phase: 'touchStart', ...getPoint(event) });
+            sendTouch(event, 'touchStart');
         }
     }
 
-    function continueTouch(event: PointerEvent, phase: 'touchMove' | 'touchEnd') {
+    function sendTouch(event: PointerEvent, phase: TouchAction['phase']) {
         if (event.currentTarget.hasPointerCapture(event.pointerId)) {
-            onAction({ type: 'touch', phase, ...getPoint(event) });
+            onAction({ type: 'touch', phase, timestampMs: event.timeStamp, ...getPoint(event) });
         }
     }
 
@@ -102,9 +102,11 @@ export function PageCanvas({ ref, loadedUrl, onAction }: PageCanvasProps) {
             data-loaded-url={loadedUrl}
             tabIndex={0}
             onPointerDown={startTouch}
-            onPointerMove={event => continueTouch(event, 'touchMove')}
-            onPointerUp={event => continueTouch(event, 'touchEnd')}
-            onPointerCancel={event => continueTouch(event, 'touchEnd')}
+            onPointerMove={event => sendTouch(event, 'touchMove')}
+            onPointerUp={event => sendTouch(event, 'touchEnd')}
+            onPointerCancel={event => sendTouch(event, 'touchCancel')}
+            // The canvas's own context menu would cancel a long press.
+            onContextMenu={event => event.preventDefault()}
             onWheel={event =>
                 onAction({ type: 'wheel', deltaX: event.deltaX, deltaY: event.deltaY, ...getPoint(event) })
             }

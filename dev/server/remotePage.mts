@@ -4,6 +4,7 @@ import { reportPageEvents } from './pageEvents.mts';
 import { interceptRequests } from './requestInterceptor.mts';
 import { createScreencast } from './screencast.mts';
 import { createTaskQueue, logUnexpectedError } from './taskQueue.mts';
+import { createTouchInput } from './touchInput.mts';
 
 // These actions take several CDP calls, so they are queued to stay in order. No other action may wait for them:
 // Chromium suspends calls to the renderer during a navigation, which itself waits for `resolveNavigation`.
@@ -27,6 +28,7 @@ export async function createRemotePage(page: Page, options: RemotePageOptions): 
     await reportPageEvents({ page, cdp, mainFrameId, sendOutput });
     const resolveNavigation = await interceptRequests({ cdp, mainFrameId, isOnline, sendOutput });
     const screencast = createScreencast(cdp, sendOutput);
+    const dispatchTouch = createTouchInput(cdp, screencast);
     const enqueueTask = createTaskQueue();
     let pageScript: Disposable | undefined;
 
@@ -69,10 +71,7 @@ export async function createRemotePage(page: Page, options: RemotePageOptions): 
             case 'hide':
                 return screencast.stopStream();
             case 'touch':
-                return cdp.send('Input.dispatchTouchEvent', {
-                    type: action.phase,
-                    touchPoints: action.phase === 'touchEnd' ? [] : [screencast.convertToPagePoint(action)],
-                });
+                return dispatchTouch(action);
             case 'wheel':
                 return cdp.send('Input.dispatchMouseEvent', {
                     ...screencast.convertToPagePoint(action),

@@ -14,14 +14,52 @@ export interface Screencast {
     convertToPagePoint(point: Point): Point;
 }
 
+const REFRESH_DELAY_MS = 200;
+
 export function createScreencast(cdp: CDPSession, sendOutput: (output: PageOutput) => void): Screencast {
     let pageScale = 1;
-    const stopStream = () => cdp.send('Page.stopScreencast');
+    let previousFrame = '';
+    let isStreaming = false;
+    let refreshTimeout: NodeJS.Timeout | undefined;
+
+    function startCapture() {
+        isStreaming = true;
+        return cdp.send('Page.startScreencast', { format: 'jpeg', quality: 90 });
+    }
+
+    function stopStream() {
+        isStreaming = false;
+        return cdp.send('Page.stopScreencast');
+    }
+
+    /** Chromium drops frames while earlier ones are unacknowledged, even an animation's last. A restart sends it. */
+    function refreshFrame() {
+        if (isStreaming) {
+            Promise.all([stopStream(), startCapture()]).catch(handleRefreshError);
+        }
+    }
+
+    function scheduleRefresh() {
+        clearTimeout(refreshTimeout);
+        refreshTimeout = setTimeout(refreshFrame, REFRESH_DELAY_MS);
+    }
+
+    /** A restart fails while a navigation commits, which would leave the stream stopped. */
+    function handleRefreshError(error: unknown) {
+        if (String(error).includes('Not attached to an active page')) {
+            scheduleRefresh();
+        }
+        logUnexpectedError(error);
+    }
 
     cdp.on('Page.screencastFrame', ({ data, metadata, sessionId }) => {
         pageScale = metadata.pageScaleFactor;
         sendOutput({ type: 'frame', jpegBase64: data });
         cdp.send('Page.screencastFrameAck', { sessionId }).catch(logUnexpectedError);
+        if (data !== previousFrame) {
+            previousFrame = data;
+            scheduleRefresh();
+        }
     });
 
     return {
@@ -34,7 +72,7 @@ export function createScreencast(cdp: CDPSession, sendOutput: (output: PageOutpu
                 deviceScaleFactor: DEVICE_SCALE_FACTOR,
                 mobile: true,
             });
-            await cdp.send('Page.startScreencast', { format: 'jpeg', quality: 90 });
+            await startCapture();
         },
         stopStream,
         convertToPagePoint: ({ x, y }) => ({ x: x / pageScale, y: y / pageScale }),

@@ -3,6 +3,23 @@ import { expect } from '@playwright/test';
 import { WebSocket } from 'ws';
 import { PLAIN_PAGE, test } from '../preview';
 
+const SWIPE_STEP_COUNT = 5;
+const SWIPE_STEP_MS = 8;
+
+/** The touches carry their own timestamps, so the velocity does not depend on the machine's speed. */
+async function swipeUp(page, distance) {
+    const cdp = await page.context().newCDPSession(page);
+    const startTimeMs = Date.now();
+    const phases = ['touchStart', ...Array(SWIPE_STEP_COUNT).fill('touchMove'), 'touchEnd'];
+    for (const [index, type] of phases.entries()) {
+        await cdp.send('Input.dispatchTouchEvent', {
+            type,
+            touchPoints: type === 'touchEnd' ? [] : [{ x: 100, y: 560 - (distance * index) / SWIPE_STEP_COUNT }],
+            timestamp: (startTimeMs + index * SWIPE_STEP_MS) / 1000,
+        });
+    }
+}
+
 test.describe('remote pages', () => {
     test.beforeEach(async ({ preview }) => {
         await preview.openApp();
@@ -37,6 +54,23 @@ test.describe('remote pages', () => {
         await page.mouse.up();
 
         await expect.poll(() => preview.classifyPixel(PLAIN_PAGE.header)).toBe('blank');
+    });
+
+    test('keeps scrolling after a fast swipe', async ({ page, preview }) => {
+        // The header is 120 px high, so only momentum can scroll it out of view.
+        await swipeUp(page, 80);
+
+        await expect.poll(() => preview.classifyPixel(PLAIN_PAGE.header)).toBe('blank');
+    });
+
+    test('does not click after a long press', async ({ page, preview }) => {
+        await preview.pageArea.click({ position: PLAIN_PAGE.mailLink, delay: 700 });
+
+        // The navigation shows that the page has processed the earlier press.
+        await preview.tapPage(PLAIN_PAGE.redirectLink);
+
+        await preview.waitForPage('https://example.org/redirected');
+        await expect(page.getByText('hello@example.com')).toHaveCount(0);
     });
 
     test('opens a new-window link in a second tab', async ({ page, preview }) => {
