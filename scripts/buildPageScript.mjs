@@ -42,3 +42,8 @@ await buildBundle({
     exportName: 'PAGE_SCRIPT_BUNDLE',
     maxByteCount: MAX_PAGE_SCRIPT_BYTES,
 });
+await buildBundle({
+    entryPath: 'pageScripts/reader/main.ts',
+    globalName: 'articleScript',
+    exportName: 'ARTICLE_SCRIPT_BUNDLE',
+});

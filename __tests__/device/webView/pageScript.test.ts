@@ -1,5 +1,5 @@
 import { runInNewContext } from 'node:vm';
-import { createCommandScript, createPageScript } from '../../../src/device/webView/pageScript';
+import { createArticleScript, createCommandScript, createPageScript } from '../../../src/device/webView/pageScript';
 import { COMMAND_HANDLER_NAME } from '../../../src/pageScripts/commandHandlerName';
 
 // The script's behavior in a document is tested in real browsers: see e2e/pageScripts and e2e/webkit.
@@ -15,6 +15,17 @@ describe('createPageScript', () => {
 
     it('ends with true', () => {
         expect(createPageScript(CONFIG)).toMatch(/; true;$/);
+    });
+});
+
+describe('createArticleScript', () => {
+    it('posts a null article when the extraction throws', () => {
+        const postMessage = jest.fn();
+        const window = { document: { nodeType: 9 }, Element: 1, ReactNativeWebView: { postMessage } };
+
+        runInNewContext(createArticleScript(), { window });
+
+        expect(postMessage.mock.calls).toEqual([['{"type":"article","article":null}']]);
     });
 });
 

@@ -1,0 +1,30 @@
+/** The main content of a page. Untrusted, `html` included: the page can forge it. Unknown text fields are empty. */
+export interface Article {
+    title: string;
+    siteName: string;
+    byline: string;
+    /** A BCP 47 tag. */
+    language: string;
+    direction: 'ltr' | 'rtl';
+    html: string;
+    wordCount: number;
+}
+
+/** The answer of the article script. `article` is null if the page has none or it is too long. */
+export interface ArticleMessage {
+    type: 'article';
+    article: Article | null;
+}
+
+/** The theme's color roles that the reader document uses. */
+export type ReaderColors = Record<
+    'background' | 'surfaceVariant' | 'border' | 'text' | 'textSecondary' | 'accent',
+    string
+>;
+
+export interface ReaderAppearance {
+    colors: ReaderColors;
+    /** The body text size in CSS pixels. */
+    textSize: number;
+    isGrayscale: boolean;
+}
