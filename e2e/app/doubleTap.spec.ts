@@ -32,14 +32,14 @@ test.describe('in a list', () => {
     });
 
     test('a double tap removes one row', async ({ page }) => {
-        await doubleTapControl(page, 'Remove a.example');
+        await doubleTapControl(page, 'Remove b.example');
 
         await expect(page.getByRole('button', { name: /^Remove / })).toHaveCount(2);
     });
 
     test('a tap at the same position after the guard ends removes the next row', async ({ page }) => {
         // Playwright waits until DoubleTapOverlay no longer covers the second button.
-        await pressButtons(page, 'Remove a.example', 'Remove b.example');
+        await pressButtons(page, 'Remove b.example', 'Remove a.example');
 
         await expect(page.getByRole('button', { name: /^Remove / })).toHaveCount(1);
     });
