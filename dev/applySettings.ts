@@ -1,31 +1,63 @@
 import type { Services } from '../src/state/createServices';
-import type { SessionLimit, Settings, WorkHours } from '../src/types/settings';
+import {
+    domainLimitSchema,
+    listedPatternSchema,
+    type AggregateLimit,
+    type DomainLimit,
+    type ListedPattern,
+    type Schedule,
+} from '../src/types/rules';
+import type { Preferences, SessionLimit, Settings } from '../src/types/settings';
+import type { Site } from '../src/types/usage';
 import { createId } from '../src/utils/ids';
+import { listKeys } from '../src/utils/lists';
+import { parsePatternKey } from '../src/utils/sitePattern';
+
+/** A string is a pattern key. */
+type PatternInput = string | Site;
 
 export interface SettingsInput {
-    domainLimits?: { domain: string; dailyMinutes: number; enabled?: boolean }[];
-    distractingDomains?: (string | { domain: string })[];
-    workHours?: Partial<WorkHours>;
+    domainLimits?: (Site & Partial<DomainLimit>)[];
+    distractingDomains?: PatternInput[];
+    allowlist?: PatternInput[];
+    aggregateLimit?: Partial<AggregateLimit>;
+    workHours?: Partial<Schedule>;
+    nightlyBlockSchedule?: Partial<Schedule>;
     sessionLimit?: Partial<SessionLimit>;
     settings?: Partial<Settings>;
 }
 
-/** Replaces the lists in `input`, merges its objects and completes Welcome. `services` must have loaded. */
-export function applySettings({ device, preferences }: Services, input: SettingsInput): void {
+/** Replaces the lists in `input`, merges its objects and completes Welcome, regardless of strict mode. */
+export function applySettings({ device, runtime }: Services, input: SettingsInput): void {
+    const { domainLimits, distractingDomains, allowlist, ...objects } = input;
+    const current = runtime.getState().preferences;
     const timestamp = new Date(device.clock.getTime()).toISOString();
-    if (input.domainLimits) {
-        const defaults = { enabled: true, createdAt: timestamp, override: null, pendingChange: null };
-        preferences.domainLimits.setValue(input.domainLimits.map(limit => ({ id: createId(), ...defaults, ...limit })));
+    const preferences: Partial<Preferences> = {};
+
+    function createListedPattern(row: PatternInput): ListedPattern {
+        return listedPatternSchema.parse({
+            ...(typeof row === 'string' ? parsePatternKey(row) : row),
+            addedAt: timestamp,
+        });
     }
-    if (input.distractingDomains) {
-        const domains = input.distractingDomains.map(row => (typeof row === 'string' ? row : row.domain));
-        preferences.distractingDomains.setValue(domains.map(domain => ({ domain, addedAt: timestamp })));
+
+    for (const name of listKeys(objects as Required<typeof objects>)) {
+        if (!(name in current)) {
+            throw new RangeError(`input must hold only fields of SettingsInput, got ${name}`);
+        }
+        Object.assign(preferences, { [name]: { ...current[name], ...objects[name] } });
     }
-    if (input.workHours) {
-        preferences.workHours.updateFields(input.workHours);
+    preferences.settings = { ...current.settings, isWelcomeCompleted: true, ...input.settings };
+    if (domainLimits) {
+        preferences.domainLimits = domainLimits.map(limit =>
+            domainLimitSchema.parse({ id: createId(), enabled: true, createdAt: timestamp, ...limit }),
+        );
     }
-    if (input.sessionLimit) {
-        preferences.sessionLimit.updateFields(input.sessionLimit);
+    if (distractingDomains) {
+        preferences.distractingDomains = distractingDomains.map(createListedPattern);
     }
-    preferences.settings.updateFields({ isWelcomeCompleted: true, ...input.settings });
+    if (allowlist) {
+        preferences.allowlist = allowlist.map(createListedPattern);
+    }
+    runtime.dispatch({ type: 'preferencesEdited', preferences });
 }

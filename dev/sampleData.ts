@@ -1,9 +1,9 @@
 import { TOTALS_RETENTION_DAYS } from '../src/constants/limits';
 import { bookmarksEntry, tabsEntry, visitedPagesEntry } from '../src/storage/browserEntries';
-import { FORMAT_VERSION, FORMAT_VERSION_KEY } from '../src/storage/keys';
-import { PREFERENCE_ENTRIES } from '../src/storage/settingsEntries';
-import { getCalendar } from '../src/tracking/calendar';
-import type { DomainLimit } from '../src/types/settings';
+import { FORMAT_VERSION_KEY } from '../src/storage/keys';
+import { FORMAT_VERSION } from '../src/storage/migrations';
+import { DEFAULT_PREFERENCES, PREFERENCE_ENTRIES } from '../src/storage/settingsEntries';
+import { domainLimitSchema, type DomainLimit, type ListedPattern } from '../src/types/rules';
 import { addDaysToDate, getDayOfDate, getLocalDay, listDates } from '../src/utils/dates';
 import { createSampleDay } from './sampleUsage';
 import { createSeededRandom } from './seededRandom';
@@ -29,21 +29,25 @@ const PAGES = [
     { url: 'https://www.bbc.com/weather', name: 'BBC', title: 'BBC Weather' },
 ];
 
-function encodeUsage(now: number, timeZone: string): StoreEntry[] {
+function encodeUsage(now: number, timeZone: string, distractingDomains: ListedPattern[]): StoreEntry[] {
     const today = getLocalDay(now, timeZone).date;
     const limitsDate = addDaysToDate(today, -LIMIT_AGE_DAYS);
     const createdAt = new Date(getDayOfDate(limitsDate, timeZone).start).toISOString();
     const limits = LIMITS.map((limit): DomainLimit => {
-        return { ...limit, id: limit.domain, createdAt, override: null, pendingChange: null };
+        return domainLimitSchema.parse({ ...limit, id: limit.domain, createdAt });
     });
     const getRandom = createSeededRandom(SEED);
     const dayEntries = listDates(today, TOTALS_RETENTION_DAYS).flatMap((date, index) => {
         const day = createSampleDay({
-            schedule: getCalendar(getDayOfDate(date, timeZone).start, timeZone, WORK_HOURS),
+            day: getDayOfDate(date, timeZone),
             now,
             leisureFactor: INITIAL_LEISURE_FACTOR - ((INITIAL_LEISURE_FACTOR - 0.9) * index) / TOTALS_RETENTION_DAYS,
-            limits: date >= limitsDate ? limits : [],
-            distractingDomains: new Set(DISTRACTING_DOMAINS),
+            preferences: {
+                ...DEFAULT_PREFERENCES,
+                workHours: WORK_HOURS,
+                distractingDomains,
+                domainLimits: date >= limitsDate ? limits : [],
+            },
             getRandom,
         });
         return encodeDay(date, today, day);
@@ -56,7 +60,7 @@ export function createSampleEntries(now: number, timeZone: string): Record<strin
     const timestamp = new Date(now).toISOString();
     const visitedPages = PAGES.map(({ url, title }) => ({ url, title }));
     const bookmarks = PAGES.map(({ url, name }) => ({ url, title: name }));
-    const distractingDomains = DISTRACTING_DOMAINS.map(domain => ({ domain, addedAt: timestamp }));
+    const distractingDomains = DISTRACTING_DOMAINS.map(domain => ({ domain, pathPrefix: null, addedAt: timestamp }));
     const tabs = [...visitedPages.slice(0, 3), { url: '', title: '' }].map((page, index) => {
         return { ...page, id: `sample${index}`, createdAt: timestamp, lastActiveAt: timestamp, isActive: !page.url };
     });
@@ -71,6 +75,6 @@ export function createSampleEntries(now: number, timeZone: string): Record<strin
         encodeEntry(bookmarksEntry, bookmarks),
         encodeEntry(visitedPagesEntry, visitedPages),
         encodeEntry(tabsEntry, tabs),
-        ...encodeUsage(now, timeZone),
+        ...encodeUsage(now, timeZone, distractingDomains),
     ]);
 }

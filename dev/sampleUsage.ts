@@ -1,11 +1,10 @@
 import { MINUTE_MS, SECOND_MS } from '../src/constants/time';
-import type { Calendar } from '../src/tracking/calendar';
-import { addInterval, EMPTY_DAY } from '../src/tracking/dayUsage';
-import { getQuotas, getRemainingQuotaMs } from '../src/tracking/quota';
-import { classifySegment, splitInterval } from '../src/tracking/segments';
-import type { DomainLimit } from '../src/types/settings';
+import { derivePolicy } from '../src/tracking/accessPolicy';
+import { recordActivity } from '../src/tracking/activity';
+import { getDay, INITIAL_USAGE } from '../src/tracking/usageState';
+import type { Preferences } from '../src/types/settings';
 import type { DayUsage } from '../src/types/usage';
-import { getWeekday } from '../src/utils/dates';
+import { getWeekday, type LocalDay } from '../src/utils/dates';
 
 const LEISURE_HOURS = [7, 8, 8, 12, 12, 13, 16, 17, 18, 19, 20, 21];
 const WORK_HOURS = [9, 9, 10, 10, 11, 13, 14, 14, 15, 16];
@@ -25,17 +24,16 @@ const SITE_HABITS = [
 ];
 
 interface SampleDayOptions {
-    schedule: Calendar;
+    day: LocalDay;
     now: number;
     /** Multiplies the time on leisure sites. */
     leisureFactor: number;
-    limits: DomainLimit[];
-    distractingDomains: ReadonlySet<string>;
+    preferences: Preferences;
     getRandom(): number;
 }
 
-function planVisits({ schedule, leisureFactor, getRandom }: SampleDayOptions) {
-    const isWeekend = [0, 6].includes(getWeekday(schedule.date));
+function planVisits({ day, leisureFactor, getRandom }: SampleDayOptions) {
+    const isWeekend = [0, 6].includes(getWeekday(day.date));
     const visits = SITE_HABITS.flatMap(({ domain, weekdayMinutes, weekendMinutes, hours }) => {
         const factor = (hours === LEISURE_HOURS ? leisureFactor : 1) * (0.55 + 0.9 * getRandom());
         const minutes = (isWeekend ? weekendMinutes : weekdayMinutes) * factor;
@@ -44,7 +42,7 @@ function planVisits({ schedule, leisureFactor, getRandom }: SampleDayOptions) {
             const hour = (hours[Math.floor(getRandom() * hours.length)] ?? 0) + getRandom();
             return {
                 domain,
-                start: schedule.start + Math.round(hour * 60) * MINUTE_MS,
+                start: day.start + Math.round(hour * 60) * MINUTE_MS,
                 durationMs: Math.round((minutes / visitCount) * 60) * SECOND_MS,
             };
         });
@@ -54,16 +52,15 @@ function planVisits({ schedule, leisureFactor, getRandom }: SampleDayOptions) {
 
 /** A day of visits, counted by the app's own rules so that it respects the limits and work hours. */
 export function createSampleDay(options: SampleDayOptions): DayUsage {
-    const { schedule, now, limits, distractingDomains } = options;
-    let day = EMPTY_DAY;
+    const { day, now, preferences } = options;
+    let policy = derivePolicy(
+        { time: day.start, preferences, unreadPreferences: [], usage: INITIAL_USAGE },
+        day.timeZone,
+    );
     for (const { domain, durationMs, ...visit } of planVisits(options)) {
-        const remainingMs = getRemainingQuotaMs(getQuotas(limits, day.totals, schedule.date), domain);
-        const start = Math.max(visit.start, day.segments.at(-1)?.end ?? 0);
-        const end = Math.min(start + durationMs, start + remainingMs, schedule.end, now);
-        for (const part of splitInterval({ start, end }, () => schedule)) {
-            const interval = { ...part, domain, background: false, isSearchPage: domain === 'duckduckgo.com' };
-            day = addInterval(day, { ...interval, category: classifySegment(interval, distractingDomains) });
-        }
+        const start = Math.max(visit.start, getDay(policy.usage, day.date).segments.at(-1)?.end ?? 0);
+        const interval = { start, end: Math.min(start + durationMs, day.end, now) };
+        policy = recordActivity(policy, { visibleUrl: `https://${domain}/?q=`, playingUrl: null }, interval).policy;
     }
-    return day;
+    return getDay(policy.usage, day.date);
 }

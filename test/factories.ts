@@ -1,4 +1,7 @@
+import { DEFAULT_PREFERENCES } from '../src/storage/settingsEntries';
+import { derivePolicy } from '../src/tracking/accessPolicy';
 import { getQuotas } from '../src/tracking/quota';
+import { INITIAL_USAGE } from '../src/tracking/usageState';
 
 const DEFAULT_DATE = '2027-03-10';
 
@@ -10,7 +13,9 @@ export function createDomainLimit(fields = {}) {
         enabled: true,
         createdAt: '2027-03-01T00:00:00.000Z',
         override: null,
-        pendingChange: null,
+        pathPrefix: null,
+        weekendMinutes: null,
+        quotaExtension: null,
         ...fields,
     };
 }
@@ -28,8 +33,20 @@ export function createTotals(secondsByDomain) {
     return Object.entries(secondsByDomain).map(([domain, seconds]) => createTotal(domain, seconds));
 }
 
+/** A policy without usage. `preferences` replaces fields of the defaults. */
+export function createPolicy(preferences = {}, { time = Date.parse(DEFAULT_DATE), timeZone = 'UTC' } = {}) {
+    return derivePolicy(
+        { time, preferences: { ...DEFAULT_PREFERENCES, ...preferences }, unreadPreferences: [], usage: INITIAL_USAGE },
+        timeZone,
+    );
+}
+
 export function createQuota({ dailyMinutes, usedSec }) {
-    return getQuotas([createDomainLimit({ dailyMinutes })], [createTotal('example.com', usedSec)], DEFAULT_DATE)[0];
+    return getQuotas(
+        { ...DEFAULT_PREFERENCES, domainLimits: [createDomainLimit({ dailyMinutes })] },
+        [createTotal('example.com', usedSec)],
+        DEFAULT_DATE,
+    )[0];
 }
 
 /** `startTime` is an ISO time whose date part is the segment's local date. */

@@ -16,7 +16,11 @@ export function createFakeDevice({
     timeZone = 'UTC',
     store = createFakeStore(),
     initialUrl = null,
+    ...unknownOptions
 } = {}) {
+    if (Object.keys(unknownOptions).length > 0) {
+        throw new RangeError(`Unknown device options: ${Object.keys(unknownOptions)}`);
+    }
     const calls = { clearBrowsingDataCount: 0 };
     return {
         calls,

@@ -62,10 +62,10 @@ export function launchApp(options = {}) {
     return renderServices(createTestServices(options));
 }
 
-/** Like `launchApp`, but past Welcome and with the settings in `options`, as `applySettings` takes them. */
-export async function renderApp(options = {}) {
-    const services = createTestServices(options);
+/** Like `launchApp`, but past Welcome and with `settings`, as `applySettings` takes them. */
+export async function renderApp({ time, timeZone, store, initialUrl, deviceOverrides, ...settings } = {}) {
+    const services = createTestServices({ time, timeZone, store, initialUrl, deviceOverrides });
     await services.loadPromise;
-    applySettings(services, options);
+    applySettings(services, settings);
     return renderServices(services);
 }

@@ -1,26 +1,31 @@
 import { applySettings } from '../dev/applySettings';
 import { createServices } from '../src/state/createServices';
 import { summarizeUsage } from '../src/tracking/reports/summary';
-import { getVisibleBanner } from '../src/tracking/banners';
+import { getLimitEdit } from '../src/tracking/limitEdits';
 import { EMPTY_DAY } from '../src/tracking/dayUsage';
 import { listDates } from '../src/utils/dates';
 import { findTab } from '../src/utils/tabs';
 import { createFakeDevice, flushPromises, getRestartOptions } from './fakeDevice';
+
+const REPORT_INTERVAL_MS = 5000;
 
 function createServiceDriver(services) {
     const { device, tabs, runtime } = services;
     const { getState } = runtime;
     const getDay = (date = getState().calendar.date) => getState().usage.days[date] ?? EMPTY_DAY;
     const shownBanners = [];
-    runtime.store.subscribe(state => {
-        const banner = getVisibleBanner(state);
-        if (banner && !shownBanners.includes(banner)) {
-            shownBanners.push(banner);
+    runtime.store.subscribe(({ banners: { reminder, warning } }, previous) => {
+        if (reminder && reminder !== previous.banners.reminder) {
+            shownBanners.push({ kind: 'reminder', ...reminder });
+        }
+        if (warning && warning !== previous.banners.warning) {
+            shownBanners.push({ kind: 'warning', reason: warning.reason, pattern: warning.pattern });
         }
     });
+    const pausedTabIds = new Set();
     const commandsByTabId = new Map();
     const getActiveTabId = () => tabs.getActiveTab().id;
-    const getLimits = () => services.preferences.domainLimits.getValue();
+    const getLimits = () => getState().preferences.domainLimits;
     const getLimit = domain => getLimits().find(limit => limit.domain === domain);
 
     /** The commands sent to the page of `tabId` since it first loaded. */
@@ -33,9 +38,20 @@ function createServiceDriver(services) {
         services.pageEvents.handleEvent(tabId, event);
     }
 
+    function reportPlayback({ isAudible, playedMs = 0, tabId = getActiveTabId() }) {
+        emitPageEvent({ type: 'message', message: { type: 'playback', isAudible, playedMs } }, tabId);
+    }
+
+    function recordCommand(tabId, command) {
+        getPageCommands(tabId).push(command);
+        if (command.type === 'pauseMedia') {
+            pausedTabIds.add(tabId);
+        }
+    }
+
     function commitPage(url, title = '') {
         const tabId = getActiveTabId();
-        services.pages.setHandle(tabId, { sendCommand: command => getPageCommands(tabId).push(command) });
+        services.pages.setHandle(tabId, { sendCommand: command => recordCommand(tabId, command) });
         emitPageEvent({ type: 'commit', url, title, canGoBack: false, canGoForward: false });
         emitPageEvent({ type: 'loadEnd' });
     }
@@ -73,8 +89,23 @@ function createServiceDriver(services) {
                 completeLoad(title);
             }
         },
-        reportPlayback({ isAudible, playedMs = 0, tabId = getActiveTabId() }) {
-            emitPageEvent({ type: 'message', message: { type: 'playback', isAudible, playedMs } }, tabId);
+        reportPlayback,
+        /** Advances the clock while the audible tab, for as long as there is one, reports every 5 s. */
+        advanceWithPlayback(durationMs) {
+            for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += REPORT_INTERVAL_MS) {
+                const playedMs = Math.min(REPORT_INTERVAL_MS, durationMs - elapsedMs);
+                device.clock.advanceTime(playedMs);
+                const tabId = getState().browser.tabs.find(tab => tab.isAudible)?.id;
+                if (tabId) {
+                    reportPlayback({ tabId, playedMs, isAudible: !pausedTabIds.delete(tabId) });
+                }
+            }
+        },
+        reportScroll(screenCount, videoScreenCount = 0) {
+            emitPageEvent({
+                type: 'message',
+                message: { type: 'scroll', screenCount, videoScreenCount, direction: 'down' },
+            });
         },
         /** Fails the active tab's pending navigation. */
         failLoad(kind = 'offline', isPageReplaced = false) {
@@ -84,8 +115,8 @@ function createServiceDriver(services) {
         /** Saves the limit form of `domain` with `changes` applied. */
         editLimit(domain, changes) {
             const limit = getLimit(domain);
-            const edit = { dailyMinutes: limit.dailyMinutes, enabled: limit.enabled, isTodayOnly: false, ...changes };
-            return services.domainLimits.updateLimit(limit, domain, edit);
+            const edit = { ...getLimitEdit(limit, getState().calendar.date), ...changes };
+            return services.limits.updateLimit(limit, domain, edit);
         },
         getLimits,
         getLimit,
@@ -95,13 +126,18 @@ function createServiceDriver(services) {
         advanceClock: device.clock.advanceTime,
         setForeground: isForeground => device.lifecycle.setState(isForeground ? 'active' : 'background'),
         getSession: () => getState().session,
-        getRestriction: () => getState().restriction,
+        /** The kind and pattern of the active tab's restriction. */
+        getRestriction() {
+            const { restriction } = getState();
+            return restriction && { kind: restriction.kind, pattern: restriction.pattern };
+        },
         getUsage: date => summarizeUsage(getDay(date).totals),
         getState,
         getDay,
         /** Each banner that has been on screen, once. */
         shownBanners,
-        getBanner: () => getVisibleBanner(getState()),
+        getBanners: () => getState().banners,
+        getPendingChanges: () => getState().preferences.pendingChanges,
         /** `rowType` is 'totals' or 'segments'. */
         loadDays: (rowType, lastDate, dayCount) => services.reports[rowType].loadDays(listDates(lastDate, dayCount)),
         /** Kills the app once its started writes have finished, and launches it on the same stored data. */
@@ -121,9 +157,9 @@ export async function launchServices(deviceOptions = {}) {
 }
 
 /** `options` holds those of `createFakeDevice`, and the settings to apply as `applySettings` takes them. */
-export async function startServices(options = {}) {
-    const driver = await launchServices(options);
-    applySettings(driver.services, options);
+export async function startServices({ time, timeZone, store, initialUrl, ...settings } = {}) {
+    const driver = await launchServices({ time, timeZone, store, initialUrl });
+    applySettings(driver.services, settings);
     await flushPromises();
     return driver;
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { parseDomainInput } from '../../src/utils/domain';
+import { parsePatternInput } from '../../src/utils/patternInput';
 import { getHost, resolveAddressInput } from '../../src/utils/url';
 import { getRunParameters } from '../../test/runParameters';
 import { addressTextArbitrary, hostArbitrary } from '../../test/faults/textArbitraries';
@@ -55,48 +55,48 @@ describe('resolveAddressInput', () => {
     });
 });
 
-describe('parseDomainInput', () => {
-    const acceptedText = addressTextArbitrary.filter(text => !parseDomainInput(text).error);
-    const refusedText = addressTextArbitrary.filter(text => parseDomainInput(text).error);
+describe('parsePatternInput', () => {
+    const acceptedText = addressTextArbitrary.filter(text => !parsePatternInput(text).error);
+    const refusedText = addressTextArbitrary.filter(text => parsePatternInput(text).error);
 
     it('accepts only lowercase ASCII domains with a dot and at most 253 characters', () => {
         checkProperty(acceptedText, text => {
-            expect(parseDomainInput(text).domain).toMatch(/^(?=.{3,253}$)[a-z0-9_-]+(\.[a-z0-9_-]+)+$/);
+            expect(parsePatternInput(text).pattern).toMatch(/^(?=.{3,253}$)[a-z0-9_-]+(\.[a-z0-9_-]+)+(\/\S+)?$/);
         });
     });
 
     it('accepts its own result unchanged, as when a limit is edited', () => {
         checkProperty(acceptedText, text => {
-            const { domain } = parseDomainInput(text);
+            const { pattern } = parsePatternInput(text);
 
-            expect(parseDomainInput(domain)).toEqual({ domain });
+            expect(parsePatternInput(pattern)).toEqual({ pattern });
         });
     });
 
     it('accepts its own result for a repeated www. unchanged', () => {
-        const { domain } = parseDomainInput('www.www.example.com');
+        const { pattern } = parsePatternInput('www.www.example.com');
 
-        expect(parseDomainInput(domain)).toEqual({ domain });
+        expect(parsePatternInput(pattern)).toEqual({ pattern });
     });
 
     it('explains every refusal', () => {
         checkProperty(refusedText, text => {
-            expect(parseDomainInput(text).error.message).toMatch(/\w+ \w+/);
+            expect(parsePatternInput(text).error.message).toMatch(/\w+ \w+/);
         });
     });
 
     it('suggests only domains that it accepts', () => {
         checkProperty(
-            refusedText.filter(text => parseDomainInput(text).error.suggestion),
+            refusedText.filter(text => parsePatternInput(text).error.suggestions),
             text => {
-                expect(parseDomainInput(parseDomainInput(text).error.suggestion).error).toBeUndefined();
+                expect(parsePatternInput(parsePatternInput(text).error.suggestions.at(-1)).error).toBeUndefined();
             },
         );
     });
 
     it('ignores case, surrounding spaces, www., a trailing dot and a port', () => {
         checkProperty(hostArbitrary, host => {
-            expect(parseDomainInput(` WWW.${host.toUpperCase()}.:8080 `)).toEqual({ domain: host });
+            expect(parsePatternInput(` WWW.${host.toUpperCase()}.:8080 `)).toEqual({ pattern: host });
         });
     });
 });

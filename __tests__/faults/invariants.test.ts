@@ -87,7 +87,7 @@ describe('the generated scenarios', () => {
 
     it.each([
         ['a block', 100, ({ after }) => after.restrictionKind === 'blocked'],
-        ['a lifted block', 20, ({ after }) => after.restrictionKind === 'unblocked'],
+        ['a lifted block', 20, ({ after }) => after.restrictionKind === 'blockEnded'],
         ['an interstitial', 100, ({ after }) => after.restrictionKind === 'interstitial'],
         ['a reminder', 100, ({ after }) => after.soundCount > 0],
         ['a second reminder', 10, ({ after }) => after.soundCount > 1],
@@ -99,7 +99,7 @@ describe('the generated scenarios', () => {
                 action.type === 'freezeInBackground' && after.backgroundMs - before.backgroundMs > 15_000,
         ],
         ['a today-only raise', 15, ({ after }) => after.limits.some(limit => limit.override)],
-        ['a change deferred by strict mode', 100, ({ after }) => after.limits.some(limit => limit.pendingChange)],
+        ['a change deferred by strict mode', 100, ({ after }) => after.pendingChanges.length > 0],
         ['a date change', 100, ({ before, after }) => before.date !== after.date],
         ['a failed read', 100, ({ after }) => after.isReadFailing],
         ['a failed write', 50, ({ after }) => after.isWriteFailing],

@@ -24,7 +24,7 @@ describe('classification of counted time', () => {
         app.loadPage('google.com/maps');
         app.advanceClock(20_000);
 
-        app.services.distractingDomains.addDomain('google.com');
+        app.services.rules.addPattern('distractingDomains', 'google.com');
 
         expect(app.getUsage()).toEqual({ seconds: 30, focusSeconds: 10, distractionSeconds: 20 });
     });
@@ -32,14 +32,14 @@ describe('classification of counted time', () => {
     it('reclassifies today when a domain is unmarked', async () => {
         const app = await startBrowsing('x.com', 10_000, { ...WORK_HOURS, distractingDomains: ['x.com'] });
 
-        app.services.distractingDomains.setDistracting('x.com', false);
+        app.services.rules.setPatternListed('distractingDomains', 'x.com', false);
 
         expect(app.getUsage()).toEqual({ seconds: 10, focusSeconds: 10, distractionSeconds: 0 });
     });
 
     it('keeps a reclassification across a restart', async () => {
         const app = await startBrowsing('x.com', 10_000, WORK_HOURS);
-        app.services.distractingDomains.addDomain('x.com');
+        app.services.rules.addPattern('distractingDomains', 'x.com');
 
         const restartedApp = await app.restartServices();
 
@@ -50,7 +50,7 @@ describe('classification of counted time', () => {
         const workHours = createWorkHours({ startMinute: 1320, endMinute: 360 });
         const app = await startBrowsing('x.com', 90_000, { workHours, time: '2027-03-10T23:59Z' });
 
-        app.services.distractingDomains.addDomain('x.com');
+        app.services.rules.addPattern('distractingDomains', 'x.com');
 
         expect(app.getUsage('2027-03-10')).toEqual({ seconds: 60, focusSeconds: 60, distractionSeconds: 0 });
     });
@@ -58,7 +58,7 @@ describe('classification of counted time', () => {
     it('applies edited work hours from now on', async () => {
         const app = await startBrowsing('example.org', 10_000);
 
-        app.services.preferences.workHours.updateFields({ enabled: true });
+        app.services.rules.requestChange({ rule: 'workHours', schedule: createWorkHours({ enabled: true }) });
         app.advanceClock(20_000);
 
         expect(app.getUsage()).toEqual({ seconds: 30, focusSeconds: 20, distractionSeconds: 0 });

@@ -57,7 +57,7 @@ describe('clearing usage history', () => {
 
         await app.services.dataClearing.clearUsageHistory();
 
-        expect(app.getRestriction().kind).toBe('unblocked');
+        expect(app.getRestriction().kind).toBe('blockEnded');
     });
 
     it('leaves a site blocked in strict mode', async () => {

@@ -3,13 +3,13 @@ import { startBrowsing, startServices } from '../../test/serviceDriver';
 
 const ONE_MINUTE_LIMIT = { time: '2027-03-10T23:50Z', domainLimits: [{ domain: 'reddit.com', dailyMinutes: 1 }] };
 
-const getAllowedMinutes = app => app.services.runtime.getState().policy.quotas[0].allowedMinutes;
+const getAllowedMinutes = app => app.getState().quotas[0].allowedMs / 60_000;
 
 describe('the list of limits', () => {
     it('refuses a duplicate after normalization and saves nothing', async () => {
         const app = await startServices(ONE_MINUTE_LIMIT);
 
-        const error = app.services.domainLimits.addLimit(' WWW.Reddit.com ', 30);
+        const error = app.services.limits.addLimit(' WWW.Reddit.com ', 30);
 
         expect(error).toEqual({ message: 'Limit already exists' });
         expect(app.getLimits()).toMatchObject([{ dailyMinutes: 1 }]);
@@ -18,17 +18,17 @@ describe('the list of limits', () => {
     it('accepts a subdomain of an existing limit', async () => {
         const app = await startServices(ONE_MINUTE_LIMIT);
 
-        app.services.domainLimits.addLimit('Old.Reddit.com', 30);
+        app.services.limits.addLimit('Old.Reddit.com', 30);
 
         expect(app.getLimit('old.reddit.com')).toMatchObject({ dailyMinutes: 30, enabled: true });
     });
 
     it('refuses to rename a limit to the domain of another', async () => {
         const app = await startServices(ONE_MINUTE_LIMIT);
-        app.services.domainLimits.addLimit('x.com', 30);
-        const edit = { dailyMinutes: 30, enabled: true, isTodayOnly: false };
+        app.services.limits.addLimit('x.com', 30);
+        const edit = { dailyMinutes: 30, weekendMinutes: null, enabled: true, isTodayOnly: false };
 
-        const error = app.services.domainLimits.updateLimit(app.getLimit('x.com'), 'reddit.com', edit);
+        const error = app.services.limits.updateLimit(app.getLimit('x.com'), 'reddit.com', edit);
 
         expect(error).toEqual({ message: 'Limit already exists' });
     });
@@ -40,13 +40,13 @@ describe('the list of limits', () => {
         const domainLimits = createDomains(limitCount).map(domain => ({ domain, dailyMinutes: 30 }));
         const app = await startServices({ domainLimits });
 
-        expect(app.services.domainLimits.addLimit('x.com', 30)).toEqual(expectedError);
+        expect(app.services.limits.addLimit('x.com', 30)).toEqual(expectedError);
     });
 
     it('restores a deleted limit on Undo', async () => {
         const app = await startServices(ONE_MINUTE_LIMIT);
         const limit = app.getLimit('reddit.com');
-        app.services.domainLimits.deleteLimit(limit);
+        app.services.limits.deleteLimit(limit);
 
         app.getSnackbar().onUndo();
 
@@ -120,7 +120,7 @@ describe('a "Today only" raise at 23:51', () => {
     it('is replaced by a later "Every day" edit', async () => {
         const app = await startWithRaise();
 
-        app.editLimit('reddit.com', { dailyMinutes: 2 });
+        app.editLimit('reddit.com', { dailyMinutes: 2, isTodayOnly: false });
 
         expect(getAllowedMinutes(app)).toBe(2);
     });

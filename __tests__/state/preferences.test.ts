@@ -1,4 +1,4 @@
-import { workHoursSchema } from '../../src/types/settings';
+import { workHoursSchema } from '../../src/types/rules';
 import { createDomains, createWorkHours } from '../../test/factories';
 import { launchServices, startServices } from '../../test/serviceDriver';
 
@@ -14,7 +14,7 @@ describe('a fresh install', () => {
     ])('has the %s %j', async (name, expectedValue) => {
         const app = await launchServices();
 
-        expect(app.services.preferences[name].getValue()).toMatchObject(expectedValue);
+        expect(app.getState().preferences[name]).toMatchObject(expectedValue);
     });
 });
 
@@ -29,7 +29,7 @@ describe('completing setup', () => {
 
         app.services.setup.completeSetup({ domains: ['x.com'], dailyMinutes: 15, sessionMinutes: 10 });
 
-        expect(app.services.preferences[name].getValue()).toMatchObject(expectedValue);
+        expect(app.getState().preferences[name]).toMatchObject(expectedValue);
     });
 });
 
@@ -46,7 +46,9 @@ describe('distracting domains', () => {
     it('refuses a duplicate after normalization', async () => {
         const app = await startServices({ distractingDomains: ['x.com'] });
 
-        expect(app.services.distractingDomains.addDomain('WWW.X.com').message).toBe('Already marked as distracting');
+        expect(app.services.rules.addPattern('distractingDomains', 'WWW.X.com').message).toBe(
+            'Already marked as distracting',
+        );
     });
 
     it.each([
@@ -55,15 +57,15 @@ describe('distracting domains', () => {
     ])('with %d domains, adding one returns %j', async (domainCount, expectedError) => {
         const app = await startServices({ distractingDomains: createDomains(domainCount) });
 
-        expect(app.services.distractingDomains.addDomain('x.com')).toEqual(expectedError);
+        expect(app.services.rules.addPattern('distractingDomains', 'x.com')).toEqual(expectedError);
     });
 
     it('marks a removed domain again on Undo', async () => {
         const app = await startServices({ distractingDomains: ['x.com'] });
-        app.services.distractingDomains.setDistracting('x.com', false);
+        app.services.rules.setPatternListed('distractingDomains', 'x.com', false);
 
         app.getSnackbar().onUndo();
 
-        expect(app.services.preferences.distractingDomains.getValue()).toMatchObject([{ domain: 'x.com' }]);
+        expect(app.getState().preferences.distractingDomains).toMatchObject([{ domain: 'x.com' }]);
     });
 });

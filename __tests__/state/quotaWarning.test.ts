@@ -1,7 +1,7 @@
 import { startBrowsing } from '../../test/serviceDriver';
 
 const TWO_MINUTE_LIMIT = { domainLimits: [{ domain: 'example.com', dailyMinutes: 2 }] };
-const WARNING = { kind: 'quotaWarning', domain: 'example.com' };
+const WARNING = { kind: 'warning', reason: 'quota', pattern: 'example.com' };
 
 describe('the quota warning', () => {
     it('is absent while more than a minute is left', async () => {
@@ -17,10 +17,32 @@ describe('the quota warning', () => {
         expect(app.shownBanners).toEqual([WARNING]);
     });
 
+    it('appears at once for a limit of one minute', async () => {
+        const app = await startBrowsing('example.com', 0, {
+            domainLimits: [{ domain: 'example.com', dailyMinutes: 1 }],
+        });
+
+        expect(app.shownBanners).toEqual([WARNING]);
+    });
+
+    it('hides when its site leaves the screen', async () => {
+        const app = await startBrowsing('example.com', 60_000, TWO_MINUTE_LIMIT);
+
+        app.services.tabs.setBrowserFocused(false);
+
+        expect(app.getBanners().warning).toBeNull();
+    });
+
+    it('ends fullscreen so that it is visible', async () => {
+        const app = await startBrowsing('example.com', 60_000, TWO_MINUTE_LIMIT);
+
+        expect(app.getPageCommands()).toContainEqual({ type: 'exitFullscreen' });
+    });
+
     it('hides by itself', async () => {
         const app = await startBrowsing('example.com', 90_000, TWO_MINUTE_LIMIT);
 
-        expect(app.getBanner()).toBeNull();
+        expect(app.getBanners().warning).toBeNull();
     });
 
     it('does not repeat on a return to the site', async () => {
@@ -82,11 +104,11 @@ describe('the quota warning', () => {
         expect(app.shownBanners).toEqual([]);
     });
 
-    it('is followed by the undismissed reminder that it replaced', async () => {
+    it('leaves an undismissed reminder on screen', async () => {
         const options = { sessionLimit: { minutes: 1 }, domainLimits: [{ domain: 'example.com', dailyMinutes: 3 }] };
 
         const app = await startBrowsing('example.com', 130_000, options);
 
-        expect(app.getBanner()).toEqual({ kind: 'reminder', sessionMinutes: 1 });
+        expect(app.getBanners().reminder).toEqual({ sessionMinutes: 1 });
     });
 });

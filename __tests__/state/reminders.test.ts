@@ -50,8 +50,8 @@ describe('the session reminder', () => {
     it('plays once when the limit is lowered below the elapsed time', async () => {
         const app = await startBrowsing('example.com', 150_000);
 
-        app.services.preferences.sessionLimit.updateFields({ minutes: 2 });
-        app.services.preferences.sessionLimit.updateFields({ minutes: 1 });
+        app.services.preferences.updateSessionLimit({ minutes: 2 });
+        app.services.preferences.updateSessionLimit({ minutes: 1 });
 
         expect(app.device.alerts.calls.sounds).toHaveLength(1);
     });
@@ -59,7 +59,7 @@ describe('the session reminder', () => {
     it('plays again at a raised limit', async () => {
         const app = await startBrowsing('example.com', 60_000, ONE_MINUTE_SESSION);
 
-        app.services.preferences.sessionLimit.updateFields({ minutes: 2 });
+        app.services.preferences.updateSessionLimit({ minutes: 2 });
         app.advanceClock(60_000);
 
         expect(app.device.alerts.calls.sounds).toHaveLength(2);
@@ -68,9 +68,9 @@ describe('the session reminder', () => {
     it('hides its banner when the limit is raised', async () => {
         const app = await startBrowsing('example.com', 60_000, ONE_MINUTE_SESSION);
 
-        app.services.preferences.sessionLimit.updateFields({ minutes: 2 });
+        app.services.preferences.updateSessionLimit({ minutes: 2 });
 
-        expect(app.getBanner()).toBeNull();
+        expect(app.getBanners().reminder).toBeNull();
     });
 
     it('ends fullscreen so that the banner is visible', async () => {
@@ -91,7 +91,7 @@ describe('the reminder notification', () => {
             const app = await startPlayback({ ...ONE_MINUTE_SESSION, settings: { notificationsOn } });
             app.setForeground(isForeground);
 
-            app.advanceClock(60_000);
+            app.advanceWithPlayback(60_000);
 
             expect(app.device.notifications.recordStore.getState().reminders).toHaveLength(count);
         },
@@ -120,7 +120,7 @@ describe('the reminder notification', () => {
         await app.services.notifications.requestPermission();
         app.setForeground(false);
 
-        app.advanceClock(60_000);
+        app.advanceWithPlayback(60_000);
 
         expect(app.device.alerts.calls).toMatchObject({ sounds: ['chime'] });
         expect(app.shownBanners).toMatchObject([{ kind: 'reminder' }]);

@@ -93,3 +93,23 @@ describe('a hidden timer', () => {
         expect(app.getRestriction().kind).toBe('blocked');
     });
 });
+
+describe('a restart within 5 min', () => {
+    it('after 19 min sounds the reminder at 20', async () => {
+        const app = await (await startBrowsing('example.com', 19 * 60_000)).restartServices();
+
+        app.completeLoad();
+        app.advanceClock(60_000);
+
+        expect(app.shownBanners).toEqual([{ kind: 'reminder', sessionMinutes: 20 }]);
+    });
+
+    it('does not replay the reminder of an exceeded session', async () => {
+        const app = await (await startBrowsing('example.com', 61_000, ONE_MINUTE_SESSION)).restartServices();
+
+        app.completeLoad();
+        app.advanceClock(90_000);
+
+        expect(app.device.alerts.calls.sounds).toEqual([]);
+    });
+});

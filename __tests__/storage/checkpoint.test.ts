@@ -68,12 +68,12 @@ describe('a crash', () => {
 });
 
 describe('the checkpoint', () => {
-    it('is the only key of a 5 s write', async () => {
+    it('is written every 5 s with only the session', async () => {
         const app = await browseForDuration(5000);
 
         await app.advanceAndFlush(5000);
 
-        expect(app.listBatches().at(-1)).toEqual(['checkpoint']);
+        expect(app.listBatches().at(-1)).toEqual(['checkpoint', 'session']);
     });
 
     it('is merged into the keys of its day in one write', async () => {

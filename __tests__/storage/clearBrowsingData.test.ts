@@ -5,8 +5,8 @@ import { createStoredTab, createTotalRow } from '../../test/storage/storedValues
 const VALUES = {
     tabs: [createStoredTab('https://example.com/private')],
     visitedPages: [{ url: 'https://example.com/private', title: '' }],
-    'backup:tabs': '[{"url":"https://example.com/private',
-    'backup:visitedPages': '[{"url":"https://example.com/private',
+    'malformed:tabs': '[{"url":"https://example.com/private',
+    'malformed:visitedPages': '[{"url":"https://example.com/private',
     bookmarks: [{ url: 'https://example.org/', title: 'Saved' }],
     'totals:2027-03-10': [createTotalRow('example.com', 60)],
 };
@@ -19,7 +19,7 @@ async function launchAndBrowse(options = {}) {
 }
 
 describe('Clear browsing data', () => {
-    it('removes tabs and visited pages from disk, with their backup keys', async () => {
+    it('removes tabs and visited pages from disk, with their malformed copies', async () => {
         const app = await launchAndBrowse();
 
         await app.services.dataClearing.clearBrowsingData();
@@ -59,6 +59,14 @@ describe('Clear browsing data under faults', () => {
         await app.services.dataClearing.clearBrowsingData();
 
         expect(app.getSnackbar().text).toBe('Couldn’t clear all browsing data. Try again.');
+    });
+
+    it('still clears the web view while writes fail', async () => {
+        const app = await launchAndBrowse({ areWritesFailing: true });
+
+        await app.services.dataClearing.clearBrowsingData();
+
+        expect(app.device.calls.clearBrowsingDataCount).toBe(1);
     });
 
     it('says that it failed when the web view cannot be cleared', async () => {

@@ -17,10 +17,10 @@ const VALUES = {
         createCheckpointRow('2027-03-08', 'earlier.example.com', 3),
         createCheckpointRow('2027-03-10', 'today.example.com', 4),
     ],
-    'backup:totals:2027-03-01': '[["earlier.example.com"',
-    'backup:segments:2027-03-01': '[[600,["earlier.example.com"',
-    'backup:checkpoint': '[["earlier.example.com"',
-    'backup:bookmarks': '[{',
+    'malformed:totals:2027-03-01': '[["earlier.example.com"',
+    'malformed:segments:2027-03-01': '[[600,["earlier.example.com"',
+    'malformed:checkpoint': '[["earlier.example.com"',
+    'malformed:bookmarks': '[{',
 };
 const STRICT_VALUES = { ...VALUES, settings: { ...STORED_SETTINGS, isStrictModeEnabled: true } };
 
@@ -32,7 +32,7 @@ async function clearUsageHistory(app) {
 }
 
 describe('Clear usage history', () => {
-    it('removes all usage from disk, with its backup keys', async () => {
+    it('removes all usage from disk, with its malformed copies', async () => {
         const app = await launchWithStoredValues(VALUES);
 
         await clearUsageHistory(app);
@@ -40,7 +40,7 @@ describe('Clear usage history', () => {
         expect(listKeysWithUsage(app)).toEqual([]);
     });
 
-    it.each(['settings', 'domainLimits', 'backup:bookmarks'])('keeps %s', async key => {
+    it.each(['settings', 'domainLimits', 'malformed:bookmarks'])('keeps %s', async key => {
         const app = await launchWithStoredValues(VALUES);
 
         await clearUsageHistory(app);
@@ -67,11 +67,11 @@ describe('Clear usage history', () => {
     });
 
     it('resets the count of dismissed interstitials', async () => {
-        const app = await launchWithStoredValues({ interstitialDismissals: { date: '2027-03-10', count: 3 } });
+        const app = await launchWithStoredValues({ checkpoint: [['2027-03-10', 'x.com', 0, { exitCount: 3 }]] });
 
         await clearUsageHistory(app);
 
-        expect(app.services.restrictions.dismissals.getValue().count).toBe(0);
+        expect(app.getDay().totals).toEqual([]);
     });
 });
 

@@ -1,7 +1,8 @@
+import { launchServices } from '../../test/serviceDriver';
 import { launchWithStoredValues } from '../../test/storage/storageDriver';
 
 const NEWER_VALUES = {
-    formatVersion: '2',
+    formatVersion: '3',
     sessionLimit: '{"seconds":90}',
     tabs: '{"groups":[]}',
     checkpoint: 'binary',
@@ -9,13 +10,10 @@ const NEWER_VALUES = {
 };
 
 describe('the format version', () => {
-    it('is stored with the first write', async () => {
-        const app = await launchWithStoredValues();
-        app.services.domainLimits.addLimit('example.com', 5);
+    it('is stored on the first launch', async () => {
+        const app = await launchServices();
 
-        await app.enterBackground();
-
-        expect(app.store.calls.batches[0]).toContain('formatVersion');
+        expect(app.device.store.entries.get('formatVersion')).toBe('2');
     });
 
     it('is taken as 1 when it is malformed', async () => {
@@ -24,7 +22,7 @@ describe('the format version', () => {
             sessionLimit: { minutes: 45, sound: 'bell', repeatEveryMin: 0 },
         });
 
-        expect(app.services.preferences.sessionLimit.getValue().minutes).toBe(45);
+        expect(app.getState().preferences.sessionLimit.minutes).toBe(45);
     });
 });
 
@@ -50,7 +48,7 @@ describe('data of a newer format', () => {
     ])('whose version is %s', (_readability, failingReads) => {
         it.each([
             ['browsing', app => app.loadPage('example.com')],
-            ['a settings edit', app => app.services.preferences.sessionLimit.updateFields({ minutes: 5 })],
+            ['a settings edit', app => app.services.preferences.updateSessionLimit({ minutes: 5 })],
             ['Clear usage history', app => app.services.dataClearing.clearUsageHistory()],
             ['Clear browsing data', app => app.services.dataClearing.clearBrowsingData()],
         ])('is left untouched by %s', async (_name, performAction) => {

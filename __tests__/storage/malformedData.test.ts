@@ -12,32 +12,32 @@ describe('a malformed value', () => {
     it.each(['', '{"minutes":', 'null', '7', '"text"', '[]', '{}'])('%j is replaced by the defaults', async text => {
         const app = await launchWithStoredValues({ sessionLimit: text });
 
-        expect(app.services.preferences.sessionLimit.getValue()).toEqual({
+        expect(app.getState().preferences.sessionLimit).toEqual({
             minutes: 20,
             sound: 'chime',
             repeatEveryMin: 0,
         });
     });
 
-    it.each(LAUNCH_DATA_KEYS)('of %s is copied to a backup key', async key => {
+    it.each(LAUNCH_DATA_KEYS)('of %s is copied to a malformed: key', async key => {
         const app = await launchWithStoredValues({ [key]: '[{"truncated' });
 
-        expect(app.store.entries.get(`backup:${key}`)).toBe('[{"truncated');
+        expect(app.store.entries.get(`malformed:${key}`)).toBe('[{"truncated');
     });
 
-    it('of an earlier day is copied to a backup key when History reads it', async () => {
+    it('of an earlier day is copied to a malformed: key when History reads it', async () => {
         const app = await launchWithStoredValues({ 'totals:2027-03-08': '[["truncated' });
 
         await app.loadDays('totals', '2027-03-10', 7);
         await flushPromises();
 
-        expect(app.store.entries.get('backup:totals:2027-03-08')).toBe('[["truncated');
+        expect(app.store.entries.get('malformed:totals:2027-03-08')).toBe('[["truncated');
     });
 
     it('keeps its valid fields', async () => {
         const app = await launchWithStoredValues({ sessionLimit: { minutes: 241, sound: 'bell', repeatEveryMin: 5 } });
 
-        expect(app.services.preferences.sessionLimit.getValue()).toEqual({
+        expect(app.getState().preferences.sessionLimit).toEqual({
             minutes: 20,
             sound: 'bell',
             repeatEveryMin: 5,
@@ -49,29 +49,48 @@ describe('a malformed value', () => {
             workHours: { enabled: true, startMinute: 60, endMinute: 60, weekdays: [1] },
         });
 
-        expect(app.services.preferences.workHours.getValue()).toMatchObject({ startMinute: 540, endMinute: 1020 });
+        expect(app.getState().preferences.workHours).toMatchObject({ startMinute: 540, endMinute: 1020 });
     });
 
-    it('is backed up before an edit overwrites it', async () => {
+    it('is copied in the write that repairs it', async () => {
         const app = await launchWithStoredValues({ domainLimits: '[{"truncated' });
 
-        app.services.domainLimits.addLimit('example.com', 5);
-        await flushPromises();
-
-        expect(app.store.calls.batches.flat().filter(key => key.endsWith('domainLimits'))).toEqual([
-            'backup:domainLimits',
-            'domainLimits',
-        ]);
+        expect(app.store.calls.batches[0]).toEqual(['domainLimits', 'malformed:domainLimits']);
     });
 
-    it('is overwritten only together with a backup whose first write failed', async () => {
+    it('is reported', async () => {
+        const app = await launchWithStoredValues({ domainLimits: '[{"truncated' });
+
+        expect(app.getStorageStatus().malformedKeys).toEqual(['domainLimits']);
+    });
+
+    it('is not reported again after a restart', async () => {
+        const app = await launchWithStoredValues({ domainLimits: '[{"truncated' });
+
+        const { services } = await app.restartServices();
+
+        expect(services.storage.statusStore.getState().malformedKeys).toEqual([]);
+    });
+
+    it('of today’s totals is rebuilt from the segments before a restored tab loads', async () => {
+        const app = await launchWithStoredValues({
+            tabs: [createStoredTab('https://example.com/')],
+            domainLimits: [createStoredLimit('example.com', 1)],
+            'totals:2027-03-10': '[["example.com",60,0,0,0]',
+            'segments:2027-03-10': [[60, ['example.com', 1804662000000, 60_000, 'neutral', false, false]]],
+        });
+
+        expect(app.getTab()).toMatchObject({ request: null, blockedPattern: 'example.com' });
+    });
+
+    it('is overwritten only together with a copy whose first write failed', async () => {
         const app = await launchWithStoredValues({ domainLimits: '[{"truncated' }, { areWritesFailing: true });
         app.store.setWritesFailing(false);
 
-        app.services.domainLimits.addLimit('example.com', 5);
+        app.services.limits.addLimit('example.com', 5);
         await app.advanceAndFlush(30_000);
 
-        expect(app.listBatches()).toEqual([expect.arrayContaining(['backup:domainLimits', 'domainLimits'])]);
+        expect(app.listBatches()).toEqual([expect.arrayContaining(['malformed:domainLimits', 'domainLimits'])]);
     });
 });
 
@@ -121,11 +140,11 @@ describe('a list with a malformed row', () => {
         expect(app.getTabs()).toMatchObject([{ url: 'https://example.com/' }]);
     });
 
-    it('is backed up whole', async () => {
+    it('is copied whole', async () => {
         const text = '[ {"url":"https://example.com/","title":"Valid"}, 7 ]';
 
         const app = await launchWithStoredValues({ bookmarks: text });
 
-        expect(app.store.entries.get('backup:bookmarks')).toBe(text);
+        expect(app.store.entries.get('malformed:bookmarks')).toBe(text);
     });
 });

@@ -1,3 +1,4 @@
+import { createWorkHours } from '../../test/factories';
 import { launchWithStoredValues } from '../../test/storage/storageDriver';
 import {
     createCheckpointRow,
@@ -6,15 +7,15 @@ import {
     createTotalRow,
     LAUNCH_DATA_KEYS,
 } from '../../test/storage/storedValues';
-import fixture from '../../test/fixtures/storageVersion1.json';
+import fixture from '../../test/fixtures/storageVersion2.json';
 
 async function changeEveryValue(app) {
-    const { preferences, domainLimits, distractingDomains, bookmarks, restrictions } = app.services;
-    preferences.settings.updateFields({ timerCorner: 'tr' });
-    preferences.sessionLimit.updateFields({ minutes: 7 });
-    preferences.workHours.updateFields({ startMinute: 60 });
-    domainLimits.addLimit('new.example', 5);
-    distractingDomains.addDomain('new.example');
+    const { preferences, limits, rules, bookmarks, restrictions } = app.services;
+    preferences.updateSettings({ timerCorner: 'tr' });
+    preferences.updateSessionLimit({ minutes: 7 });
+    rules.requestChange({ rule: 'workHours', schedule: createWorkHours({ startMinute: 60 }) });
+    limits.addLimit('new.example', 5);
+    rules.addPattern('distractingDomains', 'new.example');
     bookmarks.addBookmark({ url: 'https://new.example/', title: 'New' });
     app.loadPage('example.com');
     restrictions.leaveRestrictedSite();
@@ -62,7 +63,7 @@ describe('unread settings', () => {
     it('have their defaults in memory', async () => {
         const app = await launchWithFailingRead();
 
-        expect(app.services.preferences.sessionLimit.getValue()).toEqual({
+        expect(app.getState().preferences.sessionLimit).toEqual({
             minutes: 20,
             sound: 'chime',
             repeatEveryMin: 0,
@@ -72,15 +73,15 @@ describe('unread settings', () => {
     it('cannot be edited', async () => {
         const app = await launchWithFailingRead();
 
-        app.services.preferences.sessionLimit.updateFields({ minutes: 5 });
+        app.services.preferences.updateSessionLimit({ minutes: 5 });
 
-        expect(app.services.preferences.sessionLimit.getValue().minutes).toBe(20);
+        expect(app.getState().preferences.sessionLimit.minutes).toBe(20);
     });
 
     it('refuse a new limit with a message', async () => {
         const app = await launchWithFailingRead();
 
-        expect(app.services.domainLimits.addLimit('example.com', 5)).toEqual({
+        expect(app.services.limits.addLimit('example.com', 5)).toEqual({
             message: 'Couldn’t read your limits, so nothing was saved',
         });
     });
@@ -90,7 +91,7 @@ describe('unread settings', () => {
 
         await app.restoreReads();
 
-        expect(app.services.preferences.sessionLimit.getValue().minutes).toBe(45);
+        expect(app.getState().preferences.sessionLimit.minutes).toBe(45);
     });
 
     it('are still read once every 30 s after a failed Retry', async () => {
@@ -146,14 +147,14 @@ describe('usage counted during a read failure', () => {
 
             await app.restoreReads();
 
-            expect(app.getRestriction()).toEqual({ kind: 'blocked', domain: 'example.com' });
+            expect(app.getRestriction()).toEqual({ kind: 'blocked', pattern: 'example.com' });
         },
     );
 
     it('still exhausts the quota when only the segments are unread', async () => {
         const app = await browseDuringReadFailure(/segments/, [createStoredLimit('example.com', 2)]);
 
-        expect(app.getRestriction()).toEqual({ kind: 'blocked', domain: 'example.com' });
+        expect(app.getRestriction()).toEqual({ kind: 'blocked', pattern: 'example.com' });
     });
 });
 
@@ -216,7 +217,7 @@ it('defers the deletion of a limit while the strict mode setting is unread', asy
         { failingReads: /settings/ },
     );
 
-    app.services.domainLimits.deleteLimit(app.getLimit('example.com'));
+    app.services.limits.deleteLimit(app.getLimit('example.com'));
 
-    expect(app.getLimit('example.com').pendingChange).toMatchObject({ kind: 'delete' });
+    expect(app.getPendingChanges()).toMatchObject([{ change: { id: 'example.com', limit: null } }]);
 });

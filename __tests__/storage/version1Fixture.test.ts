@@ -1,12 +1,49 @@
 import { launchWithStoredValues } from '../../test/storage/storageDriver';
 import fixture from '../../test/fixtures/storageVersion1.json';
 
+const MIDNIGHT = Date.parse('2027-03-11T00:00Z');
+
 // The fixture represents data on users' phones. A format change adds a new fixture and never edits this one.
 describe('the version 1 fixture', () => {
-    it.each(['settings', 'sessionLimit', 'workHours', 'domainLimits', 'distractingDomains'])('loads %s', async key => {
-        const { services } = await launchWithStoredValues(fixture);
+    it.each(['sessionLimit', 'workHours', 'distractingDomains'])('loads %s', async key => {
+        const app = await launchWithStoredValues(fixture);
 
-        expect(services.preferences[key].getValue()).toEqual(fixture[key]);
+        expect(app.getState().preferences[key]).toMatchObject(fixture[key]);
+    });
+
+    it('loads the settings', async () => {
+        const app = await launchWithStoredValues(fixture);
+
+        expect({ ...app.getState().preferences.settings, strictModeExitRequestDate: '2027-03-10' }).toMatchObject(
+            fixture.settings,
+        );
+    });
+
+    it('loads the limits, with a raise that ends at its midnight', async () => {
+        const app = await launchWithStoredValues(fixture);
+
+        expect(app.getLimits()).toMatchObject([
+            { domain: 'example.com', dailyMinutes: 10, override: { dailyMinutes: 15, endsAt: MIDNIGHT } },
+            { domain: 'video.example', dailyMinutes: 30, createdAt: '2027-03-02T08:00:00.000Z' },
+            { domain: 'feed.example', dailyMinutes: 5 },
+            { domain: 'example.org', dailyMinutes: 720, enabled: false },
+        ]);
+    });
+
+    it('keeps each pending change until its midnight', async () => {
+        const app = await launchWithStoredValues(fixture);
+
+        expect(app.getPendingChanges()).toMatchObject([
+            { change: { id: 'limit-2', limit: { dailyMinutes: 60 } }, effectiveAt: MIDNIGHT },
+            { change: { id: 'limit-3', limit: null }, effectiveAt: MIDNIGHT },
+            { change: { rule: 'isStrictModeEnabled', value: false }, effectiveAt: MIDNIGHT },
+        ]);
+    });
+
+    it('applies the pending changes when it is first opened on a later date', async () => {
+        const app = await launchWithStoredValues(fixture, { time: '2027-03-11T10:00:00Z' });
+
+        expect(app.getLimits()).toMatchObject([{ override: null }, { dailyMinutes: 60 }, { domain: 'example.org' }]);
     });
 
     it.each(['bookmarks', 'visitedPages'])('loads %s', async key => {
@@ -30,7 +67,9 @@ describe('the version 1 fixture', () => {
     it('loads the count of dismissed interstitials', async () => {
         const { services } = await launchWithStoredValues(fixture);
 
-        expect(services.restrictions.dismissals.getValue()).toEqual({ date: '2027-03-10', count: 3 });
+        expect(services.runtime.getState().usage.days['2027-03-10'].totals).toContainEqual(
+            expect.objectContaining({ exitCount: 3 }),
+        );
     });
 
     it('adds the checkpoint to the totals of today', async () => {
@@ -53,8 +92,8 @@ describe('the version 1 fixture', () => {
     it('applies the stored usage and the today-only raise to the quota', async () => {
         const { services } = await launchWithStoredValues(fixture);
 
-        expect(services.runtime.getState().policy.quotas[0]).toMatchObject({
-            allowedMinutes: 15,
+        expect(services.runtime.getState().quotas[0]).toMatchObject({
+            allowedMs: 900_000,
             usedMs: 300_250,
         });
     });
@@ -70,23 +109,27 @@ describe('the version 1 fixture', () => {
         expect(rows).toMatchObject([expectedRow]);
     });
 
-    it('continues to count the dates since a date jump', async () => {
-        const app = await launchWithStoredValues(fixture, { time: '2027-03-11T10:00:00Z' });
+    it('deletes nothing on the date jump that format 1 had not confirmed', async () => {
+        const app = await launchWithStoredValues({ ...fixture, 'totals:2026-01-01': [] });
 
-        expect(app.getStoredValue('retention')).toEqual({ lastRunDate: '2027-03-11', datesSinceJump: [] });
+        expect(app.store.entries.has('totals:2026-01-01')).toBe(true);
     });
 
-    it('is opened without a repair, a new backup or any other change', async () => {
+    it('is opened without a malformed value', async () => {
         const app = await launchWithStoredValues(fixture);
 
-        const storedValues = app.listStoredKeys(/./).map(key => [key, app.getStoredValue(key)]);
-
-        expect(Object.fromEntries(storedValues)).toEqual(fixture);
+        expect(app.getStorageStatus().malformedKeys).toEqual([]);
     });
 
-    it('holds every key that a launch reads', async () => {
+    it('has none of its days rewritten', async () => {
         const app = await launchWithStoredValues(fixture);
 
-        expect(Object.keys(fixture)).toEqual(expect.arrayContaining(app.store.calls.readKeys));
+        expect(app.store.calls.batches.flat().filter(key => /^(totals|segments):/.test(key))).toEqual([]);
+    });
+
+    it('keeps the copy of a malformed value under its new key', async () => {
+        const app = await launchWithStoredValues(fixture);
+
+        expect(app.listKeysContaining('{"url":7}')).toEqual(['malformed:bookmarks']);
     });
 });

@@ -5,7 +5,7 @@ describe('writing', () => {
     it('writes a setting without waiting for the clock', async () => {
         const app = await launchWithStoredValues();
 
-        app.services.preferences.settings.updateFields({ grayscale: true });
+        app.services.preferences.updateSettings({ grayscale: true });
         await flushPromises();
 
         expect(app.getStoredValue('settings').grayscale).toBe(true);
@@ -14,9 +14,9 @@ describe('writing', () => {
     it('writes the changes of one task in one batch', async () => {
         const app = await launchWithStoredValues();
 
-        app.services.preferences.sessionLimit.updateFields({ minutes: 5 });
-        app.services.preferences.sessionLimit.updateFields({ minutes: 6 });
-        app.services.domainLimits.addLimit('example.com', 10);
+        app.services.preferences.updateSessionLimit({ minutes: 5 });
+        app.services.preferences.updateSessionLimit({ minutes: 6 });
+        app.services.limits.addLimit('example.com', 10);
         await flushPromises();
 
         expect(app.listBatches()).toEqual([['domainLimits', 'sessionLimit']]);
@@ -35,9 +35,9 @@ describe('a change during a slow write', () => {
     async function editDuringSlowWrite() {
         const app = await launchWithStoredValues();
         app.store.pauseOperations();
-        app.services.preferences.sessionLimit.updateFields({ minutes: 5 });
+        app.services.preferences.updateSessionLimit({ minutes: 5 });
         await flushPromises();
-        app.services.preferences.sessionLimit.updateFields({ minutes: 6 });
+        app.services.preferences.updateSessionLimit({ minutes: 6 });
         await flushPromises();
         return app;
     }
@@ -61,7 +61,7 @@ describe('a failed write', () => {
     async function failSessionLimitWrite() {
         const app = await launchWithStoredValues();
         app.store.setWritesFailing(true);
-        app.services.preferences.sessionLimit.updateFields({ minutes: 5 });
+        app.services.preferences.updateSessionLimit({ minutes: 5 });
         await flushPromises();
         return app;
     }
@@ -69,7 +69,7 @@ describe('a failed write', () => {
     it('keeps the value in memory', async () => {
         const app = await failSessionLimitWrite();
 
-        expect(app.services.preferences.sessionLimit.getValue().minutes).toBe(5);
+        expect(app.getState().preferences.sessionLimit.minutes).toBe(5);
     });
 
     it('is reported', async () => {
@@ -111,7 +111,7 @@ describe('a failed write', () => {
 
     it('is retried with the newest value', async () => {
         const app = await failSessionLimitWrite();
-        app.services.preferences.sessionLimit.updateFields({ minutes: 6 });
+        app.services.preferences.updateSessionLimit({ minutes: 6 });
         app.store.setWritesFailing(false);
 
         await app.advanceAndFlush(30_000);
@@ -134,7 +134,7 @@ describe('a failed write', () => {
         app.store.pauseOperations();
         await app.advanceAndFlush(30_000);
 
-        app.services.preferences.sessionLimit.updateFields({ minutes: 6 });
+        app.services.preferences.updateSessionLimit({ minutes: 6 });
         await app.store.resumeOperations();
 
         expect(app.getStoredValue('sessionLimit').minutes).toBe(6);

@@ -1,19 +1,18 @@
 import fc from 'fast-check';
 import { HOUR_MS } from '../../src/constants/time';
-import { addInterval, EMPTY_DAY, getTotalMs, reclassifyDay } from '../../src/tracking/dayUsage';
+import { getTotalMs, reclassifyDay } from '../../src/tracking/dayUsage';
 import { createDomainGrouping } from '../../src/tracking/reports/domainRanking';
 import { getDomainReport } from '../../src/tracking/reports/domainReport';
 import { accumulateSeries, getRangeReport } from '../../src/tracking/reports/rangeReport';
 import { getNeutralSeconds, summarizeUsage } from '../../src/tracking/reports/summary';
 import { getHourlySeconds, listHours } from '../../src/tracking/reports/todayReport';
-import { classifySegment, splitInterval } from '../../src/tracking/segments';
-import { getCalendar } from '../../src/tracking/calendar';
-import { sumValues } from '../../src/utils/numbers';
-import { createDomains, createWorkHours } from '../../test/factories';
+import { recordActivity } from '../../src/tracking/activity';
+import { sum } from 'd3-array';
+import { createDomains, createPolicy, createWorkHours } from '../../test/factories';
 import { getRunParameters } from '../../test/runParameters';
 
 const HOSTS = ['example.com', 'm.example.com', 'news.example.com', '192.168.1.1', ...createDomains(6)];
-const DISTRACTING_DOMAINS = new Set(['example.com', 'site0.example']);
+const DISTRACTING_DOMAINS = [{ domain: 'example.com' }, { domain: 'site0.example' }];
 const GROUPING = createDomainGrouping([{ domain: 'news.example.com' }]);
 
 /** About half of the windows are overnight. */
@@ -43,31 +42,17 @@ function createScenarioArbitrary(centerTime, timeZone, minuteRange = { min: 0, m
         });
 }
 
-function splitVisits({ visits, timeZone, workHours }) {
-    // Time zone conversions dominate the run time, so each day's schedule is computed once.
-    let schedule;
-
-    function getSchedule(time) {
-        if (!schedule || time >= schedule.end) {
-            schedule = getCalendar(time, timeZone, workHours);
-        }
-        return schedule;
-    }
-
-    return visits.flatMap(visit => splitInterval(visit, getSchedule).map(part => ({ ...visit, ...part })));
-}
-
-function recordDays(scenario, distractingDomains = DISTRACTING_DOMAINS) {
-    const daysByDate = new Map();
-    for (const part of splitVisits(scenario)) {
-        const interval = { ...part, category: classifySegment(part, distractingDomains) };
-        daysByDate.set(part.date, addInterval(daysByDate.get(part.date) ?? EMPTY_DAY, interval));
-    }
-    return [...daysByDate.values()];
+function recordDays({ interval, visits, timeZone, workHours }, distractingDomains = DISTRACTING_DOMAINS) {
+    const { usage } = visits.reduce(
+        (policy, visit) =>
+            recordActivity(policy, { visibleUrl: `https://${visit.domain}/`, playingUrl: null }, visit).policy,
+        createPolicy({ workHours, distractingDomains }, { time: interval.start, timeZone }),
+    );
+    return Object.values(usage.days);
 }
 
 function sumCategory(segments, category) {
-    return sumValues(segments, segment => (segment.category === category ? segment.durationSec : 0));
+    return sum(segments, segment => (segment.category === category ? segment.durationSec : 0));
 }
 
 /** An independent reference that reads the wall clock through Intl instead of date-fns-tz. */
@@ -104,7 +89,7 @@ describe.each([
         assertProperty(scenarios, scenario => {
             const totals = recordDays(scenario).flatMap(day => day.totals);
 
-            expect(sumValues(totals, getTotalMs)).toBe(scenario.interval.end - scenario.interval.start);
+            expect(sum(totals, getTotalMs)).toBe(scenario.interval.end - scenario.interval.start);
         });
     });
 
@@ -114,7 +99,7 @@ describe.each([
         const unambiguousMinutes = { min: 4 * 60, max: 22 * 60 };
 
         assertProperty(createScenarioArbitrary(Date.parse(centerTime), timeZone, unambiguousMinutes), scenario => {
-            const parts = splitVisits(scenario);
+            const parts = recordDays(scenario).flatMap(day => day.segments);
             const getExpectedPart = time => getExpectedSchedule(time, wallClockFormat, scenario.workHours);
 
             expect(parts).toMatchObject(parts.map(({ start }) => getExpectedPart(start)));
@@ -131,7 +116,7 @@ describe.each([
             expect(summary.focusSeconds).toBe(sumCategory(segments, 'focus'));
             expect(summary.distractionSeconds).toBe(sumCategory(segments, 'distraction'));
             expect(getNeutralSeconds(summary)).toBe(sumCategory(segments, 'neutral'));
-            expect(summary.seconds).toBe(sumValues(segments, segment => segment.durationSec));
+            expect(summary.seconds).toBe(sum(segments, segment => segment.durationSec));
         });
     });
 
@@ -143,7 +128,7 @@ describe.each([
 
             expect(summary).toEqual(summarizeUsage(days.flat()));
             expect(summarizeUsage(domains)).toEqual(summary);
-            expect(sumValues(series.map(accumulateSeries), ({ values }) => values.at(-1))).toBe(summary.seconds);
+            expect(sum(series.map(accumulateSeries), ({ values }) => values.at(-1))).toBe(summary.seconds);
             expect(domainReports.map(({ seconds }) => seconds)).toEqual(domains.map(({ seconds }) => seconds));
         });
     });
@@ -154,7 +139,7 @@ describe.each([
             const hours = days.flatMap(({ segments }) =>
                 getHourlySeconds(segments, listHours(segments[0].date, timeZone)),
             );
-            const chartSeconds = sumValues(hours, ({ focus, distraction, neutral }) => focus + distraction + neutral);
+            const chartSeconds = sum(hours, ({ focus, distraction, neutral }) => focus + distraction + neutral);
 
             expect(chartSeconds).toBeCloseTo(summarizeUsage(days.flatMap(day => day.totals)).seconds);
         });
@@ -162,9 +147,10 @@ describe.each([
 
     it('marking domains afterwards equals marking them beforehand', () => {
         assertProperty(scenarios, scenario => {
-            const days = recordDays(scenario, new Set(['site1.example']));
+            const days = recordDays(scenario, [{ domain: 'site1.example' }]);
+            const { rules } = createPolicy({ distractingDomains: DISTRACTING_DOMAINS });
 
-            expect(days.map(day => reclassifyDay(day, DISTRACTING_DOMAINS))).toEqual(recordDays(scenario));
+            expect(days.map(day => reclassifyDay(day, rules))).toEqual(recordDays(scenario));
         });
     });
 });

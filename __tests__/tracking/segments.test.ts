@@ -1,18 +1,25 @@
-import { classifySegment, splitInterval } from '../../src/tracking/segments';
-import { getCalendar } from '../../src/tracking/calendar';
-import { createWorkHours } from '../../test/factories';
+import { classifySegment } from '../../src/tracking/segments';
+import { recordActivity } from '../../src/tracking/activity';
+import { createPolicy, createWorkHours } from '../../test/factories';
 
 function listParts(startTime, durationSec, workHours = createWorkHours()) {
     const start = Date.parse(startTime);
     const interval = { start, end: start + durationSec * 1000 };
-    return splitInterval(interval, time => getCalendar(time, 'UTC', workHours)).map(part => ({
-        date: part.date,
-        seconds: (part.end - part.start) / 1000,
-        inWorkHours: part.inWorkHours,
-    }));
+    const { policy } = recordActivity(
+        createPolicy({ workHours }),
+        { visibleUrl: 'https://example.com/', playingUrl: null },
+        interval,
+    );
+    return Object.values(policy.usage.days)
+        .flatMap(day => day.segments)
+        .map(part => ({
+            date: part.date,
+            seconds: (part.end - part.start) / 1000,
+            inWorkHours: part.inWorkHours,
+        }));
 }
 
-describe('splitInterval', () => {
+describe('recordActivity', () => {
     it('splits at both edges of the work window', () => {
         expect(listParts('2027-03-10T08:59Z', 28_980)).toEqual([
             { date: '2027-03-10', seconds: 60, inWorkHours: false },
@@ -77,6 +84,8 @@ describe('classifySegment', () => {
         [{ domain: 'google.com', inWorkHours: false, isSearchPage: false }, 'neutral'],
         [{ domain: 'google.com', inWorkHours: false, isSearchPage: true }, 'neutral'],
     ])('with google.com marked, classifies %j as %s', (segment, expectedCategory) => {
-        expect(classifySegment(segment, new Set(['google.com']))).toBe(expectedCategory);
+        expect(classifySegment(segment, createPolicy({ distractingDomains: [{ domain: 'google.com' }] }).rules)).toBe(
+            expectedCategory,
+        );
     });
 });

@@ -8,6 +8,7 @@ import { useColors } from '../hooks/useColors';
 import { layout } from '../theme/layout';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, PAGE_MARGIN, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { ButtonPair } from './ButtonPair';
 import { Card } from './Card';
 import { guardLastTap } from './doubleTapGuard';
@@ -22,7 +23,8 @@ interface DialogProps {
     confirmLabel: string;
     isDestructive?: boolean;
     onConfirm(): void;
-    onCancel(): void;
+    /** Without it the dialog has one button, and dismissing it confirms. */
+    onCancel?(): void;
     headerAction?: ReactNode;
     /** Stays visible above the buttons, for what changes the meaning of confirming. */
     footer?: ReactNode;
@@ -34,7 +36,13 @@ const MAX_WIDTH = 420;
 
 /** Open for as long as it is mounted. */
 export function Dialog(props: DialogProps) {
-    const { icon, title, message, confirmLabel, isDestructive, onConfirm, onCancel, headerAction, children } = props;
+    const { icon, title, message, confirmLabel, isDestructive, onConfirm, headerAction, children } = props;
+    const onCancel = props.onCancel ?? onConfirm;
+    const confirmButton = {
+        label: confirmLabel,
+        variant: isDestructive ? 'danger' : 'primary',
+        onPress: onConfirm,
+    } as const;
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();
@@ -82,14 +90,11 @@ export function Dialog(props: DialogProps) {
                     </ScrollArea>
                     <View style={styles.buttons}>
                         {props.footer}
-                        <ButtonPair
-                            secondary={{ label: 'Cancel', onPress: onCancel }}
-                            primary={{
-                                label: confirmLabel,
-                                variant: isDestructive ? 'danger' : 'primary',
-                                onPress: onConfirm,
-                            }}
-                        />
+                        {props.onCancel ? (
+                            <ButtonPair secondary={{ label: 'Cancel', onPress: onCancel }} primary={confirmButton} />
+                        ) : (
+                            <Button {...confirmButton} />
+                        )}
                     </View>
                 </Card>
                 <DoubleTapOverlay />

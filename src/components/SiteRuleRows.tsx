@@ -1,17 +1,18 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Magnet from 'lucide-react-native/icons/magnet';
 import { useState } from 'react';
-import { useDistractingDomains, usePreference } from '../hooks/usePreferences';
+import { usePendingChange, usePreference } from '../hooks/usePreferences';
+import { useSiteRules } from '../hooks/useRuntime';
 import { useServices } from '../hooks/useServices';
-import type { DomainLimit } from '../types/settings';
-import { createDomainSet, findCoveringDomain } from '../utils/domain';
+import type { DomainLimit } from '../types/rules';
 import { formatMinutes } from '../utils/formatting';
+import { getPatternKey } from '../utils/sitePattern';
 import { Row } from './Row';
 import { RowGroup } from './RowGroup';
 import { LimitDialog } from './settings/LimitDialog';
 import { SwitchRow } from './SwitchRow';
 
-function formatLimitSummary(limit: DomainLimit | undefined, domain: string): string {
+function formatLimitSummary(limit: DomainLimit | undefined, domain: string, isChanging: boolean): string {
     if (!limit) {
         return 'No daily limit yet';
     }
@@ -19,19 +20,20 @@ function formatLimitSummary(limit: DomainLimit | undefined, domain: string): str
         limit.enabled ? `${formatMinutes(limit.dailyMinutes)} a day` : 'Switched off',
         limit.override && `${formatMinutes(limit.override.dailyMinutes)} today`,
         limit.domain !== domain && `for all of ${limit.domain}`,
-        limit.pendingChange && 'changing at midnight',
+        isChanging && 'changing at midnight',
     ];
     return parts.filter(Boolean).join(', ');
 }
 
 /** The limit and the distracting mark that apply to `domain`, which may be those of a parent domain. */
 export function SiteRuleRows({ domain }: { domain: string }) {
-    const { distractingDomains } = useServices();
+    const { rules } = useServices();
     const [isFormOpen, setFormOpen] = useState(false);
     const limits = usePreference('domainLimits');
-    const limitDomain = findCoveringDomain(domain, createDomainSet(limits));
-    const limit = limits.find(candidate => candidate.domain === limitDomain);
-    const markedDomain = findCoveringDomain(domain, useDistractingDomains());
+    const match = useSiteRules().matchSite({ domain });
+    const limit = limits[match.limitIndexes[0] ?? -1];
+    const pendingChange = usePendingChange({ rule: 'domainLimits', id: limit?.id });
+    const markedDomain = match.markedPattern ?? undefined;
     const isParentMarked = markedDomain !== undefined && markedDomain !== domain;
     return (
         <>
@@ -39,7 +41,7 @@ export function SiteRuleRows({ domain }: { domain: string }) {
                 <Row
                     icon={Hourglass}
                     title={limit ? 'Daily limit' : 'Limit this site'}
-                    description={formatLimitSummary(limit, domain)}
+                    description={formatLimitSummary(limit, domain, pendingChange !== undefined)}
                     onPress={() => setFormOpen(true)}
                 />
                 <SwitchRow
@@ -47,11 +49,15 @@ export function SiteRuleRows({ domain }: { domain: string }) {
                     title="Distracting"
                     description={isParentMarked ? `For all of ${markedDomain}` : 'Counts against focus in work hours'}
                     isOn={markedDomain !== undefined}
-                    onChange={isOn => distractingDomains.setDistracting(markedDomain ?? domain, isOn)}
+                    onChange={isOn => rules.setPatternListed('distractingDomains', markedDomain ?? domain, isOn)}
                 />
             </RowGroup>
             {isFormOpen && (
-                <LimitDialog limit={limit} initialDomain={limitDomain ?? domain} onClose={() => setFormOpen(false)} />
+                <LimitDialog
+                    limit={limit}
+                    initialDomain={limit ? getPatternKey(limit) : domain}
+                    onClose={() => setFormOpen(false)}
+                />
             )}
         </>
     );

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import type { DomainInputError } from '../utils/domain';
+import type { PatternInputError } from '../utils/patternInput';
 
 /** The text and error of a DomainField. Typing clears the error. */
 export function useDomainField(initialText: string) {
     const [value, setValue] = useState(initialText);
-    const [error, setError] = useState<DomainInputError>();
+    const [error, setError] = useState<PatternInputError>();
 
     function handleChangeText(text: string) {
         setValue(text);

@@ -4,7 +4,12 @@ import type { Restriction } from '../types/browser';
 import { useAppNavigation } from './useAppNavigation';
 import { useRestriction } from './useTabs';
 
-const RESTRICTION_ROUTES = { blocked: 'Blocked', unblocked: 'Blocked', interstitial: 'Interstitial' } as const;
+const RESTRICTION_ROUTES = {
+    blocked: 'Blocked',
+    blockEnded: 'Blocked',
+    scrollInterstitial: 'Browser',
+    interstitial: 'Interstitial',
+} as const;
 
 /** Moves between Browser, Blocked and Interstitial, so that the focused one matches the returned restriction. */
 export function useRestrictionRoute(): Restriction | null {

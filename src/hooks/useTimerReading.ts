@@ -1,10 +1,10 @@
-import { findTightestQuota, getUsageLevel } from '../tracking/quota';
-import { isHostInDomain } from '../utils/domain';
+import { sum } from 'd3-array';
+import { findEffectiveQuota, getUsageLevel } from '../tracking/quota';
 import { formatCount, formatDuration, formatQuotaStatus, formatTimer } from '../utils/formatting';
-import { sumValues } from '../utils/numbers';
+import { listMatchingPatterns } from '../utils/sitePattern';
 import { usePreference } from './usePreferences';
 import { useDomainGrouping } from './useReports';
-import { useQuotas, useRuntimeState, useTodayUsage } from './useRuntime';
+import { useQuotas, useRuntimeState, useSiteRules, useTodayUsage } from './useRuntime';
 
 export type TimerReading = ReturnType<typeof useTimerReading>;
 
@@ -15,15 +15,16 @@ function formatSessionStatus(remainingSec: number): string {
     return remainingSec > -60 ? 'You’re at your limit' : `${formatDuration(-remainingSec, Math.floor)} over your limit`;
 }
 
-/** Everything that the timer shows for `host`. Changes every second. */
-export function useTimerReading(host: string) {
+/** Everything that the timer shows for `url`. Changes every second. */
+export function useTimerReading(url: string) {
+    const match = useSiteRules().matchUrl(url);
     const activeSec = useRuntimeState(state => Math.floor(state.session.activeSec));
     const limitSec = usePreference('sessionLimit').minutes * 60;
-    const quota = findTightestQuota(useQuotas(), host);
-    const reportDomain = useDomainGrouping().getReportDomain(host);
-    const domain = quota?.limit.domain ?? reportDomain;
-    const todaySec = sumValues(useTodayUsage().totals, total =>
-        isHostInDomain(total.domain, domain) ? total.seconds : 0,
+    const quota = findEffectiveQuota(useQuotas(), match);
+    const reportDomain = useDomainGrouping().getReportDomain(match?.site.domain ?? '');
+    const domain = quota?.pattern ?? reportDomain;
+    const todaySec = sum(useTodayUsage().totals, total =>
+        listMatchingPatterns(total).includes(domain) ? total.seconds : 0,
     );
     const todayText = `${formatDuration(todaySec, Math.floor)} today`;
     const sessionText = formatSessionStatus(limitSec - activeSec);

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BannerOverlay } from '../components/browser/BannerOverlay';
+import { DataLossDialog } from '../components/DataLossDialog';
 import { useAppColorScheme, useColors } from '../hooks/useColors';
 import { useIsPreferenceLoaded, useSetting } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
@@ -55,11 +56,17 @@ export function RootNavigator() {
         return isWelcomeDue ? undefined : incomingLinks.subscribeToOpenedLinks(showBrowser);
     }, [incomingLinks, navigationRef, isWelcomeDue]);
 
+    /** A reminder left over from one screen would cover the next one's header. Blocked opens unasked, and has none. */
+    function handleRouteChange() {
+        if (navigationRef.getCurrentRoute()?.name !== 'Blocked') {
+            runtime.dispatch({ type: 'reminderDismissed' });
+        }
+    }
+
     return (
         <NavigationContainer
             ref={navigationRef}
-            // A banner left over from one screen would cover the next one's header.
-            onStateChange={() => runtime.dispatch({ type: 'bannerDismissed' })}
+            onStateChange={handleRouteChange}
             theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
             <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
                 {isWelcomeDue ? (
@@ -91,6 +98,7 @@ export function RootNavigator() {
                 </Stack.Group>
             </Stack.Navigator>
             <BannerOverlay onOpenDashboard={() => navigationRef.navigate('Dashboard', undefined, { pop: true })} />
+            <DataLossDialog />
         </NavigationContainer>
     );
 }

@@ -18,7 +18,7 @@ import { listOptions } from '../utils/lists';
 const CORNER_ICONS = { tl: ArrowUpLeft, tr: ArrowUpRight, bl: ArrowDownLeft, br: ArrowDownRight };
 
 export function AppearanceScreen() {
-    const store = useServices().preferences.settings;
+    const { preferences } = useServices();
     const settings = usePreference('settings');
     return (
         <EditorFrame isLoaded={useIsPreferenceLoaded('settings')} title="Appearance" subtitle="Theme, color and timer">
@@ -27,13 +27,13 @@ export function AppearanceScreen() {
                     <SegmentedControl
                         options={listOptions(THEME_MODE_LABELS)}
                         value={settings.themeMode}
-                        onChange={themeMode => store.updateFields({ themeMode })}
+                        onChange={themeMode => preferences.updateSettings({ themeMode })}
                     />
                 </Section>
                 <Section title={`Color · ${ACCENT_LABELS[settings.accentColor]}`}>
                     <AccentPicker
                         accentColor={settings.accentColor}
-                        onChange={accentColor => store.updateFields({ accentColor })}
+                        onChange={accentColor => preferences.updateSettings({ accentColor })}
                     />
                 </Section>
                 <Section title="Timer corner">
@@ -44,7 +44,7 @@ export function AppearanceScreen() {
                                 icon={CORNER_ICONS[value]}
                                 title={label}
                                 isSelected={value === settings.timerCorner}
-                                onPress={() => store.updateFields({ timerCorner: value })}
+                                onPress={() => preferences.updateSettings({ timerCorner: value })}
                             />
                         ))}
                     </RowGroup>

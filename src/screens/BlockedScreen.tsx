@@ -14,7 +14,7 @@ import { useServices } from '../hooks/useServices';
 import { layout } from '../theme/layout';
 import type { ScreenProps } from '../types/navigation';
 import type { Quota } from '../types/usage';
-import { formatDuration, formatMinutes } from '../utils/formatting';
+import { formatDuration } from '../utils/formatting';
 
 const COUNTDOWN_REFRESH_MS = 10 * SECOND_MS;
 const MAX_DISPLAY_DOMAIN_LENGTH = 16;
@@ -24,7 +24,10 @@ function getMetrics(quota: Quota | undefined) {
         return [];
     }
     return [
-        { label: quota.limit.override ? 'Today’s limit' : 'Daily limit', value: formatMinutes(quota.allowedMinutes) },
+        {
+            label: quota.limit.override ? 'Today’s limit' : 'Daily limit',
+            value: formatDuration(quota.allowedMs / SECOND_MS, Math.floor),
+        },
         { label: 'Used today', value: formatDuration(quota.usedMs / SECOND_MS, Math.floor) },
     ];
 }
@@ -46,7 +49,7 @@ export function BlockedScreen({ navigation }: ScreenProps<'Blocked'>) {
         return <ScreenBackground />;
     }
 
-    const { domain } = restriction;
+    const domain = restriction.pattern;
     const isBlocked = restriction.kind === 'blocked';
     const color = isBlocked ? 'danger' : 'success';
     const backButton = (
@@ -70,7 +73,7 @@ export function BlockedScreen({ navigation }: ScreenProps<'Blocked'>) {
                     <Icon icon={isBlocked ? Hourglass : Check} size={44} color={color} />
                 </Ring>
             }
-            metrics={getMetrics(quotas.find(quota => quota.limit.domain === domain))}
+            metrics={getMetrics(quotas.find(quota => quota.pattern === domain))}
             primaryButton={isBlocked ? backButton : <Button label="Continue" onPress={restrictions.continueToSite} />}
             secondaryButton={isBlocked ? editButton : backButton}>
             <AppText variant="overline" color="textSecondary" style={layout.centeredText}>

@@ -1,6 +1,6 @@
+import { sum } from 'd3-array';
 import ChartArea from 'lucide-react-native/icons/chart-area';
 import Wind from 'lucide-react-native/icons/wind';
-import { useStore } from 'zustand';
 import { IconButton } from '../components/IconButton';
 import { HourlyUsageCard } from '../components/reports/HourlyUsageCard';
 import { NoUsageCard } from '../components/reports/NoUsageCard';
@@ -18,7 +18,6 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useSetting } from '../hooks/usePreferences';
 import { useDomainGrouping } from '../hooks/useReports';
 import { useToday, useTodayUsage } from '../hooks/useRuntime';
-import { useServices } from '../hooks/useServices';
 import { rankDomains } from '../tracking/reports/domainRanking';
 import { summarizeUsage } from '../tracking/reports/summary';
 import type { ScreenProps } from '../types/navigation';
@@ -45,11 +44,9 @@ function TopSitesSection({ totals }: { totals: DailyDomainTotal[] }) {
     );
 }
 
-function DismissalsSection({ date }: { date: string }) {
+function DismissalsSection() {
     const isInterstitialEnabled = useSetting('isInterstitialEnabled');
-    const count = useStore(useServices().restrictions.dismissals, ({ value }) =>
-        value.date === date ? value.count : 0,
-    );
+    const count = sum(useTodayUsage().totals, total => total.exitCount);
     if (!isInterstitialEnabled && count === 0) {
         return null;
     }
@@ -100,7 +97,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
                         <TopSitesSection totals={totals} />
                     </>
                 )}
-                <DismissalsSection date={date} />
+                <DismissalsSection />
             </ScrollContent>
         </ScreenFrame>
     );

@@ -11,22 +11,22 @@ import { Section } from '../components/Section';
 import { DomainField } from '../components/settings/DomainField';
 import { EditorFrame } from '../components/settings/EditorFrame';
 import { SiteChips } from '../components/settings/SiteChips';
-import { POPULAR_SITES } from '../constants/popularSites';
+import { POPULAR_SITES } from '../constants/sites';
 import { useDomainField } from '../hooks/useDomainField';
 import { useDistractingDomains, useIsPreferenceLoaded } from '../hooks/usePreferences';
 import { useWeekRanking } from '../hooks/useReports';
 import { useServices } from '../hooks/useServices';
 import { listUncoveredDomains } from '../tracking/reports/limitSuggestions';
-import { createDomainSet } from '../utils/domain';
+import { getPatternKey } from '../utils/sitePattern';
 
 const MAX_MOST_USED_COUNT = 5;
 
 function AddDomainForm() {
-    const { distractingDomains } = useServices();
+    const { rules } = useServices();
     const { fieldProps, setError } = useDomainField('');
 
     function addDomain() {
-        const error = distractingDomains.addDomain(fieldProps.value);
+        const error = rules.addPattern('distractingDomains', fieldProps.value);
         if (error) {
             setError(error);
         } else {
@@ -46,13 +46,13 @@ function AddDomainForm() {
 }
 
 function Suggestions({ markedDomains }: { markedDomains: ReadonlySet<string> }) {
-    const { setDistracting } = useServices().distractingDomains;
+    const { rules } = useServices();
     const mostUsedSites = listUncoveredDomains(useWeekRanking(), markedDomains).slice(0, MAX_MOST_USED_COUNT);
-    const mostUsedDomains = createDomainSet(mostUsedSites);
+    const mostUsedDomains = new Set(mostUsedSites.map(getPatternKey));
     const popularSites = POPULAR_SITES.filter(
         ({ domain }) => !markedDomains.has(domain) && !mostUsedDomains.has(domain),
     );
-    const markDomain = (domain: string) => setDistracting(domain, true);
+    const markDomain = (domain: string) => rules.setPatternListed('distractingDomains', domain, true);
     return (
         <>
             <SiteChips title="Your most used" sites={mostUsedSites} onAdd={markDomain} />
@@ -62,7 +62,7 @@ function Suggestions({ markedDomains }: { markedDomains: ReadonlySet<string> }) 
 }
 
 export function DistractingDomainsScreen() {
-    const { distractingDomains } = useServices();
+    const { rules } = useServices();
     const domains = useDistractingDomains();
 
     function renderRow(domain: string) {
@@ -72,7 +72,7 @@ export function DistractingDomainsScreen() {
                     icon={X}
                     label={`Remove ${domain}`}
                     variant="subtle"
-                    onPress={() => distractingDomains.setDistracting(domain, false)}
+                    onPress={() => rules.setPatternListed('distractingDomains', domain, false)}
                 />
             </RowWithActions>
         );

@@ -10,19 +10,19 @@ import { LimitDialog } from '../components/settings/LimitDialog';
 import { LimitRow } from '../components/settings/LimitRow';
 import { SiteChips } from '../components/settings/SiteChips';
 import { SuggestedLimits } from '../components/settings/SuggestedLimits';
-import { POPULAR_SITES } from '../constants/popularSites';
+import { POPULAR_SITES } from '../constants/sites';
 import { useIsPreferenceLoaded, usePreference, useSetting } from '../hooks/usePreferences';
 import { useQuotas } from '../hooks/useRuntime';
 import type { ScreenProps } from '../types/navigation';
-import { createDomainSet } from '../utils/domain';
+import { getPatternKey } from '../utils/sitePattern';
 
 export function DomainLimitsScreen({ route }: ScreenProps<'DomainLimits'>) {
     const limits = usePreference('domainLimits');
-    const quotas = useQuotas();
+    const quotas = useQuotas().slice(0, -1);
     const isStrictModeEnabled = useSetting('isStrictModeEnabled');
     // Null while the form is closed, and empty for a blank form.
     const [formDomain, setFormDomain] = useState(route.params?.formDomain ?? null);
-    const limitedDomains = createDomainSet(limits);
+    const limitedDomains = new Set(limits.map(getPatternKey));
     const openBlankForm = () => setFormDomain('');
 
     const emptyState = (
@@ -43,7 +43,7 @@ export function DomainLimitsScreen({ route }: ScreenProps<'DomainLimits'>) {
             <GroupedList
                 items={quotas}
                 getKey={quota => quota.limit.id}
-                renderRow={quota => <LimitRow quota={quota} onPress={() => setFormDomain(quota.limit.domain)} />}
+                renderRow={quota => <LimitRow quota={quota} onPress={() => setFormDomain(quota.pattern)} />}
                 header={limits.length === 0 && emptyState}
                 footer={
                     <>
@@ -58,7 +58,7 @@ export function DomainLimitsScreen({ route }: ScreenProps<'DomainLimits'>) {
             />
             {formDomain !== null && (
                 <LimitDialog
-                    limit={limits.find(limit => limit.domain === formDomain)}
+                    limit={limits.find(limit => getPatternKey(limit) === formDomain)}
                     initialDomain={formDomain}
                     onClose={() => setFormDomain(null)}
                 />

@@ -17,7 +17,7 @@ const SCOPE_DETAILS = {
 };
 
 export function GrayscaleScreen() {
-    const { settings } = useServices().preferences;
+    const { preferences } = useServices();
     const scope = useSetting('grayscaleScope');
     return (
         <EditorFrame
@@ -32,7 +32,7 @@ export function GrayscaleScreen() {
                             {...SCOPE_DETAILS[value]}
                             title={label}
                             isSelected={value === scope}
-                            onPress={() => settings.updateFields({ grayscaleScope: value })}
+                            onPress={() => preferences.updateSettings({ grayscaleScope: value })}
                         />
                     ))}
                 </RowGroup>

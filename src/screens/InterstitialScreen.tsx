@@ -5,22 +5,19 @@ import { Button } from '../components/Button';
 import { ScreenBackground } from '../components/ScreenBackground';
 import { useCountdown } from '../hooks/useCountdown';
 import { useRestrictionRoute } from '../hooks/useRestrictionRoute';
-import { useQuotas, useTodayUsage } from '../hooks/useRuntime';
+import { useQuotas, useSiteRules, useTodayUsage } from '../hooks/useRuntime';
 import { useServices } from '../hooks/useServices';
-import { useActiveTab } from '../hooks/useTabs';
 import { layout } from '../theme/layout';
-import { findTightestQuota } from '../tracking/quota';
+import { findEffectiveQuota } from '../tracking/quota';
 import { countOpens } from '../tracking/reports/todayReport';
 import { formatCount, formatRemainingTime } from '../utils/formatting';
-import { getHost } from '../utils/url';
 
 const INTERSTITIAL_DELAY_SEC = 5;
 
-function Interstitial({ domain }: { domain: string }) {
+function Interstitial({ domain, url }: { domain: string; url: string }) {
     const { restrictions } = useServices();
     const remainingSec = useCountdown(INTERSTITIAL_DELAY_SEC);
-    const host = useActiveTab(tab => getHost(tab.attemptedUrl ?? tab.url));
-    const quota = findTightestQuota(useQuotas(), host ?? domain);
+    const quota = findEffectiveQuota(useQuotas(), useSiteRules().matchUrl(url));
     const openCount = countOpens(useTodayUsage().segments, domain);
     return (
         <RestrictionLayout
@@ -50,5 +47,9 @@ function Interstitial({ domain }: { domain: string }) {
 
 export function InterstitialScreen() {
     const restriction = useRestrictionRoute();
-    return restriction ? <Interstitial key={restriction.domain} domain={restriction.domain} /> : <ScreenBackground />;
+    return restriction ? (
+        <Interstitial key={restriction.pattern} domain={restriction.pattern} url={restriction.url} />
+    ) : (
+        <ScreenBackground />
+    );
 }

@@ -9,7 +9,7 @@ import { useServices } from '../hooks/useServices';
 import { listKeys } from '../utils/lists';
 
 export function SearchEngineScreen() {
-    const { settings } = useServices().preferences;
+    const { preferences } = useServices();
     const selectedEngine = useSetting('searchEngine');
     return (
         <EditorFrame
@@ -27,7 +27,7 @@ export function SearchEngineScreen() {
                                 title={name}
                                 description={domain}
                                 isSelected={searchEngine === selectedEngine}
-                                onPress={() => settings.updateFields({ searchEngine })}
+                                onPress={() => preferences.updateSettings({ searchEngine })}
                             />
                         );
                     })}

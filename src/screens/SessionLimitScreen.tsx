@@ -26,11 +26,11 @@ function formatRepeatInterval(minutes: number): string {
 
 export function SessionLimitScreen() {
     const { device, preferences } = useServices();
-    const { updateFields } = preferences.sessionLimit;
+    const { updateSessionLimit } = preferences;
     const sessionLimit = usePreference('sessionLimit');
 
     function selectSound(sound: ReminderSound) {
-        updateFields({ sound });
+        updateSessionLimit({ sound });
         device.alerts.playSound(sound);
     }
 
@@ -47,7 +47,7 @@ export function SessionLimitScreen() {
                             minutes={sessionLimit.minutes}
                             maxMinutes={MAX_SESSION_MINUTES}
                             presets={SESSION_MINUTE_PRESETS}
-                            onChange={minutes => updateFields({ minutes })}
+                            onChange={minutes => updateSessionLimit({ minutes })}
                         />
                     </Card>
                 </Section>
@@ -73,7 +73,7 @@ export function SessionLimitScreen() {
                             maxMinutes={MAX_REPEAT_MINUTES}
                             presets={REPEAT_MINUTE_PRESETS}
                             formatValue={formatRepeatInterval}
-                            onChange={repeatEveryMin => updateFields({ repeatEveryMin })}
+                            onChange={repeatEveryMin => updateSessionLimit({ repeatEveryMin })}
                         />
                     </Card>
                 </Section>

@@ -13,7 +13,7 @@ import { getWindowMinutes } from '../tracking/calendar';
 import { formatCount, formatMinutes } from '../utils/formatting';
 
 export function WorkHoursScreen() {
-    const { preferences } = useServices();
+    const { rules } = useServices();
     const workHours = usePreference('workHours');
     const summary = `${formatMinutes(getWindowMinutes(workHours))} a day · ${formatCount(workHours.weekdays.length, 'day')} a week`;
     return (
@@ -26,7 +26,9 @@ export function WorkHoursScreen() {
                         title="Track work hours"
                         description={workHours.enabled ? summary : 'Off, so focus isn’t measured'}
                         isOn={workHours.enabled}
-                        onChange={enabled => preferences.workHours.updateFields({ enabled })}
+                        onChange={enabled =>
+                            rules.requestChange({ rule: 'workHours', schedule: { ...workHours, enabled } })
+                        }
                     />
                 </RowGroup>
                 <Section title="Hours">

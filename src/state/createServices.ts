@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createStorage } from '../storage/createStorage';
 import type { Device, LifecycleState } from '../types/device';
+import { readTimeZone } from '../utils/dates';
 import { createBookmarks } from './browser/bookmarks';
 import { createBrowserControls } from './browser/browserControls';
 import { createExternalLinks } from './browser/externalLinks';
@@ -12,18 +13,19 @@ import { createRestrictionControls } from './browser/restrictionControls';
 import { createTabControls } from './browser/tabs';
 import { createVisitedPages } from './browser/visitedPages';
 import { createDataClearing } from './dataClearing';
-import { createDistractingDomainService } from './distractingDomains';
-import { createDomainLimitService } from './domainLimits';
+import { createBannerEffect } from './effects/banners';
 import { createPageConfigEffect } from './effects/pageConfig';
 import { createBackgroundPlayEffect, createPlaybackTimeoutEffect } from './effects/playback';
-import { createReminderEffect } from './effects/reminder';
+import { createLimitControls } from './limits';
 import { createNotificationService } from './notifications';
 import { createPreferencePersistence } from './persistence/preferences';
+import { createSessionPersistence } from './persistence/session';
 import { createTabPersistence } from './persistence/tabs';
 import { createUsagePersistence } from './persistence/usage';
 import { createPreferenceControls } from './preferences';
 import { createReports } from './reports';
 import { createRetention } from './retention';
+import { createRuleControls } from './rules';
 import { createRuntime } from './runtime';
 import { createSetup } from './setup';
 import { createSnackbarService } from './snackbar';
@@ -34,8 +36,8 @@ export type Services = ReturnType<typeof createServices>;
 export function createServices(device: Device) {
     const { clock, network } = device;
     const launchStore = createStore(() => ({ isLoaded: false }));
-    const storage = createStorage(device.store, clock);
     const snackbar = createSnackbarService(clock);
+    const storage = createStorage(device.store, clock, snackbar.showSaveFailure);
     const pages = createPageHandles();
     const bookmarks = createBookmarks(storage, snackbar);
     const visitedPages = createVisitedPages(storage);
@@ -44,19 +46,21 @@ export function createServices(device: Device) {
     const retention = createRetention(storage);
     const preferencePersistence = createPreferencePersistence(storage);
     const tabPersistence = createTabPersistence(storage);
+    const sessionPersistence = createSessionPersistence(storage);
     const usagePersistence = createUsagePersistence(storage);
 
     const runtime = createRuntime(device, [
         createPageConfigEffect(pages),
         createPlaybackTimeoutEffect(pages),
-        createBackgroundPlayEffect(device),
-        createReminderEffect(device.alerts, notifications, pages),
+        createBackgroundPlayEffect(device, pages),
+        createBannerEffect(device.alerts, notifications, pages),
         visitedPages.recordVisit,
         preferencePersistence.writeChanges,
         tabPersistence.writeChanges,
+        sessionPersistence.writeChanges,
         usagePersistence.writeChanges,
         usagePersistence.loadNewDays,
-        retention.deleteOnDateChange,
+        retention.deleteOnDayChange,
     ]);
     const { getState, dispatch } = runtime;
 
@@ -64,13 +68,13 @@ export function createServices(device: Device) {
     const tabs = createTabControls(runtime, snackbar);
     const reports = createReports(runtime, storage);
     const playback = createPlaybackControls(runtime, pages);
-    const restrictions = createRestrictionControls(runtime, storage);
-    const domainLimits = createDomainLimitService({ clock, preferences, runtime, snackbar });
-    const distractingDomains = createDistractingDomainService({ clock, preferences, snackbar });
+    const limits = createLimitControls(runtime, clock, snackbar);
+    const rules = createRuleControls(runtime, snackbar);
 
     const firstScreenData = Promise.all([
         preferencePersistence.loadPreferences(dispatch),
         tabPersistence.loadTabs(dispatch),
+        sessionPersistence.loadSession(dispatch),
         bookmarks.store.loadValue(),
         usagePersistence.loadQuotaUsage(getState().calendar.date, dispatch),
     ]);
@@ -87,15 +91,14 @@ export function createServices(device: Device) {
         await Promise.all([
             usagePersistence.loadDay(getState().calendar.date, dispatch),
             visitedPages.store.loadValue(),
-            restrictions.dismissals.loadValue(),
             retention.store.loadValue(),
             refreshNotificationPermission(),
         ]);
-        await retention.deleteExpiredUsage(getState().calendar.date);
+        await retention.deleteExpiredUsage(getState());
     }
 
     function handleLifecycleChange(lifecycleState: LifecycleState) {
-        const timeZone = lifecycleState === 'active' ? clock.getTimeZone() : getState().calendar.timeZone;
+        const timeZone = lifecycleState === 'active' ? readTimeZone(clock) : getState().calendar.timeZone;
         dispatch({ type: 'lifecycleChanged', lifecycleState, timeZone });
         if (lifecycleState === 'background') {
             void storage.flushPendingWrites();
@@ -123,14 +126,14 @@ export function createServices(device: Device) {
         visitedPages,
         externalLinks,
         notifications,
-        restrictions,
         playback,
-        domainLimits,
-        distractingDomains,
+        limits,
+        rules,
+        restrictions: createRestrictionControls(runtime),
         incomingLinks: createIncomingLinks(device.links, runtime, firstScreenData),
         browser: createBrowserControls({ network, runtime, tabs, pages }),
         pageEvents: createPageEvents(runtime, network, externalLinks),
-        setup: createSetup({ preferences, domainLimits, distractingDomains }),
-        dataClearing: createDataClearing({ device, storage, runtime, reports, visitedPages, restrictions, snackbar }),
+        setup: createSetup(preferences, limits, rules),
+        dataClearing: createDataClearing({ device, storage, runtime, reports, retention, visitedPages, snackbar }),
     };
 }

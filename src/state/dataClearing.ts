@@ -1,10 +1,12 @@
 import type { Storage } from '../storage/createStorage';
-import { isBrowsingKey, isUsageKey } from '../storage/keys';
-import { checkpointEntry, interstitialDismissalsEntry } from '../storage/usageEntries';
+import { isBrowsingKey, isUsageKey, parseKey } from '../storage/keys';
+import { checkpointEntry } from '../storage/usageEntries';
+import { listUnfinishedDates } from '../tracking/retention';
+import { isStrictModeInForce } from '../tracking/strictMode';
 import type { Device } from '../types/device';
-import type { RestrictionControls } from './browser/restrictionControls';
 import type { VisitedPages } from './browser/visitedPages';
 import type { Reports } from './reports';
+import type { Retention } from './retention';
 import type { Runtime } from './runtime';
 import type { SnackbarService } from './snackbar';
 
@@ -13,47 +15,55 @@ interface Dependencies {
     storage: Storage;
     runtime: Runtime;
     reports: Reports;
+    retention: Retention;
     visitedPages: VisitedPages;
-    restrictions: RestrictionControls;
     snackbar: SnackbarService;
 }
 
-export function createDataClearing(dependencies: Dependencies) {
-    const { device, storage, runtime, reports, visitedPages, snackbar } = dependencies;
-    const { dismissals } = dependencies.restrictions;
+export function createDataClearing({
+    device,
+    storage,
+    runtime,
+    reports,
+    retention,
+    visitedPages,
+    snackbar,
+}: Dependencies) {
+    /** Clearing any of these dates would reset a quota, if only after a change of time zone. */
+    function listQuotaDates(): string[] {
+        const { calendar, unreadPreferences, usage } = runtime.getState();
+        const { value, isLoaded } = retention.store.getState();
+        if (unreadPreferences.includes('settings') || !usage.isCheckpointLoaded || !isLoaded) {
+            throw new Error('settings, checkpoint and retention must be read before usage is cleared in strict mode');
+        }
+        return [calendar.date, ...listUnfinishedDates(value, device.clock.getTime())];
+    }
 
-    /** Strict mode retains today's usage, since clearing it would reset the quotas. */
     async function clearUsageHistory() {
-        const { calendar, preferences, unreadPreferences, usage } = runtime.getState();
-        const { isStrictModeEnabled } = preferences.settings;
-        const isRetainedKey = (key: string) =>
-            isStrictModeEnabled && (key === checkpointEntry.key || key.endsWith(calendar.date));
+        const isStrict = isStrictModeInForce(runtime.getState());
         try {
-            if (unreadPreferences.includes('settings') || (isStrictModeEnabled && !usage.isCheckpointLoaded)) {
-                throw new Error('settings, and in strict mode the checkpoint, must be read before usage is cleared');
-            }
+            const retainedDates = isStrict ? listQuotaDates() : [];
+            const isRetainedKey = (key: string) =>
+                (isStrict && key === checkpointEntry.key) || retainedDates.includes(parseKey(key).date ?? '');
             await storage.deleteKeys(key => isUsageKey(key) && !isRetainedKey(key));
             reports.clearCache();
-            runtime.dispatch({ type: 'usageCleared', retainedDate: isStrictModeEnabled ? calendar.date : null });
-            dismissals.setValue(isStrictModeEnabled ? dismissals.getValue() : interstitialDismissalsEntry.defaultValue);
-            snackbar.showMessage(isStrictModeEnabled ? 'History cleared. Today is kept.' : 'Usage history cleared');
+            runtime.dispatch({ type: 'usageCleared', retainedDates });
+            snackbar.showMessage(isStrict ? 'History cleared. Today is kept.' : 'Usage history cleared');
         } catch {
             snackbar.showMessage('Couldn’t clear your usage history. Try again.');
         }
     }
 
+    /** Each part is attempted even if another fails. */
     async function clearBrowsingData() {
-        try {
-            await storage.deleteKeys(isBrowsingKey);
-            // Pages close first, so that none writes a cookie after the engine has been cleared.
-            runtime.dispatch({ type: 'allTabsClosed' });
-            visitedPages.store.setValue([]);
-            await storage.flushPendingWrites();
-            await device.clearBrowsingData();
-            snackbar.showMessage('Browsing data cleared');
-        } catch {
-            snackbar.showMessage('Couldn’t clear all browsing data. Try again.');
-        }
+        const [deletion] = await Promise.allSettled([storage.deleteKeys(isBrowsingKey)]);
+        // Pages close first, so that none writes a cookie after the engine has been cleared.
+        runtime.dispatch({ type: 'allTabsClosed' });
+        visitedPages.store.setValue([]);
+        await storage.flushPendingWrites();
+        const [engineClearing] = await Promise.allSettled([device.clearBrowsingData()]);
+        const isCleared = deletion.status === 'fulfilled' && engineClearing.status === 'fulfilled';
+        snackbar.showMessage(isCleared ? 'Browsing data cleared' : 'Couldn’t clear all browsing data. Try again.');
     }
 
     return { clearUsageHistory, clearBrowsingData };

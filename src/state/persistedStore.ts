@@ -17,6 +17,7 @@ export interface PersistedStore<Value> extends StoreApi<PersistedState<Value>> {
 }
 
 interface PersistenceOptions<Value> {
+    /** Without it, each change is the user's: it is written at once, and a failure is reported. */
     writeDelayMs?: number;
     /** Combines the stored value with the changes that were made while it could not be read. */
     mergeUnsaved?(storedValue: Value, unsavedValue: Value): Value;
@@ -32,7 +33,9 @@ export function createPersistedStore<Value>(
 
     function setValue(value: Value) {
         const { isLoaded } = store.getState();
-        if (isLoaded) {
+        if (isLoaded && writeDelayMs === undefined) {
+            storage.saveValue(entry, value);
+        } else if (isLoaded) {
             storage.writeValue(entry, value, writeDelayMs);
         }
         if (isLoaded || mergeUnsaved) {

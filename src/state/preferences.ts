@@ -1,30 +1,20 @@
-import type { PreferenceName, Preferences } from '../types/settings';
+import type { RuleChange } from '../types/rules';
+import type { SessionLimit, Settings } from '../types/settings';
 import type { Runtime } from './runtime';
 
 export type PreferenceControls = ReturnType<typeof createPreferenceControls>;
 
-/** Reads and edits what the user sets under Settings. Each change is written at once. */
+/** Edits the preferences that strict mode does not protect. An edit of an unread value is ignored. */
 export function createPreferenceControls({ getState, dispatch }: Runtime) {
-    function createControl<Name extends PreferenceName>(name: Name) {
-        const getValue = () => getState().preferences[name];
-        const isLoaded = () => !getState().unreadPreferences.includes(name);
-
-        /** Ignored until the stored value has been read. */
-        function setValue(value: Preferences[Name]) {
-            if (isLoaded()) {
-                dispatch({ type: 'preferencesEdited', preferences: { [name]: value } });
-            }
-        }
-
-        const updateFields = (fields: Partial<Preferences[Name]>) => setValue({ ...getValue(), ...fields });
-        return { getValue, isLoaded, setValue, updateFields };
+    function updateSettings(fields: Partial<Omit<Settings, RuleChange['rule']>>) {
+        const settings = { ...getState().preferences.settings, ...fields };
+        dispatch({ type: 'preferencesEdited', preferences: { settings } });
     }
 
-    return {
-        settings: createControl('settings'),
-        sessionLimit: createControl('sessionLimit'),
-        workHours: createControl('workHours'),
-        domainLimits: createControl('domainLimits'),
-        distractingDomains: createControl('distractingDomains'),
-    };
+    function updateSessionLimit(fields: Partial<SessionLimit>) {
+        const sessionLimit = { ...getState().preferences.sessionLimit, ...fields };
+        dispatch({ type: 'preferencesEdited', preferences: { sessionLimit } });
+    }
+
+    return { updateSettings, updateSessionLimit };
 }

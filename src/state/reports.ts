@@ -7,10 +7,10 @@ import { getDomainReport } from '../tracking/reports/domainReport';
 import { getRangeReport } from '../tracking/reports/rangeReport';
 import { getUsualSeconds } from '../tracking/reports/todayReport';
 import type { ReportRange } from '../types/navigation';
-import type { DistractingDomain, DomainLimit } from '../types/settings';
+import type { DomainLimit, ListedPattern } from '../types/rules';
 import { listDates } from '../utils/dates';
-import { createDomainSet } from '../utils/domain';
 import { memoizeLastCall } from '../utils/memoize';
+import { getPatternKey } from '../utils/sitePattern';
 import { createDayCache } from './dayCache';
 import type { Runtime } from './runtime';
 
@@ -20,7 +20,7 @@ export type Reports = ReturnType<typeof createReports>;
 export function createReports({ getState }: Runtime, storage: Storage) {
     const totals = createDayCache(storage, createTotalsEntry, date => getState().usage.days[date]?.totals);
     const segments = createDayCache(storage, createSegmentsEntry, date => getState().usage.days[date]?.segments);
-    const createGrouping = memoizeLastCall((limits: DomainLimit[], distractingDomains: DistractingDomain[]) =>
+    const createGrouping = memoizeLastCall((limits: DomainLimit[], distractingDomains: ListedPattern[]) =>
         createDomainGrouping([...limits, ...distractingDomains]),
     );
     const listRecentDates = (dayCount: number) => listDates(getState().calendar.date, dayCount);
@@ -38,7 +38,9 @@ export function createReports({ getState }: Runtime, storage: Storage) {
             days: days.slice(-dayCount),
             previousDays: days.slice(0, -dayCount),
             grouping: getGrouping(),
-            domainFilter: isDistractingOnly ? createDomainSet(getState().preferences.distractingDomains) : undefined,
+            domainFilter: isDistractingOnly
+                ? new Set(getState().preferences.distractingDomains.map(getPatternKey))
+                : undefined,
         });
         return report;
     }

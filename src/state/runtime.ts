@@ -4,38 +4,33 @@
 //
 // A tick is the event that changes nothing itself. A link is a 'navigationRequested' event,
 // followed by a 'pageEvent' for each of its start, commit and end.
-import { dequal } from 'dequal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { SECOND_MS } from '../constants/time';
+import { MAX_BACKGROUND_MS } from '../constants/limits';
+import { IDLE_SESSION } from '../constants/session';
 import { DEFAULT_PREFERENCES, PREFERENCE_NAMES } from '../storage/settingsEntries';
-import { findTabRestriction, getAccessPolicy } from '../tracking/accessPolicy';
-import { NO_BANNERS, updateQuotaWarning, updateReminder } from '../tracking/banners';
-import { getCalendar, updateCalendar } from '../tracking/calendar';
-import {
-    applyPlaybackReport,
-    countElapsedTime,
-    INITIAL_COUNTING,
-    resetRemainingBackgroundTime,
-    selectActivity,
-} from '../tracking/counting';
-import { applyScheduledChanges } from '../tracking/limitChanges';
-import { getRemainingQuotaMs } from '../tracking/quota';
+import { derivePolicy } from '../tracking/accessPolicy';
+import { INITIAL_BANNERS, updateReminder, updateWarning } from '../tracking/banners';
+import { countElapsedTime, INITIAL_COUNTING, selectActivity } from '../tracking/counting';
+import { NO_MEDIA_NOTIFICATION, updateMediaNotification } from '../tracking/mediaNotification';
+import { getNextTickTime } from '../tracking/nextTick';
+import { applyPlaybackReport } from '../tracking/playbackReports';
+import { findTabRestriction } from '../tracking/restrictions';
 import type { RuntimeEvent, RuntimeState, StateChange } from '../tracking/runtimeState';
-import { getActiveMs, IDLE_SESSION } from '../tracking/session';
+import { applyScrollReport } from '../tracking/scrolling';
+import { endTimedOutSession } from '../tracking/session';
+import { cancelPendingChange, requestRuleChange } from '../tracking/strictMode';
 import { applyBrowserEvent } from '../tracking/tabs/browserEvents';
-import { enforcePolicy, getPlaybackTabExpiryTime } from '../tracking/tabs/enforcement';
+import { enforcePolicy } from '../tracking/tabs/enforcement';
 import { applyPageEvent } from '../tracking/tabs/pageEvents';
 import { checkNavigation, continueToSite, leaveRestrictedSite } from '../tracking/tabs/restrictedNavigation';
 import { createBrowserState } from '../tracking/tabs/tabList';
-import {
-    applyUsageEvent,
-    CHECKPOINT_INTERVAL_MS,
-    INITIAL_USAGE,
-    mergeCheckpoint,
-    reclassifyDate,
-} from '../tracking/usageState';
+import { applyTemporaryBlockEvent } from '../tracking/temporaryBlocks';
+import { applyUsageEvent, INITIAL_USAGE, mergeCheckpoint, reclassifyDate } from '../tracking/usageState';
 import type { CancelTimeout, Device } from '../types/device';
-import { createDomainSet } from '../utils/domain';
+import type { PageEvent } from '../types/page';
+import type { Preferences } from '../types/settings';
+import { readTimeZone } from '../utils/dates';
+import { reuseIfEqual } from '../utils/memoize';
 import { getActiveTab } from '../utils/tabs';
 
 export type Dispatch = (event: RuntimeEvent) => void;
@@ -49,113 +44,126 @@ export interface Runtime {
 
 function createInitialState({ clock, lifecycle }: Device): RuntimeState {
     const time = clock.getTime();
-    return {
+    const state = {
         time,
         preferences: DEFAULT_PREFERENCES,
         unreadPreferences: PREFERENCE_NAMES,
-        calendar: getCalendar(time, clock.getTimeZone(), DEFAULT_PREFERENCES.workHours),
         usage: INITIAL_USAGE,
         counting: INITIAL_COUNTING,
         session: IDLE_SESSION,
-        policy: { quotas: [], interstitialDomains: new Set(), openedHosts: [] },
         browser: createBrowserState(lifecycle.getState(), time),
         restriction: null,
-        banners: NO_BANNERS,
+        banners: INITIAL_BANNERS,
+        mediaNotification: NO_MEDIA_NOTIFICATION,
     };
+    return derivePolicy(state, readTimeZone(clock));
+}
+
+/** For the events that change what the policy is derived from. */
+function changePolicy(state: RuntimeState, changes: Partial<RuntimeState>): RuntimeState {
+    return derivePolicy({ ...state, ...changes }, state.calendar.timeZone);
+}
+
+function editPreferences(state: RuntimeState, edits: Partial<Preferences>): RuntimeState {
+    const isUnread = state.unreadPreferences.some(name => name in edits);
+    return isUnread ? state : changePolicy(state, { preferences: { ...state.preferences, ...edits } });
+}
+
+function countPageReport(state: RuntimeState, tabId: string, event: PageEvent): RuntimeState {
+    const message = event.type === 'message' ? event.message : null;
+    if (message?.type === 'playback') {
+        return applyPlaybackReport(state, tabId, message);
+    }
+    return message?.type === 'scroll' ? applyScrollReport(state, tabId, message) : state;
 }
 
 function applyEvent(state: RuntimeState, event: RuntimeEvent): RuntimeState {
-    const { browser, preferences, usage, counting, time } = state;
+    const { browser, preferences, usage, counting, session, banners, time } = state;
     switch (event.type) {
         case 'tick':
             return state;
         case 'navigationRequested':
             return checkNavigation(state, event.tabId, event.url);
-        case 'pageEvent': {
-            const message = event.event.type === 'message' ? event.event.message : null;
+        case 'pageEvent':
             return {
-                ...(message?.type === 'playback' ? applyPlaybackReport(state, event.tabId, message.playedMs) : state),
+                ...countPageReport(state, event.tabId, event.event),
                 browser: applyPageEvent(browser, event.tabId, event.event, time),
             };
-        }
-        case 'lifecycleChanged':
-            return {
-                ...state,
-                browser: { ...browser, lifecycleState: event.lifecycleState },
-                calendar: updateCalendar(state.calendar, time, event.timeZone, preferences.workHours),
-                counting: event.lifecycleState === 'active' ? resetRemainingBackgroundTime(counting) : counting,
-                usage: event.lifecycleState === 'background' ? mergeCheckpoint(usage) : usage,
+        case 'lifecycleChanged': {
+            const { lifecycleState, timeZone } = event;
+            const changes = {
+                browser: { ...browser, lifecycleState },
+                counting:
+                    lifecycleState === 'active' ? { ...counting, remainingBackgroundMs: MAX_BACKGROUND_MS } : counting,
+                usage: lifecycleState === 'background' ? mergeCheckpoint(usage) : usage,
             };
+            return derivePolicy({ ...state, ...changes }, timeZone);
+        }
         case 'preferencesLoaded':
-        case 'preferencesEdited':
-            return {
-                ...state,
+            return changePolicy(state, {
                 preferences: { ...preferences, ...event.preferences },
                 unreadPreferences: state.unreadPreferences.filter(name => !(name in event.preferences)),
-            };
+            });
+        case 'preferencesEdited':
+            return editPreferences(state, event.preferences);
+        case 'ruleChangeRequested':
+            return changePolicy(state, { preferences: requestRuleChange(state, event.change) });
+        case 'pendingChangeCanceled':
+            return changePolicy(state, { preferences: cancelPendingChange(preferences, event.ruleKey) });
+        case 'focusStarted':
+        case 'breakStarted':
+        case 'temporaryBlockEnded':
+            return editPreferences(state, { temporaryBlocks: applyTemporaryBlockEvent(state, event) });
         case 'restrictedSiteLeft':
-            return { ...state, browser: leaveRestrictedSite(state) };
+            return leaveRestrictedSite(state);
         case 'restrictionConfirmed':
             return continueToSite(state);
-        case 'playbackStopped':
-            return { ...state, browser: { ...browser, playbackTabId: null, silenceStartedAt: null } };
+        case 'sessionLoaded':
+            return {
+                ...state,
+                session: session.state === 'idle' ? endTimedOutSession(event.session, time) : session,
+                banners: { ...banners, warningKeys: [...event.warningKeys, ...banners.warningKeys] },
+            };
         case 'timerVisibilityChanged':
-            return { ...state, session: { ...state.session, isTimerHidden: event.isTimerHidden } };
+            return { ...state, session: { ...session, isTimerHidden: event.isTimerHidden } };
+        case 'reminderDismissed':
+            return { ...state, banners: { ...banners, reminder: null } };
         case 'bannerDismissed':
-            return { ...state, banners: NO_BANNERS };
+            return { ...state, banners: { ...banners, reminder: null, warning: null } };
         case 'checkpointLoaded':
         case 'totalsLoaded':
         case 'dayLoaded':
+            return changePolicy(state, { usage: applyUsageEvent(usage, event) });
         case 'usageCleared':
-            return { ...state, usage: applyUsageEvent(usage, event) };
+            return changePolicy(state, { usage: applyUsageEvent(usage, event), banners: INITIAL_BANNERS });
         default:
-            return { ...state, browser: applyBrowserEvent(browser, event, state.policy, time) };
+            return { ...state, browser: applyBrowserEvent(state, event) };
     }
-}
-
-function updatePolicy(state: RuntimeState): RuntimeState {
-    const calendar = updateCalendar(state.calendar, state.time, state.calendar.timeZone, state.preferences.workHours);
-    const datedState = { ...state, calendar, preferences: applyScheduledChanges(state.preferences, calendar.date) };
-    return { ...datedState, policy: getAccessPolicy(datedState) };
 }
 
 function reclassifyToday(state: RuntimeState, previous: RuntimeState): RuntimeState {
-    const { preferences, usage, calendar } = state;
-    const isDue =
-        preferences.distractingDomains !== previous.preferences.distractingDomains ||
-        usage.loadedDates !== previous.usage.loadedDates;
-    return isDue && !state.unreadPreferences.includes('distractingDomains')
-        ? { ...state, usage: reclassifyDate(usage, calendar.date, createDomainSet(preferences.distractingDomains)) }
+    const { rules, usage, calendar, unreadPreferences } = state;
+    const isDue = rules !== previous.rules || usage.loadedDates !== previous.usage.loadedDates;
+    return isDue && !unreadPreferences.includes('distractingDomains') && !unreadPreferences.includes('allowlist')
+        ? { ...state, usage: reclassifyDate(usage, calendar.date, rules) }
         : state;
 }
 
-function updateTabs(state: RuntimeState): RuntimeState {
+function restrictTabs(state: RuntimeState): RuntimeState {
     const browser = enforcePolicy(state);
-    const restriction = findTabRestriction(getActiveTab(browser), state.policy);
-    return { ...state, browser, restriction: dequal(restriction, state.restriction) ? state.restriction : restriction };
+    const restriction = reuseIfEqual(state.restriction, findTabRestriction(getActiveTab(browser), state));
+    return { ...state, browser, restriction };
 }
 
 function getNextState(previous: RuntimeState, event: RuntimeEvent, now: number): RuntimeState {
-    let state = updatePolicy(countElapsedTime(previous, now));
-    state = updatePolicy(reclassifyToday(applyEvent(state, event), previous));
-    state = selectActivity(updateTabs(state));
-    return updateQuotaWarning(updateReminder(state), previous);
-}
-
-/** The earliest time at which the state changes without any input. */
-function getNextTickTime({ time, calendar, counting, session, policy, usage, browser, banners }: RuntimeState): number {
-    const { warning } = banners;
-    const times = [calendar.end, getPlaybackTabExpiryTime(browser), ...(warning ? [warning.start, warning.end] : [])];
-    if (counting.activity) {
-        times.push(
-            time + SECOND_MS - (getActiveMs(session) % SECOND_MS),
-            time + getRemainingQuotaMs(policy.quotas, counting.activity.host),
-            time + CHECKPOINT_INTERVAL_MS - usage.unsavedMs,
-        );
-    } else if (counting.unconfirmed) {
-        times.push(time + SECOND_MS);
-    }
-    return Math.min(...times.filter(tickTime => tickTime > time));
+    let state = countElapsedTime(previous, now);
+    state = applyEvent(state, event);
+    state = reclassifyToday(state, previous);
+    state = restrictTabs(state);
+    state = selectActivity(state);
+    state = updateReminder(state);
+    state = updateWarning(state);
+    return updateMediaNotification(state);
 }
 
 export function createRuntime(device: Device, effects: Effect[]): Runtime {

@@ -1,12 +1,6 @@
-import type { DistractingDomainService } from './distractingDomains';
-import type { DomainLimitService } from './domainLimits';
+import type { LimitControls } from './limits';
 import type { PreferenceControls } from './preferences';
-
-interface Dependencies {
-    preferences: PreferenceControls;
-    domainLimits: DomainLimitService;
-    distractingDomains: DistractingDomainService;
-}
+import type { RuleControls } from './rules';
 
 interface SetupChoices {
     domains: string[];
@@ -15,17 +9,17 @@ interface SetupChoices {
 }
 
 /** The two ways to finish Welcome. */
-export function createSetup({ preferences, domainLimits, distractingDomains }: Dependencies) {
+export function createSetup(preferences: PreferenceControls, limits: LimitControls, rules: RuleControls) {
     function markWelcomeCompleted() {
-        preferences.settings.updateFields({ isWelcomeCompleted: true });
+        preferences.updateSettings({ isWelcomeCompleted: true });
     }
 
     function completeSetup({ domains, dailyMinutes, sessionMinutes }: SetupChoices) {
         for (const domain of domains) {
-            domainLimits.addLimit(domain, dailyMinutes);
-            distractingDomains.addDomain(domain);
+            limits.addLimit(domain, dailyMinutes);
+            rules.addPattern('distractingDomains', domain);
         }
-        preferences.sessionLimit.updateFields({ minutes: sessionMinutes });
+        preferences.updateSessionLimit({ minutes: sessionMinutes });
         markWelcomeCompleted();
     }
 

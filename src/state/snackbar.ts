@@ -26,5 +26,13 @@ export function createSnackbarService(clock: Clock) {
         store.setState({ message: { text, onUndo } });
     }
 
-    return { store, showMessage, hideMessage };
+    /** Replaces the message that announced the change, but keeps its Undo. */
+    function showSaveFailure() {
+        showMessage(
+            'Couldn’t save that, so it may be gone after a restart. Is your phone full?',
+            store.getState().message?.onUndo,
+        );
+    }
+
+    return { store, showSaveFailure, showMessage, hideMessage };
 }

@@ -14,10 +14,15 @@ export function createBatchWriter(
     onWriteResult: (isFailing: boolean) => void,
 ) {
     const dueWrites = new Map<string, SerializeValue>();
-    const delayedWrites = new Map<string, { serializeValue: SerializeValue; cancelTimeout: CancelTimeout }>();
+    const delayedWrites = new Map<
+        string,
+        { serializeValue: SerializeValue; delayMs: number; cancelTimeout: CancelTimeout }
+    >();
+    let queuedFlush: Promise<void> | null = null;
     let cancelRetry: CancelTimeout | null = null;
 
     async function writeBatch(store: Store) {
+        queuedFlush = null;
         const batch = [...dueWrites];
         if (batch.length > 0) {
             await store.setMany(Object.fromEntries(batch.map(([key, serializeValue]) => [key, serializeValue()])));
@@ -29,8 +34,16 @@ export function createBatchWriter(
         }
     }
 
-    async function flushDueWrites() {
+    /** Calls made before the batch starts share one write. */
+    function flushDueWrites(): Promise<void> {
+        queuedFlush ??= runFlush();
+        return queuedFlush;
+    }
+
+    async function runFlush() {
         const [result] = await Promise.allSettled([runOperation(writeBatch)]);
+        // writeBatch has not run if the store could not be opened.
+        queuedFlush = null;
         const isFailing = result.status === 'rejected';
         cancelRetry?.();
         cancelRetry = isFailing ? clock.scheduleTimeout(flushDueWrites, RETRY_INTERVAL_MS) : null;
@@ -58,10 +71,14 @@ export function createBatchWriter(
         }
     }
 
-    /** Replacing a delayed write keeps its deadline. */
+    /** Replacing a delayed write keeps its deadline, unless the new `delayMs` is shorter. */
     function queueDelayedWrite(key: string, serializeValue: SerializeValue, delayMs: number) {
+        if (delayMs < (delayedWrites.get(key)?.delayMs ?? 0)) {
+            cancelDelayedWrite(key);
+        }
         const write = delayedWrites.get(key) ?? {
             serializeValue,
+            delayMs,
             cancelTimeout: clock.scheduleTimeout((): void => queueWrite(key, write.serializeValue), delayMs),
         };
         write.serializeValue = serializeValue;
@@ -80,5 +97,5 @@ export function createBatchWriter(
         }
     }
 
-    return { queueWrite, queueDelayedWrite, flushPendingWrites, discardWrites };
+    return { queueWrite, queueDelayedWrite, flushDueWrites, flushPendingWrites, discardWrites };
 }

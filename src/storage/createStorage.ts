@@ -1,25 +1,32 @@
 import { createStore } from 'zustand/vanilla';
 import type { CancelTimeout, Clock, Store } from '../types/device';
+import { readTimeZone } from '../utils/dates';
 import { createBatchWriter, RETRY_INTERVAL_MS } from './batchWriter';
 import { decodeStoredText, type StorageEntry } from './entry';
-import { getBackupKey } from './keys';
+import { getMalformedCopyKey } from './keys';
 import { createStoreQueue } from './storeQueue';
 
 export interface StorageStatus {
     isReadFailing: boolean;
     isWriteFailing: boolean;
     isFormatNewer: boolean;
+    /** The keys that have lost data to a malformed value, until the user acknowledges it. */
+    malformedKeys: string[];
 }
 
 export type Storage = ReturnType<typeof createStorage>;
 
-export function createStorage(deviceStore: Store, clock: Clock) {
+/** `onSaveFailure` is called each time that a write by `saveValue` fails. */
+export function createStorage(deviceStore: Store, clock: Clock, onSaveFailure: () => void) {
     const statusStore = createStore<StorageStatus>(() => ({
         isReadFailing: false,
         isWriteFailing: false,
         isFormatNewer: false,
+        malformedKeys: [],
     }));
-    const runOperation = createStoreQueue(deviceStore, () => statusStore.setState({ isFormatNewer: true }));
+    const runOperation = createStoreQueue(deviceStore, readTimeZone(clock), () =>
+        statusStore.setState({ isFormatNewer: true }),
+    );
     const writer = createBatchWriter(runOperation, clock, isWriteFailing => statusStore.setState({ isWriteFailing }));
     let failedLoads: (() => Promise<void>)[] = [];
     let cancelLoadRetry: CancelTimeout | undefined;
@@ -30,7 +37,10 @@ export function createStorage(deviceStore: Store, clock: Clock) {
         }
         const { value, isIntact } = decodeStoredText(entry, text);
         if (!isIntact) {
-            writer.queueWrite(getBackupKey(entry.key), () => text);
+            // The repaired value replaces the malformed one, so that the loss is reported only once.
+            writer.queueWrite(getMalformedCopyKey(entry.key), () => text);
+            writeValue(entry, value);
+            statusStore.setState(({ malformedKeys }) => ({ malformedKeys: [...malformedKeys, entry.key] }));
         }
         return value;
     }
@@ -77,6 +87,12 @@ export function createStorage(deviceStore: Store, clock: Clock) {
         }
     }
 
+    /** Writes a change by the user at once, even between two retries, so that a failure is reported on its screen. */
+    function saveValue<Value>(entry: StorageEntry<Value>, value: Value) {
+        writeValue(entry, value);
+        void writer.flushDueWrites().then(() => statusStore.getState().isWriteFailing && onSaveFailure());
+    }
+
     /** Deletes the matching keys and their pending writes. On rejection nothing has changed. */
     function deleteKeys(isMatchingKey: (key: string) => boolean): Promise<void> {
         return runOperation(async store => {
@@ -95,6 +111,8 @@ export function createStorage(deviceStore: Store, clock: Clock) {
         loadWithRetry,
         retryFailedLoads,
         writeValue,
+        saveValue,
+        acknowledgeMalformedKeys: () => statusStore.setState({ malformedKeys: [] }),
         flushPendingWrites: writer.flushPendingWrites,
         deleteKeys,
     };

@@ -1,24 +1,24 @@
 import { SEGMENTS_RETENTION_DAYS, TOTALS_RETENTION_DAYS } from '../constants/limits';
 import { countDaysBetween } from '../utils/dates';
 
-export const FORMAT_VERSION = 1;
 export const FORMAT_VERSION_KEY = 'formatVersion';
 
-const BACKUP_PREFIX = 'backup:';
-const USAGE_KEY_NAMES = ['totals', 'segments', 'checkpoint', 'interstitialDismissals'];
-const BROWSING_KEY_NAMES = ['tabs', 'visitedPages'];
+const KEY_PATTERN = /^(?:[a-z]+:(?!\d))?([^:]*)(?::(.*))?$/;
 const RETENTION_DAYS = new Map([
     ['totals', TOTALS_RETENTION_DAYS],
     ['segments', SEGMENTS_RETENTION_DAYS],
 ]);
+const USAGE_KEY_NAMES = [...RETENTION_DAYS.keys(), 'checkpoint'];
+const BROWSING_KEY_NAMES = ['tabs', 'tabHistories', 'visitedPages'];
 
-export function getBackupKey(key: string): string {
-    return BACKUP_PREFIX + key;
+/** The key that keeps the last malformed text of `key`. */
+export function getMalformedCopyKey(key: string): string {
+    return `malformed:${key}`;
 }
 
-/** A key is `[backup:]name[:date]`. A backup is deleted together with its original. */
-function parseKey(key: string): { name: string; date?: string } {
-    const [name = '', date] = key.replace(BACKUP_PREFIX, '').split(':');
+/** A key is `[prefix:]name[:date]`. The prefix is ignored, so a copy is deleted together with its original. */
+export function parseKey(key: string): { name: string; date?: string } {
+    const [, name = '', date] = KEY_PATTERN.exec(key) ?? [];
     return { name, date };
 }
 

@@ -1,12 +1,13 @@
 import {
-    distractingDomainSchema,
+    aggregateLimitSchema,
     domainLimitSchema,
-    sessionLimitSchema,
-    settingsSchema,
+    listedPatternSchema,
+    nightlyBlockScheduleSchema,
+    pendingChangeSchema,
+    temporaryBlocksSchema,
     workHoursSchema,
-    type PreferenceName,
-    type Preferences,
-} from '../types/settings';
+} from '../types/rules';
+import { sessionLimitSchema, settingsSchema, type PreferenceName, type Preferences } from '../types/settings';
 import { listKeys } from '../utils/lists';
 import { createListEntry, createObjectEntry, type StorageEntry } from './entry';
 
@@ -14,8 +15,13 @@ export const PREFERENCE_ENTRIES: { [Name in PreferenceName]: StorageEntry<Prefer
     settings: createObjectEntry('settings', settingsSchema),
     sessionLimit: createObjectEntry('sessionLimit', sessionLimitSchema),
     workHours: createObjectEntry('workHours', workHoursSchema),
+    nightlyBlockSchedule: createObjectEntry('nightlyBlockSchedule', nightlyBlockScheduleSchema),
     domainLimits: createListEntry('domainLimits', domainLimitSchema),
-    distractingDomains: createListEntry('distractingDomains', distractingDomainSchema),
+    aggregateLimit: createObjectEntry('aggregateLimit', aggregateLimitSchema),
+    distractingDomains: createListEntry('distractingDomains', listedPatternSchema),
+    allowlist: createListEntry('allowlist', listedPatternSchema),
+    temporaryBlocks: createObjectEntry('temporaryBlocks', temporaryBlocksSchema),
+    pendingChanges: createListEntry('pendingChanges', pendingChangeSchema),
 };
 
 export const PREFERENCE_NAMES = listKeys(PREFERENCE_ENTRIES);

@@ -1,57 +1,113 @@
-import type { OpenTab, Restriction } from '../types/browser';
-import type { Quota } from '../types/usage';
-import { createDomainSet, isHostInDomain, listCoveringDomains } from '../utils/domain';
-import { listAudibleHosts } from '../utils/tabs';
-import { getHost } from '../utils/url';
-import { findExhaustedLimit, getQuotas } from './quota';
-import type { RuntimeState } from './runtimeState';
-import { getDay } from './usageState';
+// The one access function: domain limits, the aggregate limit and block windows all pass through `getAccess`.
+import { DAY_MS } from '../constants/time';
+import type { Block } from '../types/browser';
+import type { BlockSource } from '../types/rules';
+import type { PreferenceName, Preferences } from '../types/settings';
+import type { Quota, UsageRecord } from '../types/usage';
+import { getCalendar, type Calendar } from './calendar';
+import { applyDueChanges } from './dueChanges';
+import { chargeQuotas, findEffectiveQuota, getQuotas, listEnabledQuotas } from './quota';
+import { getSiteRules, type SiteMatch, type SiteRules } from './siteRules';
+import { getDay, recordUsage, type UsageState } from './usageState';
 
+const MAX_FORECAST_MS = 7 * DAY_MS;
+
+/** The rules at one instant. `calendar`, `rules` and `quotas` are derived from the other fields. */
 export interface AccessPolicy {
+    time: number;
+    preferences: Preferences;
+    /** These have their default value, and cannot be edited. */
+    unreadPreferences: PreferenceName[];
+    usage: UsageState;
+    calendar: Calendar;
+    rules: SiteRules;
     quotas: Quota[];
-    /** The distracting domains, or none while the interstitial is disabled. */
-    interstitialDomains: ReadonlySet<string>;
-    openedHosts: string[];
 }
 
-export function getAccessPolicy({
-    preferences,
-    calendar: { date },
-    usage,
-    session,
-    browser,
-}: RuntimeState): AccessPolicy {
-    const { settings, domainLimits, distractingDomains } = preferences;
-    return {
-        quotas: getQuotas(domainLimits, getDay(usage, date).totals, date),
-        interstitialDomains: createDomainSet(settings.isInterstitialEnabled ? distractingDomains : []),
-        // Playback that outlasts its session is not interrupted by an interstitial.
-        openedHosts: [...session.openedHosts, ...listAudibleHosts(browser)],
-    };
+/** `block` is in force when `remainingMs` is 0, and otherwise starts after that much continuous use. */
+export interface Access {
+    remainingMs: number;
+    block: Block | null;
 }
 
-export function findUrlRestriction(url: string | null, policy: AccessPolicy): Restriction | null {
-    const host = url && getHost(url);
-    if (!host) {
-        return null;
-    }
-    const exhaustedLimit = findExhaustedLimit(policy.quotas, host);
-    if (exhaustedLimit) {
-        return { kind: 'blocked', domain: exhaustedLimit.domain };
-    }
-    // The broadest domain, so that all of a site's subdomains share one interstitial.
-    const domain = listCoveringDomains(host)
-        .filter(coveringDomain => policy.interstitialDomains.has(coveringDomain))
-        .at(-1);
-    if (domain && !policy.openedHosts.some(openedHost => isHostInDomain(openedHost, domain))) {
-        return { kind: 'interstitial', domain };
-    }
-    return null;
+const UNLIMITED_ACCESS: Access = { remainingMs: Infinity, block: null };
+
+/** Applies the changes that are due at `policy.time`, and derives everything again. */
+export function derivePolicy<Policy extends Omit<AccessPolicy, 'calendar' | 'rules' | 'quotas'>>(
+    policy: Policy,
+    timeZone: string,
+): Policy & AccessPolicy {
+    const preferences = applyDueChanges(policy, timeZone);
+    const calendar = getCalendar(policy.time, timeZone, preferences);
+    const quotas = getQuotas(preferences, getDay(policy.usage, calendar.date).totals, calendar.date);
+    return { ...policy, preferences, calendar, quotas, rules: getSiteRules(preferences) };
 }
 
-export function findTabRestriction(tab: OpenTab, policy: AccessPolicy): Restriction | null {
-    const isPageGone = tab.error !== null || (!tab.isCommitted && tab.pendingUrl !== null);
-    const displayedUrl = isPageGone ? null : tab.url;
-    const restriction = findUrlRestriction(tab.attemptedUrl, policy) ?? findUrlRestriction(displayedUrl, policy);
-    return restriction ?? (tab.blockedDomain ? { kind: 'unblocked', domain: tab.blockedDomain } : null);
+/** Moves `policy` to `time`. Nothing is derived again between two boundaries of the calendar. */
+export function advancePolicy<Policy extends AccessPolicy>(policy: Policy, time: number): Policy {
+    const { computedAt, nextBoundaryAt, timeZone } = policy.calendar;
+    const movedPolicy = { ...policy, time };
+    return time >= computedAt && time < nextBoundaryAt ? movedPolicy : derivePolicy(movedPolicy, timeZone);
+}
+
+/** Adds `record`, which must be of `policy.calendar.date`, to the usage and the quotas. */
+export function chargeUsage<Policy extends AccessPolicy>(policy: Policy, record: UsageRecord): Policy {
+    const quotas = chargeQuotas(policy.quotas, policy.rules, [record]);
+    return { ...policy, quotas, usage: recordUsage(policy.usage, record) };
+}
+
+/** The broadest pattern of `match` that a window from `source` closes. */
+function findClosedPattern(match: SiteMatch, source: BlockSource, policy: AccessPolicy): string | undefined {
+    const closedPatterns = [match.markedPattern];
+    if (source === 'nightlyBlockSchedule') {
+        closedPatterns.push(...listEnabledQuotas(policy.quotas, match).map(quota => quota.pattern));
+    } else if (source === 'reminderBlock') {
+        closedPatterns.push(...(policy.preferences.temporaryBlocks.reminderBlock?.domains ?? []));
+    }
+    return match.patterns.filter(pattern => closedPatterns.includes(pattern)).at(-1);
+}
+
+/** The access that the block windows alone leave to the site of `match`. */
+export function getWindowAccess(match: SiteMatch | null, policy: AccessPolicy): Access {
+    if (!match || match.isAllowed) {
+        return UNLIMITED_ACCESS;
+    }
+    let access = UNLIMITED_ACCESS;
+    for (const { source, start, end } of policy.calendar.blockWindows) {
+        const remainingMs = end > policy.time ? Math.max(0, start - policy.time) : Infinity;
+        const pattern = remainingMs < access.remainingMs && findClosedPattern(match, source, policy);
+        if (pattern) {
+            access = { remainingMs, block: { reason: source, pattern, limitId: null } };
+        }
+    }
+    return access;
+}
+
+/** The block of `url` that is in force, or else the next one. A block window takes precedence over a quota. */
+export function getAccess(url: string | null, policy: AccessPolicy): Access {
+    const match = policy.rules.matchUrl(url);
+    const access = getWindowAccess(match, policy);
+    const quota = findEffectiveQuota(policy.quotas, match);
+    if (!match || !quota || quota.remainingMs >= access.remainingMs) {
+        return access;
+    }
+    const pattern = quota.pattern ?? match.markedPattern ?? match.site.domain;
+    return { remainingMs: quota.remainingMs, block: { reason: 'quota', pattern, limitId: quota.limit.id } };
+}
+
+export function findBlock(url: string | null, policy: AccessPolicy): Block | null {
+    const { remainingMs, block } = getAccess(url, policy);
+    return remainingMs === 0 ? block : null;
+}
+
+/** The first time at which nothing blocks `url`, across windows, quotas and pending changes; null after 7 days. */
+export function findBlockEndTime(url: string, policy: AccessPolicy): number | null {
+    let laterPolicy = policy;
+    while (findBlock(url, laterPolicy)) {
+        laterPolicy = advancePolicy(laterPolicy, laterPolicy.calendar.nextBoundaryAt);
+        if (laterPolicy.time > policy.time + MAX_FORECAST_MS) {
+            return null;
+        }
+    }
+    return laterPolicy.time;
 }

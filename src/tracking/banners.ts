@@ -1,30 +1,27 @@
-import { SECOND_MS } from '../constants/time';
-import type { TimeInterval } from '../types/usage';
-import { isInInterval } from '../utils/dates';
-import { findQuotaToWarnAbout } from './quota';
+import { MINUTE_MS, SECOND_MS } from '../constants/time';
+import type { Block } from '../types/browser';
+import { getAccess } from './accessPolicy';
 import type { RuntimeState } from './runtimeState';
 import { isReminderDue, markAlerted } from './session';
 
-const READING_TIME_MS = 10 * SECOND_MS;
+const WARNING_DURATION_MS = 10 * SECOND_MS;
+const MAX_WARNING_KEY_COUNT = 50;
 
-export type Banner = { kind: 'reminder'; sessionMinutes: number } | { kind: 'quotaWarning'; domain: string };
-
+/** The reminder and the warning share one banner when both are set. */
 export interface Banners {
-    reminder: Extract<Banner, { kind: 'reminder' }> | null;
-    /** Replaces the reminder during its interval. */
-    warning: (TimeInterval & { banner: Banner }) | null;
+    reminder: { sessionMinutes: number } | null;
+    /** The block that starts within a minute on the page on screen. The warning hides at `endsAt`. */
+    warning: (Block & { endsAt: number }) | null;
+    /** Each identifies an allowance or a block window whose warning has been shown. */
+    warningKeys: string[];
 }
 
-export const NO_BANNERS: Banners = { reminder: null, warning: null };
-
-export function getVisibleBanner({ banners: { reminder, warning }, time }: RuntimeState): Banner | null {
-    return warning && isInInterval(time, warning) ? warning.banner : reminder;
-}
+export const INITIAL_BANNERS: Banners = { reminder: null, warning: null, warningKeys: [] };
 
 export function updateReminder(state: RuntimeState): RuntimeState {
     const { session, preferences, banners, time } = state;
     if (isReminderDue(session, preferences.sessionLimit)) {
-        const reminder = { kind: 'reminder', sessionMinutes: Math.floor(session.activeSec / 60) } as const;
+        const reminder = { sessionMinutes: Math.floor(session.activeSec / 60) };
         return { ...state, session: markAlerted(session, time), banners: { ...banners, reminder } };
     }
     return session.alertedAt === null && banners.reminder
@@ -32,15 +29,29 @@ export function updateReminder(state: RuntimeState): RuntimeState {
         : state;
 }
 
-/** A warning that is due within 10 s of a reminder starts 10 s later. */
-export function updateQuotaWarning(state: RuntimeState, previous: RuntimeState): RuntimeState {
-    const { counting, policy, calendar, session, banners, time } = state;
-    const quota =
-        counting.activity && findQuotaToWarnAbout(previous.policy.quotas, policy.quotas, counting.activity.host);
-    if (!quota || time + quota.remainingMs >= calendar.end) {
-        return state;
+/** Null if midnight resets the quota of `block` before `blockTime`. */
+function getWarningKey({ quotas, calendar }: RuntimeState, block: Block, blockTime: number): string | null {
+    const quota = quotas.find(({ limit }) => limit.id === block.limitId);
+    if (!quota) {
+        return `${block.reason} ${blockTime}`;
     }
-    const start = Math.abs(time - (session.alertedAt ?? -Infinity)) < READING_TIME_MS ? time + READING_TIME_MS : time;
-    const banner = { kind: 'quotaWarning', domain: quota.limit.domain } as const;
-    return { ...state, banners: { ...banners, warning: { start, end: start + READING_TIME_MS, banner } } };
+    return blockTime < calendar.end ? `${calendar.date} ${quota.limit.id} ${quota.allowedMs}` : null;
+}
+
+export function updateWarning(state: RuntimeState): RuntimeState {
+    const { counting, rules, banners, time } = state;
+    const visibleUrl = counting.activity?.visibleUrl ?? null;
+    const { remainingMs, block } = getAccess(visibleUrl, state);
+    const key = block && remainingMs <= MINUTE_MS ? getWarningKey(state, block, time + remainingMs) : null;
+    if (block && key && !banners.warningKeys.includes(key)) {
+        const warningKeys = [...banners.warningKeys, key].slice(-MAX_WARNING_KEY_COUNT);
+        return {
+            ...state,
+            banners: { ...banners, warningKeys, warning: { ...block, endsAt: time + WARNING_DURATION_MS } },
+        };
+    }
+    const { warning } = banners;
+    const isObsolete =
+        warning && (time >= warning.endsAt || !rules.matchUrl(visibleUrl)?.patterns.includes(warning.pattern));
+    return isObsolete ? { ...state, banners: { ...banners, warning: null } } : state;
 }

@@ -1,70 +1,114 @@
 import { SECOND_MS } from '../constants/time';
-import type { DailyDomainTotal, DayUsage, UsageCategory, UsageInterval, UsageSegment } from '../types/usage';
-import { clampNumber } from '../utils/numbers';
-import { classifySegment, isContinuation } from './segments';
+import type { DailyDomainTotal, DayUsage, SiteCounts, UsageInterval, UsageRecord } from '../types/usage';
+import { replaceItem } from '../utils/lists';
+import { addDecimals, clampNumber } from '../utils/numbers';
+import { getSiteKey } from '../utils/sitePattern';
+import { classifySegment, isInterval, isSameRow, joinIntervals } from './segments';
+import type { SiteRules } from './siteRules';
 
 export const EMPTY_DAY: DayUsage = { totals: [], segments: [] };
+
+const COUNT_FIELDS = ['scrolledScreenCount', 'scrollStopCount', 'exitCount'] as const;
 
 export function getTotalMs(total: DailyDomainTotal): number {
     return total.seconds * SECOND_MS + total.remainderMs;
 }
 
-function createEmptyTotal({ date, domain }: UsageInterval): DailyDomainTotal {
-    return { date, domain, seconds: 0, focusSeconds: 0, distractionSeconds: 0, remainderMs: 0 };
+/** The updated row moves to the front, where the next tick finds it at once. */
+function updateTotal(
+    totals: DailyDomainTotal[],
+    record: UsageRecord,
+    getNewTotal: (total: DailyDomainTotal) => DailyDomainTotal,
+): DailyDomainTotal[] {
+    const { date, domain, pathPrefix, proxyPattern } = record;
+    const newTotals = totals.slice();
+    const index = totals.findIndex(total => isSameRow(total, record));
+    const [total] = index === -1 ? [] : newTotals.splice(index, 1);
+    const zeros = { seconds: 0, focusSeconds: 0, distractionSeconds: 0, remainderMs: 0, scrolledScreenCount: 0 };
+    newTotals.unshift(getNewTotal(total ?? { date, domain, pathPrefix, proxyPattern, ...zeros }));
+    return newTotals;
 }
 
-function addCategorySeconds(total: DailyDomainTotal, category: UsageCategory, seconds: number): DailyDomainTotal {
-    switch (category) {
-        case 'focus':
-            return { ...total, focusSeconds: total.focusSeconds + seconds };
-        case 'distraction':
-            return { ...total, distractionSeconds: total.distractionSeconds + seconds };
-        case 'neutral':
-            return total;
-    }
-}
-
-function appendSegment(segments: UsageSegment[], interval: UsageInterval, durationSec: number): UsageSegment[] {
-    const last = segments.at(-1);
-    return last && isContinuation(last, interval)
-        ? [...segments.slice(0, -1), { ...last, end: interval.end, durationSec: last.durationSec + durationSec }]
-        : [...segments, { ...interval, id: String(interval.start), durationSec }];
-}
-
-/** Adds `interval` to the day's segments and to its domain's total, which therefore always agree. */
-export function addInterval(day: DayUsage, interval: UsageInterval): DayUsage {
-    const previousTotal = day.totals.find(total => total.domain === interval.domain) ?? createEmptyTotal(interval);
-    const addedMs = previousTotal.remainderMs + interval.end - interval.start;
+function addDuration(total: DailyDomainTotal, { start, end, category }: UsageInterval): DailyDomainTotal {
+    const addedMs = total.remainderMs + end - start;
     const addedSec = Math.floor(addedMs / SECOND_MS);
-    const total = {
-        ...addCategorySeconds(previousTotal, interval.category, addedSec),
-        seconds: previousTotal.seconds + addedSec,
+    return {
+        ...total,
+        seconds: total.seconds + addedSec,
+        focusSeconds: total.focusSeconds + (category === 'focus' ? addedSec : 0),
+        distractionSeconds: total.distractionSeconds + (category === 'distraction' ? addedSec : 0),
         remainderMs: addedMs % SECOND_MS,
     };
+}
+
+/** Adds `interval` to the day's segments and to its site's total, which therefore always agree. */
+export function addInterval({ totals, segments }: DayUsage, interval: UsageInterval): DayUsage {
+    const remainderMs = totals.find(total => isSameRow(total, interval))?.remainderMs ?? 0;
+    const durationSec = Math.floor((remainderMs + interval.end - interval.start) / SECOND_MS);
+    const lastSegment = segments.at(-1);
+    const joinedSegment = lastSegment && joinIntervals(lastSegment, interval);
     return {
-        totals: [total, ...day.totals.filter(otherTotal => otherTotal !== previousTotal)],
-        segments: appendSegment(day.segments, interval, addedSec),
+        totals: updateTotal(totals, interval, total => addDuration(total, interval)),
+        segments: joinedSegment
+            ? replaceItem(segments, segments.length - 1, {
+                  ...joinedSegment,
+                  durationSec: joinedSegment.durationSec + durationSec,
+              })
+            : segments.concat({ ...interval, id: String(interval.start), durationSec }),
     };
+}
+
+export function addCounts<Row extends SiteCounts>(row: Row, counts: SiteCounts): Row {
+    const sums: Partial<SiteCounts> = {};
+    for (const field of COUNT_FIELDS) {
+        if (counts[field]) {
+            sums[field] = addDecimals(row[field] ?? 0, counts[field]);
+        }
+    }
+    if (counts.concurrentPlaybackSeconds) {
+        const secondsBySite = new Map(Object.entries(row.concurrentPlaybackSeconds ?? {}));
+        for (const [siteKey, seconds] of Object.entries(counts.concurrentPlaybackSeconds)) {
+            secondsBySite.set(siteKey, addDecimals(secondsBySite.get(siteKey) ?? 0, seconds));
+        }
+        sums.concurrentPlaybackSeconds = Object.fromEntries(secondsBySite);
+    }
+    return { ...row, ...sums };
+}
+
+export function addRecord(day: DayUsage, record: UsageRecord): DayUsage {
+    return isInterval(record)
+        ? addInterval(day, record)
+        : { ...day, totals: updateTotal(day.totals, record, total => addCounts(total, record)) };
+}
+
+/** Rebuilds from its segments each total that a malformed value has lost. Returns `day` itself if there is none. */
+export function rebuildMissingTotals(day: DayUsage): DayUsage {
+    const siteKeys = new Set(day.totals.map(getSiteKey));
+    const totals = day.segments
+        .filter(segment => !siteKeys.has(getSiteKey(segment)))
+        .reduce((rows, segment) => updateTotal(rows, segment, total => addDuration(total, segment)), day.totals);
+    return totals === day.totals ? day : { ...day, totals };
 }
 
 /** Classifies every segment again. Returns `day` itself when no category changes. */
-export function reclassifyDay(day: DayUsage, distractingDomains: ReadonlySet<string>): DayUsage {
+export function reclassifyDay(day: DayUsage, rules: SiteRules): DayUsage {
     const addedDistractionSec = new Map<string, number>();
     const segments = day.segments.map(segment => {
-        const category = classifySegment(segment, distractingDomains);
+        const category = classifySegment(segment, rules);
         if (category === segment.category) {
             return segment;
         }
+        const siteKey = getSiteKey(segment);
         const addedSec = category === 'distraction' ? segment.durationSec : -segment.durationSec;
-        addedDistractionSec.set(segment.domain, (addedDistractionSec.get(segment.domain) ?? 0) + addedSec);
+        addedDistractionSec.set(siteKey, (addedDistractionSec.get(siteKey) ?? 0) + addedSec);
         return { ...segment, category };
     });
     if (addedDistractionSec.size === 0) {
         return day;
     }
     const totals = day.totals.map(total => {
-        const addedSec = addedDistractionSec.get(total.domain) ?? 0;
-        // A total is smaller than its segments after a malformed totals row was dropped.
+        const addedSec = addedDistractionSec.get(getSiteKey(total)) ?? 0;
+        // Stored totals and segments are validated separately, so they can disagree.
         const movedSec = clampNumber(addedSec, -total.distractionSeconds, total.focusSeconds);
         return {
             ...total,

@@ -1,8 +1,13 @@
-import { MINUTE_MS } from '../constants/time';
-import type { DomainLimit } from '../types/settings';
-import type { DailyDomainTotal, Quota } from '../types/usage';
-import { listCoveringDomains } from '../utils/domain';
+import { least } from 'd3-array';
+import { MINUTE_MS, SECOND_MS } from '../constants/time';
+import type { Limit } from '../types/rules';
+import type { Preferences } from '../types/settings';
+import type { DailyDomainTotal, Quota, UsageRecord } from '../types/usage';
+import { isWeekend } from '../utils/dates';
+import { getPatternKey, parseSiteKey } from '../utils/sitePattern';
 import { getTotalMs } from './dayUsage';
+import { isInterval } from './segments';
+import { getSiteRules, type SiteMatch, type SiteRules } from './siteRules';
 
 export type UsageLevel = 'normal' | 'warning' | 'exceeded';
 
@@ -17,53 +22,74 @@ export function getUsageLevel(usedFraction: number): UsageLevel {
 }
 
 export function getUsedFraction(quota: Quota): number {
-    return quota.usedMs / (quota.allowedMinutes * MINUTE_MS);
+    return quota.usedMs / quota.allowedMs;
 }
 
-export function getAllowedMinutes(limit: DomainLimit, date: string): number {
-    return limit.override?.date === date ? limit.override.dailyMinutes : limit.dailyMinutes;
+/** The field of `limit` that holds the minutes for `date`. */
+export function getMinutesField(limit: Pick<Limit, 'weekendMinutes'>, date: string): 'dailyMinutes' | 'weekendMinutes' {
+    return limit.weekendMinutes !== null && isWeekend(date) ? 'weekendMinutes' : 'dailyMinutes';
 }
 
-/** One quota for each of `limits`, enabled or not, given the `totals` of `date`. */
-export function getQuotas(limits: DomainLimit[], totals: DailyDomainTotal[], date: string): Quota[] {
-    if (limits.length === 0) {
-        return [];
-    }
-    const usedMsByDomain = new Map<string, number>();
-    for (const total of totals) {
-        for (const domain of listCoveringDomains(total.domain)) {
-            usedMsByDomain.set(domain, (usedMsByDomain.get(domain) ?? 0) + getTotalMs(total));
+/** Without a "Today only" raise or a quota extension. */
+export function getRegularMinutes(limit: Pick<Limit, 'dailyMinutes' | 'weekendMinutes'>, date: string): number {
+    return limit[getMinutesField(limit, date)] ?? limit.dailyMinutes;
+}
+
+export function getAllowedMs(limit: Limit, today: string): number {
+    const minutes = limit.override?.dailyMinutes ?? getRegularMinutes(limit, today);
+    return Math.max(minutes * MINUTE_MS, limit.quotaExtension?.allowedMs ?? 0);
+}
+
+/** Adds the time in `records` to the quotas that cover their sites. */
+export function chargeQuotas(quotas: Quota[], rules: SiteRules, records: (UsageRecord | DailyDomainTotal)[]): Quota[] {
+    const chargedQuotas = quotas.slice();
+
+    function chargeQuota(index: number, durationMs: number, concurrentMs: number) {
+        const quota = chargedQuotas[index];
+        if (quota && durationMs > 0) {
+            const usedMs = quota.usedMs + durationMs;
+            const remainingMs = Math.max(0, quota.allowedMs - usedMs);
+            chargedQuotas[index] = { ...quota, usedMs, remainingMs, concurrentMs: quota.concurrentMs + concurrentMs };
         }
     }
-    return limits.map(limit => {
-        const allowedMinutes = getAllowedMinutes(limit, date);
-        const usedMs = usedMsByDomain.get(limit.domain) ?? 0;
-        return { limit, allowedMinutes, usedMs, remainingMs: Math.max(0, allowedMinutes * MINUTE_MS - usedMs) };
+
+    for (const record of records) {
+        const { limitIndexes } = rules.matchSite(record);
+        if (isInterval(record)) {
+            limitIndexes.forEach(index => chargeQuota(index, record.end - record.start, 0));
+            continue;
+        }
+        if ('seconds' in record) {
+            limitIndexes.forEach(index => chargeQuota(index, getTotalMs(record), 0));
+        }
+        for (const [visibleSiteKey, seconds] of Object.entries(record.concurrentPlaybackSeconds ?? {})) {
+            // A quota that covers the visible page has already been charged for these seconds.
+            const visibleIndexes = rules.matchSite(parseSiteKey(visibleSiteKey)).limitIndexes;
+            const durationMs = Math.round(seconds * SECOND_MS);
+            limitIndexes
+                .filter(index => !visibleIndexes.includes(index))
+                .forEach(index => chargeQuota(index, durationMs, durationMs));
+        }
+    }
+    return chargedQuotas;
+}
+
+/** One quota for each domain limit, enabled or not, followed by that of the aggregate limit. */
+export function getQuotas(preferences: Preferences, totals: DailyDomainTotal[], today: string): Quota[] {
+    const unusedQuotas = [...preferences.domainLimits, preferences.aggregateLimit].map((limit): Quota => {
+        const allowedMs = getAllowedMs(limit, today);
+        const pattern = 'domain' in limit ? getPatternKey(limit) : null;
+        return { limit, pattern, allowedMs, usedMs: 0, concurrentMs: 0, remainingMs: allowedMs };
     });
+    return chargeQuotas(unusedQuotas, getSiteRules(preferences), totals);
 }
 
-/** Of the enabled quotas that cover `host`, the one with the least time left. */
-export function findTightestQuota(quotas: Quota[], host: string): Quota | undefined {
-    const domains = listCoveringDomains(host);
-    return quotas
-        .filter(({ limit }) => limit.enabled && domains.includes(limit.domain))
-        .sort((first, second) => first.remainingMs - second.remainingMs)[0];
+/** The quotas of the enabled limits that cover the site of `match`. */
+export function listEnabledQuotas(quotas: Quota[], match: SiteMatch | null): Quota[] {
+    return (match?.limitIndexes ?? []).flatMap(index => (quotas[index]?.limit.enabled ? quotas[index] : []));
 }
 
-/** Infinity when no enabled limit covers `host`. */
-export function getRemainingQuotaMs(quotas: Quota[], host: string): number {
-    return findTightestQuota(quotas, host)?.remainingMs ?? Infinity;
-}
-
-export function findExhaustedLimit(quotas: Quota[], host: string): DomainLimit | undefined {
-    const quota = findTightestQuota(quotas, host);
-    return quota?.remainingMs === 0 ? quota.limit : undefined;
-}
-
-/** The quota of `host` if its last minute began between the two sets of quotas. */
-export function findQuotaToWarnAbout(earlierQuotas: Quota[], quotas: Quota[], host: string): Quota | undefined {
-    const quota = findTightestQuota(quotas, host);
-    const isLastMinute = quota !== undefined && quota.remainingMs <= MINUTE_MS;
-    const earlierQuota = isLastMinute ? findTightestQuota(earlierQuotas, host) : undefined;
-    return earlierQuota && earlierQuota.remainingMs > MINUTE_MS ? quota : undefined;
+/** Of the enabled quotas that cover the site of `match`, the one with the least `remainingMs`. */
+export function findEffectiveQuota(quotas: Quota[], match: SiteMatch | null): Quota | undefined {
+    return least(listEnabledQuotas(quotas, match), quota => quota.remainingMs);
 }

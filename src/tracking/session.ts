@@ -1,19 +1,10 @@
+import { IDLE_SESSION } from '../constants/session';
 import { MINUTE_MS, SECOND_MS } from '../constants/time';
 import type { SessionLimit } from '../types/settings';
-import type { Activity, SessionState } from '../types/usage';
+import type { SessionState } from '../types/usage';
+import type { SiteMatch } from './siteRules';
 
 export const SESSION_TIMEOUT_MS = 5 * MINUTE_MS;
-
-export const IDLE_SESSION: SessionState = {
-    state: 'idle',
-    startedAt: 0,
-    activeSec: 0,
-    alertedAt: null,
-    alertedActiveSec: 0,
-    pausedAt: null,
-    isTimerHidden: false,
-    openedHosts: [],
-};
 
 export function getActiveMs(session: SessionState): number {
     return Math.round(session.activeSec * SECOND_MS);
@@ -23,19 +14,12 @@ export function addActiveTime(session: SessionState, durationMs: number): Sessio
     return { ...session, activeSec: (getActiveMs(session) + durationMs) / SECOND_MS };
 }
 
-function addOpenedHost(session: SessionState, host: string): SessionState {
-    return session.openedHosts.includes(host) ? session : { ...session, openedHosts: [...session.openedHosts, host] };
-}
-
-/** Exempts `host` from the interstitial for this session, whose timeout restarts at `now`. */
-export function confirmHost(session: SessionState, host: string, now: number): SessionState {
-    return { ...addOpenedHost(session, host), pausedAt: now };
-}
-
-/** Ends `session` in hindsight, keeping the `activeMs` since `startedAt` as the start of a new one. */
-export function restartSession(session: SessionState, startedAt: number, activeMs: number): SessionState {
-    const { state, pausedAt } = session;
-    return activeMs === 0 ? IDLE_SESSION : addActiveTime({ ...IDLE_SESSION, state, pausedAt, startedAt }, activeMs);
+/** Exempts the distracting site of `match` from the interstitial for this session. */
+export function confirmSite(session: SessionState, match: SiteMatch | null): SessionState {
+    const pattern = match?.isDistracting && match.markedPattern;
+    return pattern && !session.confirmedPatterns.includes(pattern)
+        ? { ...session, confirmedPatterns: [...session.confirmedPatterns, pattern] }
+        : session;
 }
 
 export function endTimedOutSession(session: SessionState, now: number): SessionState {
@@ -51,16 +35,16 @@ export function isSessionLimitExceeded(session: SessionState, limit: SessionLimi
 /** Starts, resumes or pauses the session according to what is counted from `now` on. */
 export function advanceSession(
     session: SessionState,
-    activity: Activity | null,
+    isCounting: boolean,
     limit: SessionLimit,
     now: number,
 ): SessionState {
     const isExceeded = isSessionLimitExceeded(session, limit);
     // A limit raised above the active time re-arms the reminder.
     const alertedAt = isExceeded ? session.alertedAt : null;
-    if (activity) {
+    if (isCounting) {
         return {
-            ...addOpenedHost(session, activity.host),
+            ...session,
             state: isExceeded ? 'exceeded' : 'active',
             startedAt: session.state === 'idle' ? now : session.startedAt,
             pausedAt: null,

@@ -1,9 +1,11 @@
-// Counted intervals are saved to one small checkpoint key. A merge moves them to their day's keys and
-// empties the checkpoint in one atomic write, so each interval is on disk exactly once.
+// Usage records are saved to one small checkpoint key. A merge moves them to their day's keys and
+// empties the checkpoint in one atomic write, so each record is on disk exactly once.
 import { MINUTE_MS, SECOND_MS } from '../constants/time';
-import type { DailyDomainTotal, DayUsage, UsageInterval } from '../types/usage';
-import { addInterval, EMPTY_DAY, reclassifyDay } from './dayUsage';
-import { appendInterval } from './segments';
+import type { DailyDomainTotal, DayUsage, UsageRecord } from '../types/usage';
+import { replaceItem } from '../utils/lists';
+import { addCounts, addRecord, EMPTY_DAY, rebuildMissingTotals, reclassifyDay } from './dayUsage';
+import { isInterval, isSameRow, joinIntervals } from './segments';
+import type { SiteRules } from './siteRules';
 
 // Both intervals are measured in counted time.
 export const CHECKPOINT_INTERVAL_MS = 5 * SECOND_MS;
@@ -12,32 +14,34 @@ const MERGE_INTERVAL_MS = 10 * MINUTE_MS;
 export interface UsageState {
     /** For today and each date in `checkpoint`: the stored usage, once read, plus that of `checkpoint`. */
     days: Record<string, DayUsage>;
-    /** The intervals that are not in their day's keys. */
-    checkpoint: UsageInterval[];
+    /** The records that are not in their day's keys. */
+    checkpoint: UsageRecord[];
     /** The dates whose totals and segments have both been read. */
     loadedDates: string[];
     isCheckpointLoaded: boolean;
     unsavedMs: number;
     unmergedMs: number;
     /** The runtime writes `savedCheckpoint`, and each of `savedDays`, whenever its identity changes. */
-    savedCheckpoint: UsageInterval[];
+    savedCheckpoint: UsageRecord[];
     savedDays: Record<string, DayUsage>;
 }
 
 export type UsageEvent =
-    | { type: 'checkpointLoaded'; checkpoint: UsageInterval[] }
+    | { type: 'checkpointLoaded'; checkpoint: UsageRecord[] }
     | { type: 'totalsLoaded'; date: string; totals: DailyDomainTotal[] }
     | { type: 'dayLoaded'; date: string; day: DayUsage }
-    | { type: 'usageCleared'; retainedDate: string | null };
+    | { type: 'usageCleared'; retainedDates: string[] };
+
+const EMPTY_CHECKPOINT: UsageRecord[] = [];
 
 export const INITIAL_USAGE: UsageState = {
     days: {},
-    checkpoint: [],
+    checkpoint: EMPTY_CHECKPOINT,
     loadedDates: [],
     isCheckpointLoaded: false,
     unsavedMs: 0,
     unmergedMs: 0,
-    savedCheckpoint: [],
+    savedCheckpoint: EMPTY_CHECKPOINT,
     savedDays: {},
 };
 
@@ -49,71 +53,93 @@ function setDay(usage: UsageState, date: string, day: DayUsage): UsageState {
     return { ...usage, days: { ...usage.days, [date]: day } };
 }
 
-function saveCheckpoint(usage: UsageState): UsageState {
+/** Returns `usage` itself if nothing is unsaved. */
+export function saveCheckpoint(usage: UsageState): UsageState {
     const savedCheckpoint = usage.isCheckpointLoaded ? usage.checkpoint : usage.savedCheckpoint;
-    return { ...usage, savedCheckpoint, unsavedMs: 0 };
-}
-
-export function saveUnsavedTime(usage: UsageState): UsageState {
-    return usage.unsavedMs > 0 ? saveCheckpoint(usage) : usage;
+    return savedCheckpoint === usage.savedCheckpoint && usage.unsavedMs === 0
+        ? usage
+        : { ...usage, savedCheckpoint, unsavedMs: 0 };
 }
 
 function mergeDay(usage: UsageState, date: string): UsageState {
     return saveCheckpoint({
         ...usage,
         savedDays: { ...usage.savedDays, [date]: getDay(usage, date) },
-        checkpoint: usage.checkpoint.filter(interval => interval.date !== date),
+        checkpoint: usage.checkpoint.filter(record => record.date !== date),
     });
 }
 
 export function mergeCheckpoint(usage: UsageState): UsageState {
-    const dates = usage.loadedDates.filter(date => usage.checkpoint.some(interval => interval.date === date));
-    return saveUnsavedTime(dates.reduce(mergeDay, { ...usage, unmergedMs: 0 }));
+    const dates = usage.loadedDates.filter(date => usage.checkpoint.some(record => record.date === date));
+    return saveCheckpoint(dates.reduce(mergeDay, { ...usage, unmergedMs: 0 }));
 }
 
-function addToCheckpoint(usage: UsageState, interval: UsageInterval): UsageState {
-    const day = addInterval(getDay(usage, interval.date), interval);
-    return setDay({ ...usage, checkpoint: appendInterval(usage.checkpoint, interval) }, interval.date, day);
+/** Joins `record` to an earlier one where possible, so that the checkpoint stays small. */
+function appendRecord(records: UsageRecord[], record: UsageRecord): UsageRecord[] {
+    for (let index = records.length - 1; index >= 0; index -= 1) {
+        const joinedRecord = joinRecords(records[index] as UsageRecord, record);
+        if (joinedRecord) {
+            return replaceItem(records, index, joinedRecord);
+        }
+    }
+    return [...records, record];
 }
 
-export function recordInterval(previous: UsageState, interval: UsageInterval): UsageState {
-    const unsavedMs = previous.unsavedMs + interval.end - interval.start;
-    const unmergedMs = previous.unmergedMs + interval.end - interval.start;
-    const usage = { ...addToCheckpoint(previous, interval), unsavedMs, unmergedMs };
+function joinRecords(earlier: UsageRecord, later: UsageRecord): UsageRecord | null {
+    if (isInterval(earlier)) {
+        return isInterval(later) ? joinIntervals(earlier, later) : null;
+    }
+    return !isInterval(later) && isSameRow(earlier, later) ? addCounts(earlier, later) : null;
+}
+
+function addToCheckpoint(usage: UsageState, record: UsageRecord): UsageState {
+    const day = addRecord(getDay(usage, record.date), record);
+    return setDay({ ...usage, checkpoint: appendRecord(usage.checkpoint, record) }, record.date, day);
+}
+
+export function recordUsage(previous: UsageState, record: UsageRecord): UsageState {
+    const durationMs = isInterval(record) ? record.end - record.start : 0;
+    const unsavedMs = previous.unsavedMs + durationMs;
+    const unmergedMs = previous.unmergedMs + durationMs;
+    const usage = { ...addToCheckpoint(previous, record), unsavedMs, unmergedMs };
     if (unsavedMs < CHECKPOINT_INTERVAL_MS) {
         return usage;
     }
     return unmergedMs < MERGE_INTERVAL_MS ? saveCheckpoint(usage) : mergeCheckpoint(usage);
 }
 
-export function reclassifyDate(usage: UsageState, date: string, distractingDomains: ReadonlySet<string>): UsageState {
-    const day = reclassifyDay(getDay(usage, date), distractingDomains);
+export function reclassifyDate(usage: UsageState, date: string, rules: SiteRules): UsageState {
+    const day = reclassifyDay(getDay(usage, date), rules);
     const isChanged = usage.loadedDates.includes(date) && day !== getDay(usage, date);
     return isChanged ? mergeDay(setDay(usage, date, day), date) : usage;
 }
 
 function applyStoredDay(usage: UsageState, date: string, storedDay: DayUsage): UsageState {
-    const unmergedIntervals = usage.checkpoint.filter(interval => interval.date === date);
-    return setDay(usage, date, unmergedIntervals.reduce(addInterval, storedDay));
+    const unmergedRecords = usage.checkpoint.filter(record => record.date === date);
+    return setDay(usage, date, unmergedRecords.reduce(addRecord, storedDay));
 }
 
 export function applyUsageEvent(usage: UsageState, event: UsageEvent): UsageState {
     switch (event.type) {
-        case 'checkpointLoaded': {
-            const loadedUsage = event.checkpoint.reduce(addToCheckpoint, { ...usage, isCheckpointLoaded: true });
-            return usage.checkpoint.length > 0 ? saveCheckpoint(loadedUsage) : loadedUsage;
-        }
+        case 'checkpointLoaded':
+            return event.checkpoint.reduce(addToCheckpoint, { ...usage, isCheckpointLoaded: true });
         case 'totalsLoaded':
             return usage.loadedDates.includes(event.date)
                 ? usage
                 : applyStoredDay(usage, event.date, { totals: event.totals, segments: [] });
-        case 'dayLoaded':
-            return applyStoredDay({ ...usage, loadedDates: [...usage.loadedDates, event.date] }, event.date, event.day);
+        case 'dayLoaded': {
+            const { date } = event;
+            const day = rebuildMissingTotals(event.day);
+            const loadedUsage = applyStoredDay({ ...usage, loadedDates: [...usage.loadedDates, date] }, date, day);
+            return day === event.day ? loadedUsage : mergeDay(loadedUsage, date);
+        }
         case 'usageCleared':
             return saveCheckpoint({
                 ...usage,
-                days: Object.fromEntries(Object.entries(usage.days).filter(([date]) => date === event.retainedDate)),
-                checkpoint: usage.checkpoint.filter(interval => interval.date === event.retainedDate),
+                days: Object.fromEntries(
+                    Object.entries(usage.days).filter(([date]) => event.retainedDates.includes(date)),
+                ),
+                checkpoint: usage.checkpoint.filter(({ date }) => event.retainedDates.includes(date)),
                 savedDays: {},
             });
     }

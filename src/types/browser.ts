@@ -1,6 +1,7 @@
 import type { LifecycleState } from './device';
 import type { PageError, PageRequest } from './page';
 import type { PageConfig } from './pageScript';
+import type { BlockReason } from './rules';
 
 export interface Tab {
     id: string;
@@ -35,8 +36,8 @@ export interface OpenTab extends Tab {
     error: PageError | null;
     canGoBack: boolean;
     canGoForward: boolean;
-    /** The domain of the limit that covered this tab with Blocked, until the user continues or leaves. */
-    blockedDomain: string | null;
+    /** The pattern key of the block that covered this tab with Blocked, until the user continues or leaves. */
+    blockedPattern: string | null;
     isAudible: boolean;
     isFullscreen: boolean;
     isDesktopSite: boolean;
@@ -54,18 +55,26 @@ export interface BrowserState {
     createdTabCount: number;
     /** The tab that was audible most recently: the only one that may play off screen. */
     playbackTabId: string | null;
-    /** The epoch time since which the tab of `playbackTabId` has been silent. */
-    silenceStartedAt: number | null;
+    /** The epoch time at which `playbackTabId` is cleared; null while its tab is audible. */
+    playbackExpiresAt: number | null;
     /** Whether the Browser screen is on top of the navigation stack. */
     isBrowserFocused: boolean;
+    isKeyboardOpen: boolean;
     lifecycleState: LifecycleState;
 }
 
-/** What must be shown instead of a tab's page. `unblocked` is Blocked once its quota is available again. */
-export interface Restriction {
-    kind: 'blocked' | 'unblocked' | 'interstitial';
-    domain: string;
+export interface Block {
+    reason: BlockReason;
+    /** The key of the pattern that is closed. */
+    pattern: string;
+    /** Null unless `reason` is 'quota'. */
+    limitId: string | null;
 }
+
+/** What covers a tab's page because of `url`. `blockEnded` is Blocked once the page is available again. */
+export type Restriction =
+    | ({ kind: 'blocked'; url: string } & Block)
+    | { kind: 'blockEnded' | 'interstitial' | 'scrollInterstitial'; url: string; pattern: string };
 
 export interface Bookmark {
     url: string;

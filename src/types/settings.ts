@@ -1,10 +1,14 @@
 import { z } from 'zod';
-import { MAX_DAILY_MINUTES, MAX_DOMAIN_LENGTH, MAX_REPEAT_MINUTES, MAX_SESSION_MINUTES } from '../constants/limits';
-import { MINUTES_PER_DAY } from '../constants/time';
-
-const domainSchema = z.string().min(1).max(MAX_DOMAIN_LENGTH);
-const dailyMinutesSchema = z.int().min(1).max(MAX_DAILY_MINUTES);
-const minuteOfDaySchema = z.int().min(0).lt(MINUTES_PER_DAY);
+import { MAX_REPEAT_MINUTES, MAX_SESSION_MINUTES } from '../constants/limits';
+import {
+    scrollThresholdSchema,
+    type AggregateLimit,
+    type DomainLimit,
+    type ListedPattern,
+    type PendingChange,
+    type Schedule,
+    type TemporaryBlocks,
+} from './rules';
 
 export const settingsSchema = z.object({
     grayscale: z.boolean().default(false),
@@ -18,8 +22,17 @@ export const settingsSchema = z.object({
     isWelcomeCompleted: z.boolean().default(false),
     isInterstitialEnabled: z.boolean().default(false),
     isStrictModeEnabled: z.boolean().default(false),
-    /** The date on which leaving strict mode was requested. Strict mode ends on any other date. */
-    strictModeExitRequestDate: z.iso.date().nullable().default(null),
+    isWorkHoursBlockEnabled: z.boolean().default(false),
+    scrollThresholdScreenCount: scrollThresholdSchema.default(null),
+    /** Whether Setup or the start page has offered scroll stops and received an answer. */
+    isScrollStopOfferAnswered: z.boolean().default(false),
+    shouldHideYouTubeRecommendations: z.boolean().default(false),
+    shouldHideYouTubeShorts: z.boolean().default(false),
+    /** In points. */
+    readerTextSize: z.int().min(12).max(40).default(18),
+    /** The first date of the latest week whose review has been opened. */
+    reviewedWeekStartDate: z.iso.date().nullable().default(null),
+    lastBackupDate: z.iso.date().nullable().default(null),
 });
 
 export const sessionLimitSchema = z.object({
@@ -29,49 +42,8 @@ export const sessionLimitSchema = z.object({
     repeatEveryMin: z.int().min(0).max(MAX_REPEAT_MINUTES).default(0),
 });
 
-/** Also validates the Work hours form, which shows these messages. */
-export const workHoursSchema = z
-    .object({
-        enabled: z.boolean().default(false),
-        /** Minutes after local midnight, inclusive. */
-        startMinute: minuteOfDaySchema.default(9 * 60),
-        /** Exclusive. A value below `startMinute` ends the window on the next day. */
-        endMinute: minuteOfDaySchema.default(17 * 60),
-        /** The weekdays on which a window starts; 0 is Sunday. */
-        weekdays: z.array(z.int().min(0).max(6)).min(1, 'Keep at least one day').default([1, 2, 3, 4, 5]),
-    })
-    .refine(workHours => workHours.startMinute !== workHours.endMinute, 'Start must differ from end');
-
-/** A change that strict mode defers. It applies on any date other than `requestDate`. */
-const pendingChangeSchema = z.discriminatedUnion('kind', [
-    z.object({
-        kind: z.literal('update'),
-        requestDate: z.iso.date(),
-        dailyMinutes: dailyMinutesSchema,
-        enabled: z.boolean(),
-    }),
-    z.object({ kind: z.literal('delete'), requestDate: z.iso.date() }),
-]);
-
-export const domainLimitSchema = z.object({
-    id: z.string(),
-    domain: domainSchema,
-    dailyMinutes: dailyMinutesSchema,
-    enabled: z.boolean(),
-    createdAt: z.string(),
-    /** A "Today only" raise: replaces `dailyMinutes` on `date`. */
-    override: z.object({ date: z.iso.date(), dailyMinutes: dailyMinutesSchema }).nullable(),
-    pendingChange: pendingChangeSchema.nullable(),
-});
-
-export const distractingDomainSchema = z.object({ domain: domainSchema, addedAt: z.string() });
-
 export type Settings = z.infer<typeof settingsSchema>;
 export type SessionLimit = z.infer<typeof sessionLimitSchema>;
-export type WorkHours = z.infer<typeof workHoursSchema>;
-export type PendingLimitChange = z.infer<typeof pendingChangeSchema>;
-export type DomainLimit = z.infer<typeof domainLimitSchema>;
-export type DistractingDomain = z.infer<typeof distractingDomainSchema>;
 
 export type ReminderSound = SessionLimit['sound'];
 export type TimerCorner = Settings['timerCorner'];
@@ -84,9 +56,14 @@ export type GrayscaleScope = Settings['grayscaleScope'];
 export interface Preferences {
     settings: Settings;
     sessionLimit: SessionLimit;
-    workHours: WorkHours;
+    workHours: Schedule;
+    nightlyBlockSchedule: Schedule;
     domainLimits: DomainLimit[];
-    distractingDomains: DistractingDomain[];
+    aggregateLimit: AggregateLimit;
+    distractingDomains: ListedPattern[];
+    allowlist: ListedPattern[];
+    temporaryBlocks: TemporaryBlocks;
+    pendingChanges: PendingChange[];
 }
 
 export type PreferenceName = keyof Preferences;

@@ -1,4 +1,4 @@
-import type { DomainLimit } from './settings';
+import type { Limit } from './rules';
 
 export type UsageCategory = 'focus' | 'distraction' | 'neutral';
 
@@ -8,12 +8,20 @@ export interface TimeInterval {
     end: number;
 }
 
-/** Counted time on one host that crosses neither midnight nor a work-hour edge. */
-export interface UsageInterval extends TimeInterval {
+/** What usage is recorded under. */
+export interface Site {
+    /** The normalized host, including any subdomain. For a proxied copy, that of the original. */
+    domain: string;
+    /** The longest prefix that a user's pattern or a known section matched; never a full path. */
+    pathPrefix?: string | null;
+    /** For a proxied copy, the pattern key of the proxy. */
+    proxyPattern?: string;
+}
+
+/** Counted time on one site that crosses neither midnight nor a work-hour edge. */
+export interface UsageInterval extends TimeInterval, Site {
     /** The local date at the time of recording, as YYYY-MM-DD. */
     date: string;
-    /** The normalized host, including any subdomain. */
-    domain: string;
     inWorkHours: boolean;
     category: UsageCategory;
     background: boolean;
@@ -26,9 +34,19 @@ export interface UsageSegment extends UsageInterval {
     durationSec: number;
 }
 
-export interface DailyDomainTotal {
+/** The figures of one site and date that are not part of any total time. */
+export interface SiteCounts extends Site {
     date: string;
-    domain: string;
+    /** In viewport heights. Absent from rows of format 1, which did not count scrolling. */
+    scrolledScreenCount?: number;
+    scrollStopCount?: number;
+    /** How often the user left at a scroll stop or at the interstitial. */
+    exitCount?: number;
+    /** Audio of this site behind another page, by the site key of that page. */
+    concurrentPlaybackSeconds?: Record<string, number>;
+}
+
+export interface DailyDomainTotal extends SiteCounts {
     seconds: number;
     focusSeconds: number;
     distractionSeconds: number;
@@ -41,12 +59,19 @@ export interface DayUsage {
     segments: UsageSegment[];
 }
 
-/** A limit together with today's usage of the hosts that it covers. */
+/** An increment to a day's usage. */
+export type UsageRecord = UsageInterval | SiteCounts;
+
+/** A limit together with today's usage of the sites that it covers. */
 export interface Quota {
-    limit: DomainLimit;
-    /** Today's allowance, including a "Today only" raise. */
-    allowedMinutes: number;
+    limit: Limit;
+    /** The limit's pattern key; null for the aggregate limit. */
+    pattern: string | null;
+    /** Today's allowance, including a "Today only" raise and a quota extension. */
+    allowedMs: number;
     usedMs: number;
+    /** The part of `usedMs` that played behind other pages. */
+    concurrentMs: number;
     remainingMs: number;
 }
 
@@ -60,26 +85,20 @@ export interface SessionState {
     alertedActiveSec: number;
     pausedAt: number | null;
     isTimerHidden: boolean;
-    /** Hosts that were counted or confirmed in this session, and so need no interstitial. */
-    openedHosts: string[];
+    /** The keys of the distracting patterns that were counted or confirmed, and so need no interstitial. */
+    confirmedPatterns: string[];
+    /** On distracting sites, since the last "Keep going". */
+    scrolledScreenCount: number;
+    /** Includes a stop that is due. */
+    scrollStopCount: number;
+    /** Where a scroll stop is due. It includes always-allowed sections only after a swipe through videos there. */
+    scrollStopScope: 'none' | 'distracting' | 'includingAllowed';
 }
 
-/** What is being counted. */
+/** What is being counted. At least one URL is not null. */
 export interface Activity {
-    tabId: string;
-    host: string;
-    isSearchPage: boolean;
-    background: boolean;
-}
-
-export interface RetentionState {
-    lastRunDate: string | null;
-    /** The dates on which the app has run since an implausible date jump; empty when there was none. */
-    datesSinceJump: string[];
-}
-
-/** How often "Not now" was chosen on `date`. */
-export interface InterstitialDismissals {
-    date: string | null;
-    count: number;
+    /** The loaded page on screen. */
+    visibleUrl: string | null;
+    /** The page that is audible without being on screen. */
+    playingUrl: string | null;
 }

@@ -1,9 +1,13 @@
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { DAY_MS, MINUTE_MS } from '../constants/time';
+import type { Clock } from '../types/device';
 import type { TimeInterval } from '../types/usage';
+import { memoizeByKey } from './memoize';
 
 // A `date` is a calendar date as YYYY-MM-DD. Date.parse reads it as UTC, where every day has 24 hours.
+
+const MAX_CACHED_TIME_COUNT = 1000;
 
 export interface LocalDay extends TimeInterval {
     date: string;
@@ -33,19 +37,47 @@ export function getWeekday(date: string): number {
     return new Date(date).getUTCDay();
 }
 
+export function isWeekend(date: string): boolean {
+    return getWeekday(date) % 6 === 0;
+}
+
+function formatUtcOffset(offsetMinutes: number): string {
+    const hoursAndMinutes = new Date(Math.abs(offsetMinutes) * MINUTE_MS).toISOString().slice(11, 16);
+    return (offsetMinutes < 0 ? '-' : '+') + hoursAndMinutes;
+}
+
+/** A zone that date-fns-tz accepts, although `clock` may report "GMT+05:30", "Etc/Unknown" or nothing. */
+export function readTimeZone(clock: Clock): string {
+    const name = clock.getTimeZone();
+    const time = clock.getTime();
+    const [, sign, hours, minutes = 0] = /^(?:GMT|UTC)?([+-])(\d\d?):?(\d\d)?$/.exec(name) ?? [];
+    if (sign) {
+        return formatUtcOffset((sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes)));
+    }
+    return name && !Number.isNaN(getTimezoneOffset(name, time))
+        ? name
+        : formatUtcOffset(-new Date(time).getTimezoneOffset());
+}
+
 /** The wall-clock time of `time` in `timeZone`, as milliseconds after 00:00 on `date`. */
 export function getWallClockMs(time: number, date: string, timeZone: string): number {
     const zonedTime = toZonedTime(time, timeZone);
     return zonedTime.getTime() - zonedTime.getTimezoneOffset() * MINUTE_MS - Date.parse(date);
 }
 
-/** The epoch time at which the clocks of `timeZone` show `minuteOfDay` on `date`. */
-export function getEpochTime(date: string, minuteOfDay: number, timeZone: string): number {
-    const wallClockMs = minuteOfDay * MINUTE_MS;
+// Each conversion makes several slow native calls on a phone, and the calendar repeats the same few.
+const getCachedEpochTime = memoizeByKey(key => {
+    const [date = '', minuteOfDay, timeZone = ''] = key.split(' ');
+    const wallClockMs = Number(minuteOfDay) * MINUTE_MS;
     const timeIfUtc = Date.parse(date) + wallClockMs;
     const time = timeIfUtc - getTimezoneOffset(timeZone, timeIfUtc);
     // date-fns-tz resolves a time that daylight saving skips to before the transition; move it after.
     return time + Math.max(0, wallClockMs - getWallClockMs(time, date, timeZone));
+}, MAX_CACHED_TIME_COUNT);
+
+/** The epoch time at which the clocks of `timeZone` show `minuteOfDay` on `date`. */
+export function getEpochTime(date: string, minuteOfDay: number, timeZone: string): number {
+    return getCachedEpochTime(`${date} ${minuteOfDay} ${timeZone}`);
 }
 
 export function getDayOfDate(date: string, timeZone: string): LocalDay {

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { WEEKDAYS } from '../constants/labels';
 import { MINUTE_MS } from '../constants/time';
-import type { WorkHours } from '../types/settings';
+import type { Schedule } from '../types/rules';
 import type { Quota } from '../types/usage';
 
 export function padTwoDigits(value: number): string {
@@ -44,7 +44,7 @@ export function formatQuotaStatus(quota: Quota): string {
 }
 
 export function formatQuotaUsage(quota: Quota): string {
-    return `${Math.floor(quota.usedMs / MINUTE_MS)} of ${quota.allowedMinutes} min`;
+    return `${Math.floor(quota.usedMs / MINUTE_MS)} of ${Math.floor(quota.allowedMs / MINUTE_MS)} min`;
 }
 
 export function formatShare(part: number, whole: number): string {
@@ -64,7 +64,7 @@ export function formatTimeOfDay(minuteOfDay: number): string {
     return `${padTwoDigits(Math.floor(minuteOfDay / 60))}:${padTwoDigits(minuteOfDay % 60)}`;
 }
 
-export function formatWorkWindow({ startMinute, endMinute }: WorkHours): string {
+export function formatWorkWindow({ startMinute, endMinute }: Schedule): string {
     return `${formatTimeOfDay(startMinute)}–${formatTimeOfDay(endMinute)}`;
 }
 
@@ -79,7 +79,7 @@ export function formatWeekdays(weekdays: number[]): string {
     return isConsecutive && names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(', ');
 }
 
-export function formatWorkSchedule(workHours: WorkHours): string {
+export function formatWorkSchedule(workHours: Schedule): string {
     return `${formatWeekdays(workHours.weekdays)} · ${formatWorkWindow(workHours)}`;
 }
 

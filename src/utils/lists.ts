@@ -2,6 +2,12 @@ export function insertItem<Item>(items: readonly Item[], index: number, item: It
     return [...items.slice(0, index), item, ...items.slice(index)];
 }
 
+export function replaceItem<Item>(items: readonly Item[], index: number, item: Item): Item[] {
+    const newItems = items.slice();
+    newItems[index] = item;
+    return newItems;
+}
+
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
     return items.includes(item) ? items.filter(otherItem => otherItem !== item) : [...items, item];
 }

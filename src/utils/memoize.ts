@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+
 /** Caches the result for each key. The cache is emptied whenever it reaches `maxSize`. */
 export function memoizeByKey<Value>(computeValue: (key: string) => Value, maxSize = Infinity): (key: string) => Value {
     const cache = new Map<string, Value>();
@@ -24,4 +26,9 @@ export function memoizeLastCall<Arguments extends unknown[], Value>(computeValue
         }
         return lastCall.value;
     };
+}
+
+/** `previous` if it deeply equals `next`, so that a comparison by identity sees no change. */
+export function reuseIfEqual<Value>(previous: Value, next: Value): Value {
+    return dequal(previous, next) ? previous : next;
 }

@@ -1,7 +1,8 @@
-export function sumValues<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-    return items.reduce((sum, item) => sum + getValue(item), 0);
-}
-
 export function clampNumber(value: number, minimum: number, maximum: number): number {
     return Math.min(maximum, Math.max(minimum, value));
+}
+
+/** The sum to three decimal places, so that floating-point error neither accumulates nor lengthens stored text. */
+export function addDecimals(first: number, second: number): number {
+    return Math.round((first + second) * 1000) / 1000;
 }

@@ -19,7 +19,7 @@ function listNumbers(value) {
 export async function loadReportNumbers({ device, reports, runtime }) {
     const [earlierTotals, totals] = await reports.totals.loadDays([YESTERDAY, TODAY]);
     const [earlierSegments, segments] = await reports.segments.loadDays([YESTERDAY, TODAY]);
-    const { calendar: day, policy } = runtime.getState();
+    const { calendar: day, quotas } = runtime.getState();
     const grouping = reports.getGrouping();
     const days = [earlierTotals, totals];
     const { summary, domains, series } = getRangeReport({ days, previousDays: [], grouping });
@@ -35,6 +35,6 @@ export async function loadReportNumbers({ device, reports, runtime }) {
         getHourlySeconds(segments, HOURS),
         getUsualSeconds([earlierSegments], day, device.clock.getTime()),
         countOpens(segments, 'example.com'),
-        policy.quotas,
+        quotas,
     ]);
 }

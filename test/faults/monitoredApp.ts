@@ -42,10 +42,10 @@ function monitorCharges({ runtime }, monitor) {
     });
 }
 
-function monitorSessionLimitCrossings({ runtime, preferences }, monitor) {
-    let wasExceeded = false;
-    runtime.store.subscribe(({ session }) => {
-        const isExceeded = session.activeSec >= preferences.sessionLimit.getValue().minutes * 60;
+function monitorSessionLimitCrossings({ runtime }, monitor) {
+    let wasExceeded = runtime.getState().session.alertedAt !== null;
+    runtime.store.subscribe(({ session, preferences }) => {
+        const isExceeded = session.activeSec >= preferences.sessionLimit.minutes * 60;
         monitor.crossingCount += isExceeded && !wasExceeded ? 1 : 0;
         wasExceeded = isExceeded;
     });
@@ -60,7 +60,7 @@ export async function launchMonitoredApp(values, options) {
         countedMs: 0,
         backgroundMs: 0,
         overQuotaMs: 0,
-        crossingCount: 0,
+        crossingCount: driver.device.alerts.calls.sounds.length,
     };
     limitTimeoutCount(driver.device.clock);
     monitorCharges(driver.services, monitor);
@@ -95,6 +95,7 @@ export function observeApp(app) {
         soundCount: app.device.alerts.calls.sounds.length,
         lifecycleState: app.device.lifecycle.getState(),
         restrictionKind: app.getRestriction()?.kind,
+        pendingChanges: app.getPendingChanges(),
         limits: app.getLimits(),
         storedLimits: app.getStoredValue('domainLimits'),
     };

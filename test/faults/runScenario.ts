@@ -10,7 +10,6 @@ const stepsByScenario = new Map();
 /** Short limits, one of them half used, so that a few actions reach a block or a reminder. */
 function createInitialValues(settings) {
     return {
-        formatVersion: 1,
         settings: { ...STORED_SETTINGS, ...settings },
         sessionLimit: { minutes: 1, sound: 'chime', repeatEveryMin: 0 },
         workHours: fixture.workHours,

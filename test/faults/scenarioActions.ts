@@ -54,28 +54,28 @@ const pageActions = {
 };
 
 const settingsActions = {
-    addLimit: (app, { host, minutes }) => app.services.domainLimits.addLimit(host, minutes),
+    addLimit: (app, { host, minutes }) => app.services.limits.addLimit(host, minutes),
     editLimit(app, { listIndex, minutes, enabled, isTodayOnly }) {
         const limit = selectItem(app.getLimits(), listIndex);
         if (limit) {
-            app.services.domainLimits.updateLimit(limit, limit.domain, { dailyMinutes: minutes, enabled, isTodayOnly });
+            app.editLimit(limit.domain, { dailyMinutes: minutes, enabled, isTodayOnly });
         }
     },
     deleteLimit(app, { listIndex }) {
         const limit = selectItem(app.getLimits(), listIndex);
         if (limit) {
-            app.services.domainLimits.deleteLimit(limit);
+            app.services.limits.deleteLimit(limit);
         }
     },
-    setStrictMode: (app, { isEnabled }) => app.services.domainLimits.setStrictModeEnabled(isEnabled),
+    setStrictMode: (app, { isEnabled }) =>
+        app.services.rules.requestChange({ rule: 'isStrictModeEnabled', value: isEnabled }),
     editSessionLimit(app, { successiveMinutes }) {
-        successiveMinutes.forEach(minutes => app.services.preferences.sessionLimit.updateFields({ minutes }));
+        successiveMinutes.forEach(minutes => app.services.preferences.updateSessionLimit({ minutes }));
     },
     setDistracting: (app, { host, isDistracting }) =>
-        app.services.distractingDomains.setDistracting(host, isDistracting),
+        app.services.rules.setPatternListed('distractingDomains', host, isDistracting),
     toggleSetting(app, { field }) {
-        const { settings } = app.services.preferences;
-        settings.updateFields({ [field]: !settings.getValue()[field] });
+        app.services.preferences.updateSettings({ [field]: !app.getState().preferences.settings[field] });
     },
 };
 

@@ -12,7 +12,7 @@ function isCoveredBy(host, limit) {
 export function getRemainingMs({ preferences, usage }, host, date) {
     const limits = preferences.domainLimits.filter(limit => limit.enabled && isCoveredBy(host, limit));
     const remainingTimes = limits.map(limit => {
-        const { dailyMinutes } = limit.override?.date === date ? limit.override : limit;
+        const { dailyMinutes } = limit.override ?? limit;
         const totals = (usage.days[date]?.totals ?? []).filter(total => isCoveredBy(total.domain, limit));
         return dailyMinutes * 60_000 - sumNumbers(totals.map(total => total.seconds * 1000 + total.remainderMs));
     });

@@ -10,12 +10,12 @@ function serializeValues(values) {
     ]);
 }
 
-/** Launches the services on a store that holds `values`. Reads of keys that match `failingReads` throw. */
+/** Launches the services on a store that holds `values`, by default in format 2. Reads of keys that match `failingReads` throw. */
 export async function launchWithStoredValues(
     values = {},
     { failingReads = null, areWritesFailing = false, ...deviceOptions } = {},
 ) {
-    const store = createObservedStore(serializeValues(values));
+    const store = createObservedStore(serializeValues({ formatVersion: 2, ...values }));
     store.setFailingReads(failingReads);
     store.setWritesFailing(areWritesFailing);
     const driver = await launchServices({ ...deviceOptions, store });

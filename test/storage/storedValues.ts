@@ -1,5 +1,5 @@
 import { createDomainLimit } from '../factories';
-import fixture from '../fixtures/storageVersion1.json';
+import fixture from '../fixtures/storageVersion2.json';
 
 /** The keys that a launch on 2027-03-10 reads after `formatVersion`. */
 export const LAUNCH_DATA_KEYS = [
@@ -11,7 +11,13 @@ export const LAUNCH_DATA_KEYS = [
     'tabs',
     'bookmarks',
     'visitedPages',
-    'interstitialDismissals',
+    'nightlyBlockSchedule',
+    'aggregateLimit',
+    'allowlist',
+    'temporaryBlocks',
+    'pendingChanges',
+    'session',
+    'warningKeys',
     'retention',
     'checkpoint',
     'totals:2027-03-10',
@@ -24,7 +30,7 @@ export const STORED_SETTINGS = {
     grayscale: false,
     isInterstitialEnabled: false,
     isStrictModeEnabled: false,
-    strictModeExitRequestDate: null,
+    isWorkHoursBlockEnabled: false,
 };
 
 export function createStoredLimit(domain, dailyMinutes) {
@@ -37,7 +43,7 @@ export function createStoredTab(url) {
 }
 
 export function createTotalRow(domain, seconds) {
-    return [domain, seconds, 0, 0, 0];
+    return [domain, seconds, 0, 0, 0, 0];
 }
 
 export function createCheckpointRow(date, domain, seconds) {

@@ -1,8 +1,8 @@
 import { startBrowsing } from '../../../test/serviceDriver';
 
 const ONE_MINUTE_LIMIT = { domainLimits: [{ domain: 'example.com', dailyMinutes: 1 }] };
-const BLOCKED = { kind: 'blocked', domain: 'example.com' };
-const UNBLOCKED = { kind: 'unblocked', domain: 'example.com' };
+const BLOCKED = { kind: 'blocked', pattern: 'example.com' };
+const BLOCK_ENDED = { kind: 'blockEnded', pattern: 'example.com' };
 
 function startBlocked(options = {}) {
     return startBrowsing('example.com', 60_000, { ...ONE_MINUTE_LIMIT, ...options });
@@ -75,7 +75,7 @@ describe('an exhausted quota', () => {
     it('includes time from before the limit was added', async () => {
         const app = await startBrowsing('news.example.com', 60_000);
 
-        app.services.domainLimits.addLimit('example.com', 1);
+        app.services.limits.addLimit('example.com', 1);
 
         expect(app.getRestriction()).toEqual(BLOCKED);
     });
@@ -85,7 +85,7 @@ describe('an exhausted quota', () => {
 
         const app = await startBrowsing('cats', 60_000, { domainLimits });
 
-        expect(app.getRestriction()).toEqual({ kind: 'blocked', domain: 'duckduckgo.com' });
+        expect(app.getRestriction()).toEqual({ kind: 'blocked', pattern: 'duckduckgo.com' });
     });
 
     it('blocks the restored tab after a restart without requesting it', async () => {
@@ -128,7 +128,7 @@ describe('an exhausted quota', () => {
 
         app.failLoad('timeout');
 
-        expect(app.getRestriction()).not.toEqual(UNBLOCKED);
+        expect(app.getRestriction()).not.toEqual(BLOCK_ENDED);
     });
 });
 
@@ -136,19 +136,19 @@ describe('a quota that is available again', () => {
     it.each([
         ['raised', app => app.editLimit('example.com', { dailyMinutes: 10 })],
         ['disabled', app => app.editLimit('example.com', { enabled: false })],
-        ['deleted', app => app.services.domainLimits.deleteLimit(app.getLimit('example.com'))],
+        ['deleted', app => app.services.limits.deleteLimit(app.getLimit('example.com'))],
     ])('offers "Continue" with media still suspended once the limit is %s', async (_, loosenLimit) => {
         const app = await startBlocked();
 
         loosenLimit(app);
 
-        expect(app.getRestriction()).toEqual(UNBLOCKED);
+        expect(app.getRestriction()).toEqual(BLOCK_ENDED);
         expect(app.getTab().pageConfig.isMediaSuspended).toBe(true);
     });
 
     it.each([
         [59_999, BLOCKED],
-        [60_000, UNBLOCKED],
+        [60_000, BLOCK_ENDED],
     ])('%d ms after 23:59 local time, the restriction is %j', async (durationMs, expectedRestriction) => {
         const app = await startBlocked({ time: '2027-03-10T23:58+09:00', timeZone: 'Asia/Tokyo' });
 

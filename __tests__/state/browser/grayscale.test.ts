@@ -34,7 +34,7 @@ describe('grayscale', () => {
         const app = await startBrowsing('example.org', 0, createOptions('all'));
         const { request, viewKey } = app.getTab();
 
-        app.services.preferences.settings.updateFields({ grayscale: false });
+        app.services.preferences.updateSettings({ grayscale: false });
 
         expect(app.getPageCommands().at(-1)).toMatchObject({ type: 'configure', config: { isGrayscale: false } });
         expect(app.getTab()).toMatchObject({ request, viewKey });
@@ -78,7 +78,7 @@ describe('grayscale', () => {
     it.each([
         ['all', true],
         ['distracting', true],
-        ['afterSessionLimit', false],
+        ['afterSessionLimit', true],
     ])('with the scope %s, after a restart is %s', async (scope, isExpected) => {
         const app = await startBrowsing('x.com', 60_000, createOptions(scope));
 

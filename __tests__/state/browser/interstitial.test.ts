@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { startBrowsing, startServices } from '../../../test/serviceDriver';
 
 const INTERSTITIAL_ENABLED = {
@@ -5,9 +6,9 @@ const INTERSTITIAL_ENABLED = {
     settings: { isInterstitialEnabled: true },
     distractingDomains: ['example.com', 'x.com'],
 };
-const INTERSTITIAL = { kind: 'interstitial', domain: 'example.com' };
+const INTERSTITIAL = { kind: 'interstitial', pattern: 'example.com' };
 
-const getDismissals = app => app.services.restrictions.dismissals.getValue();
+const getExitCount = app => sum(app.getDay().totals, total => total.exitCount);
 
 function startOnInterstitial(options = {}) {
     return startBrowsing('example.com', 0, { ...INTERSTITIAL_ENABLED, ...options });
@@ -112,7 +113,7 @@ describe('after "Continue", the interstitial', () => {
 
         app.followLink('https://x.com/');
 
-        expect(app.getRestriction()).toEqual({ kind: 'interstitial', domain: 'x.com' });
+        expect(app.getRestriction()).toEqual({ kind: 'interstitial', pattern: 'x.com' });
     });
 
     it('is absent when the session crosses midnight', async () => {
@@ -136,9 +137,10 @@ describe('after "Continue", the interstitial', () => {
         expect(app.getRestriction()).toEqual(expectedRestriction);
     });
 
-    it('appears for the restored tab after a restart', async () => {
+    it('appears for the restored tab after a restart in a new session', async () => {
         const app = await startAfterContinue();
         app.setForeground(false);
+        app.advanceClock(300_000);
 
         const restartedApp = await app.restartServices();
 
@@ -177,7 +179,7 @@ describe('"Not now"', () => {
 
         restartedApp.services.restrictions.leaveRestrictedSite();
 
-        expect(getDismissals(restartedApp)).toEqual({ date: '2027-03-10', count: 2 });
+        expect(getExitCount(restartedApp)).toBe(2);
     });
 
     it('starts a new count at midnight', async () => {
@@ -187,7 +189,7 @@ describe('"Not now"', () => {
 
         app.services.restrictions.leaveRestrictedSite();
 
-        expect(getDismissals(app)).toEqual({ date: '2027-03-11', count: 1 });
+        expect(getExitCount(app)).toBe(1);
     });
 
     it('is not counted for "Go back" on Blocked', async () => {
@@ -195,7 +197,7 @@ describe('"Not now"', () => {
 
         app.services.restrictions.leaveRestrictedSite();
 
-        expect(getDismissals(app).count).toBe(0);
+        expect(getExitCount(app)).toBe(0);
     });
 });
 

@@ -59,7 +59,7 @@ describe('background play', () => {
         const app = await startPlayback();
         app.services.tabs.setBrowserFocused(false);
 
-        app.services.preferences.settings.updateFields({ backgroundPlay: false });
+        app.services.preferences.updateSettings({ backgroundPlay: false });
 
         expect(isFirstTabSuspended(app)).toBe(true);
     });
@@ -67,7 +67,7 @@ describe('background play', () => {
     it('survives the silence between two tracks', async () => {
         const app = await startLockedPlayback();
         app.reportPlayback({ isAudible: false });
-        app.advanceClock(3000);
+        app.advanceWithPlayback(3000);
 
         app.reportPlayback({ isAudible: true });
 
@@ -77,14 +77,14 @@ describe('background play', () => {
     it('ends when its quota is exhausted', async () => {
         const app = await startLockedPlayback(ONE_MINUTE_LIMIT);
 
-        app.advanceClock(60_000);
+        app.advanceWithPlayback(60_000);
 
         expect(isFirstTabSuspended(app)).toBe(true);
     });
 
     it('sends the remaining quota to the page when the phone locks', async () => {
         const app = await startPlayback(ONE_MINUTE_LIMIT);
-        app.advanceClock(20_500);
+        app.advanceWithPlayback(20_500);
 
         app.setForeground(false);
 
@@ -93,10 +93,10 @@ describe('background play', () => {
 
     it('sends the new day’s quota to the page at midnight', async () => {
         const app = await startPlayback({ ...ONE_MINUTE_LIMIT, time: '2027-03-10T23:59:30Z' });
-        app.advanceClock(20_000);
+        app.advanceWithPlayback(20_000);
         app.setForeground(false);
 
-        app.advanceClock(10_000);
+        app.advanceWithPlayback(10_000);
 
         expect(getPlaybackTimeoutMs(app)).toBe(60_000);
     });
@@ -145,7 +145,7 @@ describe('the media notification', () => {
 
     it.each([
         ['Stop is pressed', app => app.device.notifications.emitMediaAction('stop')],
-        ['the quota is exhausted', app => app.advanceClock(60_000)],
+        ['the quota is exhausted', app => app.advanceWithPlayback(60_000)],
         ['the tab is closed', app => app.services.tabs.closeTab(app.getTab().id)],
         ['the renderer crashes', app => app.emitPageEvent({ type: 'crash' })],
     ])('is removed when %s', async (_, endPlayback) => {
@@ -160,7 +160,7 @@ describe('the media notification', () => {
         const app = await startLockedPlayback();
         app.reportPlayback({ isAudible: false });
 
-        app.advanceClock(300_000);
+        app.advanceWithPlayback(300_000);
 
         expect(getMediaNotification(app)).toBeNull();
     });

@@ -8,8 +8,9 @@ import { useSetting } from '../../hooks/usePreferences';
 import { useRuntimeState } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
 import { FLOATING_SHADOW, SPACING } from '../../theme/tokens';
-import { getVisibleBanner } from '../../tracking/banners';
+import type { Block } from '../../types/browser';
 import { getReminderText } from '../../utils/reminderText';
+import { formatPatternName } from '../../utils/sitePattern';
 import { ButtonPair } from '../ButtonPair';
 import { Card } from '../Card';
 import { FadeInView } from '../FadeInView';
@@ -25,7 +26,7 @@ const MAX_WIDTH = 460;
 const TIMER_CLEARANCE = 88;
 
 function Reminder({ sessionMinutes, onOpenDashboard }: BannerOverlayProps & { sessionMinutes: number }) {
-    const { runtime, playback } = useServices();
+    const { runtime, rules, playback } = useServices();
     const dismissBanner = () => runtime.dispatch({ type: 'bannerDismissed' });
     const { title, body } = getReminderText(sessionMinutes);
     useAnnouncement(`${title}. ${body}`);
@@ -33,6 +34,7 @@ function Reminder({ sessionMinutes, onOpenDashboard }: BannerOverlayProps & { se
     function handleTakeBreak() {
         dismissBanner();
         playback.stopPlayback();
+        rules.startBreak();
         onOpenDashboard();
     }
 
@@ -49,9 +51,9 @@ function Reminder({ sessionMinutes, onOpenDashboard }: BannerOverlayProps & { se
     );
 }
 
-function QuotaWarning({ domain }: { domain: string }) {
+function BlockWarning({ block, isDismissible }: { block: Block; isDismissible: boolean }) {
     const { runtime } = useServices();
-    const title = `1 minute left on ${domain}`;
+    const title = `1 minute left on ${formatPatternName(block.pattern)}`;
     useAnnouncement(title);
     return (
         <RowWithActions
@@ -59,12 +61,14 @@ function QuotaWarning({ domain }: { domain: string }) {
             iconColor="warningText"
             title={title}
             description="Enough to finish what you’re doing.">
-            <IconButton
-                icon={X}
-                label="Dismiss"
-                variant="subtle"
-                onPress={() => runtime.dispatch({ type: 'bannerDismissed' })}
-            />
+            {isDismissible && (
+                <IconButton
+                    icon={X}
+                    label="Dismiss"
+                    variant="subtle"
+                    onPress={() => runtime.dispatch({ type: 'bannerDismissed' })}
+                />
+            )}
         </RowWithActions>
     );
 }
@@ -72,20 +76,17 @@ function QuotaWarning({ domain }: { domain: string }) {
 /** The current banner, above whichever screen is open. */
 export function BannerOverlay({ onOpenDashboard }: BannerOverlayProps) {
     const insets = useSafeAreaInsets();
-    const banner = useRuntimeState(getVisibleBanner);
+    const { reminder, warning } = useRuntimeState(state => state.banners);
     const isTimerAtTop = useSetting('timerCorner').startsWith('t');
     const top = insets.top + (isTimerAtTop ? TIMER_CLEARANCE : SPACING.sm);
-    if (!banner) {
+    if (!reminder && !warning) {
         return null;
     }
     return (
         <FadeInView startOffset={-SPACING.lg} style={[styles.container, { top }]}>
             <Card style={styles.card}>
-                {banner.kind === 'reminder' ? (
-                    <Reminder sessionMinutes={banner.sessionMinutes} onOpenDashboard={onOpenDashboard} />
-                ) : (
-                    <QuotaWarning domain={banner.domain} />
-                )}
+                {warning && <BlockWarning block={warning} isDismissible={!reminder} />}
+                {reminder && <Reminder {...reminder} onOpenDashboard={onOpenDashboard} />}
             </Card>
         </FadeInView>
     );

@@ -23,13 +23,13 @@ const ACCESSIBILITY_ACTIONS = [
     ...CORNER_OPTIONS.map(({ value, label }) => ({ name: value, label: `Move to ${label.toLowerCase()}` })),
 ];
 
-export function FloatingTimer({ host }: { host: string }) {
+export function FloatingTimer({ url }: { url: string }) {
     const { device, preferences, runtime, snackbar } = useServices();
     const [isExpanded, setExpanded] = useState(false);
 
     function moveTimer(timerCorner: TimerCorner) {
         device.haptics.playImpact();
-        preferences.settings.updateFields({ timerCorner });
+        preferences.updateSettings({ timerCorner });
     }
 
     function hideTimer() {
@@ -65,7 +65,7 @@ export function FloatingTimer({ host }: { host: string }) {
             <Animated.View style={[styles.timer, drag.positionStyle]} onLayout={drag.handleItemLayout}>
                 <GestureDetector gesture={gesture}>
                     <TimerReadout
-                        host={host}
+                        url={url}
                         isExpanded={isExpanded}
                         accessibilityActions={ACCESSIBILITY_ACTIONS}
                         onAccessibilityAction={handleAccessibilityAction}

@@ -28,7 +28,7 @@ export function PageArea({ isRestricted }: { isRestricted: boolean }) {
             ))}
             {host === null && <StartPage />}
             {host !== null && error && <ErrorPage error={error} host={host} />}
-            {isPageVisible && isLoaded && !isTimerHidden && <FloatingTimer host={host} />}
+            {isPageVisible && isLoaded && !isTimerHidden && <FloatingTimer url={url} />}
         </View>
     );
 }

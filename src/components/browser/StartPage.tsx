@@ -56,7 +56,7 @@ function BookmarksSection() {
 function QuotasSection() {
     const navigation = useAppNavigation();
     const quotas = useQuotas()
-        .filter(quota => quota.limit.enabled)
+        .filter(quota => quota.limit.enabled && quota.pattern)
         .sort((first, second) => second.usedMs - first.usedMs);
     if (quotas.length === 0) {
         return <SetupSection />;
@@ -68,10 +68,10 @@ function QuotasSection() {
                 {quotas.slice(0, MAX_QUOTA_COUNT).map(quota => (
                     <SiteUsageRow
                         key={quota.limit.id}
-                        domain={quota.limit.domain}
+                        domain={quota.pattern ?? ''}
                         value={formatQuotaStatus(quota)}
                         bar={<QuotaBar quota={quota} />}
-                        onPress={() => navigation.navigate('Domain', { domain: quota.limit.domain })}
+                        onPress={() => navigation.navigate('Domain', { domain: quota.pattern ?? '' })}
                     />
                 ))}
             </RowGroup>

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useColors } from '../../hooks/useColors';
 import { useRuntimeState } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
-import { findExhaustedLimit } from '../../tracking/quota';
+import { findBlock } from '../../tracking/accessPolicy';
 import type { OpenTab } from '../../types/browser';
 import { getDisplayUrl } from '../../utils/tabs';
 import { getHost } from '../../utils/url';
@@ -25,7 +25,7 @@ export function TabCard({ tab, isActive, onSelect }: TabCardProps) {
     const { tabs } = useServices();
     const colors = useColors();
     const host = getHost(getDisplayUrl(tab)) ?? undefined;
-    const isBlocked = useRuntimeState(({ policy }) => findExhaustedLimit(policy.quotas, host ?? '') !== undefined);
+    const isBlocked = useRuntimeState(state => findBlock(getDisplayUrl(tab), state) !== null);
     const title = (!tab.error && tab.title) || host || 'Start page';
     const states = [isActive && 'Current tab', tab.isAudible && 'Playing', isBlocked && 'Used up'];
     return (

@@ -15,7 +15,7 @@ import { QuotaBar } from '../QuotaBar';
 import { Ring } from '../Ring';
 
 interface TimerReadoutProps extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
-    host: string;
+    url: string;
     isExpanded: boolean;
 }
 
@@ -74,9 +74,9 @@ function SiteDetails({ reading: { domain, quota, todayText } }: { reading: Timer
 }
 
 /** The only component over a page that renders every second. */
-export function TimerReadout({ host, isExpanded, ...accessibilityProps }: TimerReadoutProps) {
+export function TimerReadout({ url, isExpanded, ...accessibilityProps }: TimerReadoutProps) {
     const colors = useColors();
-    const reading = useTimerReading(host);
+    const reading = useTimerReading(url);
     const borderColor = reading.level === 'normal' ? colors.border : colors[LEVEL_FILL_COLORS[reading.level]];
     return (
         <Card

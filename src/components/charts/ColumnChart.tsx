@@ -1,6 +1,6 @@
+import { sum } from 'd3-array';
 import { G, Line, Rect } from 'react-native-svg';
 import { useColors } from '../../hooks/useColors';
-import { sumValues } from '../../utils/numbers';
 import { ChartFrame, type Plot } from './ChartFrame';
 import type { AxisLabel } from './dateAxis';
 
@@ -21,7 +21,7 @@ const COLUMN_WIDTH_RATIO = 0.68;
 const MIN_PART_HEIGHT = 1.5;
 const UNSELECTED_OPACITY = 0.5;
 
-const getColumnSeconds = (column: Column) => sumValues(column, part => part.seconds);
+const getColumnSeconds = (column: Column) => sum(column, part => part.seconds);
 
 export function ColumnChart({ columns, limitSeconds, selectedIndex, onSelect, ...frameProps }: ColumnChartProps) {
     const colors = useColors();

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { TOP_DOMAIN_COUNT } from '../../constants/reports';
@@ -6,7 +7,6 @@ import { getRankColor } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { accumulateSeries, type RangeReport } from '../../tracking/reports/rangeReport';
 import { formatAxisDate, formatCount, formatDuration, formatFullDate } from '../../utils/formatting';
-import { sumValues } from '../../utils/numbers';
 import { Card } from '../Card';
 import { StackedAreaChart } from '../charts/StackedAreaChart';
 import { SegmentedControl } from '../SegmentedControl';
@@ -42,12 +42,12 @@ export function RangeChartCard({ title, dates, report }: RangeChartCardProps) {
         if (!date) {
             return { seconds: report.summary.seconds, caption: averageText };
         }
-        const seconds = sumValues(series, ({ values }) => values[selectedIndex] ?? 0);
+        const seconds = sum(series, ({ values }) => values[selectedIndex] ?? 0);
         return { seconds, caption: isCumulative ? `In total by ${formatAxisDate(date)}` : formatFullDate(date) };
     }
 
     const seriesTexts = report.series.map(
-        ({ domain, values }) => `${domain ?? 'Other'} ${formatDuration(sumValues(values, value => value))}`,
+        ({ domain, values }) => `${domain ?? 'Other'} ${formatDuration(sum(values, value => value))}`,
     );
 
     return (

@@ -4,7 +4,7 @@ import { MINUTES_PER_DAY } from '../../constants/time';
 import { useColors } from '../../hooks/useColors';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-import type { WorkHours } from '../../types/settings';
+import type { Schedule } from '../../types/rules';
 import { formatWorkWindow } from '../../utils/formatting';
 import { AppText } from '../AppText';
 
@@ -13,7 +13,7 @@ function getDayPercentage(minutes: number) {
 }
 
 /** The work window on a 24-hour bar. An overnight window takes both ends. */
-export function DayBar({ workHours }: { workHours: WorkHours }) {
+export function DayBar({ workHours }: { workHours: Schedule }) {
     const colors = useColors();
     const { startMinute, endMinute } = workHours;
     const isOvernight = endMinute < startMinute;

@@ -1,18 +1,20 @@
 import { View } from 'react-native';
 import { layout } from '../../theme/layout';
-import { getMobileParentDomain, parseDomainInput, type DomainInputError } from '../../utils/domain';
+import { getMobileParentDomain } from '../../utils/domain';
+import { parsePatternInput, type PatternInputError } from '../../utils/patternInput';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { FormField, type FormFieldProps } from '../FormField';
 
 interface DomainFieldProps extends Omit<FormFieldProps, 'label' | 'errorMessage'> {
     value: string;
-    error: DomainInputError | undefined;
+    error: PatternInputError | undefined;
     onChangeText(text: string): void;
 }
 
 export function DomainField({ error, ...fieldProps }: DomainFieldProps) {
-    const suggestion = error?.suggestion ?? getMobileParentDomain(parseDomainInput(fieldProps.value).domain ?? '');
+    const suggestion =
+        error?.suggestions?.[0] ?? getMobileParentDomain(parsePatternInput(fieldProps.value).pattern ?? '');
     return (
         <View style={layout.tightStack}>
             <FormField

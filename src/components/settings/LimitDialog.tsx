@@ -5,11 +5,13 @@ import { View } from 'react-native';
 import { MAX_DAILY_MINUTES } from '../../constants/limits';
 import { DAILY_MINUTE_PRESETS, DEFAULT_DAILY_MINUTES } from '../../constants/presets';
 import { useDomainField } from '../../hooks/useDomainField';
+import { useRuntimeState, useToday } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-import type { LimitEdit } from '../../tracking/limitChanges';
-import type { DomainLimit } from '../../types/settings';
+import { getLimitEdit, type LimitEdit } from '../../tracking/limitEdits';
+import { isStrictModeInForce } from '../../tracking/strictMode';
+import type { DomainLimit } from '../../types/rules';
 import { AppText } from '../AppText';
 import { Columns } from '../Columns';
 import { Dialog } from '../Dialog';
@@ -27,27 +29,24 @@ interface LimitDialogProps {
     onClose(): void;
 }
 
-function getInitialEdit(limit: DomainLimit | undefined, isLocked: boolean): LimitEdit {
-    if (!limit) {
-        return { dailyMinutes: DEFAULT_DAILY_MINUTES, enabled: true, isTodayOnly: false };
-    }
-    if (limit.override && !isLocked) {
-        return { dailyMinutes: limit.override.dailyMinutes, enabled: limit.enabled, isTodayOnly: true };
-    }
-    const { dailyMinutes, enabled } = limit.pendingChange?.kind === 'update' ? limit.pendingChange : limit;
-    return { dailyMinutes, enabled, isTodayOnly: false };
-}
+const NEW_LIMIT_EDIT: LimitEdit = {
+    dailyMinutes: DEFAULT_DAILY_MINUTES,
+    weekendMinutes: null,
+    enabled: true,
+    isTodayOnly: false,
+};
 
 export function LimitDialog({ limit, initialDomain, onClose }: LimitDialogProps) {
-    const { domainLimits } = useServices();
-    const isLocked = limit !== undefined && domainLimits.isLimitLocked(limit);
+    const { limits } = useServices();
+    const isLocked = useRuntimeState(isStrictModeInForce) && limit?.enabled === true;
+    const { date } = useToday();
     const { fieldProps, setError } = useDomainField(initialDomain);
-    const [edit, setEdit] = useState(() => getInitialEdit(limit, isLocked));
+    const [edit, setEdit] = useState(() => (limit ? getLimitEdit(limit, date) : NEW_LIMIT_EDIT));
 
     function saveLimit() {
         const error = limit
-            ? domainLimits.updateLimit(limit, fieldProps.value, edit)
-            : domainLimits.addLimit(fieldProps.value, edit.dailyMinutes);
+            ? limits.updateLimit(limit, fieldProps.value, edit)
+            : limits.addLimit(fieldProps.value, edit.dailyMinutes);
         setError(error);
         if (!error) {
             onClose();
@@ -56,7 +55,7 @@ export function LimitDialog({ limit, initialDomain, onClose }: LimitDialogProps)
 
     function deleteLimit(existingLimit: DomainLimit) {
         onClose();
-        domainLimits.deleteLimit(existingLimit);
+        limits.deleteLimit(existingLimit);
     }
 
     return (

@@ -1,13 +1,14 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
+import { usePendingChange } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { useIsLargeText, useIsNarrow } from '../../hooks/useWindowShape';
 import type { ColorRole } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { getUsageLevel, getUsedFraction, type UsageLevel } from '../../tracking/quota';
-import type { PendingLimitChange } from '../../types/settings';
+import type { PendingChange } from '../../types/rules';
 import type { Quota } from '../../types/usage';
 import { formatMinutes, formatQuotaStatus, formatQuotaUsage } from '../../utils/formatting';
 import { AppText } from '../AppText';
@@ -25,33 +26,37 @@ interface LimitRowProps {
 
 const BADGE_COLORS: Record<UsageLevel, ColorRole> = { normal: 'accent', warning: 'warningText', exceeded: 'danger' };
 
-function formatPendingChange(change: PendingLimitChange): string {
-    if (change.kind === 'delete') {
+function formatPendingChange({ change }: PendingChange): string {
+    if (!('limit' in change) || !change.limit) {
         return 'Deleted at midnight';
     }
-    return change.enabled ? `${formatMinutes(change.dailyMinutes)} a day from midnight` : 'Switches off at midnight';
+    return change.limit.enabled
+        ? `${formatMinutes(change.limit.dailyMinutes)} a day from midnight`
+        : 'Switches off at midnight';
 }
 
 export function LimitRow({ quota, onPress }: LimitRowProps) {
-    const { domainLimits } = useServices();
+    const { rules } = useServices();
     const isNarrow = useIsNarrow();
     const isLargeText = useIsLargeText();
     const { limit } = quota;
+    const name = quota.pattern ?? '';
+    const pendingChange = usePendingChange({ rule: 'domainLimits', id: limit.id });
     const usageText = limit.enabled ? formatQuotaUsage(quota) : `${formatMinutes(limit.dailyMinutes)} a day`;
     const statusText = limit.enabled ? formatQuotaStatus(quota) : 'Off';
     const overrideText = limit.override && `Today only · back to ${formatMinutes(limit.dailyMinutes)} at midnight`;
     return (
         <>
             <Touchable
-                aria-label={[limit.domain, usageText, statusText, overrideText].filter(Boolean).join(', ')}
+                aria-label={[name, usageText, statusText, overrideText].filter(Boolean).join(', ')}
                 onPress={onPress}
                 style={styles.row}>
                 <View style={layout.row}>
-                    {!isNarrow && <SiteAvatar host={limit.domain} size={36} />}
+                    {!isNarrow && <SiteAvatar host={name} size={36} />}
                     <View style={[layout.fill, layout.spreadRow]}>
                         <View style={[styles.texts, isLargeText && styles.fullWidth]}>
                             <AppText weight="500" numberOfLines={1}>
-                                {limit.domain}
+                                {name}
                             </AppText>
                             <AppText variant="caption" color="textSecondary">
                                 {usageText}
@@ -75,16 +80,16 @@ export function LimitRow({ quota, onPress }: LimitRowProps) {
                     </AppText>
                 )}
             </Touchable>
-            {limit.pendingChange && (
+            {pendingChange && (
                 <View style={styles.pendingChange}>
                     <Icon icon={CalendarClock} size={16} color="warningText" />
                     <AppText variant="caption" color="warningText" style={layout.fill}>
-                        {formatPendingChange(limit.pendingChange)}
+                        {formatPendingChange(pendingChange)}
                     </AppText>
                     <Chip
                         label="Cancel"
-                        accessibilityLabel={`Cancel the change to ${limit.domain}`}
-                        onPress={() => domainLimits.cancelPendingChange(limit)}
+                        accessibilityLabel={`Cancel the change to ${name}`}
+                        onPress={() => rules.cancelChange(pendingChange.change)}
                     />
                 </View>
             )}

@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useRuntimeState } from '../../hooks/useRuntime';
 import { TOUCH_TARGET_SIZE } from '../../theme/tokens';
-import { isLooseningEdit, type LimitEdit } from '../../tracking/limitChanges';
-import type { DomainLimit } from '../../types/settings';
+import { applyLimitEdit, type LimitEdit } from '../../tracking/limitEdits';
+import { createLimitChange } from '../../tracking/ruleChanges';
+import { getChangeTiming } from '../../tracking/strictMode';
+import type { DomainLimit } from '../../types/rules';
 import { AppText } from '../AppText';
 import { SegmentedControl } from '../SegmentedControl';
 
@@ -19,6 +22,11 @@ const RAISE_OPTIONS = [
 
 /** Says when an edit takes effect, or asks how long a raise lasts. */
 export function LimitTiming({ limit, edit, isLocked, onChange }: LimitTimingProps) {
+    const isDeferred = useRuntimeState(
+        state =>
+            getChangeTiming(state, createLimitChange(applyLimitEdit(limit, edit, state.calendar, isLocked))).kind ===
+            'deferred',
+    );
     if (!isLocked && edit.enabled && edit.dailyMinutes > limit.dailyMinutes) {
         return (
             <SegmentedControl
@@ -28,7 +36,6 @@ export function LimitTiming({ limit, edit, isLocked, onChange }: LimitTimingProp
             />
         );
     }
-    const isDeferred = isLocked && isLooseningEdit(limit, edit);
     const immediateText = isLocked
         ? 'A lower limit applies as soon as you save.'
         : 'Changes apply as soon as you save.';

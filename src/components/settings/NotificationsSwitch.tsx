@@ -23,7 +23,7 @@ export function NotificationsSwitch() {
     const isDenied = useStore(notifications.store).isPermissionDenied && settings.notificationsOn;
 
     function handleChange(notificationsOn: boolean) {
-        preferences.settings.updateFields({ notificationsOn });
+        preferences.updateSettings({ notificationsOn });
         if (notificationsOn) {
             void notifications.requestPermission();
         }

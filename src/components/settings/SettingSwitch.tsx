@@ -21,12 +21,16 @@ interface SettingSwitchProps {
 }
 
 export function SettingSwitch({ name, onEnable }: SettingSwitchProps) {
-    const { settings } = useServices().preferences;
+    const { preferences, rules } = useServices();
     const value = usePreference('settings');
     const isLoaded = useIsPreferenceLoaded('settings');
 
     function handleChange(isOn: boolean) {
-        settings.updateFields({ [name]: isOn });
+        if (name === 'isInterstitialEnabled') {
+            rules.requestChange({ rule: name, value: isOn });
+        } else {
+            preferences.updateSettings({ [name]: isOn });
+        }
         if (isOn) {
             onEnable?.();
         }

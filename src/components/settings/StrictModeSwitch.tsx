@@ -1,20 +1,29 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState } from 'react';
-import { useIsPreferenceLoaded, usePreference } from '../../hooks/usePreferences';
+import { useIsPreferenceLoaded, usePendingChange, usePreference } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { Dialog } from '../Dialog';
 import { SwitchRow } from '../SwitchRow';
 
 export function StrictModeSwitch() {
-    const { domainLimits } = useServices();
+    const { rules } = useServices();
     const settings = usePreference('settings');
     const isLoaded = useIsPreferenceLoaded('settings');
     const [isConfirming, setConfirming] = useState(false);
-    const isExitPending = settings.strictModeExitRequestDate !== null;
+    const pendingExit = usePendingChange({ rule: 'isStrictModeEnabled' });
+    const isExitPending = pendingExit !== undefined;
+
+    function setStrictModeEnabled(value: boolean) {
+        if (pendingExit) {
+            rules.cancelChange(pendingExit.change);
+        } else {
+            rules.requestChange({ rule: 'isStrictModeEnabled', value });
+        }
+    }
 
     function enableStrictMode() {
         setConfirming(false);
-        domainLimits.setStrictModeEnabled(true);
+        setStrictModeEnabled(true);
     }
 
     return (
@@ -31,7 +40,7 @@ export function StrictModeSwitch() {
                 descriptionColor={isExitPending ? 'warningText' : undefined}
                 isOn={settings.isStrictModeEnabled && !isExitPending}
                 isDisabled={!isLoaded}
-                onChange={settings.isStrictModeEnabled ? domainLimits.setStrictModeEnabled : setConfirming}
+                onChange={settings.isStrictModeEnabled ? setStrictModeEnabled : setConfirming}
             />
             {isConfirming && (
                 <Dialog

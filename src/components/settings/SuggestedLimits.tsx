@@ -11,14 +11,14 @@ import { Section } from '../Section';
 const MAX_SUGGESTION_COUNT = 3;
 
 export function SuggestedLimits({ limitedDomains }: { limitedDomains: ReadonlySet<string> }) {
-    const { domainLimits, snackbar } = useServices();
+    const { limits, snackbar } = useServices();
     const suggestions = suggestLimits(listUncoveredDomains(useWeekRanking(), limitedDomains), RANGE_DAY_COUNTS.week);
     if (suggestions.length === 0) {
         return null;
     }
 
     function addLimit(domain: string, dailyMinutes: number) {
-        snackbar.showMessage(domainLimits.addLimit(domain, dailyMinutes)?.message ?? 'Limit added');
+        snackbar.showMessage(limits.addLimit(domain, dailyMinutes)?.message ?? 'Limit added');
     }
 
     return (

@@ -5,7 +5,8 @@ import Timer from 'lucide-react-native/icons/timer';
 import { SOUND_LABELS } from '../../constants/labels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsPreferenceLoaded, usePreference } from '../../hooks/usePreferences';
-import type { PreferenceName, Preferences, SessionLimit, WorkHours } from '../../types/settings';
+import type { Schedule } from '../../types/rules';
+import type { PreferenceName, Preferences, SessionLimit } from '../../types/settings';
 import { formatCount, formatMinutes, formatWorkSchedule } from '../../utils/formatting';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
@@ -20,7 +21,7 @@ function formatSiteCount<Site>(sites: Site[]): string {
     return sites.length === 0 ? 'None yet' : formatCount(sites.length, 'site');
 }
 
-function formatWorkHours(workHours: WorkHours): string {
+function formatWorkHours(workHours: Schedule): string {
     return workHours.enabled ? formatWorkSchedule(workHours) : 'Off';
 }
 

@@ -7,7 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { useIsNarrow } from '../../hooks/useWindowShape';
 import { layout } from '../../theme/layout';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import { workHoursSchema } from '../../types/settings';
+import { workHoursSchema } from '../../types/rules';
 import { toggleItem } from '../../utils/lists';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -15,7 +15,7 @@ import { FieldError } from '../FieldError';
 import { Touchable } from '../Touchable';
 
 export function WeekdayCard() {
-    const { preferences } = useServices();
+    const { rules } = useServices();
     const colors = useColors();
     const workHours = usePreference('workHours');
     // Seven touch targets do not fit in a narrow row, so the weekend gets its own.
@@ -29,7 +29,7 @@ export function WeekdayCard() {
         });
         setErrorMessage(error?.issues[0]?.message);
         if (data) {
-            preferences.workHours.setValue(data);
+            rules.requestChange({ rule: 'workHours', schedule: data });
         }
     }
 

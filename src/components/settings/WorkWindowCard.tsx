@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { usePreference } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { layout } from '../../theme/layout';
-import { workHoursSchema, type WorkHours } from '../../types/settings';
+import { workHoursSchema, type Schedule } from '../../types/rules';
 import { getTimeText, parseTimeText, type TimeText } from '../../utils/timeOfDay';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -15,7 +15,7 @@ type WindowEdge = 'start' | 'end';
 type WindowText = Record<WindowEdge, TimeText>;
 
 interface WindowResult {
-    workHours?: WorkHours;
+    workHours?: Schedule;
     error?: { message: string | undefined; edges: WindowEdge[] };
 }
 
@@ -24,7 +24,7 @@ const EDGES = [
     { edge: 'end', label: 'End' },
 ] as const;
 
-function parseWindow(text: WindowText, workHours: WorkHours): WindowResult {
+function parseWindow(text: WindowText, workHours: Schedule): WindowResult {
     const start = parseTimeText(text.start);
     const end = parseTimeText(text.end);
     if (start.errorMessage !== undefined) {
@@ -43,7 +43,7 @@ function parseWindow(text: WindowText, workHours: WorkHours): WindowResult {
 
 /** Saves each valid keystroke. Invalid text restores the window from before the field was focused. */
 export function WorkWindowCard() {
-    const { preferences } = useServices();
+    const { rules } = useServices();
     const workHours = usePreference('workHours');
     const [workHoursAtFocus, setWorkHoursAtFocus] = useState(workHours);
     const [text, setText] = useState({
@@ -55,7 +55,7 @@ export function WorkWindowCard() {
     function changeText(newText: WindowText) {
         const { startMinute, endMinute } = parseWindow(newText, workHours).workHours ?? workHoursAtFocus;
         setText(newText);
-        preferences.workHours.updateFields({ startMinute, endMinute });
+        rules.requestChange({ rule: 'workHours', schedule: { ...workHours, startMinute, endMinute } });
     }
 
     return (

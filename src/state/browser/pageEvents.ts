@@ -1,5 +1,5 @@
-import { findUrlRestriction } from '../../tracking/accessPolicy';
 import { isTabOnScreen } from '../../tracking/activity';
+import { findUrlRestriction } from '../../tracking/restrictions';
 import type { Network } from '../../types/device';
 import type { PageEvent } from '../../types/page';
 import { findTab, getActiveTab } from '../../utils/tabs';
@@ -12,7 +12,7 @@ const IN_PAGE_SCHEMES = ['about', 'data', 'blob'];
 
 /** The callbacks of each tab's page view. */
 export function createPageEvents({ getState, dispatch }: Runtime, network: Network, externalLinks: ExternalLinks) {
-    const isOnScreen = (tabId: string) => isTabOnScreen({ id: tabId }, getState().browser);
+    const isOnScreen = (tabId: string) => isTabOnScreen(tabId, getState().browser);
 
     function handleAppLink(url: string) {
         const fallbackUrl = getIntentFallbackUrl(url);
@@ -26,7 +26,7 @@ export function createPageEvents({ getState, dispatch }: Runtime, network: Netwo
     function shouldAllowNavigation(tabId: string, url: string): boolean {
         if (findTab(getState().browser, tabId) && getHost(url)) {
             dispatch({ type: 'navigationRequested', tabId, url });
-            return !findUrlRestriction(url, getState().policy);
+            return !findUrlRestriction(url, getState());
         }
         if (IN_PAGE_SCHEMES.includes(getScheme(url))) {
             return true;

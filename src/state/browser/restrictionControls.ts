@@ -1,26 +1,23 @@
-import type { Storage } from '../../storage/createStorage';
-import { interstitialDismissalsEntry } from '../../storage/usageEntries';
-import type { InterstitialDismissals } from '../../types/usage';
-import { createPersistedStore } from '../persistedStore';
+import { extendQuota } from '../../tracking/limitEdits';
+import { findExtendableQuota } from '../../tracking/restrictions';
+import { createLimitChange } from '../../tracking/ruleChanges';
 import type { Runtime } from '../runtime';
 
-export type RestrictionControls = ReturnType<typeof createRestrictionControls>;
+/** The buttons of Blocked, the interstitial and a scroll stop. */
+export function createRestrictionControls({ getState, dispatch }: Runtime) {
+    const continueToSite = () => dispatch({ type: 'restrictionConfirmed' });
 
-function addDismissals(earlier: InterstitialDismissals, later: InterstitialDismissals): InterstitialDismissals {
-    return { date: later.date, count: later.count + (earlier.date === later.date ? earlier.count : 0) };
-}
-
-/** The buttons of Blocked and of the interstitial. */
-export function createRestrictionControls({ getState, dispatch }: Runtime, storage: Storage) {
-    const dismissals = createPersistedStore(storage, interstitialDismissalsEntry, { mergeUnsaved: addDismissals });
-
-    function leaveRestrictedSite() {
-        const { restriction, calendar } = getState();
-        if (restriction?.kind === 'interstitial') {
-            dismissals.setValue(addDismissals(dismissals.getValue(), { date: calendar.date, count: 1 }));
+    /** "5 more minutes". */
+    function extendBlockingQuota() {
+        const quota = findExtendableQuota(getState());
+        if (quota) {
+            dispatch({
+                type: 'ruleChangeRequested',
+                change: createLimitChange(extendQuota(quota, getState().calendar)),
+            });
+            continueToSite();
         }
-        dispatch({ type: 'restrictedSiteLeft' });
     }
 
-    return { dismissals, leaveRestrictedSite, continueToSite: () => dispatch({ type: 'restrictionConfirmed' }) };
+    return { leaveRestrictedSite: () => dispatch({ type: 'restrictedSiteLeft' }), continueToSite, extendBlockingQuota };
 }

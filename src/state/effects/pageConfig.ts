@@ -12,9 +12,15 @@ export function getNewDocumentTabId(event: RuntimeEvent): string | null {
     return type === 'commit' || type === 'documentStart' ? event.tabId : null;
 }
 
-/** Sends each changed `pageConfig`. A new document gets it again, since Android holds props while paused. */
+/**
+ * Stops the momentum of a page that has just been covered, and sends each changed `pageConfig`.
+ * A new document gets its config again, since Android holds props while paused.
+ */
 export function createPageConfigEffect(pages: PageHandles): Effect {
     return ({ event, previous, state }) => {
+        if (state.restriction && !previous.restriction) {
+            pages.sendCommand(state.browser.activeTabId, { type: 'stopScrolling' });
+        }
         if (state.browser.tabs === previous.browser.tabs) {
             return;
         }

@@ -1,19 +1,32 @@
 import { dequal } from 'dequal';
-import { SECOND_MS } from '../../constants/time';
+import { MAX_ADDRESS_LENGTH } from '../../constants/limits';
+import { MINUTE_MS, SECOND_MS } from '../../constants/time';
 import { tabsEntry } from '../../storage/browserEntries';
 import type { Storage } from '../../storage/createStorage';
 import type { StateChange } from '../../tracking/runtimeState';
-import type { BrowserState, StoredTab } from '../../types/browser';
+import type { BrowserState, OpenTab, StoredTab } from '../../types/browser';
 import { getDisplayUrl, isStartPage } from '../../utils/tabs';
+import { parseHttpUrl } from '../../utils/url';
 import type { Dispatch } from '../runtime';
 
 const WRITE_DELAY_MS = 5 * SECOND_MS;
+// A page can change its title every second.
+const TITLE_WRITE_DELAY_MS = 10 * MINUTE_MS;
+
+/** A tab whose first page never loaded keeps that address. Of a URL over `MAX_ADDRESS_LENGTH` only the origin is kept. */
+function getStoredUrl(tab: OpenTab): string {
+    const url = tab.url || getDisplayUrl(tab);
+    return url.length > MAX_ADDRESS_LENGTH ? `${parseHttpUrl(url)?.origin}/` : url;
+}
+
+function removeTitles(tabs: StoredTab[]): StoredTab[] {
+    return tabs.map(tab => ({ ...tab, title: '' }));
+}
 
 function getStoredTabs({ tabs, activeTabId }: BrowserState): StoredTab[] {
     return tabs.map(tab => {
         const { id, title, createdAt, lastActiveAt } = tab;
-        // A tab whose first page never loaded, such as a link opened offline, keeps that address.
-        return { id, url: tab.url || getDisplayUrl(tab), title, createdAt, lastActiveAt, isActive: id === activeTabId };
+        return { id, url: getStoredUrl(tab), title, createdAt, lastActiveAt, isActive: id === activeTabId };
     });
 }
 
@@ -34,8 +47,10 @@ export function createTabPersistence(storage: Storage) {
             }
         } else if (isLoaded && state.browser !== previous.browser) {
             const tabs = getStoredTabs(state.browser);
-            if (!dequal(tabs, getStoredTabs(previous.browser))) {
-                storage.writeValue(tabsEntry, tabs, WRITE_DELAY_MS);
+            const previousTabs = getStoredTabs(previous.browser);
+            if (!dequal(tabs, previousTabs)) {
+                const isTitleChange = dequal(removeTitles(tabs), removeTitles(previousTabs));
+                storage.writeValue(tabsEntry, tabs, isTitleChange ? TITLE_WRITE_DELAY_MS : WRITE_DELAY_MS);
             }
         }
     }

@@ -13,7 +13,12 @@ export function createUsagePersistence(storage: Storage) {
                 dispatch({ type: 'checkpointLoaded', checkpoint: await storage.readValue(checkpointEntry) });
             }),
             storage.loadWithRetry(async () => {
-                dispatch({ type: 'totalsLoaded', date, totals: await storage.readValue(createTotalsEntry(date)) });
+                const totals = await storage.readValue(createTotalsEntry(date));
+                dispatch({ type: 'totalsLoaded', date, totals });
+                // Either there are no segments, or they must replace totals that were malformed.
+                if (totals.length === 0) {
+                    await loadDay(date, dispatch);
+                }
             }),
         ]);
     }

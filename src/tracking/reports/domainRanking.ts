@@ -1,5 +1,5 @@
-import type { DailyDomainTotal } from '../../types/usage';
-import { createDomainSet, findCoveringDomain, getRegistrableDomain } from '../../utils/domain';
+import type { DailyDomainTotal, Site } from '../../types/usage';
+import { getSiteDomain, listCoveringDomains } from '../../utils/domain';
 import { memoizeByKey } from '../../utils/memoize';
 import type { UsageSummary } from './summary';
 
@@ -12,10 +12,12 @@ export interface DomainGrouping {
     getReportDomain(host: string): string;
 }
 
-export function createDomainGrouping(namedRows: readonly { domain: string }[]): DomainGrouping {
-    const namedDomains = createDomainSet(namedRows);
+export function createDomainGrouping(namedRows: readonly Site[]): DomainGrouping {
+    const namedDomains = new Set(namedRows.map(row => row.domain));
     return {
-        getReportDomain: memoizeByKey(host => findCoveringDomain(host, namedDomains) ?? getRegistrableDomain(host)),
+        getReportDomain: memoizeByKey(
+            host => listCoveringDomains(host).find(domain => namedDomains.has(domain)) ?? getSiteDomain(host),
+        ),
     };
 }
 

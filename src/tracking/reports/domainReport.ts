@@ -1,6 +1,6 @@
+import { sum } from 'd3-array';
 import type { DailyDomainTotal } from '../../types/usage';
 import { isHostInDomain } from '../../utils/domain';
-import { sumValues } from '../../utils/numbers';
 import type { DomainGrouping } from './domainRanking';
 
 export interface DailyAverage {
@@ -20,11 +20,11 @@ export function getDomainReport(days: DailyDomainTotal[][], domain: string, grou
     // endsWith rules out most hosts at a fraction of the cost of the exact test.
     const isIncluded = (host: string) =>
         host.endsWith(domain) && isHostInDomain(host, domain) && isHostInDomain(domain, grouping.getReportDomain(host));
-    const dailySeconds = days.map(totals => sumValues(totals, total => (isIncluded(total.domain) ? total.seconds : 0)));
+    const dailySeconds = days.map(totals => sum(totals, total => (isIncluded(total.domain) ? total.seconds : 0)));
     return {
         dailySeconds,
-        seconds: sumValues(dailySeconds, seconds => seconds),
-        allDomainsSeconds: sumValues(days, totals => sumValues(totals, total => total.seconds)),
+        seconds: sum(dailySeconds, seconds => seconds),
+        allDomainsSeconds: sum(days, totals => sum(totals, total => total.seconds)),
     };
 }
 
@@ -36,7 +36,7 @@ export function averageByPeriod(dates: string[], dailySeconds: number[], periodD
         averages.unshift({
             firstDate: dates[startIndex] ?? '',
             lastDate: dates[endIndex - 1] ?? '',
-            seconds: sumValues(dailySeconds.slice(startIndex, endIndex), seconds => seconds) / (endIndex - startIndex),
+            seconds: sum(dailySeconds.slice(startIndex, endIndex), seconds => seconds) / (endIndex - startIndex),
         });
     }
     return averages;

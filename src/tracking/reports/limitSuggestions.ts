@@ -1,5 +1,6 @@
 import { MAX_DAILY_MINUTES } from '../../constants/limits';
-import { findCoveringDomain, parseDomainInput } from '../../utils/domain';
+import { parsePatternInput } from '../../utils/patternInput';
+import { listMatchingPatterns } from '../../utils/sitePattern';
 import type { DomainUsage } from './domainRanking';
 
 const MIN_DAILY_SECONDS = 10 * 60;
@@ -20,7 +21,11 @@ export function listUncoveredDomains(
 ): DomainUsage[] {
     return rankedDomains
         .slice(0, MAX_CANDIDATE_COUNT)
-        .filter(({ domain }) => !findCoveringDomain(domain, existingDomains) && !parseDomainInput(domain).error);
+        .filter(
+            ({ domain }) =>
+                !listMatchingPatterns({ domain }).some(pattern => existingDomains.has(pattern)) &&
+                !parsePatternInput(domain).error,
+        );
 }
 
 /** A limit about a quarter below the daily average, for `domains` that take notable time, mostly not on work. */

@@ -1,7 +1,7 @@
 import { TOP_DOMAIN_COUNT } from '../../constants/reports';
 import type { DailyDomainTotal } from '../../types/usage';
-import { findCoveringDomain } from '../../utils/domain';
 import { memoizeByKey } from '../../utils/memoize';
+import { listMatchingPatterns } from '../../utils/sitePattern';
 import { rankDomains, type DomainGrouping, type DomainUsage } from './domainRanking';
 import { getPercentChange, summarizeUsage, type UsageSummary } from './summary';
 
@@ -54,7 +54,11 @@ function getSeries(
 export function getRangeReport({ days, previousDays, grouping, domainFilter }: RangeReportInput): RangeReport {
     function rankIncludedDomains(periodDays: DailyDomainTotal[][]): DomainUsage[] {
         const allDomains = rankDomains(periodDays, grouping);
-        return domainFilter ? allDomains.filter(({ domain }) => findCoveringDomain(domain, domainFilter)) : allDomains;
+        return domainFilter
+            ? allDomains.filter(({ domain }) =>
+                  listMatchingPatterns({ domain }).some(pattern => domainFilter.has(pattern)),
+              )
+            : allDomains;
     }
 
     const domains = rankIncludedDomains(days);

@@ -1,4 +1,4 @@
-import { sumValues } from '../../utils/numbers';
+import { sum } from 'd3-array';
 
 export interface UsageSummary {
     seconds: number;
@@ -8,9 +8,9 @@ export interface UsageSummary {
 
 export function summarizeUsage(rows: readonly UsageSummary[]): UsageSummary {
     return {
-        seconds: sumValues(rows, row => row.seconds),
-        focusSeconds: sumValues(rows, row => row.focusSeconds),
-        distractionSeconds: sumValues(rows, row => row.distractionSeconds),
+        seconds: sum(rows, row => row.seconds),
+        focusSeconds: sum(rows, row => row.focusSeconds),
+        distractionSeconds: sum(rows, row => row.distractionSeconds),
     };
 }
 

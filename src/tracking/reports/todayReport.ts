@@ -1,8 +1,8 @@
+import { sum } from 'd3-array';
 import { MINUTE_MS } from '../../constants/time';
 import type { TimeInterval, UsageCategory, UsageSegment } from '../../types/usage';
 import { getEpochTime, getWallClockMs, type LocalDay } from '../../utils/dates';
 import { isHostInDomain } from '../../utils/domain';
-import { sumValues } from '../../utils/numbers';
 import { SESSION_TIMEOUT_MS } from '../session';
 
 function getSecondsWithin(segment: UsageSegment, { start, end }: TimeInterval): number {
@@ -34,9 +34,9 @@ export function getUsualSeconds(earlierDays: UsageSegment[][], today: LocalDay, 
             return [];
         }
         const interval = { start: -Infinity, end: getEpochTime(segments[0].date, minuteOfDay, today.timeZone) };
-        return sumValues(segments, segment => getSecondsWithin(segment, interval));
+        return sum(segments, segment => getSecondsWithin(segment, interval));
     });
-    return dailySeconds.length === 0 ? null : sumValues(dailySeconds, seconds => seconds) / dailySeconds.length;
+    return dailySeconds.length === 0 ? null : sum(dailySeconds, seconds => seconds) / dailySeconds.length;
 }
 
 /** How often `domain` came on screen: after another site, or after a pause long enough to end a session. */

@@ -1,7 +1,8 @@
 import type { BrowserState, OpenTab, StoredTab } from '../../types/browser';
 import { getActiveTab, isStartPage } from '../../utils/tabs';
 import { getLoadableUrl } from '../../utils/url';
-import { findUrlRestriction, type AccessPolicy } from '../accessPolicy';
+import { findUrlRestriction } from '../restrictions';
+import type { RuntimeState } from '../runtimeState';
 import { clearAttemptedNavigation, refuseNavigation, replacePage, requestUrl, unmountPageView } from './tab';
 import { closeAllTabs, closeTab, mapTab, openTab, reopenTab, restoreTabs, selectTab } from './tabList';
 
@@ -22,6 +23,8 @@ export type BrowserEvent =
     | { type: 'desktopSiteChanged'; isDesktopSite: boolean }
     | { type: 'fullscreenExited' }
     | { type: 'browserFocusChanged'; isBrowserFocused: boolean }
+    | { type: 'keyboardChanged'; isKeyboardOpen: boolean }
+    | { type: 'playbackStopped' }
     | { type: 'browserUnmounted' };
 
 function mapActiveTab(browser: BrowserState, transition: (tab: OpenTab) => OpenTab): BrowserState {
@@ -29,18 +32,14 @@ function mapActiveTab(browser: BrowserState, transition: (tab: OpenTab) => OpenT
 }
 
 /** Ignores anything but an http(s) URL with a host, since other sources crash the iOS web view. */
-function openUrl(browser: BrowserState, unvalidatedUrl: string, policy: AccessPolicy): BrowserState {
+function openUrl(browser: BrowserState, unvalidatedUrl: string, state: RuntimeState): BrowserState {
     const url = getLoadableUrl(unvalidatedUrl);
-    const transition = findUrlRestriction(url, policy) ? refuseNavigation : requestUrl;
+    const transition = findUrlRestriction(url, state) ? refuseNavigation : requestUrl;
     return url ? mapActiveTab(browser, tab => transition(tab, url)) : browser;
 }
 
-export function applyBrowserEvent(
-    browser: BrowserState,
-    event: BrowserEvent,
-    policy: AccessPolicy,
-    time: number,
-): BrowserState {
+export function applyBrowserEvent(state: RuntimeState, event: BrowserEvent): BrowserState {
+    const { browser, time } = state;
     switch (event.type) {
         case 'tabsLoaded':
             return restoreTabs(browser, event.storedTabs);
@@ -55,10 +54,10 @@ export function applyBrowserEvent(
         case 'allTabsClosed':
             return closeAllTabs(browser, time);
         case 'urlOpened':
-            return openUrl(browser, event.url, policy);
+            return openUrl(browser, event.url, state);
         case 'urlOpenedInNewTab': {
             const isActiveTabBlank = isStartPage(getActiveTab(browser));
-            return openUrl(isActiveTabBlank ? browser : openTab(browser, time, event.hasOpener), event.url, policy);
+            return openUrl(isActiveTabBlank ? browser : openTab(browser, time, event.hasOpener), event.url, state);
         }
         case 'startPageOpened':
             return mapActiveTab(browser, tab => replacePage(tab, ''));
@@ -74,6 +73,10 @@ export function applyBrowserEvent(
             return mapActiveTab(browser, tab => ({ ...tab, isFullscreen: false }));
         case 'browserFocusChanged':
             return { ...browser, isBrowserFocused: event.isBrowserFocused };
+        case 'keyboardChanged':
+            return { ...browser, isKeyboardOpen: event.isKeyboardOpen };
+        case 'playbackStopped':
+            return { ...browser, playbackTabId: null, playbackExpiresAt: null };
         case 'browserUnmounted':
             return { ...browser, isBrowserFocused: false, tabs: browser.tabs.map(unmountPageView) };
     }

@@ -1,36 +1,49 @@
 // Brings the tabs in line with the access policy, after every event.
 import { dequal } from 'dequal';
+import { MAX_EVENT_GAP_MS } from '../../constants/limits';
+import { YOUTUBE_DOMAIN, YOUTUBE_RECOMMENDATIONS, YOUTUBE_SHORTS } from '../../constants/sites';
+import { SECOND_MS } from '../../constants/time';
 import type { BrowserState, OpenTab } from '../../types/browser';
-import type { PageConfig } from '../../types/pageScript';
-import { createDomainSet, isUrlInDomains } from '../../utils/domain';
+import type { HiddenElement, PageConfig } from '../../types/pageScript';
+import type { Settings } from '../../types/settings';
 import { findTab } from '../../utils/tabs';
-import { findTabRestriction } from '../accessPolicy';
 import { isMediaAllowed, isTabOnScreen } from '../activity';
+import { findTabRestriction } from '../restrictions';
 import type { RuntimeState } from '../runtimeState';
 import { isSessionLimitExceeded, SESSION_TIMEOUT_MS } from '../session';
+import type { SiteMatch } from '../siteRules';
 import { requestUrl } from './tab';
 import { unmountExcessPageViews } from './tabList';
 
-function isInGrayscaleScope(tab: OpenTab, { preferences, session }: RuntimeState): boolean {
+function isInGrayscaleScope(matches: (SiteMatch | null)[], { preferences, session }: RuntimeState): boolean {
     switch (preferences.settings.grayscaleScope) {
         case 'all':
             return true;
-        case 'distracting': {
-            const domains = createDomainSet(preferences.distractingDomains);
-            // The pending URL counts, so that a distracting page is gray from its first paint.
-            return isUrlInDomains(tab.url, domains) || isUrlInDomains(tab.pendingUrl ?? '', domains);
-        }
+        case 'distracting':
+            return matches.some(match => match?.isDistracting);
         case 'afterSessionLimit':
             return isSessionLimitExceeded(session, preferences.sessionLimit);
     }
 }
 
+function listYouTubeElements(settings: Settings): HiddenElement[] {
+    return [
+        ...(settings.shouldHideYouTubeRecommendations ? YOUTUBE_RECOMMENDATIONS : []),
+        ...(settings.shouldHideYouTubeShorts ? YOUTUBE_SHORTS : []),
+    ];
+}
+
 function updatePageConfig(tab: OpenTab, state: RuntimeState): OpenTab {
-    const { grayscale, backgroundPlay } = state.preferences.settings;
+    const { settings } = state.preferences;
+    // The pending URL counts, so that a page has its config from its first paint.
+    const matches = [tab.url, tab.pendingUrl].map(state.rules.matchUrl);
     const pageConfig: PageConfig = {
-        isGrayscale: grayscale && isInGrayscaleScope(tab, state),
-        isMediaSuspended: !isMediaAllowed(tab, state.browser, state.policy, backgroundPlay),
-        isBackgroundPlayEnabled: backgroundPlay,
+        isGrayscale: settings.grayscale && isInGrayscaleScope(matches, state),
+        isMediaSuspended: !isMediaAllowed(tab, state),
+        isBackgroundPlayEnabled: settings.backgroundPlay,
+        hiddenElements: matches.some(match => match?.patterns.includes(YOUTUBE_DOMAIN))
+            ? listYouTubeElements(settings)
+            : [],
     };
     return dequal(pageConfig, tab.pageConfig)
         ? tab
@@ -38,28 +51,29 @@ function updatePageConfig(tab: OpenTab, state: RuntimeState): OpenTab {
 }
 
 /** Records a block, or requests the URL that an unrestricted tab on screen has yet to load. */
-function applyRestriction(tab: OpenTab, { browser, policy }: RuntimeState): OpenTab {
-    const restriction = findTabRestriction(tab, policy);
-    if (restriction?.kind === 'blocked' && restriction.domain !== tab.blockedDomain) {
-        return { ...tab, blockedDomain: restriction.domain };
+function applyRestriction(tab: OpenTab, state: RuntimeState): OpenTab {
+    const restriction = findTabRestriction(tab, state);
+    if (restriction?.kind === 'blocked' && restriction.pattern !== tab.blockedPattern) {
+        return { ...tab, blockedPattern: restriction.pattern };
     }
     const url = tab.attemptedUrl ?? (tab.request ? '' : tab.url);
-    return url && !restriction && !tab.error && isTabOnScreen(tab, browser) ? requestUrl(tab, url) : tab;
+    return url && !restriction && !tab.error && isTabOnScreen(tab.id, state.browser) ? requestUrl(tab, url) : tab;
 }
 
 /** `playbackTabId` outlasts pauses and track changes, because Android cannot restart its service in the background. */
 function updatePlaybackTab(browser: BrowserState, time: number): BrowserState {
     const tab = findTab(browser, browser.playbackTabId);
-    const canPlay = tab?.isCommitted && !tab.pageConfig.isMediaSuspended;
-    if (!canPlay || (!tab.isAudible && time >= getPlaybackTabExpiryTime(browser))) {
-        return browser.playbackTabId === null ? browser : { ...browser, playbackTabId: null, silenceStartedAt: null };
+    const playbackExpiresAt = tab?.isAudible ? null : getPlaybackExpiryTime(browser, time);
+    if (!tab?.isCommitted || tab.pageConfig.isMediaSuspended || time >= (playbackExpiresAt ?? Infinity)) {
+        return browser.playbackTabId === null ? browser : { ...browser, playbackTabId: null, playbackExpiresAt: null };
     }
-    const silenceStartedAt = tab.isAudible ? null : (browser.silenceStartedAt ?? time);
-    return silenceStartedAt === browser.silenceStartedAt ? browser : { ...browser, silenceStartedAt };
+    return playbackExpiresAt === browser.playbackExpiresAt ? browser : { ...browser, playbackExpiresAt };
 }
 
-export function getPlaybackTabExpiryTime(browser: BrowserState): number {
-    return (browser.silenceStartedAt ?? Infinity) + SESSION_TIMEOUT_MS;
+/** An expiry that is overdue passed while the app was frozen, so it waits for the reports of that time. */
+function getPlaybackExpiryTime({ playbackExpiresAt }: BrowserState, time: number): number {
+    const expiresAt = playbackExpiresAt ?? time + SESSION_TIMEOUT_MS;
+    return time - expiresAt > SECOND_MS ? time + MAX_EVENT_GAP_MS : expiresAt;
 }
 
 /** Returns `state.browser` itself when no tab has to change. */

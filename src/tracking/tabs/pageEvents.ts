@@ -64,6 +64,8 @@ function applyMessage(tab: OpenTab, message: PageMessage): OpenTab {
             return { ...tab, isFullscreen: message.isFullscreen };
         case 'findResult':
             return { ...tab, findResult: message };
+        default:
+            return tab;
     }
 }
 

@@ -25,11 +25,11 @@ export function restoreTab({ id, url, title, createdAt, lastActiveAt }: Tab): Op
         createdAt,
         lastActiveAt,
         viewKey: 0,
-        pageConfig: { isGrayscale: false, isMediaSuspended: true, isBackgroundPlayEnabled: false },
+        pageConfig: { isGrayscale: false, isMediaSuspended: true, isBackgroundPlayEnabled: false, hiddenElements: [] },
         attemptedUrl: null,
         previousUrls: [],
         error: null,
-        blockedDomain: null,
+        blockedPattern: null,
         isDesktopSite: false,
         lastCrashAt: null,
         hasOpener: false,
@@ -48,7 +48,7 @@ export function unmountPageView(tab: OpenTab): OpenTab {
 
 /** Discards a refused or failed navigation, with the error page or Blocked screen that it caused. */
 export function clearAttemptedNavigation(tab: OpenTab): OpenTab {
-    return { ...tab, attemptedUrl: null, error: null, blockedDomain: null };
+    return { ...tab, attemptedUrl: null, error: null, blockedPattern: null };
 }
 
 export function refuseNavigation(tab: OpenTab, url: string): OpenTab {

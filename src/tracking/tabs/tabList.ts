@@ -19,8 +19,9 @@ export function createBrowserState(lifecycleState: LifecycleState, time: number)
         activeTabId: '',
         createdTabCount: 0,
         playbackTabId: null,
-        silenceStartedAt: null,
+        playbackExpiresAt: null,
         isBrowserFocused: false,
+        isKeyboardOpen: false,
         lifecycleState,
     };
     return openTab(emptyState, time);

@@ -1,0 +1,142 @@
+import { getScrollStopDelaySec } from '../../src/tracking/scrolling';
+import { startBrowsing } from '../../test/serviceDriver';
+
+const SCROLL_STOPS = {
+    settings: { scrollThresholdScreenCount: 10 },
+    distractingDomains: ['x.com', 'instagram.com'],
+    allowlist: ['instagram.com/direct'],
+};
+
+async function scrollSite(address, screenCount, options = SCROLL_STOPS) {
+    const app = await startBrowsing(address, 1000, options);
+    app.reportScroll(screenCount);
+    return app;
+}
+
+const isStopped = app => app.getRestriction()?.kind === 'scrollInterstitial';
+
+describe('scrolling', () => {
+    it('is kept for each site across a restart', async () => {
+        const app = await scrollSite('example.org', 1.25, {});
+        app.reportScroll(2);
+        app.advanceClock(5000);
+
+        expect((await app.restartServices()).getDay().totals).toMatchObject([
+            { domain: 'example.org', scrolledScreenCount: 3.25 },
+        ]);
+    });
+
+    it('is not counted for a page that is off screen', async () => {
+        const app = await scrollSite('example.org', 1);
+        app.services.tabs.setBrowserFocused(false);
+
+        app.reportScroll(5);
+
+        expect(app.getDay().totals[0].scrolledScreenCount).toBe(1);
+    });
+});
+
+describe('a scroll stop', () => {
+    it.each([
+        ['x.com', 9.9, false],
+        ['x.com', 10, true],
+        ['example.org', 10, false],
+        ['instagram.com/direct/t/1', 10, false],
+    ])('on %s after %d screens is %s', async (address, screenCount, isExpected) => {
+        expect(isStopped(await scrollSite(address, screenCount))).toBe(isExpected);
+    });
+
+    it('follows swipes through videos in an always-allowed section', async () => {
+        const app = await scrollSite('instagram.com/direct/t/1', 0);
+
+        app.reportScroll(10, 10);
+
+        expect(isStopped(app)).toBe(true);
+    });
+
+    it('counts across sites and tabs', async () => {
+        const app = await scrollSite('x.com', 6);
+        app.loadPagesInNewTabs(['instagram.com']);
+
+        app.reportScroll(4);
+
+        expect(isStopped(app)).toBe(true);
+    });
+
+    it.each([
+        ['momentum', { type: 'stopScrolling' }],
+        ['media', { type: 'configure', config: expect.objectContaining({ isMediaSuspended: true }) }],
+    ])('stops the page’s %s', async (_name, expectedCommand) => {
+        expect((await scrollSite('x.com', 10)).getPageCommands()).toContainEqual(expectedCommand);
+    });
+
+    it('counts no time', async () => {
+        const app = await scrollSite('x.com', 10);
+
+        app.advanceClock(60_000);
+
+        expect(app.getUsage().seconds).toBe(1);
+    });
+
+    it('waits while the keyboard is open', async () => {
+        const app = await scrollSite('x.com', 0);
+        app.services.runtime.dispatch({ type: 'keyboardChanged', isKeyboardOpen: true });
+
+        app.reportScroll(10);
+
+        expect(isStopped(app)).toBe(false);
+    });
+
+    it.each([
+        ['instagram.com', true],
+        ['instagram.com/direct', false],
+        ['example.org', false],
+    ])('after "I’m done" is due on %s: %s', async (address, isExpected) => {
+        const app = await scrollSite('x.com', 10);
+        app.services.restrictions.leaveRestrictedSite();
+
+        app.loadPage(address);
+
+        expect(isStopped(app)).toBe(isExpected);
+    });
+
+    it('is recorded once, with the exit', async () => {
+        const app = await scrollSite('x.com', 10);
+
+        app.services.restrictions.leaveRestrictedSite();
+
+        expect(app.getDay().totals).toMatchObject([{ scrollStopCount: 1, exitCount: 1 }]);
+    });
+
+    it('starts a new count on "Keep going"', async () => {
+        const app = await scrollSite('x.com', 12);
+
+        app.services.restrictions.continueToSite();
+        app.reportScroll(9);
+
+        expect(isStopped(app)).toBe(false);
+    });
+
+    it.each([
+        [299_000, true],
+        [300_000, false],
+    ])('after a pause of %d ms and a restart is %s', async (pauseMs, isExpected) => {
+        const app = await scrollSite('x.com', 10);
+        app.setForeground(false);
+        app.advanceClock(pauseMs);
+
+        const restartedApp = await app.restartServices();
+        restartedApp.completeLoad();
+
+        expect(isStopped(restartedApp)).toBe(isExpected);
+    });
+
+    it.each([
+        [1, 3],
+        [2, 6],
+        [5, 15],
+        [6, 15],
+    ])('number %d delays "Keep going" by %d s', (scrollStopCount, expectedSec) => {
+        expect(getScrollStopDelaySec({ scrollStopCount })).toBe(expectedSec);
+    });
+});

@@ -1,0 +1,100 @@
+import { group } from 'd3-array';
+import { MAX_ADDRESS_LENGTH } from '../constants/limits';
+import { KNOWN_SITES } from '../constants/sites';
+import type { SitePattern } from '../types/rules';
+import type { Preferences } from '../types/settings';
+import type { Site } from '../types/usage';
+import { memoizeByKey, memoizeLastCall } from '../utils/memoize';
+import { getOriginalUrl } from '../utils/proxiedUrl';
+import {
+    getPatternKey,
+    getSiteKey,
+    listMatchingPatterns,
+    listSections,
+    normalizePath,
+    parsePatternKey,
+    parseSiteKey,
+} from '../utils/sitePattern';
+import { getHost, getPath } from '../utils/url';
+
+const MAX_CACHED_URL_COUNT = 100;
+const SIGN_IN_PATTERNS = KNOWN_SITES.flatMap(site => site.signInPatterns ?? []);
+const KNOWN_SECTION_PATTERNS = KNOWN_SITES.flatMap(listSections).map(section => section.pattern);
+
+/** The rules that apply to one site. */
+export interface SiteMatch {
+    site: Site;
+    /** The keys of all patterns that match the site, whether or not a rule has them. */
+    patterns: string[];
+    /** In the allowlist, or a sign-in address. */
+    isAllowed: boolean;
+    /** The broadest matching entry of `distractingDomains`, even if `isAllowed`. */
+    markedPattern: string | null;
+    isDistracting: boolean;
+    /** The limits that cover the site, enabled or not, as indexes into `[...domainLimits, aggregateLimit]`. */
+    limitIndexes: number[];
+}
+
+export interface SiteRules {
+    matchSite(site: Site): SiteMatch;
+    /** Null unless `url` is http(s). */
+    matchUrl(url: string | null): SiteMatch | null;
+}
+
+function compileRules(limits: SitePattern[], distractingDomains: SitePattern[], allowlist: SitePattern[]): SiteRules {
+    const limitPatterns = limits.map(getPatternKey);
+    const limitIndexesByPattern = group(limitPatterns.keys(), index => limitPatterns[index]);
+    const markedPatterns = new Set(distractingDomains.map(getPatternKey));
+    const allowedPatterns = new Set([...allowlist.map(getPatternKey), ...SIGN_IN_PATTERNS]);
+    const recordedPatterns = new Set([
+        ...limitPatterns,
+        ...markedPatterns,
+        ...allowedPatterns,
+        ...KNOWN_SECTION_PATTERNS,
+    ]);
+
+    const matchSiteKey = memoizeByKey((siteKey): SiteMatch => {
+        const site = parseSiteKey(siteKey);
+        const patterns = listMatchingPatterns(site);
+        const isAllowed = patterns.some(pattern => allowedPatterns.has(pattern));
+        const markedPattern = patterns.filter(pattern => markedPatterns.has(pattern)).at(-1) ?? null;
+        const isDistracting = markedPattern !== null && !isAllowed;
+        const indexes = isAllowed ? [] : patterns.flatMap(pattern => limitIndexesByPattern.get(pattern) ?? []);
+        // A copy of a site on its own proxy matches that site's patterns twice.
+        const limitIndexes = [...new Set(isDistracting ? [...indexes, limits.length] : indexes)];
+        return { site, patterns, isAllowed, markedPattern, isDistracting, limitIndexes };
+    });
+    const matchSite = (site: Site) => matchSiteKey(getSiteKey(site));
+
+    /** The host of `url`, with the longest prefix of its path that is in `recordedPatterns`. */
+    function getRecordedPattern(url: string): SitePattern {
+        const domain = getHost(url) ?? '';
+        const patterns = listMatchingPatterns({ domain, pathPrefix: normalizePath(getPath(url)) });
+        const longestPattern = patterns.find(pattern => recordedPatterns.has(pattern)) ?? domain;
+        return { domain, pathPrefix: parsePatternKey(longestPattern).pathPrefix };
+    }
+
+    function matchUncachedUrl(url: string): SiteMatch | null {
+        const originalUrl = getOriginalUrl(url);
+        const proxyPattern = originalUrl === url ? undefined : getPatternKey(getRecordedPattern(url));
+        return getHost(url) ? matchSite({ ...getRecordedPattern(originalUrl), proxyPattern }) : null;
+    }
+
+    const matchCachedUrl = memoizeByKey(matchUncachedUrl, MAX_CACHED_URL_COUNT);
+
+    function matchUrl(url: string | null): SiteMatch | null {
+        if (!url) {
+            return null;
+        }
+        return url.length > MAX_ADDRESS_LENGTH ? matchUncachedUrl(url) : matchCachedUrl(url);
+    }
+
+    return { matchSite, matchUrl };
+}
+
+const getCompiledRules = memoizeLastCall(compileRules);
+
+/** The result keeps its identity, and its caches, until one of the three lists changes. */
+export function getSiteRules({ domainLimits, distractingDomains, allowlist }: Preferences): SiteRules {
+    return getCompiledRules(domainLimits, distractingDomains, allowlist);
+}
