@@ -38,6 +38,8 @@ const NATIVE_IMPORTS = [
     '@notifee/react-native',
     '@react-native-async-storage/async-storage',
     '@react-native-community/netinfo',
+    '@react-native-clipboard/clipboard',
+    '@react-native-documents/picker',
 ].map(name => ({ name, message: 'Use the Device interface; only src/device imports this library.' }));
 
 const REACT_IMPORTS = ['react', 'react-native', 'zustand'].map(name => ({

@@ -136,7 +136,8 @@ describe('strict mode switch', () => {
     });
 
     it('cancels a pending exit when switched on', async () => {
-        await openSettings({ settings: { isStrictModeEnabled: true, strictModeExitRequestDate: '2027-03-10' } });
+        await openSettings({ settings: { isStrictModeEnabled: true } });
+        await pressControl('Strict mode', 'switch');
 
         await pressControl('Strict mode', 'switch');
 

@@ -57,7 +57,7 @@ describe('Session limit', () => {
         await fireSliderEvent('ValueChange', 3);
 
         expect(screen.getByText('3 min')).toBeOnTheScreen();
-        expect(app.getState().preferences.sessionLimit.minutes).toBe(20);
+        expect(app.services.runtime.getState().preferences.sessionLimit.minutes).toBe(20);
     });
 
     it.each([
@@ -68,7 +68,7 @@ describe('Session limit', () => {
 
         await fireSliderEvent(eventName, 31);
 
-        expect(app.getState().preferences.sessionLimit.minutes).toBe(35);
+        expect(app.services.runtime.getState().preferences.sessionLimit.minutes).toBe(35);
     });
 });
 

@@ -17,14 +17,18 @@ import { DashboardScreen } from '../screens/DashboardScreen';
 import { DistractingDomainsScreen } from '../screens/DistractingDomainsScreen';
 import { DomainLimitsScreen } from '../screens/DomainLimitsScreen';
 import { DomainScreen } from '../screens/DomainScreen';
+import { FeedsScreen } from '../screens/FeedsScreen';
 import { GrayscaleScreen } from '../screens/GrayscaleScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { InterstitialScreen } from '../screens/InterstitialScreen';
+import { QuietHoursScreen } from '../screens/QuietHoursScreen';
 import { SearchEngineScreen } from '../screens/SearchEngineScreen';
 import { SessionLimitScreen } from '../screens/SessionLimitScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SetupScreen } from '../screens/SetupScreen';
 import { TabsScreen } from '../screens/TabsScreen';
+import { VisitedPagesScreen } from '../screens/VisitedPagesScreen';
+import { WeeklyReviewScreen } from '../screens/WeeklyReviewScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { WorkHoursScreen } from '../screens/WorkHoursScreen';
 import type { RouteParams } from '../types/navigation';
@@ -86,6 +90,10 @@ export function RootNavigator() {
                     <Stack.Screen name="Dashboard" component={DashboardScreen} />
                     <Stack.Screen name="History" component={HistoryScreen} />
                     <Stack.Screen name="Domain" component={DomainScreen} />
+                    <Stack.Screen name="VisitedPages" component={VisitedPagesScreen} />
+                    <Stack.Screen name="WeeklyReview" component={WeeklyReviewScreen} />
+                    <Stack.Screen name="QuietHours" component={QuietHoursScreen} />
+                    <Stack.Screen name="Feeds" component={FeedsScreen} />
                     <Stack.Screen name="Settings" component={SettingsScreen} />
                     <Stack.Screen name="SessionLimit" component={SessionLimitScreen} />
                     <Stack.Screen name="DomainLimits" component={DomainLimitsScreen} />

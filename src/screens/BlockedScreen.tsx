@@ -63,7 +63,12 @@ export function BlockedScreen({ navigation }: ScreenProps<'Blocked'>) {
         <Button
             label="Edit limit"
             variant="secondary"
-            onPress={() => navigation.navigate('DomainLimits', { formDomain: domain })}
+            onPress={() =>
+                navigation.navigate(
+                    'DomainLimits',
+                    isBlocked && restriction.limitId ? { blockingLimitId: restriction.limitId } : undefined,
+                )
+            }
         />
     );
     return (

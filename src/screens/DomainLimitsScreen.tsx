@@ -21,7 +21,9 @@ export function DomainLimitsScreen({ route }: ScreenProps<'DomainLimits'>) {
     const quotas = useQuotas().slice(0, -1);
     const isStrictModeEnabled = useSetting('isStrictModeEnabled');
     // Null while the form is closed, and empty for a blank form.
-    const [formDomain, setFormDomain] = useState(route.params?.formDomain ?? null);
+    const [formDomain, setFormDomain] = useState(
+        quotas.find(quota => quota.limit.id === route.params?.blockingLimitId)?.pattern ?? null,
+    );
     const limitedDomains = new Set(limits.map(getPatternKey));
     const openBlankForm = () => setFormDomain('');
 

@@ -8,6 +8,7 @@ import { createExternalLinks } from './browser/externalLinks';
 import { createIncomingLinks } from './browser/incomingLinks';
 import { createPageEvents } from './browser/pageEvents';
 import { createPageHandles } from './browser/pageHandles';
+import { createPageMessages } from './browser/pageMessages';
 import { createPlaybackControls } from './browser/playbackControls';
 import { createRestrictionControls } from './browser/restrictionControls';
 import { createTabControls } from './browser/tabs';
@@ -39,6 +40,7 @@ export function createServices(device: Device) {
     const snackbar = createSnackbarService(clock);
     const storage = createStorage(device.store, clock, snackbar.showSaveFailure);
     const pages = createPageHandles();
+    const pageMessages = createPageMessages();
     const bookmarks = createBookmarks(storage, snackbar);
     const visitedPages = createVisitedPages(storage);
     const externalLinks = createExternalLinks(device.links, snackbar);
@@ -54,6 +56,7 @@ export function createServices(device: Device) {
         createPlaybackTimeoutEffect(pages),
         createBackgroundPlayEffect(device, pages),
         createBannerEffect(device.alerts, notifications, pages),
+        pageMessages.emitMessage,
         visitedPages.recordVisit,
         preferencePersistence.writeChanges,
         tabPersistence.writeChanges,
@@ -122,6 +125,7 @@ export function createServices(device: Device) {
         reports,
         tabs,
         pages,
+        pageMessages,
         bookmarks,
         visitedPages,
         externalLinks,

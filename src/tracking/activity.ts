@@ -12,7 +12,8 @@ import { classifySegment, isInterval } from './segments';
 
 /** True also while iOS reports 'inactive', as under the notification shade. */
 export function isTabOnScreen(tabId: string, browser: BrowserState): boolean {
-    return tabId === browser.activeTabId && browser.isBrowserFocused && browser.lifecycleState !== 'background';
+    const { activeTabId, isBrowserFocused, isFormOpen, lifecycleState } = browser;
+    return tabId === activeTabId && isBrowserFocused && !isFormOpen && lifecycleState !== 'background';
 }
 
 export function isMediaAllowed(tab: OpenTab, state: RuntimeState): boolean {
@@ -25,7 +26,7 @@ export function isMediaAllowed(tab: OpenTab, state: RuntimeState): boolean {
 /** The tab whose loaded page the user sees. */
 export function findVisibleTab({ browser, restriction }: RuntimeState): OpenTab | undefined {
     const tab = getActiveTab(browser);
-    const isVisible = browser.isBrowserFocused && browser.lifecycleState === 'active' && !restriction;
+    const isVisible = isTabOnScreen(tab.id, browser) && browser.lifecycleState === 'active' && !restriction;
     return isVisible && hasLoadedPage(tab) ? tab : undefined;
 }
 

@@ -121,8 +121,10 @@ function applyStoredDay(usage: UsageState, date: string, storedDay: DayUsage): U
 
 export function applyUsageEvent(usage: UsageState, event: UsageEvent): UsageState {
     switch (event.type) {
-        case 'checkpointLoaded':
-            return event.checkpoint.reduce(addToCheckpoint, { ...usage, isCheckpointLoaded: true });
+        case 'checkpointLoaded': {
+            const loadedUsage = event.checkpoint.reduce(addToCheckpoint, { ...usage, isCheckpointLoaded: true });
+            return saveCheckpoint(loadedUsage);
+        }
         case 'totalsLoaded':
             return usage.loadedDates.includes(event.date)
                 ? usage

@@ -59,6 +59,8 @@ export interface BrowserState {
     playbackExpiresAt: number | null;
     /** Whether the Browser screen is on top of the navigation stack. */
     isBrowserFocused: boolean;
+    /** Whether a form is open over the page, whose time is then not counted. */
+    isFormOpen: boolean;
     isKeyboardOpen: boolean;
     lifecycleState: LifecycleState;
 }

@@ -10,15 +10,19 @@ export type RouteParams = {
     Interstitial: undefined;
     Tabs: undefined;
     Bookmarks: undefined;
+    VisitedPages: undefined;
     Dashboard: undefined;
-    History: undefined;
+    History: { range?: ReportRange } | undefined;
+    WeeklyReview: undefined;
     Domain: { domain: string; range?: ReportRange };
     Settings: undefined;
     SessionLimit: undefined;
-    /** `formDomain` opens the form for that domain: to edit its limit if it has one, else to add one. */
-    DomainLimits: { formDomain: string } | undefined;
+    /** `blockingLimitId` opens the form of the limit that blocks the active tab. */
+    DomainLimits: { blockingLimitId: string } | undefined;
     WorkHours: undefined;
     DistractingDomains: undefined;
+    QuietHours: undefined;
+    Feeds: undefined;
     Grayscale: undefined;
     SearchEngine: undefined;
     Appearance: undefined;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_REPEAT_MINUTES, MAX_SESSION_MINUTES } from '../constants/limits';
+import { DEFAULT_READER_TEXT_SIZE } from '../constants/reader';
 import {
     scrollThresholdSchema,
     type AggregateLimit,
@@ -29,7 +30,7 @@ export const settingsSchema = z.object({
     shouldHideYouTubeRecommendations: z.boolean().default(false),
     shouldHideYouTubeShorts: z.boolean().default(false),
     /** In points. */
-    readerTextSize: z.int().min(12).max(40).default(18),
+    readerTextSize: z.int().min(12).max(40).default(DEFAULT_READER_TEXT_SIZE),
     /** The first date of the latest week whose review has been opened. */
     reviewedWeekStartDate: z.iso.date().nullable().default(null),
     lastBackupDate: z.iso.date().nullable().default(null),

@@ -1,9 +1,10 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { WEEKDAYS } from '../constants/labels';
-import { MINUTE_MS } from '../constants/time';
+import { DAY_MS, MINUTE_MS } from '../constants/time';
 import type { Schedule } from '../types/rules';
 import type { Quota } from '../types/usage';
+import { getLocalDay, getWallClockMs } from './dates';
 
 export function padTwoDigits(value: number): string {
     return String(value).padStart(2, '0');
@@ -94,4 +95,12 @@ export function formatAxisDate(date: string): string {
 export function formatDateRange(dates: string[]): string {
     const outerDates = [...dates.slice(0, 1), ...dates.slice(-1)];
     return outerDates.map(date => format(parseISO(date), 'd MMMM')).join(' – ');
+}
+
+/** "at 07:00" for a time up to 24 h after `now`; later ones also name their day. */
+export function formatFutureTime(time: number, now: number, timeZone: string): string {
+    const { date } = getLocalDay(time, timeZone);
+    const clockText = `at ${formatTimeOfDay(Math.floor(getWallClockMs(time, date, timeZone) / MINUTE_MS))}`;
+    const isSoon = time - now <= DAY_MS || time === getLocalDay(now, timeZone).end;
+    return isSoon ? clockText : `on ${format(parseISO(date), 'EEEE')} ${clockText}`;
 }

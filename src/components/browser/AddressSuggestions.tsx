@@ -5,13 +5,13 @@ import Search from 'lucide-react-native/icons/search';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { SEARCH_ENGINES } from '../../constants/searchEngines';
-import { useDistractingDomains, useSetting } from '../../hooks/usePreferences';
+import { useSetting } from '../../hooks/usePreferences';
+import { useSiteRules } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
 import { useBrowserState } from '../../hooks/useTabs';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { getAddressSuggestions, type AddressSuggestion } from '../../utils/addressSuggestions';
-import { isUrlInDomains } from '../../utils/domain';
 import { abbreviateUrl, getHost, parseTypedAddress } from '../../utils/url';
 import { Badge } from '../Badge';
 import { HelpText } from '../HelpText';
@@ -36,13 +36,13 @@ export function AddressSuggestions({ query, onSubmitQuery, onClose }: AddressSug
     const { browser, tabs, bookmarks, visitedPages } = useServices();
     const engineName = SEARCH_ENGINES[useSetting('searchEngine')].name;
     const browserState = useBrowserState(state => state);
-    const distractingDomains = useDistractingDomains();
+    const rules = useSiteRules();
     const isAddress = parseTypedAddress(query) !== null;
     const suggestions = getAddressSuggestions(query, {
         otherTabs: browserState.tabs.filter(tab => tab.id !== browserState.activeTabId),
         bookmarks: useStore(bookmarks.store).value,
         visitedPages: useStore(visitedPages.store).value,
-        isDistractingUrl: url => isUrlInDomains(url, distractingDomains),
+        isDistractingUrl: url => rules.matchUrl(url)?.isDistracting === true,
     });
 
     function openSuggestion(suggestion: AddressSuggestion) {

@@ -23,6 +23,7 @@ export type BrowserEvent =
     | { type: 'desktopSiteChanged'; isDesktopSite: boolean }
     | { type: 'fullscreenExited' }
     | { type: 'browserFocusChanged'; isBrowserFocused: boolean }
+    | { type: 'formVisibilityChanged'; isFormOpen: boolean }
     | { type: 'keyboardChanged'; isKeyboardOpen: boolean }
     | { type: 'playbackStopped' }
     | { type: 'browserUnmounted' };
@@ -73,6 +74,8 @@ export function applyBrowserEvent(state: RuntimeState, event: BrowserEvent): Bro
             return mapActiveTab(browser, tab => ({ ...tab, isFullscreen: false }));
         case 'browserFocusChanged':
             return { ...browser, isBrowserFocused: event.isBrowserFocused };
+        case 'formVisibilityChanged':
+            return { ...browser, isFormOpen: event.isFormOpen };
         case 'keyboardChanged':
             return { ...browser, isKeyboardOpen: event.isKeyboardOpen };
         case 'playbackStopped':

@@ -21,6 +21,7 @@ export function createBrowserState(lifecycleState: LifecycleState, time: number)
         playbackTabId: null,
         playbackExpiresAt: null,
         isBrowserFocused: false,
+        isFormOpen: false,
         isKeyboardOpen: false,
         lifecycleState,
     };

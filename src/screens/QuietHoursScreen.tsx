@@ -1,0 +1,5 @@
+import { ScreenBackground } from '../components/ScreenBackground';
+
+export function QuietHoursScreen() {
+    return <ScreenBackground />;
+}

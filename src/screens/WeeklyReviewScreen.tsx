@@ -1,0 +1,5 @@
+import { ScreenBackground } from '../components/ScreenBackground';
+
+export function WeeklyReviewScreen() {
+    return <ScreenBackground />;
+}
