@@ -26,11 +26,12 @@ function formatLimitSummary(limit: DomainLimit | undefined, domain: string, isCh
 }
 
 /** The limit and the distracting mark that apply to `domain`, which may be those of a parent domain. */
-export function SiteRuleRows({ domain }: { domain: string }) {
+export function SiteRuleRows({ domain, url }: { domain: string; url?: string }) {
     const { rules } = useServices();
     const [isFormOpen, setFormOpen] = useState(false);
     const limits = usePreference('domainLimits');
-    const match = useSiteRules().matchSite({ domain });
+    const siteRules = useSiteRules();
+    const match = siteRules.matchUrl(url ?? null) ?? siteRules.matchSite({ domain });
     const limit = limits[match.limitIndexes[0] ?? -1];
     const pendingChange = usePendingChange({ rule: 'domainLimits', id: limit?.id });
     const markedDomain = match.markedPattern ?? undefined;
