@@ -123,6 +123,52 @@ test.describe('pauseMedia and resumeMedia', () => {
         await expect.poll(tab.isAdvancing).toBe(true);
     });
 
+    for (const [name, html] of Object.entries({
+        'a video': AUDIBLE_VIDEO,
+        'a video that plays through Web Audio': `${AUDIBLE_VIDEO}<script>
+            const context = new AudioContext();
+            context.createMediaElementSource(player).connect(context.destination);
+        </script>`,
+    })) {
+        test(`resume ${name} after the page has paused it`, async ({ page, tab }) => {
+            await tab.openDocument(html);
+            await tab.waitForPosition(0.5);
+            await page.evaluate('player.pause()');
+            await expect.poll(tab.isReportedAudible).toBe(false);
+
+            await tab.sendCommand({ type: 'resumeMedia' });
+
+            await expect.poll(tab.isAdvancing).toBe(true);
+        });
+    }
+
+    test('leave an earlier video paused', async ({ page, tab }) => {
+        await tab.openDocument(`${AUDIBLE_VIDEO}<audio id="next" src="/tone.wav"></audio>`);
+        await tab.waitUntilAudible();
+        await page.evaluate('player.pause(); next.play()');
+        await tab.sendCommand({ type: 'pauseMedia' });
+
+        await tab.sendCommand({ type: 'resumeMedia' });
+
+        expect(await page.evaluate('[player.paused, next.paused]')).toEqual([true, false]);
+    });
+
+    test('leave the video of an earlier frame paused', async ({ page, tab }) => {
+        await tab.openDocument(
+            AUDIBLE_VIDEO + tab.createCrossOriginFrame('<video id="player" src="/tone.wav"></video>'),
+        );
+        await expect.poll(tab.isReportedAudible).toBe(true);
+        await page.evaluate('player.pause()');
+        await expect.poll(tab.isReportedAudible).toBe(false);
+        await tab.getInnermostFrame().evaluate('player.play()');
+        await tab.waitUntilAudible();
+        await tab.sendCommand({ type: 'pauseMedia' });
+
+        await tab.sendCommand({ type: 'resumeMedia' });
+
+        expect(await page.evaluate('player.paused')).toBe(true);
+    });
+
     test('leave a muted video paused', async ({ page, tab }) => {
         await tab.openDocument(MUTED_VIDEO);
         await tab.waitForPosition(0);

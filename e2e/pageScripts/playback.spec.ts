@@ -128,7 +128,7 @@ test.describe('setPlaybackTimeout', () => {
     test('is answered by a playback message', async ({ tab }) => {
         await tab.openDocument('');
 
-        await tab.sendCommand({ type: 'setPlaybackTimeout', timeoutMs: 60_000 });
+        await tab.sendTimeouts({ timeoutMs: 60_000 });
 
         expect(await tab.getMessages('playback')).toEqual([{ type: 'playback', isAudible: false, playedMs: 0 }]);
     });
@@ -137,7 +137,7 @@ test.describe('setPlaybackTimeout', () => {
         await tab.openDocument(tab.createCrossOriginFrame(AUDIBLE_VIDEO));
         await tab.waitUntilAudible();
 
-        await tab.sendCommand({ type: 'setPlaybackTimeout', timeoutMs: 700 });
+        await tab.sendTimeouts({ timeoutMs: 700 });
 
         await expect.poll(tab.isReportedAudible).toBe(false);
         await expect.poll(tab.isAdvancing).toBe(false);
@@ -146,7 +146,7 @@ test.describe('setPlaybackTimeout', () => {
 
     test('does not elapse during muted playback', async ({ page, tab }) => {
         await tab.openDocument('<video id="player" src="/tone.wav" muted></video>');
-        await tab.sendCommand({ type: 'setPlaybackTimeout', timeoutMs: 1 });
+        await tab.sendTimeouts({ timeoutMs: 1 });
 
         await page.evaluate('player.play()');
 
@@ -156,18 +156,41 @@ test.describe('setPlaybackTimeout', () => {
 
     test('keeps its suspension through a configure command', async ({ page, tab }) => {
         await tab.openDocument(AUDIBLE_VIDEO);
-        await tab.sendCommand({ type: 'setPlaybackTimeout', timeoutMs: 0 });
+        await tab.sendTimeouts({ timeoutMs: 0 });
 
         await tab.sendConfig({ isMediaSuspended: false });
 
         expect(await page.evaluate('player.play().catch(error => error.name)')).toBe('NotAllowedError');
     });
 
+    test('suspends media when the clock reaches blockStartsAt', async ({ page, tab }) => {
+        await tab.openDocument(`${AUDIBLE_VIDEO}<script>Date.now = () => 999</script>`);
+        await tab.sendTimeouts({ blockStartsAt: 1000 });
+        await tab.waitForPosition(0.3);
+
+        await page.evaluate('void (Date.now = () => 1000)');
+
+        await expect.poll(tab.isAdvancing).toBe(false);
+        expect(await page.evaluate('player.play().catch(error => error.name)')).toBe('NotAllowedError');
+    });
+
+    test('pauses media after pauseTimeoutMs, and lets it play on after Play', async ({ page, tab }) => {
+        await tab.openDocument(AUDIBLE_VIDEO);
+        await tab.waitUntilAudible();
+        await tab.sendTimeouts({ pauseTimeoutMs: 300 });
+        await expect(page.locator('video')).toHaveJSProperty('paused', true);
+        const pausePositionMs = await tab.getPositionMs();
+
+        await tab.sendCommand({ type: 'resumeMedia' });
+
+        await expect.poll(tab.getPositionMs).toBeGreaterThan(pausePositionMs + 1500);
+    });
+
     test('clears its suspension when timeoutMs is null', async ({ page, tab }) => {
         await tab.openDocument(AUDIBLE_VIDEO);
-        await tab.sendCommand({ type: 'setPlaybackTimeout', timeoutMs: 0 });
+        await tab.sendTimeouts({ timeoutMs: 0 });
 
-        await tab.sendCommand({ type: 'setPlaybackTimeout', timeoutMs: null });
+        await tab.sendTimeouts({ timeoutMs: null });
 
         await expect(page.evaluate('player.play()')).resolves.toBeUndefined();
     });

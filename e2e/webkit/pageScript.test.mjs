@@ -101,7 +101,7 @@ describe('media', () => {
         await tab.openDocument(tab.createCrossOriginFrame(AUDIBLE_VIDEO));
         await waitForValue(tab.isReportedAudible, true);
 
-        await tab.sendCommand({ type: 'setPlaybackTimeout', timeoutMs: 700 });
+        await tab.sendTimeouts({ timeoutMs: 700 });
 
         await waitForValue(tab.isReportedAudible, false);
         await tab.selectFrame(0);
@@ -124,7 +124,7 @@ describe('document', () => {
 
         await tab.goBack();
 
-        await waitForValue(() => tab.getMessageValues('documentStart', 'type'), ['documentStart', 'documentStart']);
+        await waitForValue(() => tab.getMessageValues('documentStart', 'navigationKind'), ['push', 'traverse']);
     });
 
     it('highlights and scrolls to a match under a strict Content Security Policy', async () => {

@@ -5,9 +5,8 @@ const { createCommandScript } = importTypeScript('src/device/webView/pageScript.
 const { createFrame } = importTypeScript('e2e/pageScripts/support/documents.ts');
 const { startFixtureServer } = importTypeScript('e2e/pageScripts/support/fixtureServer.ts');
 const { countColoredPixels } = importTypeScript('e2e/pageScripts/support/pixels.ts');
-const { createConfigureScript, createInstallScript, FAKE_BRIDGE_SCRIPT, IS_ADVANCING_EXPRESSION } = importTypeScript(
-    'e2e/pageScripts/support/injectedScripts.ts',
-);
+const { createConfigureScript, createInstallScript, createTimeoutScript, FAKE_BRIDGE_SCRIPT, IS_ADVANCING_EXPRESSION } =
+    importTypeScript('e2e/pageScripts/support/injectedScripts.ts');
 
 /** Drives a WebKit page as the app does: injects the page script, sends commands and reads messages. */
 export async function openTab() {
@@ -35,6 +34,12 @@ export async function openTab() {
         getMessageValues,
         openDocument: (html, config, options) => browser.openUrl(addDocument(html, config, options)),
         createCrossOriginFrame: html => createFrame(addDocument(html, {}, { isCrossOrigin: true })),
+        sendTimeouts: timeouts => browser.runScript(createTimeoutScript(timeouts)),
+        /** Returns the sum of `fieldName` over the `scroll` messages, rounded to one decimal. */
+        async getScrollTotal(fieldName) {
+            const counts = await getMessageValues('scroll', fieldName);
+            return Math.round(10 * counts.reduce((total, count) => total + count, 0)) / 10;
+        },
         sendConfig: config => browser.runScript(createConfigureScript(config)),
         hasColoredPixels: async () => countColoredPixels(await browser.takeScreenshot()) > 0,
         isAdvancing: () => browser.runScript(`return ${IS_ADVANCING_EXPRESSION}`),

@@ -6,6 +6,8 @@ import { waitForValue } from './waitForValue.mjs';
 // Without a `binary`, the driver starts the MiniBrowser that is installed with it.
 const CAPABILITIES = { 'webkitgtk:browserOptions': { args: ['--automation', '--autoplay-policy=allow'] } };
 
+const INPUT_POSITION = { x: 50, y: 50 };
+
 /** Starts WebKitGTK under WebKitWebDriver on a loopback port. */
 export async function startBrowser() {
     const port = await findFreePort();
@@ -27,7 +29,28 @@ export async function startBrowser() {
     const { sessionId } = await sendRequest('POST', '/session', { capabilities: { alwaysMatch: CAPABILITIES } });
     const basePath = `/session/${sessionId}`;
 
+    function performActions(type, actions) {
+        return sendRequest('POST', `${basePath}/actions`, { actions: [{ type, id: type, actions }] });
+    }
+
     return {
+        /** WebKitGTK's driver has no touch input, so the tests use the wheel and the mouse. */
+        async scrollWheel(deltaY) {
+            await performActions('wheel', [{ type: 'scroll', ...INPUT_POSITION, deltaX: 0, deltaY }]);
+            // The driver would subtract this `deltaY` from the next one.
+            await sendRequest('DELETE', `${basePath}/actions`);
+        },
+        pressMouse: () =>
+            performActions('pointer', [
+                { type: 'pointerMove', ...INPUT_POSITION },
+                { type: 'pointerDown', button: 0 },
+            ]),
+        releaseMouse: () => performActions('pointer', [{ type: 'pointerUp', button: 0 }]),
+        pressKey: value =>
+            performActions('key', [
+                { type: 'keyDown', value },
+                { type: 'keyUp', value },
+            ]),
         openUrl: url => sendRequest('POST', `${basePath}/url`, { url }),
         goBack: () => sendRequest('POST', `${basePath}/back`, {}),
         /** `script` is a function body. A returned promise is awaited. */

@@ -1,20 +1,24 @@
 import { addGlobalListener } from './dom/listeners';
+import { nativeDocument } from './dom/nativeMembers';
 import { addDeepListener } from './dom/shadowRoots';
+import { HTMLVideoElement } from './globals';
 import { ignoreRejection } from './ignoreRejection';
 
 /** The video in the iOS system player, which the Fullscreen API does not report. */
 let nativeFullscreenVideo: HTMLVideoElement | null = null;
 
 export function isFullscreen(): boolean {
-    return Boolean(document.fullscreenElement ?? document.webkitFullscreenElement ?? nativeFullscreenVideo);
+    return (
+        (nativeDocument.fullscreenElement ?? nativeDocument.webkitFullscreenElement ?? nativeFullscreenVideo) !== null
+    );
 }
 
 export function exitFullscreen(): void {
-    if (document.fullscreenElement) {
+    if (nativeDocument.fullscreenElement) {
         // Each call exits one level of nested fullscreen elements.
-        ignoreRejection(document.exitFullscreen().then(exitFullscreen));
-    } else if (document.webkitFullscreenElement) {
-        document.webkitExitFullscreen?.();
+        ignoreRejection(nativeDocument.exitFullscreen().then(exitFullscreen));
+    } else if (nativeDocument.webkitFullscreenElement) {
+        nativeDocument.webkitExitFullscreen?.();
     } else {
         nativeFullscreenVideo?.webkitExitFullscreen?.();
     }

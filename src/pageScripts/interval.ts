@@ -1,3 +1,5 @@
+import { clearInterval, setInterval } from './globals';
+
 export interface Interval {
     /** Starting a running interval keeps its phase. */
     setRunning(isRunning: boolean): void;

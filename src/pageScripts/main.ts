@@ -4,13 +4,13 @@ import { preserveListeners } from './dom/listeners';
 import { trackShadowRoots } from './dom/shadowRoots';
 import { startChildFrame } from './frames/childFrame';
 import { runPageCommand, startTopFrame } from './frames/topFrame';
+import { isTopFrame, Object } from './globals';
 
 export function installPageScript(config: PageConfig): void {
     // Android evaluates the script several times per document, possibly with an outdated `config`.
     if (Object.getOwnPropertyDescriptor(window, COMMAND_HANDLER_NAME)) {
         return;
     }
-    const isTopFrame = window === window.top;
     Object.defineProperty(window, COMMAND_HANDLER_NAME, { value: isTopFrame ? runPageCommand : null });
 
     preserveListeners();

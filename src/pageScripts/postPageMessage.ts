@@ -1,4 +1,5 @@
 import type { PageMessage } from '../types/pageScript';
+import { JSON } from './globals';
 
 export function postPageMessage(message: PageMessage): void {
     // The script also runs in about:blank and in the engine's error documents, which are not pages.

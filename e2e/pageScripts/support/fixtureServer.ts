@@ -20,6 +20,10 @@ export interface FixtureServer {
     addDocument(html: string, options?: DocumentOptions): string;
     /** Returns the script's path. */
     addScript(source: string): string;
+    /** Returns the URL of a PNG on the second host name. */
+    addCrossOriginImage(png: Buffer, hasCorsHeader: boolean): string;
+    /** Serves `png` at /favicon.ico. */
+    setFavicon(png: Buffer): void;
     closeServer(): void;
 }
 
@@ -34,9 +38,9 @@ export async function startFixtureServer(): Promise<FixtureServer> {
     await once(server.listen(0, '127.0.0.1'), 'listening');
     const { port } = server.address() as AddressInfo;
 
-    function addResource(text: string, headers: OutgoingHttpHeaders): string {
+    function addResource(content: string | Buffer, headers: OutgoingHttpHeaders): string {
         const path = `/${resources.size}`;
-        resources.set(path, { body: Buffer.from(text), headers });
+        resources.set(path, { body: Buffer.from(content), headers });
         return path;
     }
 
@@ -49,6 +53,16 @@ export async function startFixtureServer(): Promise<FixtureServer> {
             return `http://${isCrossOrigin ? 'localhost' : '127.0.0.1'}:${port}${path}`;
         },
         addScript: source => addResource(source, { 'content-type': 'text/javascript; charset=utf-8' }),
+        addCrossOriginImage(png, hasCorsHeader) {
+            const path = addResource(png, {
+                'content-type': 'image/png',
+                ...(hasCorsHeader && { 'access-control-allow-origin': '*' }),
+            });
+            return `http://localhost:${port}${path}`;
+        },
+        setFavicon(png) {
+            resources.set('/favicon.ico', { body: png, headers: { 'cache-control': 'no-store' } });
+        },
         closeServer: () => server.close().closeAllConnections(),
     };
 }

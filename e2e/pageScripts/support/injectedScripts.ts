@@ -1,8 +1,13 @@
 // Scripts that the tests of both engines evaluate in a fixture document.
 import { createCommandScript, createPageScript } from '../../../src/device/webView/pageScript';
-import type { PageConfig } from '../../../src/types/pageScript';
+import type { PageConfig, PlaybackTimeouts } from '../../../src/types/pageScript';
 
-const DEFAULT_CONFIG: PageConfig = { isGrayscale: false, isMediaSuspended: false, isBackgroundPlayEnabled: false };
+const DEFAULT_CONFIG: PageConfig = {
+    isGrayscale: false,
+    isMediaSuspended: false,
+    isBackgroundPlayEnabled: false,
+    hiddenElements: [],
+};
 
 export const FAKE_BRIDGE_SCRIPT = `
     window.postedMessages = [];
@@ -21,4 +26,14 @@ export function createInstallScript(config: Partial<PageConfig>): string {
 
 export function createConfigureScript(config: Partial<PageConfig>): string {
     return createCommandScript({ type: 'configure', config: { ...DEFAULT_CONFIG, ...config } });
+}
+
+export function createTimeoutScript(timeouts: Partial<PlaybackTimeouts>): string {
+    return createCommandScript({
+        type: 'setPlaybackTimeout',
+        timeoutMs: null,
+        blockStartsAt: null,
+        pauseTimeoutMs: null,
+        ...timeouts,
+    });
 }

@@ -1,13 +1,14 @@
 import { expect, test as base, type BrowserContext, type Page } from '@playwright/test';
 import { createCommandScript } from '../../../src/device/webView/pageScript';
 import { parsePageMessage } from '../../../src/device/webView/parsePageMessage';
-import type { PageCommand, PageConfig, PageMessage } from '../../../src/types/pageScript';
+import type { PageCommand, PageConfig, PageMessage, PlaybackTimeouts } from '../../../src/types/pageScript';
 import { createFrame } from './documents';
 import { startFixtureServer, type DocumentOptions, type FixtureServer } from './fixtureServer';
 import { countColoredPixels } from './pixels';
 import {
     createConfigureScript,
     createInstallScript,
+    createTimeoutScript,
     FAKE_BRIDGE_SCRIPT,
     IS_ADVANCING_EXPRESSION,
 } from './injectedScripts';
@@ -58,6 +59,14 @@ function createTab(page: Page, server: FixtureServer) {
         async getTotalPlayedMs() {
             return (await getMessages('playback')).reduce((totalMs, { playedMs }) => totalMs + playedMs, 0);
         },
+        async getScrollTotals() {
+            const messages = await getMessages('scroll');
+            return {
+                screenCount: messages.reduce((total, { screenCount }) => total + screenCount, 0),
+                videoScreenCount: messages.reduce((total, { videoScreenCount }) => total + videoScreenCount, 0),
+            };
+        },
+        sendTimeouts: (timeouts: Partial<PlaybackTimeouts>) => page.evaluate(createTimeoutScript(timeouts)),
         injectScript: (config: Partial<PageConfig>) => page.evaluate(createInstallScript(config)),
         sendConfig: (config: Partial<PageConfig>) => page.evaluate(createConfigureScript(config)),
         createSameOriginFrame: (html: string) => createFrame(server.addDocument(html)),

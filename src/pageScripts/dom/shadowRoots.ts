@@ -1,15 +1,17 @@
+import { Element, WeakMap } from '../globals';
 import { addGlobalListener } from './listeners';
+import { getNativeMember } from './nativeMembers';
 
 const shadowRootsByHost = new WeakMap<Element, ShadowRoot>();
 const registrations: { type: string; listener: EventListener }[] = [];
 
 /** Unlike `host.shadowRoot`, also returns a closed root. */
 export function getShadowRoot(host: Element): ShadowRoot | null {
-    return shadowRootsByHost.get(host) ?? host.shadowRoot;
+    return shadowRootsByHost.get(host) ?? getNativeMember(host, 'shadowRoot');
 }
 
 export function findShadowRoots(parent: ParentNode): ShadowRoot[] {
-    return [...parent.querySelectorAll('*')]
+    return [...getNativeMember(parent, 'querySelectorAll')('*')]
         .map(getShadowRoot)
         .filter(root => root !== null)
         .flatMap(root => [root, ...findShadowRoots(root)]);

@@ -1,4 +1,10 @@
+import { CSSStyleSheet, Document, ShadowRoot, WeakMap } from '../globals';
+import { getNativeMember, nativeDocument, setNativeMember } from './nativeMembers';
+
 export type StyleRoot = Document | ShadowRoot;
+
+/** No event reports that the page has replaced `adoptedStyleSheets`, so a lasting sheet is attached repeatedly. */
+export const REATTACH_INTERVAL_MS = 250;
 
 export interface InjectedSheet {
     /** Has no effect while `root` still has the sheet. */
@@ -8,7 +14,7 @@ export interface InjectedSheet {
 
 /** Prefers an adopted sheet, which no Content Security Policy blocks. Safari has them from 16.4. */
 export function createInjectedSheet(cssText: string): InjectedSheet {
-    return 'adoptedStyleSheets' in document ? createAdoptedSheet(cssText) : createElementSheet(cssText);
+    return 'adoptedStyleSheets' in Document.prototype ? createAdoptedSheet(cssText) : createElementSheet(cssText);
 }
 
 function createAdoptedSheet(cssText: string): InjectedSheet {
@@ -16,13 +22,16 @@ function createAdoptedSheet(cssText: string): InjectedSheet {
     sheet.replaceSync(cssText);
     return {
         attachTo(root) {
-            if (!root.adoptedStyleSheets.includes(sheet)) {
-                root.adoptedStyleSheets = [...root.adoptedStyleSheets, sheet];
+            const sheets = getNativeMember(root, 'adoptedStyleSheets');
+            if (!sheets.includes(sheet)) {
+                setNativeMember(root, 'adoptedStyleSheets', [...sheets, sheet]);
             }
         },
         detachFrom(root) {
-            if (root.adoptedStyleSheets.includes(sheet)) {
-                root.adoptedStyleSheets = root.adoptedStyleSheets.filter(adoptedSheet => adoptedSheet !== sheet);
+            const sheets = getNativeMember(root, 'adoptedStyleSheets');
+            if (sheets.includes(sheet)) {
+                const otherSheets = sheets.filter(adoptedSheet => adoptedSheet !== sheet);
+                setNativeMember(root, 'adoptedStyleSheets', otherSheets);
             }
         },
     };
@@ -32,9 +41,9 @@ function createElementSheet(cssText: string): InjectedSheet {
     const elementsByRoot = new WeakMap<StyleRoot, HTMLStyleElement>();
     return {
         attachTo(root) {
-            const parent = root instanceof ShadowRoot ? root : root.head;
+            const parent = root instanceof ShadowRoot ? root : nativeDocument.head;
             if (parent && elementsByRoot.get(root)?.parentNode !== parent) {
-                const element = document.createElement('style');
+                const element = nativeDocument.createElement('style');
                 element.textContent = cssText;
                 elementsByRoot.set(root, element);
                 parent.append(element);

@@ -15,34 +15,41 @@ import {
     samplePlayback,
     setMediaSuspended,
 } from '../media/players';
-import type { FrameCommand, FrameSample } from './frameMessages';
+import { observePresses } from '../presses';
+import { stopScrolling } from '../scroll/gesture';
+import { observeScrollInput } from '../scroll/scrollInput';
+import { dismissKeyboard, hasTypedText, observeTyping } from '../textFields';
+import { isActiveSample, type FrameCommand, type FrameMessage } from './frameMessages';
 
 const SAMPLE_INTERVAL_MS = 250;
 
 const sampleInterval = createInterval(sampleLocalFrame, SAMPLE_INTERVAL_MS);
-let sampleListener: ((sample: FrameSample) => void) | null = null;
+let messageListener: ((message: FrameMessage) => void) | null = null;
 let wasActive = false;
 
-/** Calls `onSample` repeatedly while the frame is audible or fullscreen, and once more when that ends. */
-export function startLocalFrame(onSample: (sample: FrameSample) => void): void {
+/** Passes `onMessage` each press, a sample repeatedly while the frame is active, and one more when that ends. */
+export function startLocalFrame(onMessage: (message: FrameMessage) => void): void {
     observePlayers(sampleLocalFrame);
     observeFullscreen(handleFullscreenChange);
+    observeTyping(sampleLocalFrame);
+    observePresses(onMessage);
+    observeScrollInput();
     trackMediaElements();
     trackAudioContexts();
     installBackgroundPlay();
     disablePictureInPicture();
     // Set last, so that no sample precedes the caller's start message.
-    sampleListener = onSample;
+    messageListener = onMessage;
 }
 
 export function sampleLocalFrame(): void {
-    const sample = { ...samplePlayback(), isFullscreen: isFullscreen() };
-    const isActive = sample.isAudible || sample.isFullscreen;
+    const sample = { ...samplePlayback(), isFullscreen: isFullscreen(), hasTypedText: hasTypedText() };
+    const isActive = isActiveSample(sample);
     const shouldReport = isActive || wasActive;
     wasActive = isActive;
     sampleInterval.setRunning(isActive || hasActivePlayers());
     if (shouldReport) {
-        sampleListener?.(sample);
+        messageListener?.({ type: 'sample', sample });
     }
 }
 
@@ -62,6 +69,12 @@ export function runFrameCommand(command: FrameCommand): void {
             break;
         case 'exitFullscreen':
             exitFullscreen();
+            break;
+        case 'dismissKeyboard':
+            dismissKeyboard();
+            break;
+        case 'stopScrolling':
+            stopScrolling();
             break;
     }
 }

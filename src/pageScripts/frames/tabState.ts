@@ -1,7 +1,9 @@
-// Combines the samples of all frames into the tab's `playback` and `fullscreen` messages.
+// Combines the samples of all frames into the tab's `playback`, `fullscreen` and `typedText` messages.
+import { Map, Math } from '../globals';
 import { createInterval } from '../interval';
+import { createLastAudibleTracker } from '../media/lastAudible';
 import { postPageMessage } from '../postPageMessage';
-import type { FrameSample } from './frameMessages';
+import { isActiveSample, isFrameRemoved, type FrameSample } from './frameMessages';
 
 const REPORT_INTERVAL_MS = 5000;
 const EXPIRY_CHECK_INTERVAL_MS = 500;
@@ -10,7 +12,7 @@ const MAX_MISSED_CHECK_COUNT = 10;
 
 const reportInterval = createInterval(reportPlayback, REPORT_INTERVAL_MS);
 const expiryInterval = createInterval(deleteExpiredFrames, EXPIRY_CHECK_INTERVAL_MS);
-/** The frames that are audible or fullscreen. */
+const lastAudibleFrames = createLastAudibleTracker<Window>();
 const activeFrames = new Map<Window, { sample: FrameSample; missedCheckCount: number }>();
 /**
  * Simultaneous playback counts once: for the first audible frame. A frame takes over only after one of its
@@ -19,18 +21,19 @@ const activeFrames = new Map<Window, { sample: FrameSample; missedCheckCount: nu
 let countedFrame: Window | null = null;
 let isAudible = false;
 let isFullscreen = false;
+let hasTypedText = false;
 let unreportedPlayedMs = 0;
 
 /** Returns the playback time that `sample` adds to the tab. */
 export function recordFrameSample(frame: Window, sample: FrameSample): number {
     const playedMs = frame === countedFrame && sample.playedMs > 0 ? sample.playedMs : 0;
     unreportedPlayedMs += playedMs;
-    if (sample.isAudible || sample.isFullscreen) {
+    if (isActiveSample(sample)) {
         activeFrames.set(frame, { sample, missedCheckCount: 0 });
     } else {
         activeFrames.delete(frame);
     }
-    if (frame === findAudibleFrame()) {
+    if (frame === findAudibleFrames()[0]) {
         countedFrame = frame;
     }
     reportChanges();
@@ -51,6 +54,7 @@ export function clearAllFrameStates(): void {
 export function resetTabState(): void {
     isAudible = false;
     isFullscreen = false;
+    hasTypedText = false;
     unreportedPlayedMs = 0;
     clearAllFrameStates();
 }
@@ -61,15 +65,23 @@ export function reportPlayback(): void {
     unreportedPlayedMs = 0;
 }
 
-function findAudibleFrame(): Window | undefined {
-    return [...activeFrames.keys()].find(frame => activeFrames.get(frame)?.sample.isAudible);
+export function getLastAudibleFrames(): Window[] {
+    return lastAudibleFrames.getLastAudible();
+}
+
+function findAudibleFrames(): Window[] {
+    return [...activeFrames.keys()].filter(frame => activeFrames.get(frame)?.sample.isAudible);
 }
 
 function reportChanges(): void {
     const wasAudible = isAudible;
     const wasFullscreen = isFullscreen;
-    isAudible = findAudibleFrame() !== undefined;
-    isFullscreen = [...activeFrames.values()].some(({ sample }) => sample.isFullscreen);
+    const hadTypedText = hasTypedText;
+    const samples = [...activeFrames.values()].map(({ sample }) => sample);
+    isAudible = samples.some(sample => sample.isAudible);
+    isFullscreen = samples.some(sample => sample.isFullscreen);
+    hasTypedText = samples.some(sample => sample.hasTypedText);
+    lastAudibleFrames.recordAudible(findAudibleFrames());
     reportInterval.setRunning(isAudible);
     expiryInterval.setRunning(activeFrames.size > 0);
     if (isAudible !== wasAudible) {
@@ -78,13 +90,16 @@ function reportChanges(): void {
     if (isFullscreen !== wasFullscreen) {
         postPageMessage({ type: 'fullscreen', isFullscreen });
     }
+    if (hasTypedText !== hadTypedText) {
+        postPageMessage({ type: 'typedText', hasTypedText });
+    }
 }
 
 /** A frame sends no final sample when it is removed, or navigates to a document without the script. */
 function deleteExpiredFrames(): void {
     for (const [frame, state] of activeFrames) {
         state.missedCheckCount += 1;
-        if (frame.closed || state.missedCheckCount > MAX_MISSED_CHECK_COUNT) {
+        if (isFrameRemoved(frame) || state.missedCheckCount > MAX_MISSED_CHECK_COUNT) {
             clearFrameState(frame);
         }
     }

@@ -1,33 +1,49 @@
-import type { PageCommand, PageConfig } from '../../types/pageScript';
+import type { NavigationKind, PageCommand, PageConfig, PlaybackTimeouts } from '../../types/pageScript';
 import { addGlobalListener } from '../dom/listeners';
 import { findInPage } from '../find/findInPage';
+import { Number } from '../globals';
 import { installRootFilter, setRootFilterEnabled } from '../grayscale/rootFilter';
 import { installTopLayerFilter, setTopLayerFilterEnabled } from '../grayscale/topLayerFilter';
+import { setHiddenElements } from '../hiddenElements';
+import { reportIcon } from '../icon';
+import { ignoreRejection } from '../ignoreRejection';
 import { postPageMessage } from '../postPageMessage';
+import { handleScrollInput } from '../scroll/scrollInput';
+import { recordScroll } from '../scroll/scrollReport';
+import { getNavigationKind, observeHistory } from '../sessionHistory';
 import { observeTitle, resetTitleReport } from '../title';
-import { addFrameMessageListener, postFrameMessage } from './frameMessages';
+import { addFrameMessageListener, isFrameRemoved, postFrameMessage } from './frameMessages';
 import type { FrameCommand, FrameMessage, FrameSample } from './frameMessages';
 import { runFrameCommand, sampleLocalFrame, startLocalFrame } from './localFrame';
-import { clearAllFrameStates, clearFrameState, recordFrameSample, reportPlayback, resetTabState } from './tabState';
+import { advancePlaybackTimeouts, isSuspensionDue, setPlaybackTimeouts } from './playbackTimeouts';
+import {
+    clearAllFrameStates,
+    clearFrameState,
+    getLastAudibleFrames,
+    recordFrameSample,
+    reportPlayback,
+    resetTabState,
+} from './tabState';
 
 let childFrames: Window[] = [];
 let config: PageConfig;
-let remainingPlaybackMs = Infinity;
+let shouldReportTap = false;
 
 export function startTopFrame(initialConfig: PageConfig): void {
     config = initialConfig;
     installRootFilter();
     installTopLayerFilter();
     observeTitle();
-    startLocalFrame(sample => handleFrameSample(window, sample));
+    observeHistory();
+    startLocalFrame(message => handleFrameMessage(message, window));
     addFrameMessageListener(handleFrameMessage);
     addGlobalListener(window, 'pagehide', clearAllFrameStates);
     addGlobalListener(window, 'pageshow', ({ persisted }: PageTransitionEvent) => {
         if (persisted) {
-            startDocument();
+            startDocument('traverse');
         }
     });
-    startDocument();
+    startDocument(getNavigationKind());
 }
 
 export function runPageCommand(command: PageCommand): void {
@@ -37,56 +53,82 @@ export function runPageCommand(command: PageCommand): void {
             applyConfig();
             break;
         case 'setPlaybackTimeout':
-            setPlaybackTimeout(command.timeoutMs);
+            restartPlaybackTimeouts(command);
             break;
         case 'find':
             findInPage(command.query, command.matchIndex);
             break;
-        case 'dismissKeyboard':
-            if (document.activeElement instanceof HTMLElement) {
-                document.activeElement.blur();
-            }
+        case 'requestIcon':
+            ignoreRejection(reportIcon());
             break;
-        case 'pauseMedia':
+        case 'reportNextTap':
+            shouldReportTap = true;
+            break;
         case 'resumeMedia':
-        case 'exitFullscreen':
-            broadcastCommand(command);
+            getLastAudibleFrames().forEach(frame => sendCommand(frame, command));
             break;
+        default:
+            broadcastCommand(command);
     }
 }
 
 /** Also runs when the back/forward cache restores the document. */
-function startDocument(): void {
-    postPageMessage({ type: 'documentStart' });
-    remainingPlaybackMs = Infinity;
+function startDocument(navigationKind: NavigationKind | null): void {
+    postPageMessage({ type: 'documentStart', navigationKind });
+    shouldReportTap = false;
+    setPlaybackTimeouts(null);
     resetTabState();
     applyConfig();
     resetTitleReport();
 }
 
-function setPlaybackTimeout(timeoutMs: number | null): void {
-    // Time that was played before this command must not count against `timeoutMs`.
-    remainingPlaybackMs = Infinity;
+function restartPlaybackTimeouts(timeouts: PlaybackTimeouts): void {
+    // Time that was played before this command must not count against `timeouts`.
+    setPlaybackTimeouts(null);
     sampleLocalFrame();
     reportPlayback();
-    remainingPlaybackMs = timeoutMs ?? Infinity;
+    setPlaybackTimeouts(timeouts);
     applyConfig();
 }
 
 function handleFrameMessage(message: FrameMessage, frame: Window): void {
-    if (message.type === 'frameStart') {
-        childFrames = [...childFrames.filter(childFrame => childFrame !== frame && !childFrame.closed), frame];
-        clearFrameState(frame);
-        postFrameMessage(frame, { type: 'command', command: createConfigureCommand() });
-    } else if (message.type === 'sample' && Number.isFinite(message.sample.playedMs)) {
-        handleFrameSample(frame, message.sample);
+    switch (message.type) {
+        case 'frameStart':
+            childFrames = [...childFrames.filter(child => child !== frame && !isFrameRemoved(child)), frame];
+            clearFrameState(frame);
+            sendCommand(frame, createConfigureCommand());
+            break;
+        case 'sample':
+            handleFrameSample(frame, message.sample);
+            break;
+        case 'scrollInput':
+            handleScrollInput([], message.deltaPx);
+            break;
+        case 'scrollStep':
+            // A child frame counts no videos, and a forged `videoCount` would invalidate the tab's message.
+            recordScroll({ ...message.step, videoCount: 0 });
+            break;
+        case 'tap':
+            if (shouldReportTap) {
+                shouldReportTap = false;
+                postPageMessage(message);
+            }
+            break;
+        case 'linkLongPress':
+            postPageMessage(message);
+            break;
+        case 'command':
+            break;
     }
 }
 
 function handleFrameSample(frame: Window, sample: FrameSample): void {
+    if (!Number.isFinite(sample.playedMs)) {
+        return;
+    }
     const playedMs = recordFrameSample(frame, sample);
-    remainingPlaybackMs -= playedMs;
-    if (playedMs > 0 && remainingPlaybackMs <= 0) {
+    advancePlaybackTimeouts(playedMs, () => broadcastCommand({ type: 'pauseMedia' }));
+    if ((sample.isAudible || playedMs > 0) && isSuspensionDue()) {
         applyConfig();
     }
 }
@@ -95,15 +137,23 @@ function applyConfig(): void {
     // These filters also cover the content of child frames.
     setRootFilterEnabled(config.isGrayscale);
     setTopLayerFilterEnabled(config.isGrayscale);
+    setHiddenElements(config.hiddenElements);
     broadcastCommand(createConfigureCommand());
 }
 
 function createConfigureCommand(): FrameCommand {
-    const isMediaSuspended = config.isMediaSuspended || remainingPlaybackMs <= 0;
+    const isMediaSuspended = config.isMediaSuspended || isSuspensionDue();
     return { type: 'configure', config: { ...config, isMediaSuspended } };
 }
 
 function broadcastCommand(command: FrameCommand): void {
-    runFrameCommand(command);
-    childFrames.forEach(frame => postFrameMessage(frame, { type: 'command', command }));
+    [window, ...childFrames].forEach(frame => sendCommand(frame, command));
+}
+
+function sendCommand(frame: Window, command: FrameCommand): void {
+    if (frame === window) {
+        runFrameCommand(command);
+    } else {
+        postFrameMessage(frame, { type: 'command', command });
+    }
 }

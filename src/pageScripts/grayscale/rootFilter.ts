@@ -1,6 +1,16 @@
 // The filter is on the root because on any other element it would reposition fixed descendants.
 // It is set through the CSSOM, which a Content Security Policy does not restrict.
 import { addGlobalListener } from '../dom/listeners';
+import { nativeDocument } from '../dom/nativeMembers';
+import {
+    CSSTransition,
+    getComputedStyle,
+    HTMLLinkElement,
+    HTMLStyleElement,
+    matchMedia,
+    MutationObserver,
+    setTimeout,
+} from '../globals';
 
 /** Ends a microtask loop with a page whose own observer changes the root in response to the filter. */
 const MAX_UPDATES_PER_PERIOD = 20;
@@ -63,7 +73,7 @@ function updateRootFilter(): void {
     }
     observer.observe(document, { childList: true });
     // The root is null at document start, and has no `style` in a generic XML document.
-    const root: HTMLElement | null = document.documentElement;
+    const root: HTMLElement | null = nativeDocument.documentElement;
     if (root?.style) {
         override = applyOverride(root);
         observer.observe(root, { attributes: true, childList: true });

@@ -1,3 +1,4 @@
+import { AudioContext, AudioNode, Object, Promise, Reflect, WeakMap } from '../globals';
 import { createContextPlayer, type ContextPlayer } from './contextPlayer';
 import { createSuspensionError, handlePlayerChange, isMediaSuspended } from './players';
 

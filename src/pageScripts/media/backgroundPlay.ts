@@ -1,4 +1,5 @@
 import { addGlobalListener } from '../dom/listeners';
+import { Document, Object } from '../globals';
 import { observeInterruptions, replayInterruptedVideo } from './interruptions';
 
 const VISIBLE_PROPERTY_VALUES = {

@@ -1,4 +1,6 @@
 import { SECOND_MS } from '../../constants/time';
+import { getNativeMember } from '../dom/nativeMembers';
+import { AnalyserNode, Float32Array, Math } from '../globals';
 import { ignoreRejection } from '../ignoreRejection';
 import { isMediaSuspended, type Player } from './players';
 
@@ -41,12 +43,12 @@ export function createContextPlayer(context: AudioContext): ContextPlayer {
     function pausePlayback(): void {
         ignoreRejection(context.suspend());
         // A page does not resume a context that it did not suspend, so its own play button would stay silent.
-        window.addEventListener('pointerup', resumePlayback, true);
+        getNativeMember(window, 'addEventListener')('pointerup', resumePlayback, true);
     }
 
     function resumePlayback(): void {
         if (!isMediaSuspended()) {
-            window.removeEventListener('pointerup', resumePlayback, true);
+            getNativeMember(window, 'removeEventListener')('pointerup', resumePlayback, true);
             ignoreRejection(context.resume());
         }
     }

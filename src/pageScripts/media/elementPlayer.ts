@@ -1,4 +1,5 @@
 import { SECOND_MS } from '../../constants/time';
+import { HTMLAudioElement, performance } from '../globals';
 import { ignoreRejection } from '../ignoreRejection';
 import type { Player } from './players';
 

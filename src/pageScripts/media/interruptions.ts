@@ -2,6 +2,7 @@
 // so an interruption is a pause that follows neither a `pause()` call nor user input.
 import { addGlobalListener } from '../dom/listeners';
 import { addDeepListener } from '../dom/shadowRoots';
+import { HTMLMediaElement, HTMLVideoElement, performance, WeakSet } from '../globals';
 import { ignoreRejection } from '../ignoreRejection';
 import { hasAudioOutput } from './elementPlayer';
 

@@ -1,4 +1,5 @@
 import { addDeepListener, findShadowRoots } from '../dom/shadowRoots';
+import { HTMLMediaElement, Object, Promise, WeakSet } from '../globals';
 import { createElementPlayer } from './elementPlayer';
 import { createSuspensionError, handlePlayerChange, isMediaSuspended } from './players';
 

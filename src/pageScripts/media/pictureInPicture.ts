@@ -1,4 +1,5 @@
 import { addDeepListener } from '../dom/shadowRoots';
+import { Document, DOMException, HTMLVideoElement, Object, Promise } from '../globals';
 
 const PRESENTATION_MODE = 'picture-in-picture';
 
@@ -6,7 +7,7 @@ const PRESENTATION_MODE = 'picture-in-picture';
 export function disablePictureInPicture(): void {
     const videoPrototype = HTMLVideoElement.prototype;
 
-    if ('pictureInPictureEnabled' in document) {
+    if ('pictureInPictureEnabled' in Document.prototype) {
         Object.defineProperty(Document.prototype, 'pictureInPictureEnabled', { get: () => false });
         videoPrototype.requestPictureInPicture = () =>
             Promise.reject(new DOMException('Picture-in-picture is disabled.', 'NotSupportedError'));

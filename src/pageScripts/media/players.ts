@@ -1,3 +1,6 @@
+import { DOMException, Math, Set } from '../globals';
+import { createLastAudibleTracker } from './lastAudible';
+
 /** A media element or an AudioContext. */
 export interface Player {
     isPlaying(): boolean;
@@ -15,8 +18,8 @@ export interface PlaybackSample {
 }
 
 const activePlayers = new Set<Player>();
+const lastAudiblePlayers = createLastAudibleTracker<Player>();
 let audiblePlayers: Player[] = [];
-let resumablePlayers: Player[] = [];
 let isSuspended = false;
 let changeListener: (() => void) | null = null;
 
@@ -50,7 +53,8 @@ export function samplePlayback(): PlaybackSample {
             activePlayers.delete(player);
         }
     }
-    audiblePlayers = findAudiblePlayers();
+    audiblePlayers = isSuspended ? [] : [...activePlayers].filter(player => player.isAudible());
+    lastAudiblePlayers.recordAudible(audiblePlayers);
     return { isAudible: audiblePlayers.length > 0, playedMs };
 }
 
@@ -61,7 +65,7 @@ export function isMediaSuspended(): boolean {
 export function setMediaSuspended(shouldSuspend: boolean): void {
     isSuspended = shouldSuspend;
     if (isSuspended) {
-        pauseActivePlayers();
+        pauseMedia();
     }
 }
 
@@ -71,25 +75,11 @@ export function createSuspensionError(): DOMException {
 }
 
 export function pauseMedia(): void {
-    const players = findAudiblePlayers();
-    // A repeated command must not discard the players that the first one paused.
-    if (players.length > 0) {
-        resumablePlayers = players;
-    }
-    pauseActivePlayers();
+    activePlayers.forEach(player => player.pausePlayback());
 }
 
 export function resumeMedia(): void {
     if (!isSuspended) {
-        resumablePlayers.forEach(player => player.resumePlayback());
-        resumablePlayers = [];
+        lastAudiblePlayers.getLastAudible().forEach(player => player.resumePlayback());
     }
-}
-
-function findAudiblePlayers(): Player[] {
-    return isSuspended ? [] : [...activePlayers].filter(player => player.isAudible());
-}
-
-function pauseActivePlayers(): void {
-    activePlayers.forEach(player => player.pausePlayback());
 }

@@ -1,0 +1,91 @@
+import { expect } from '@playwright/test';
+import { CONTINUOUS_FEEDS, createRecyclingPager, DOCUMENT_FEED } from './support/scrollDocuments';
+import { test } from './support/touch';
+
+test.describe('direction', () => {
+    test('is up, with no screens, for an upward scroll', async ({ tab, touch }) => {
+        await tab.openDocument(`${DOCUMENT_FEED}<script>scrollTo(0, 3000)</script>`);
+
+        await touch.sendDrag([180, 200], [180, 240]);
+
+        expect(await tab.getMessages('scroll')).toEqual([
+            { type: 'scroll', screenCount: 0, videoScreenCount: 0, direction: 'up' },
+        ]);
+    });
+
+    for (const [name, endY, expectedDirection] of [
+        ['stays down after jitter of 15 px', 215, 'down'],
+        ['follows a reversal of 100 px', 300, 'up'],
+    ] as const) {
+        test(name, async ({ tab, touch }) => {
+            await tab.openDocument(DOCUMENT_FEED);
+
+            await touch.sendDrag([180, 500], [180, 200], [180, endY]);
+
+            expect((await tab.getMessages('scroll')).at(-1)?.direction).toBe(expectedDirection);
+        });
+    }
+
+    test('stays down when a pager snaps back', async ({ tab, touch }) => {
+        await tab.openDocument(createRecyclingPager('Post'));
+
+        await touch.sendDrag([180, 500], [180, 400]);
+
+        expect((await tab.getMessages('scroll')).at(-1)?.direction).toBe('down');
+    });
+});
+
+test.describe('cost', () => {
+    test('posts the first message at once and the next only after 500 ms', async ({ page, tab, touch }) => {
+        await page.addInitScript(
+            `window.delaysMs = []; window.setTimeout = (_callback, delayMs) => delaysMs.push(delayMs)`,
+        );
+        await tab.openDocument(DOCUMENT_FEED);
+
+        await touch.sendUpwardSwipes(2);
+
+        expect(await tab.getMessages('scroll')).toHaveLength(1);
+        expect(await page.evaluate('delaysMs')).toEqual([500]);
+    });
+
+    test('adds no listener that can block scrolling', async ({ page, tab, touch }) => {
+        await tab.openDocument(`${DOCUMENT_FEED}<script>
+            var cancelableTypes = [];
+            for (const type of ['touchstart', 'touchmove', 'wheel']) {
+                addEventListener(type, event => event.cancelable && cancelableTypes.push(type), { passive: true });
+            }
+        </script>`);
+
+        await page.mouse.wheel(0, 100);
+        await touch.sendUpwardSwipes(1);
+
+        expect(await page.evaluate('cancelableTypes')).toEqual([]);
+    });
+});
+
+test.describe('stopScrolling', () => {
+    for (const [name, html] of Object.entries(CONTINUOUS_FEEDS)) {
+        test(`ends momentum at the current position of ${name}`, async ({ page, tab, touch }) => {
+            await tab.openDocument(html);
+            await touch.sendSwipe([180, 590], [180, 10]);
+
+            await tab.sendCommand({ type: 'stopScrolling' });
+
+            const expectedScreenCount = await page.evaluate('getActualScreenCount()');
+            await touch.waitUntilIdle();
+            expect(await page.evaluate('getActualScreenCount()')).toBeCloseTo(expectedScreenCount, 0);
+        });
+    }
+
+    test('leaves the page scrollable', async ({ page, tab, touch }) => {
+        await tab.openDocument(DOCUMENT_FEED);
+        await touch.sendDrag([180, 500], [180, 185]);
+        await tab.sendCommand({ type: 'stopScrolling' });
+        await touch.waitUntilIdle();
+        const stopOffsetPx = await page.evaluate('scrollY');
+
+        await touch.sendDrag([180, 500], [180, 185]);
+
+        expect(await page.evaluate('scrollY')).toBeGreaterThan(stopOffsetPx);
+    });
+});
