@@ -1,6 +1,11 @@
 import { expect } from '@playwright/test';
+import { PAGE_SCRIPT_BUNDLE } from '../../src/generated/pageScript';
 import { AUDIBLE_VIDEO, RED_SQUARE } from './support/documents';
 import { test } from './support/tab';
+
+test('is smaller than 30 kB, since every frame evaluates it', () => {
+    expect(Buffer.byteLength(PAGE_SCRIPT_BUNDLE)).toBeLessThan(30_000);
+});
 
 test('posts documentStart once when the script runs twice', async ({ tab }) => {
     await tab.openDocument('');

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { AUDIBLE_VIDEO, RED_SQUARE } from './support/documents';
+import { findGlobalNames } from './support/findGlobalNames';
 import { createClobberingForm, createLink, GLOBAL_DECLARATIONS } from './support/pageDocuments';
 import { LONG_TEXT } from './support/scrollDocuments';
 import { test } from './support/touch';
@@ -8,6 +9,12 @@ const COLLISIONS = {
     "the page's own globals": (html: string) => html + GLOBAL_DECLARATIONS,
     'named elements': createClobberingForm,
 };
+
+test('refers to no global that a page can replace', () => {
+    const names = findGlobalNames('src/pageScripts/main.ts', ['../find/findInPage', '../title']);
+
+    expect(names).toEqual(['Infinity', 'document', 'location', 'window']);
+});
 
 for (const [name, addCollisions] of Object.entries(COLLISIONS)) {
     test.describe(`despite ${name}`, () => {

@@ -4,6 +4,7 @@ import { startBrowser } from './webDriver.mjs';
 const { createCommandScript } = importTypeScript('src/device/webView/pageScript.ts');
 const { createFrame } = importTypeScript('e2e/pageScripts/support/documents.ts');
 const { startFixtureServer } = importTypeScript('e2e/pageScripts/support/fixtureServer.ts');
+const { SCROLL_IDLE_EXPRESSION } = importTypeScript('e2e/pageScripts/support/scrollDocuments.ts');
 const { countColoredPixels } = importTypeScript('e2e/pageScripts/support/pixels.ts');
 const { createConfigureScript, createInstallScript, createTimeoutScript, FAKE_BRIDGE_SCRIPT, IS_ADVANCING_EXPRESSION } =
     importTypeScript('e2e/pageScripts/support/injectedScripts.ts');
@@ -34,6 +35,11 @@ export async function openTab() {
         getMessageValues,
         openDocument: (html, config, options) => browser.openUrl(addDocument(html, config, options)),
         createCrossOriginFrame: html => createFrame(addDocument(html, {}, { isCrossOrigin: true })),
+        async scrollWheel(deltaY) {
+            // WebKit drops wheel events until it has drawn the document.
+            await browser.runScript(`return ${SCROLL_IDLE_EXPRESSION}`);
+            await browser.scrollWheel(deltaY);
+        },
         sendTimeouts: timeouts => browser.runScript(createTimeoutScript(timeouts)),
         /** Returns the sum of `fieldName` over the `scroll` messages, rounded to one decimal. */
         async getScrollTotal(fieldName) {

@@ -39,13 +39,13 @@ export function createClobberingForm(html: string): string {
     }</script>`;
 }
 
-/** Leaves `Map`, `Set` and `JSON` alone, without which the test drivers fail. */
+/** Leaves `Map`, `JSON` and `setTimeout` alone, without which the test drivers fail. */
 export const GLOBAL_DECLARATIONS = `<script>
     function Text() {}
     function Image() {}
     function Element() {}
     function postMessage() {}
     function addEventListener() {}
-    const CSS = null, Math = null, history = null, performance = null, setTimeout = null;
+    const CSS = null, Math = null, history = null, performance = null, setInterval = null;
     const getComputedStyle = null, requestAnimationFrame = null, HTMLElement = null, HTMLMediaElement = null;
 </script>`;

@@ -44,7 +44,7 @@ export function createRecyclingPager(slideHtml: string, height = '100vh'): strin
         </script>`;
 }
 
-function createShadowFeed(mode: ShadowRootMode): string {
+function createShadowFeed(mode: 'open' | 'closed'): string {
     return `${RESET_STYLE}<div></div><script>
         const root = document.querySelector('div').attachShadow({ mode: '${mode}' });
         root.innerHTML = '<div style="height: 100vh; overflow-y: auto"><p style="height: 30000px">Post</p></div>';
