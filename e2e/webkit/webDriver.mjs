@@ -28,6 +28,7 @@ export async function startBrowser() {
     await waitForValue(async () => (await sendRequest('GET', '/status').catch(() => null))?.ready, true);
     const { sessionId } = await sendRequest('POST', '/session', { capabilities: { alwaysMatch: CAPABILITIES } });
     const basePath = `/session/${sessionId}`;
+    let totalDeltaY = 0;
 
     function performActions(type, actions) {
         return sendRequest('POST', `${basePath}/actions`, { actions: [{ type, id: type, actions }] });
@@ -35,10 +36,10 @@ export async function startBrowser() {
 
     return {
         /** WebKitGTK's driver has no touch input, so the tests use the wheel and the mouse. */
-        async scrollWheel(deltaY) {
-            await performActions('wheel', [{ type: 'scroll', ...INPUT_POSITION, deltaX: 0, deltaY }]);
-            // The driver would subtract this `deltaY` from the next one.
-            await sendRequest('DELETE', `${basePath}/actions`);
+        scrollWheel(deltaY) {
+            // The driver scrolls by the difference from the previous action's `deltaY`.
+            totalDeltaY += deltaY;
+            return performActions('wheel', [{ type: 'scroll', ...INPUT_POSITION, deltaX: 0, deltaY: totalDeltaY }]);
         },
         pressMouse: () =>
             performActions('pointer', [
