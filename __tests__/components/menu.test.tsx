@@ -30,7 +30,7 @@ describe('menu', () => {
     it.each([
         ['New tab', 'Awhile'],
         ['Bookmarks', 'No bookmarks yet'],
-        ['History', 'History'],
+        ['Time report', 'History'],
         ['Settings', 'Settings'],
     ])('leads from "%s" to the heading "%s"', async (entryName, expectedHeading) => {
         await openMenu();

@@ -4,6 +4,7 @@ import ChartArea from 'lucide-react-native/icons/chart-area';
 import Library from 'lucide-react-native/icons/library';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Plus from 'lucide-react-native/icons/plus';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import TextSearch from 'lucide-react-native/icons/text-search';
@@ -123,8 +124,15 @@ export function BrowserMenu({ onClose, onFind }: BrowserMenuProps) {
                             onPress={createClosingHandler(() => navigation.navigate('Bookmarks'))}
                         />
                         <MenuTile
+                            icon={RotateCcwClock}
+                            label="Visited pages"
+                            onPress={createClosingHandler(() => navigation.navigate('VisitedPages'))}
+                        />
+                    </View>
+                    <View style={layout.wrapRow}>
+                        <MenuTile
                             icon={ChartArea}
-                            label="History"
+                            label="Time report"
                             onPress={createClosingHandler(() => navigation.navigate('History'))}
                         />
                         <MenuTile

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useRuntimeState } from '../../hooks/useRuntime';
 import { useActiveTab, useBrowserState } from '../../hooks/useTabs';
-import { getDisplayUrl, hasLoadedPage } from '../../utils/tabs';
+import { getDisplayUrl, hasLoadedPage, isStartPage } from '../../utils/tabs';
 import { getHost } from '../../utils/url';
 import { ErrorPage } from './ErrorPage';
 import { FloatingTimer } from './FloatingTimer';
@@ -12,23 +12,24 @@ import { TabPage } from './TabPage';
 export function PageArea({ isRestricted }: { isRestricted: boolean }) {
     const tabIds = useBrowserState(state => state.tabs.map(tab => tab.id));
     const isTimerHidden = useRuntimeState(state => state.session.isTimerHidden);
-    const { activeTabId, url, error, isLoaded } = useActiveTab(tab => ({
+    const { activeTabId, url, error, isLoaded, isOnStartPage } = useActiveTab(tab => ({
         activeTabId: tab.id,
         url: getDisplayUrl(tab),
         error: tab.error,
         isLoaded: hasLoadedPage(tab),
+        isOnStartPage: isStartPage(tab),
     }));
     const host = getHost(url);
-    const isPageVisible = host !== null && !error && !isRestricted;
+    const isPageVisible = !isOnStartPage && !error && !isRestricted;
 
     return (
         <View style={styles.area}>
             {tabIds.map(tabId => (
                 <TabPage key={tabId} tabId={tabId} isVisible={isPageVisible && tabId === activeTabId} />
             ))}
-            {host === null && <StartPage />}
-            {host !== null && error && <ErrorPage error={error} host={host} />}
-            {isPageVisible && isLoaded && !isTimerHidden && <FloatingTimer url={url} />}
+            {isOnStartPage && <StartPage />}
+            {!isOnStartPage && error && <ErrorPage error={error} host={host ?? url} />}
+            {isPageVisible && isLoaded && host !== null && !isTimerHidden && <FloatingTimer url={url} />}
         </View>
     );
 }
