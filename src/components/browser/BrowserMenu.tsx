@@ -86,7 +86,7 @@ export function BrowserMenu({ onClose, onFind }: BrowserMenuProps) {
                             />
                             <MenuTile icon={TextSearch} label="Find in page" onPress={onFind} />
                         </View>
-                        <SiteRuleRows domain={getReportDomain(host)} />
+                        <SiteRuleRows domain={getReportDomain(host)} url={url} />
                     </>
                 )}
                 <>
