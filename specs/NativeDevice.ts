@@ -20,7 +20,7 @@ export interface Spec extends TurboModule {
     /** Android only. Starts or updates the media session, which receives the buttons of a headset. */
     updateMediaSession(isPlaying: boolean): void;
     releaseMediaSession(): void;
-    /** 'play', 'pause' or 'stop' from the media session, and 'pause' when headphones are disconnected. */
+    /** Android only. 'play', 'pause' or 'stop' from the media session, and 'pause' when headphones are disconnected. */
     readonly onMediaAction: CodegenTypes.EventEmitter<string>;
 
     /** Android only. Starts ACTION_VIEW with CATEGORY_BROWSABLE, and rejects if no activity matches. */

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { IOS_SOURCE_DIRECTORY, KOTLIN_DIRECTORY, listFiles, readText } from './files.mjs';
 
 const CODEGEN_DIRECTORY = 'out/codegen';
+const OBJECTIVE_C_MODULE_PATH = path.join(IOS_SOURCE_DIRECTORY, 'RCTNativeDevice.mm');
 const KOTLIN_TYPES = { boolean: 'Boolean', double: 'Double' };
 
 function runCodegen() {
@@ -49,7 +50,13 @@ function checkObjectiveCModule() {
     const [headerPath] = listFiles(CODEGEN_DIRECTORY, /ios.*AwhileSpecs\.h$/);
     const [protocol] = readText(headerPath).match(/@protocol NativeDeviceSpec.*?@end/s);
     const signatures = protocol.match(/^- [^;]+/gm) ?? [];
-    return checkSignatures(path.join(IOS_SOURCE_DIRECTORY, 'RCTNativeDevice.mm'), signatures);
+    return checkSignatures(OBJECTIVE_C_MODULE_PATH, signatures);
+}
+
+// RCTModuleProviders creates a second instance of the module, and an event that it emits crashes the app.
+function checkInitIsInherited() {
+    const isOverridden = /^- \(\w+\)init\b/m.test(readText(OBJECTIVE_C_MODULE_PATH));
+    return isOverridden ? [`${OBJECTIVE_C_MODULE_PATH}: overrides init; use initialize`] : [];
 }
 
 // Codegen reduces the union of `WebViewEvent.type` to a string.
@@ -68,6 +75,7 @@ export function checkNativeModule() {
     return [
         ...checkKotlinModule(),
         ...checkObjectiveCModule(),
+        ...checkInitIsInherited(),
         ...checkEventTypes(KOTLIN_DIRECTORY),
         ...checkEventTypes(IOS_SOURCE_DIRECTORY),
     ];
