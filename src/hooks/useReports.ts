@@ -56,6 +56,11 @@ export function useWeekRanking(): DomainUsage[] {
     return useReport(useServices().reports.loadWeekRanking).report ?? [];
 }
 
+/** The scrolling of the last seven days. */
+export function useScrollSummary() {
+    return useReport(useServices().reports.loadScrollSummary);
+}
+
 export function useRangeReport(range: ReportRange, isDistractingOnly: boolean) {
     const { reports } = useServices();
     return useReport(

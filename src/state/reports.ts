@@ -5,6 +5,7 @@ import { createSegmentsEntry, createTotalsEntry } from '../storage/usageEntries'
 import { createDomainGrouping, rankDomains } from '../tracking/reports/domainRanking';
 import { getDomainReport } from '../tracking/reports/domainReport';
 import { getRangeReport } from '../tracking/reports/rangeReport';
+import { getScrollSummary } from '../tracking/reports/scrollReport';
 import { getUsualSeconds } from '../tracking/reports/todayReport';
 import type { ReportRange } from '../types/navigation';
 import type { DomainLimit, ListedPattern } from '../types/rules';
@@ -53,6 +54,10 @@ export function createReports({ getState }: Runtime, storage: Storage) {
         return rankDomains(await totals.loadDays(listRecentDates(RANGE_DAY_COUNTS.week)), getGrouping());
     }
 
+    async function loadScrollSummary() {
+        return getScrollSummary(await totals.loadDays(listRecentDates(RANGE_DAY_COUNTS.week)), getState().rules);
+    }
+
     /** The mean usage by this time of day over the previous seven days; null without data. */
     async function loadUsualSeconds() {
         const days = await segments.loadDays(listRecentDates(RANGE_DAY_COUNTS.week + 1).slice(0, -1));
@@ -71,6 +76,7 @@ export function createReports({ getState }: Runtime, storage: Storage) {
         loadRangeReport,
         loadDomainReport,
         loadWeekRanking,
+        loadScrollSummary,
         loadUsualSeconds,
         clearCache,
     };
