@@ -4,7 +4,7 @@ import { createFakeStore } from '../../dev/fakeStore';
 import { version } from '../../package.json';
 import { createPhoneLinks } from '../../src/device/links';
 import { getColors } from '../../src/theme/colors';
-import { launchApp, renderApp } from '../../test/renderApp';
+import { flushUpdates, launchApp, renderApp } from '../../test/renderApp';
 import {
     getControl,
     getHeading,
@@ -135,13 +135,78 @@ describe('strict mode switch', () => {
         expect(screen.getByText(/Ends at midnight/)).toBeOnTheScreen();
     });
 
-    it('cancels a pending exit when switched on', async () => {
-        await openSettings({ settings: { isStrictModeEnabled: true } });
+    it('stays on after midnight once its pending exit is canceled', async () => {
+        const app = await openSettings({ time: '2027-03-10T23:59Z', settings: { isStrictModeEnabled: true } });
         await pressControl('Strict mode', 'switch');
 
-        await pressControl('Strict mode', 'switch');
+        await pressButtons('Cancel the change to Strict mode');
+        app.advanceClock(60_000);
+        await flushUpdates();
 
         expect(getControl('Strict mode', 'switch')).toBeChecked();
+    });
+});
+
+describe('interstitial switch in strict mode', () => {
+    const OPTIONS = { time: '2027-03-10T23:59Z', settings: { isStrictModeEnabled: true, isInterstitialEnabled: true } };
+
+    it('stays on with a pending change when pressed', async () => {
+        await openSettings(OPTIONS);
+
+        await pressControl('Pause before distracting sites', 'switch');
+
+        expect(getControl('Pause before distracting sites', 'switch')).toBeChecked();
+        expect(screen.getByText('Switches off at midnight')).toBeOnTheScreen();
+    });
+
+    it('switches off at midnight', async () => {
+        const app = await openSettings(OPTIONS);
+        await pressControl('Pause before distracting sites', 'switch');
+
+        app.advanceClock(60_000);
+        await flushUpdates();
+
+        expect(getControl('Pause before distracting sites', 'switch')).not.toBeChecked();
+    });
+});
+
+describe('row values', () => {
+    it.each([
+        ['Domain limits, None yet', {}],
+        [
+            'Domain limits, 1 site · 1 h for all distracting',
+            { domainLimits: [{ domain: 'x.com', dailyMinutes: 5 }], aggregateLimit: { enabled: true } },
+        ],
+        ['Distracting domains, 2 sites', { distractingDomains: ['x.com', 'youtube.com/shorts'] }],
+        ['Quiet hours, Off', { settings: { isWorkHoursBlockEnabled: true } }],
+        ['Quiet hours, Bedtime 23:00–07:00', { nightlyBlockSchedule: { enabled: true } }],
+        [
+            'Quiet hours, During work hours',
+            { workHours: { enabled: true }, settings: { isWorkHoursBlockEnabled: true } },
+        ],
+        ['Feeds, Off', {}],
+        ['Feeds, Stop every 20 screens', { settings: { scrollThresholdScreenCount: 20 } }],
+        ['Feeds, No Shorts feed', { settings: { shouldHideYouTubeShorts: true } }],
+    ])('shows "%s"', async (expectedName, options) => {
+        await openSettings(options);
+
+        expect(getControl(expectedName)).toBeOnTheScreen();
+    });
+
+    it.each([
+        ['Domain limits', 'button', /^aggregateLimit$/],
+        ['Quiet hours', 'button', /^nightlyBlockSchedule$/],
+        ['Feeds', 'button', /^settings$/],
+        ['Search engine', 'button', /^settings$/],
+        ['Strict mode', 'switch', /^settings$/],
+        ['Grayscale', 'switch', /^settings$/],
+    ])('shows the %s %s as unread when reading %s fails', async (title, role, keyPattern) => {
+        const store = createFakeStore();
+        store.setFailingReads(keyPattern);
+
+        await openSettings({ store });
+
+        expect(getControl(`${title}, Couldn’t be read`, role)).toBeOnTheScreen();
     });
 });
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { launchApp } from '../../test/renderApp';
+import { flushUpdates, launchApp } from '../../test/renderApp';
 import {
     getControl,
     getHeading,
@@ -10,8 +10,10 @@ import {
     submitAddress,
 } from '../../test/userActions';
 
-async function openSetup() {
-    const app = await launchApp();
+const MINUTE_MS = 60_000;
+
+async function openSetup(options = {}) {
+    const app = await launchApp(options);
     await pressButtons('Choose my limits');
     return app;
 }
@@ -70,6 +72,50 @@ describe('Setup', () => {
         expect(queryControl('reddit.com')).not.toBeOnTheScreen();
     });
 
+    it.each(['Domain limits, 1 site · 1 h for all distracting', 'Quiet hours, Off', 'Feeds, Stop every 20 screens'])(
+        'defaults to "%s"',
+        async expectedName => {
+            await openSetup();
+            await pressControl('Reddit', 'checkbox');
+
+            await pressButtons('Start browsing', 'Settings');
+
+            expect(getControl(expectedName)).toBeOnTheScreen();
+        },
+    );
+
+    it.each([
+        ['All distracting sites', '30 min', 'Domain limits, 1 site · 30 min for all distracting'],
+        ['All distracting sites', 'No limit', 'Domain limits, 1 site'],
+        ['Daily time', '2 h', 'Domain limits, 1 site · 2 h for all distracting'],
+    ])('saves "%s" of "%s" as "%s"', async (groupLabel, optionName, expectedName) => {
+        await openSetup();
+        await pressControl('Reddit', 'checkbox');
+
+        selectOption(groupLabel, optionName);
+        await pressButtons('Start browsing', 'Settings');
+
+        expect(getControl(expectedName)).toBeOnTheScreen();
+    });
+
+    it('sets no aggregate limit without a site', async () => {
+        await openSetup();
+
+        await pressButtons('Start browsing', 'Settings');
+
+        expect(getControl('Domain limits, None yet')).toBeOnTheScreen();
+    });
+
+    it('does not offer declined scroll stops again on the start page', async () => {
+        await openSetup();
+        await pressControl('Reddit', 'checkbox');
+        await pressControl('Scroll stops', 'switch');
+
+        await pressButtons('Start browsing');
+
+        expect(queryControl('Add stops')).not.toBeOnTheScreen();
+    });
+
     it('saves the session length', async () => {
         await openSetup();
 
@@ -108,5 +154,71 @@ describe('Setup', () => {
         await pressControl('Notifications', 'switch');
 
         expect(app.device.notifications.recordStore.getState().permissionRequestCount).toBe(1);
+    });
+});
+
+describe('short videos from 22:15, after Setup with 2 h for YouTube and bedtime', () => {
+    async function watchUntilBedtime() {
+        const app = await openSetup({ time: '2027-03-10T22:15Z' });
+        await pressControl('YouTube', 'checkbox');
+        selectOption('Daily time', '2 h');
+        await pressControl('Bedtime', 'switch');
+        await pressButtons('Start browsing');
+        loadPage('youtube.com/shorts/abc');
+        app.advanceClock(45 * MINUTE_MS);
+        return app;
+    }
+
+    it.each([
+        ['23:00', 0],
+        ['00:01', 61],
+        ['02:00', 180],
+    ])('are blocked at %s', async (_time, elapsedMinutes) => {
+        const app = await watchUntilBedtime();
+
+        app.advanceClock(elapsedMinutes * MINUTE_MS);
+        await flushUpdates();
+
+        expect(app.services.runtime.getState().restriction).toMatchObject({ reason: 'nightlyBlockSchedule' });
+    });
+
+    it('leave the whole quota of the next day', async () => {
+        const app = await watchUntilBedtime();
+        app.advanceClock(180 * MINUTE_MS);
+        await pressButtons('Go back');
+
+        app.advanceClock(300 * MINUTE_MS);
+        await flushUpdates();
+
+        expect(getControl('youtube.com, 2 h left')).toBeOnTheScreen();
+    });
+});
+
+describe('five sites for 14 min each, after Setup with its default minutes', () => {
+    const SITE_NAMES = ['YouTube', 'Instagram', 'TikTok', 'Reddit', 'Facebook'];
+
+    async function selectSites(names) {
+        for (const name of names) {
+            await pressControl(name, 'checkbox');
+        }
+    }
+
+    function browseSites(app, addresses, minutesPerSite) {
+        for (const address of addresses) {
+            loadPage(address);
+            app.advanceClock(minutesPerSite * MINUTE_MS);
+        }
+    }
+
+    it('are blocked after one hour in total', async () => {
+        const app = await openSetup();
+        await selectSites(SITE_NAMES);
+        await pressButtons('Start browsing');
+        browseSites(app, ['youtube.com', 'instagram.com', 'tiktok.com', 'reddit.com'], 14);
+
+        browseSites(app, ['facebook.com'], 4);
+        await flushUpdates();
+
+        expect(screen.getByText('Available again at 00:00')).toBeOnTheScreen();
     });
 });

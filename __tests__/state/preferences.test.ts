@@ -27,7 +27,12 @@ describe('completing setup', () => {
     ])('sets the %s to %j', async (name, expectedValue) => {
         const app = await launchServices();
 
-        app.services.setup.completeSetup({ domains: ['x.com'], dailyMinutes: 15, sessionMinutes: 10 });
+        app.services.setup.completeSetup({
+            domains: ['x.com'],
+            dailyMinutes: 15,
+            aggregateMinutes: null,
+            sessionMinutes: 10,
+        });
 
         expect(app.getState().preferences[name]).toMatchObject(expectedValue);
     });

@@ -1,21 +1,22 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useColors } from '../hooks/useColors';
-import { getTint, type ColorRole } from '../theme/colors';
-import { Icon } from './Icon';
+import { getTint } from '../theme/colors';
+import { getMarkColor, type MarkColor } from '../theme/markColors';
 import { RoundedBox } from './RoundedBox';
 
 interface IconBoxProps {
     icon: LucideIcon;
     size?: number;
     /** Tints the box; without it the box is neutral. */
-    color?: ColorRole;
+    color?: MarkColor;
 }
 
-export function IconBox({ icon, size = 32, color }: IconBoxProps) {
+export function IconBox({ icon: Glyph, size = 32, color }: IconBoxProps) {
     const colors = useColors();
+    const glyphColor = getMarkColor(colors, color ?? 'text');
     return (
-        <RoundedBox size={size} backgroundColor={color ? getTint(colors[color]) : colors.surfaceVariant}>
-            <Icon icon={icon} size={size / 2} color={color} />
+        <RoundedBox size={size} backgroundColor={color ? getTint(glyphColor) : colors.surfaceVariant}>
+            <Glyph size={size / 2} color={glyphColor} />
         </RoundedBox>
     );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { useIsLargeText } from '../hooks/useWindowShape';
 import type { ColorRole } from '../theme/colors';
 import { layout } from '../theme/layout';
+import type { MarkColor } from '../theme/markColors';
 import { ROW_HEIGHT, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -16,7 +17,7 @@ export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checke
     title: string;
     description?: string;
     icon?: LucideIcon;
-    iconColor?: ColorRole;
+    iconColor?: MarkColor;
     /** Shows this site's avatar instead of an icon. */
     host?: string;
     /** Truncates the texts. The default for a site, whose texts can be very long. */

@@ -1,5 +1,6 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useArePreferencesLoaded } from '../hooks/useLoadState';
 import { usePreference } from '../hooks/usePreferences';
 import { Row } from './Row';
 import { RowGroup } from './RowGroup';
@@ -21,8 +22,10 @@ function LimitSiteRow() {
 /** The setup steps that are still open. */
 export function SetupSection() {
     const hasWorkHours = usePreference('workHours').enabled;
-    const hasLimits = usePreference('domainLimits').length > 0;
-    if (hasWorkHours && hasLimits) {
+    const hasAggregateLimit = usePreference('aggregateLimit').enabled;
+    const hasLimits = usePreference('domainLimits').length > 0 || hasAggregateLimit;
+    const isLoaded = useArePreferencesLoaded('workHours', 'domainLimits', 'aggregateLimit');
+    if (!isLoaded || (hasWorkHours && hasLimits)) {
         return null;
     }
     return (

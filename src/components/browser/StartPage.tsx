@@ -3,29 +3,30 @@ import Settings from 'lucide-react-native/icons/settings';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useQuotas } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-import { formatQuotaStatus } from '../../utils/formatting';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Logo } from '../Logo';
-import { QuotaBar } from '../QuotaBar';
 import { TodaySummaryCard } from '../reports/TodaySummaryCard';
+import { WeeklyReviewOffer } from '../reports/WeeklyReviewOffer';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
-import { SetupSection } from '../SetupSection';
-import { SiteUsageRow } from '../SiteUsageRow';
 import { BookmarkGrid } from './BookmarkGrid';
+import { QuotasSection } from './QuotasSection';
+import { ScrollStopOffer } from './ScrollStopOffer';
+import { UnreadSection } from './UnreadSection';
 
 const MAX_BOOKMARK_COUNT = 8;
-const MAX_QUOTA_COUNT = 12;
 
 function BookmarksSection() {
     const navigation = useAppNavigation();
-    const bookmarks = useStore(useServices().bookmarks.store).value;
+    const { value: bookmarks, isLoaded } = useStore(useServices().bookmarks.store);
+    if (!isLoaded) {
+        return <UnreadSection title="Bookmarks" subject="your bookmarks" />;
+    }
     if (bookmarks.length === 0) {
         return (
             <Section title="Bookmarks">
@@ -53,32 +54,6 @@ function BookmarksSection() {
     );
 }
 
-function QuotasSection() {
-    const navigation = useAppNavigation();
-    const quotas = useQuotas()
-        .filter(quota => quota.limit.enabled && quota.pattern)
-        .sort((first, second) => second.usedMs - first.usedMs);
-    if (quotas.length === 0) {
-        return <SetupSection />;
-    }
-    const label = quotas.length > MAX_QUOTA_COUNT ? `All ${quotas.length} limits` : 'Limits';
-    return (
-        <Section title="Left today" action={{ label, onPress: () => navigation.navigate('DomainLimits') }}>
-            <RowGroup>
-                {quotas.slice(0, MAX_QUOTA_COUNT).map(quota => (
-                    <SiteUsageRow
-                        key={quota.limit.id}
-                        domain={quota.pattern ?? ''}
-                        value={formatQuotaStatus(quota)}
-                        bar={<QuotaBar quota={quota} />}
-                        onPress={() => navigation.navigate('Domain', { domain: quota.pattern ?? '' })}
-                    />
-                ))}
-            </RowGroup>
-        </Section>
-    );
-}
-
 export function StartPage() {
     const navigation = useAppNavigation();
     return (
@@ -95,7 +70,11 @@ export function StartPage() {
                     onPress={() => navigation.navigate('Settings')}
                 />
             </View>
-            <TodaySummaryCard />
+            <View style={layout.stack}>
+                <TodaySummaryCard />
+                <WeeklyReviewOffer />
+                <ScrollStopOffer />
+            </View>
             <BookmarksSection />
             <QuotasSection />
         </ScrollView>

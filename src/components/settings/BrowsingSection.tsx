@@ -4,32 +4,30 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { Platform } from 'react-native';
 import { GRAYSCALE_SCOPE_LABELS } from '../../constants/labels';
 import { SEARCH_ENGINES } from '../../constants/searchEngines';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
 import { NotificationsSwitch } from './NotificationsSwitch';
+import { PreferenceRow } from './PreferenceRow';
 import { SettingSwitch } from './SettingSwitch';
 
 export function BrowsingSection() {
     const { device, notifications } = useServices();
     const { openDefaultBrowserSettings } = device.links;
-    const navigation = useAppNavigation();
     const isGrayscale = useSetting('grayscale');
-    const scopeLabel = GRAYSCALE_SCOPE_LABELS[useSetting('grayscaleScope')];
-    const engineName = SEARCH_ENGINES[useSetting('searchEngine')].name;
     return (
         <Section title="Browsing">
             <RowGroup>
                 <SettingSwitch name="grayscale" />
                 {isGrayscale && (
-                    <Row
+                    <PreferenceRow
                         icon={SlidersHorizontal}
                         title="Grayscale applies to"
-                        description={scopeLabel}
-                        onPress={() => navigation.navigate('Grayscale')}
+                        route="Grayscale"
+                        names={['settings']}
+                        formatValue={({ settings }) => GRAYSCALE_SCOPE_LABELS[settings.grayscaleScope]}
                     />
                 )}
                 {/* Android hides the media notification, and so its Pause button, without the permission. */}
@@ -38,11 +36,12 @@ export function BrowsingSection() {
                     onEnable={Platform.OS === 'android' ? notifications.requestPermission : undefined}
                 />
                 <NotificationsSwitch />
-                <Row
+                <PreferenceRow
                     icon={Search}
                     title="Search engine"
-                    description={engineName}
-                    onPress={() => navigation.navigate('SearchEngine')}
+                    route="SearchEngine"
+                    names={['settings']}
+                    formatValue={({ settings }) => SEARCH_ENGINES[settings.searchEngine].name}
                 />
                 {openDefaultBrowserSettings && (
                     <Row

@@ -3,61 +3,77 @@ import { HOUR_AXIS_LABELS } from '../../constants/labels';
 import { MINUTES_PER_DAY } from '../../constants/time';
 import { useColors } from '../../hooks/useColors';
 import { layout } from '../../theme/layout';
+import { getMarkColor, type MarkColor } from '../../theme/markColors';
 import { SPACING } from '../../theme/tokens';
-import type { Schedule } from '../../types/rules';
-import { formatWorkWindow } from '../../utils/formatting';
 import { AppText } from '../AppText';
+import { Card } from '../Card';
+
+export interface DaySpan {
+    startMinute: number;
+    endMinute: number;
+    color: MarkColor;
+}
+
+interface DayBarProps {
+    spans: DaySpan[];
+    /** Describes `spans` for a screen reader. */
+    label: string;
+    caption: string;
+    currentMinute?: number;
+}
 
 function getDayPercentage(minutes: number) {
     return `${(minutes / MINUTES_PER_DAY) * 100}%` as const;
 }
 
-/** The work window on a 24-hour bar. An overnight window takes both ends. */
-export function DayBar({ workHours }: { workHours: Schedule }) {
+/** A card with spans of time on a 24-hour bar. */
+export function DayBar({ spans, label, caption, currentMinute }: DayBarProps) {
     const colors = useColors();
-    const { startMinute, endMinute } = workHours;
-    const isOvernight = endMinute < startMinute;
-    const spans = isOvernight
-        ? [
-              { start: 0, end: endMinute },
-              { start: startMinute, end: MINUTES_PER_DAY },
-          ]
-        : [{ start: startMinute, end: endMinute }];
     return (
-        <View
-            accessible
-            role="img"
-            aria-label={`${formatWorkWindow(workHours)}${isOvernight ? ', overnight' : ''}`}
-            style={styles.container}>
-            <View style={[styles.bar, { backgroundColor: colors.border }]}>
-                {spans.map(({ start, end }) => (
-                    <View
-                        key={start}
-                        style={[
-                            styles.bar,
-                            styles.span,
-                            {
-                                left: getDayPercentage(start),
-                                width: getDayPercentage(end - start),
-                                backgroundColor: colors.accent,
-                            },
-                        ]}
-                    />
-                ))}
+        <Card style={layout.tightStack}>
+            <View accessible role="img" aria-label={label} style={styles.chart}>
+                <View style={[styles.bar, { backgroundColor: colors.border }]}>
+                    {spans.map(({ startMinute, endMinute, color }, index) => (
+                        <View
+                            key={index}
+                            style={[
+                                styles.span,
+                                {
+                                    left: getDayPercentage(startMinute),
+                                    width: getDayPercentage(endMinute - startMinute),
+                                    backgroundColor: getMarkColor(colors, color),
+                                },
+                            ]}
+                        />
+                    ))}
+                    {currentMinute !== undefined && (
+                        <View
+                            style={[
+                                styles.span,
+                                styles.marker,
+                                { left: getDayPercentage(currentMinute), backgroundColor: colors.text },
+                            ]}
+                        />
+                    )}
+                </View>
+                <View style={layout.spreadRow}>
+                    {HOUR_AXIS_LABELS.map(hour => (
+                        <AppText key={hour} variant="footnote" color="textSecondary">
+                            {hour}
+                        </AppText>
+                    ))}
+                </View>
             </View>
-            <View style={layout.spreadRow}>
-                {HOUR_AXIS_LABELS.map(hour => (
-                    <AppText key={hour} variant="footnote" color="textSecondary">
-                        {hour}
-                    </AppText>
-                ))}
-            </View>
-        </View>
+            <AppText variant="caption" color="textSecondary">
+                {caption}
+            </AppText>
+        </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    container: { gap: 6, marginTop: SPACING.xs },
-    bar: { height: 12, borderRadius: 4 },
-    span: { position: 'absolute' },
+    chart: { gap: SPACING.xs },
+    bar: { height: 16, borderRadius: 5, overflow: 'hidden' },
+    span: { position: 'absolute', top: 0, bottom: 0 },
+    marker: { width: 2, marginLeft: -1 },
 });

@@ -1,17 +1,24 @@
 import Contrast from 'lucide-react-native/icons/contrast';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Headphones from 'lucide-react-native/icons/headphones';
-import Wind from 'lucide-react-native/icons/wind';
-import { useIsPreferenceLoaded, usePreference } from '../../hooks/usePreferences';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useIsPreferenceLoaded, useSetting } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
+import { UNREAD_TEXT } from '../../utils/settingsText';
 import { SwitchRow } from '../SwitchRow';
 
 const SETTING_TEXTS = {
     grayscale: { icon: Contrast, title: 'Grayscale', description: 'Show pages without color' },
     backgroundPlay: { icon: Headphones, title: 'Background play', description: 'Keep playing with the screen off' },
-    isInterstitialEnabled: {
-        icon: Wind,
-        title: 'Pause before distracting sites',
-        description: 'Five seconds to change your mind',
+    shouldHideYouTubeRecommendations: {
+        icon: EyeOff,
+        title: 'Hide recommendations',
+        description: 'Search and subscriptions stay',
+    },
+    shouldHideYouTubeShorts: {
+        icon: Smartphone,
+        title: 'No Shorts feed',
+        description: 'A Short opens as a single video',
     },
 };
 
@@ -20,21 +27,28 @@ interface SettingSwitchProps {
     onEnable?(): void;
 }
 
+/** The switch of a setting that strict mode does not protect. */
 export function SettingSwitch({ name, onEnable }: SettingSwitchProps) {
-    const { preferences, rules } = useServices();
-    const value = usePreference('settings');
+    const { preferences } = useServices();
+    const isOn = useSetting(name);
     const isLoaded = useIsPreferenceLoaded('settings');
+    const { icon, title, description } = SETTING_TEXTS[name];
 
-    function handleChange(isOn: boolean) {
-        if (name === 'isInterstitialEnabled') {
-            rules.requestChange({ rule: name, value: isOn });
-        } else {
-            preferences.updateSettings({ [name]: isOn });
-        }
-        if (isOn) {
+    function handleChange(shouldEnable: boolean) {
+        preferences.updateSettings({ [name]: shouldEnable });
+        if (shouldEnable) {
             onEnable?.();
         }
     }
 
-    return <SwitchRow {...SETTING_TEXTS[name]} isOn={value[name]} isDisabled={!isLoaded} onChange={handleChange} />;
+    return (
+        <SwitchRow
+            icon={icon}
+            title={title}
+            description={isLoaded ? description : UNREAD_TEXT}
+            isOn={isOn}
+            isDisabled={!isLoaded}
+            onChange={handleChange}
+        />
+    );
 }

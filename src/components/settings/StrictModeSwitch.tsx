@@ -1,52 +1,42 @@
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
-import { useIsPreferenceLoaded, usePendingChange, usePreference } from '../../hooks/usePreferences';
+import { useSetting } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
+import type { RuleChange } from '../../types/rules';
 import { Dialog } from '../Dialog';
-import { SwitchRow } from '../SwitchRow';
+import { RuleSwitch } from './RuleSwitch';
+
+const CONFIRMATION_MESSAGE = [
+    'Loosening a limit, quiet hours, scroll stops, the pause or your lists of sites will wait until midnight, or until that night’s bedtime ends. So will leaving strict mode.',
+    'There is no “5 more minutes”, and focus and breaks can’t end early. Stricter changes still apply at once.',
+].join('\n\n');
 
 export function StrictModeSwitch() {
     const { rules } = useServices();
-    const settings = usePreference('settings');
-    const isLoaded = useIsPreferenceLoaded('settings');
+    const isOn = useSetting('isStrictModeEnabled');
     const [isConfirming, setConfirming] = useState(false);
-    const pendingExit = usePendingChange({ rule: 'isStrictModeEnabled' });
-    const isExitPending = pendingExit !== undefined;
-
-    function setStrictModeEnabled(value: boolean) {
-        if (pendingExit) {
-            rules.cancelChange(pendingExit.change);
-        } else {
-            rules.requestChange({ rule: 'isStrictModeEnabled', value });
-        }
-    }
+    const change: RuleChange = { rule: 'isStrictModeEnabled', value: !isOn };
 
     function enableStrictMode() {
         setConfirming(false);
-        setStrictModeEnabled(true);
+        rules.requestChange(change);
     }
 
     return (
         <>
-            <SwitchRow
-                icon={LockKeyhole}
-                iconColor={isExitPending ? 'warningText' : undefined}
+            <RuleSwitch
+                icon={Lock}
                 title="Strict mode"
-                description={
-                    isExitPending
-                        ? 'Ends at midnight. Switch it back on to cancel.'
-                        : 'Looser limits wait until midnight'
-                }
-                descriptionColor={isExitPending ? 'warningText' : undefined}
-                isOn={settings.isStrictModeEnabled && !isExitPending}
-                isDisabled={!isLoaded}
-                onChange={settings.isStrictModeEnabled ? setStrictModeEnabled : setConfirming}
+                description="Looser rules wait until tomorrow"
+                isOn={isOn}
+                change={change}
+                onPress={isOn ? undefined : () => setConfirming(true)}
             />
             {isConfirming && (
                 <Dialog
-                    icon={LockKeyhole}
+                    icon={Lock}
                     title="Turn on strict mode?"
-                    message="Raising, switching off or deleting a domain limit will wait until midnight, and so will leaving strict mode. Lowering a limit still works at once."
+                    message={CONFIRMATION_MESSAGE}
                     confirmLabel="Turn on"
                     onConfirm={enableStrictMode}
                     onCancel={() => setConfirming(false)}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ROW_HEIGHT } from '../../theme/tokens';
 import { MAX_FONT_SCALES, TEXT_STYLES } from '../../theme/typography';
-import { formatTimeText, updateTimeText, type TimeText } from '../../utils/timeOfDay';
+import { updateTimeText, type TimeText } from '../../utils/timeOfDay';
 import { AppText } from '../AppText';
 import { AppTextInput } from '../AppTextInput';
 import { FieldBox } from '../FieldBox';
@@ -10,19 +10,18 @@ interface TimeFieldProps {
     label: string;
     text: TimeText;
     hasError: boolean;
-    onFocus(): void;
     onChange(text: TimeText): void;
+    onBlur(): void;
 }
 
-export function TimeField({ label, text, hasError, onFocus, onChange }: TimeFieldProps) {
+export function TimeField({ label, text, hasError, onChange, onBlur }: TimeFieldProps) {
     function renderInput(part: keyof TimeText) {
         return (
             <AppTextInput
                 aria-label={`${label} ${part}`}
                 value={text[part]}
                 onChangeText={partText => onChange(updateTimeText(text, part, partText))}
-                onFocus={onFocus}
-                onBlur={() => onChange(formatTimeText(text))}
+                onBlur={onBlur}
                 selectTextOnFocus
                 keyboardType="number-pad"
                 returnKeyType="done"
