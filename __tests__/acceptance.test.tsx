@@ -95,14 +95,7 @@ describe('4. blocked domain', () => {
     it('reloads after its limit is raised to 10 min', async () => {
         await browseExampleSite(120_000, TWO_MINUTE_LIMIT);
 
-        await pressButtons(
-            'Edit limit',
-            ...Array(8).fill('Increase daily limit'),
-            'Save',
-            'Back',
-            'Continue',
-            'Reload',
-        );
+        await pressButtons('Edit limit', ...Array(8).fill('Increase daily limit'), 'Save', 'Reload');
         completeLoad();
 
         expect(getLoadCount()).toBe(2);

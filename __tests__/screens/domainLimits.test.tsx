@@ -169,7 +169,7 @@ describe('editing a limit in strict mode', () => {
     });
 
     it.each([
-        ['30 min a day from midnight', '30 min', 'radio'],
+        ['Changes to 30 min a day at midnight', '30 min', 'radio'],
         ['Switches off at midnight', 'Block when used up', 'switch'],
     ])('keeps the limit and shows the pending change "%s"', async (expectedText, controlName, role) => {
         await openEditForm(STRICT_MODE);
@@ -184,14 +184,14 @@ describe('editing a limit in strict mode', () => {
     it('shows a pending deletion', async () => {
         await openEditForm(STRICT_MODE);
 
-        await pressButtons('Delete limit');
+        await pressButtons('Delete limit', 'Delete');
 
         expect(screen.getByText('Deleted at midnight')).toBeOnTheScreen();
     });
 
     it('cancels a pending change', async () => {
         await openEditForm(STRICT_MODE);
-        await pressButtons('Delete limit');
+        await pressButtons('Delete limit', 'Delete');
 
         await pressButtons('Cancel the change to example.com');
 

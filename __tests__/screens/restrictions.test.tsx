@@ -39,7 +39,7 @@ describe('Blocked', () => {
     async function raiseLimit() {
         await pressButtons('Edit limit');
         await pressControl('15 min', 'radio');
-        await pressButtons('Save', 'Back');
+        await pressButtons('Save');
     }
 
     it('shows the domain, the quota and the time used', async () => {
@@ -109,9 +109,8 @@ describe('Blocked', () => {
 
     it('continues on the same document after the limit is raised', async () => {
         await exhaustQuota();
-        await raiseLimit();
 
-        await pressButtons('Continue');
+        await raiseLimit();
 
         expect(getControl('Timer')).toHaveAccessibleName(/13 min left/);
         expect(getLoadCount()).toBe(1);
@@ -119,9 +118,8 @@ describe('Blocked', () => {
 
     it('loads a refused link after the limit is raised', async () => {
         await tapBlockedLink();
-        await raiseLimit();
 
-        await pressButtons('Continue');
+        await raiseLimit();
 
         expect(getPendingUrl()).toBe('https://example.com/story');
     });
@@ -189,6 +187,31 @@ describe('interstitial', () => {
 
         expect(screen.getByText('Still want to open feed.example?')).toBeOnTheScreen();
         expect(getPendingUrl()).toBeNull();
+    });
+
+    it('names a known section', async () => {
+        await renderAppWithPage({
+            distractingDomains: ['youtube.com/shorts'],
+            settings: { isInterstitialEnabled: true },
+        });
+
+        tapLink('https://m.youtube.com/shorts/abc');
+
+        expect(screen.getByText('Still want to open YouTube Shorts?')).toBeOnTheScreen();
+    });
+
+    it.each([
+        ['https://youtube.com/shorts/abc', 'Opened today, 1 time'],
+        ['https://youtube.com/watch?v=abc', 'Opened today, Not yet'],
+    ])('of a section, after a visit to %s, shows "%s"', async (initialUrl, expectedLabel) => {
+        const app = await renderAppWithPage({ initialUrl, settings: { isInterstitialEnabled: true } });
+        app.advanceClock(60_000);
+        loadPage('example.com');
+        app.applySettings({ distractingDomains: ['youtube.com/shorts'] });
+
+        tapLink('https://youtube.com/shorts/def');
+
+        expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
     });
 
     it('keeps Continue disabled for 5 s', async () => {

@@ -37,15 +37,7 @@ test('3. an exhausted quota shows Blocked', async ({ page, preview }) => {
 test('4. a blocked page reloads after its limit is raised', async ({ page, preview }) => {
     await browseExampleSite(preview, 120_000, TWO_MINUTE_LIMIT);
 
-    await pressButtons(
-        page,
-        'Edit limit',
-        ...Array(8).fill('Increase daily limit'),
-        'Save',
-        'Back',
-        'Continue',
-        'Reload',
-    );
+    await pressButtons(page, 'Edit limit', ...Array(8).fill('Increase daily limit'), 'Save', 'Reload');
 
     await preview.waitForPage('https://example.com');
     await expect(getTimer(page)).toHaveAccessibleName(/8 min left/);

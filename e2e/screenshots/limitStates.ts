@@ -1,9 +1,63 @@
 import { getControl, pressButtons } from '../controls';
 import { EMPTY, LONG_DOMAIN, MINUTE_MS, SAMPLE } from './stateInputs';
-import { STRICT, blockArticle, createSettingsState, openLimitForm, raiseLimit } from './stateActions';
+import {
+    STRICT,
+    blockArticle,
+    createBrowsingState,
+    createSettingsState,
+    openLimitForm,
+    raiseLimit,
+} from './stateActions';
+
+const ALL_RULES = {
+    ...SAMPLE,
+    aggregateLimit: { enabled: true, dailyMinutes: 120 },
+    domainLimits: [
+        { domain: 'youtube.com', pathPrefix: '/shorts', dailyMinutes: 10 },
+        { domain: 'reddit.com', dailyMinutes: 30, weekendMinutes: 60 },
+        { domain: 'instagram.com', dailyMinutes: 45 },
+    ],
+    allowlist: ['instagram.com/direct'],
+};
+const FEED_URL = 'https://feed.example/popular';
+const DISTRACTING_FEED = { ...EMPTY, distractingDomains: ['feed.example'] };
+const SECTION_LIMIT = {
+    ...EMPTY,
+    domainLimits: [{ domain: 'feed.example', pathPrefix: '/popular', dailyMinutes: 10 }],
+};
 
 export const LIMIT_STATES = {
     blocked: (page, preview) => blockArticle(preview),
+    'blocked-section': createBrowsingState(SECTION_LIMIT, FEED_URL, 10),
+    'blocked-shared-limit': createBrowsingState(
+        {
+            ...DISTRACTING_FEED,
+            aggregateLimit: { enabled: true, dailyMinutes: 10 },
+            allowlist: ['feed.example/messages'],
+        },
+        FEED_URL,
+        10,
+    ),
+    'blocked-bedtime': createBrowsingState(
+        { ...DISTRACTING_FEED, time: '2027-01-08T22:58:00Z', nightlyBlockSchedule: { enabled: true } },
+        FEED_URL,
+        14,
+    ),
+    'blocked-work-hours': createBrowsingState(
+        {
+            ...DISTRACTING_FEED,
+            time: '2027-01-08T08:58:00Z',
+            workHours: { enabled: true },
+            settings: { isWorkHoursBlockEnabled: true },
+        },
+        FEED_URL,
+        4,
+    ),
+    'blocked-pending-change': async (page, preview) => {
+        await blockArticle(preview);
+        await preview.applySettings({ settings: STRICT.settings });
+        await pressButtons(page, 'Edit limit', 'Increase daily limit', 'Save');
+    },
     'blocked-long-domain': async (page, preview) => {
         await preview.openApp({ ...EMPTY, domainLimits: [{ domain: LONG_DOMAIN, dailyMinutes: 1, enabled: true }] });
         await preview.loadPage(`https://${LONG_DOMAIN}`);
@@ -21,8 +75,14 @@ export const LIMIT_STATES = {
         await page.getByText('Take a breath').waitFor();
         await preview.advanceClock(3000);
     },
-    limits: createSettingsState(SAMPLE, 'Domain limits'),
+    limits: createSettingsState(ALL_RULES, 'Domain limits'),
     'limits-empty': createSettingsState(EMPTY, 'Domain limits'),
+    'limit-form-section': async (page, preview) => {
+        await openLimitForm(page, preview);
+        await getControl(page, 'Site', 'textbox').fill('youtube.com/shorts');
+    },
+    'limit-form-weekend': createSettingsState(ALL_RULES, 'Domain limits', 'reddit.com'),
+    'limit-form-shared': createSettingsState(ALL_RULES, 'Domain limits', 'All distracting sites'),
     'limit-form-duplicate': async (page, preview) => {
         await openLimitForm(page, preview);
         await getControl(page, 'Site', 'textbox').fill('reddit.com');
@@ -30,7 +90,7 @@ export const LIMIT_STATES = {
     },
     'limit-form-pasted-link': async (page, preview) => {
         await openLimitForm(page, preview);
-        await getControl(page, 'Site', 'textbox').fill('https://m.twitch.tv/directory');
+        await getControl(page, 'Site', 'textbox').fill('https://m.youtube.com/shorts/abc');
         await pressButtons(page, 'Save');
     },
     'limit-form-raise': raiseLimit,
@@ -41,6 +101,18 @@ export const LIMIT_STATES = {
     },
     'limit-form-strict': createSettingsState(STRICT, 'Domain limits', 'reddit.com', 'Increase daily limit'),
     'limits-pending-change': createSettingsState(STRICT, 'Domain limits', 'reddit.com', 'Increase daily limit', 'Save'),
+    'limit-form-pending-change': createSettingsState(
+        STRICT,
+        'Domain limits',
+        'reddit.com',
+        'Increase daily limit',
+        'Save',
+        'reddit.com',
+    ),
+    'limit-form-delete-strict': createSettingsState(STRICT, 'Domain limits', 'reddit.com', 'Delete limit'),
+    'allowlist-form': createSettingsState(SAMPLE, 'Domain limits', 'Add'),
+    'distracting-domains-pending-removal': createSettingsState(STRICT, 'Distracting domains', 'Remove x.com'),
+    'distracting-domains-confirmation': createSettingsState(STRICT, 'Distracting domains', 'Add tiktok.com'),
     'distracting-domains': createSettingsState(SAMPLE, 'Distracting domains'),
     'distracting-domains-empty': createSettingsState(EMPTY, 'Distracting domains'),
 };

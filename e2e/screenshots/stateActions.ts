@@ -12,6 +12,15 @@ export function blockArticle(preview) {
     return openArticle(preview, 25 * MINUTE_MS, { sessionLimit: { minutes: 60 } });
 }
 
+/** The state reached from `options` by viewing `url` for `browsingMinutes`. */
+export function createBrowsingState(options, url, browsingMinutes) {
+    return async (page, preview) => {
+        await preview.openApp({ sessionLimit: { minutes: 240 }, ...options });
+        await preview.loadPage(url);
+        await preview.advanceClock(browsingMinutes * MINUTE_MS);
+    };
+}
+
 /** The state reached from `options` by opening Settings and pressing `buttonNames`. */
 export function createSettingsState(options, ...buttonNames) {
     return async (page, preview) => {

@@ -15,12 +15,16 @@ interface ChipProps {
     icon?: LucideIcon;
     role?: 'button' | 'radio' | 'checkbox';
     isSelected?: boolean;
+    /** False by default for a radio chip, which gets its width from OptionChips. */
+    hasPadding?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
 const VISIBLE_HEIGHT = 36;
 
-export function Chip({ label, onPress, accessibilityLabel, icon, role = 'button', isSelected, style }: ChipProps) {
+export function Chip(props: ChipProps) {
+    const { label, onPress, accessibilityLabel, icon, role = 'button', isSelected, style } = props;
+    const hasPadding = props.hasPadding ?? role !== 'radio';
     const colors = useColors();
     const textColor = isSelected ? 'accent' : 'text';
     const colorStyle = isSelected
@@ -35,7 +39,7 @@ export function Chip({ label, onPress, accessibilityLabel, icon, role = 'button'
             aria-checked={isSelected}
             onPress={onPress}
             style={[styles.target, style]}>
-            <View style={[styles.chip, role !== 'radio' && styles.padded, colorStyle]}>
+            <View style={[styles.chip, hasPadding && styles.padded, colorStyle]}>
                 {icon && <Icon icon={icon} size={14} color={textColor} />}
                 <AppText variant="caption" weight="500" color={textColor} numberOfLines={1} style={layout.shrink}>
                     {label}
@@ -60,6 +64,5 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.md,
         borderWidth: 1,
     },
-    // Radio chips get their width from OptionChips instead.
     padded: { paddingHorizontal: 10 },
 });

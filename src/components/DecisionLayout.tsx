@@ -10,19 +10,30 @@ interface DecisionLayoutProps {
     children: ReactNode;
     primaryButton: ReactNode;
     secondaryButton?: ReactNode;
+    /** Drawn over the content, so that it never covers the buttons. */
+    overlay?: ReactNode;
     contentStyle?: StyleProp<ViewStyle>;
 }
 
 /** Scrolling content above one or two buttons that always stay in reach. */
-export function DecisionLayout({ children, primaryButton, secondaryButton, contentStyle }: DecisionLayoutProps) {
+export function DecisionLayout({
+    children,
+    primaryButton,
+    secondaryButton,
+    overlay,
+    contentStyle,
+}: DecisionLayoutProps) {
     const insets = useSafeAreaInsets();
     const isLandscape = useIsLandscape();
     const paddingBottom = Math.max(insets.bottom, SPACING.lg);
     return (
         <>
-            <ScrollArea contentContainerStyle={[layout.pageColumn, styles.content, contentStyle]}>
-                {children}
-            </ScrollArea>
+            <View style={layout.fill}>
+                <ScrollArea contentContainerStyle={[layout.pageColumn, styles.content, contentStyle]}>
+                    {children}
+                </ScrollArea>
+                {overlay}
+            </View>
             <View style={[layout.pageColumn, styles.buttons, isLandscape && layout.row, { paddingBottom }]}>
                 <View style={isLandscape && layout.fill}>{primaryButton}</View>
                 {secondaryButton && <View style={isLandscape && layout.fill}>{secondaryButton}</View>}

@@ -5,6 +5,7 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../hooks/useColors';
+import { useStableCentering } from '../hooks/useStableCentering';
 import { layout } from '../theme/layout';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, PAGE_MARGIN, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -28,6 +29,8 @@ interface DialogProps {
     headerAction?: ReactNode;
     /** Stays visible above the buttons, for what changes the meaning of confirming. */
     footer?: ReactNode;
+    /** The dialog's top stays in place as its content changes, until this value changes. */
+    layoutKey?: string;
     /** A form. A tap outside the dialog then does not cancel it, so that typed text is not lost. */
     children?: ReactNode;
 }
@@ -50,6 +53,7 @@ export function Dialog(props: DialogProps) {
     const durationMs = useReducedMotion() ? 1 : MOTION_DURATION_MS;
     const maxWidth = children && width > height ? MAX_CONTENT_WIDTH : MAX_WIDTH;
     const marginStyle = { marginTop: insets.top + SPACING.sm, marginBottom: insets.bottom + SPACING.sm };
+    const centering = useStableCentering([width, height, title, props.layoutKey].join());
 
     // A double tap on the control that opens the dialog must neither confirm nor cancel it.
     useEffect(guardLastTap, []);
@@ -75,28 +79,39 @@ export function Dialog(props: DialogProps) {
             useNativeDriverForBackdrop
             onBackButtonPress={onCancel}
             style={styles.modal}>
-            <KeyboardAvoidingView behavior="padding" style={styles.container}>
-                <Card aria-modal onAccessibilityEscape={onCancel} style={[styles.card, marginStyle, { maxWidth }]}>
-                    <ScrollArea contentContainerStyle={styles.content}>
-                        <View style={layout.row}>
-                            <IconBox icon={icon} size={40} color={isDestructive ? 'danger' : 'accent'} />
-                            <AppText role="heading" variant="headline" style={layout.fill}>
-                                {title}
-                            </AppText>
-                            {headerAction}
+            <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+                <View
+                    onLayout={centering.handleContainerLayout}
+                    style={[styles.container, marginStyle, centering.containerStyle]}>
+                    <Card
+                        aria-modal
+                        onAccessibilityEscape={onCancel}
+                        onLayout={centering.handleContentLayout}
+                        style={[styles.card, { maxWidth }]}>
+                        <ScrollArea contentContainerStyle={styles.content}>
+                            <View style={layout.row}>
+                                <IconBox icon={icon} size={40} color={isDestructive ? 'danger' : 'accent'} />
+                                <AppText role="heading" variant="headline" style={layout.fill}>
+                                    {title}
+                                </AppText>
+                                {headerAction}
+                            </View>
+                            {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+                            {children}
+                        </ScrollArea>
+                        <View style={styles.buttons}>
+                            {props.footer}
+                            {props.onCancel ? (
+                                <ButtonPair
+                                    secondary={{ label: 'Cancel', onPress: onCancel }}
+                                    primary={confirmButton}
+                                />
+                            ) : (
+                                <Button {...confirmButton} />
+                            )}
                         </View>
-                        {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
-                        {children}
-                    </ScrollArea>
-                    <View style={styles.buttons}>
-                        {props.footer}
-                        {props.onCancel ? (
-                            <ButtonPair secondary={{ label: 'Cancel', onPress: onCancel }} primary={confirmButton} />
-                        ) : (
-                            <Button {...confirmButton} />
-                        )}
-                    </View>
-                </Card>
+                    </Card>
+                </View>
                 <DoubleTapOverlay />
             </KeyboardAvoidingView>
         </Modal>
@@ -105,13 +120,8 @@ export function Dialog(props: DialogProps) {
 
 const styles = StyleSheet.create({
     modal: { margin: 0 },
-    container: {
-        flex: 1,
-        alignItems: 'center',
-        justifyContent: 'center',
-        paddingHorizontal: PAGE_MARGIN,
-        pointerEvents: 'box-none',
-    },
+    keyboardArea: { flex: 1, pointerEvents: 'box-none' },
+    container: { flex: 1, alignItems: 'center', paddingHorizontal: PAGE_MARGIN, pointerEvents: 'box-none' },
     card: { width: '100%', flexShrink: 1, padding: 0 },
     content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.sm },
     buttons: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: SPACING.md },

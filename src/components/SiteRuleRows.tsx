@@ -1,63 +1,81 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Magnet from 'lucide-react-native/icons/magnet';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { usePendingChange, usePreference } from '../hooks/usePreferences';
-import { useSiteRules } from '../hooks/useRuntime';
-import { useServices } from '../hooks/useServices';
-import type { DomainLimit } from '../types/rules';
-import { formatMinutes } from '../utils/formatting';
-import { getPatternKey } from '../utils/sitePattern';
+import { useIsPreferenceLoaded, usePreference } from '../hooks/usePreferences';
+import { useRuntimeState, useSiteRules } from '../hooks/useRuntime';
+import { findEffectiveQuota } from '../tracking/quota';
+import type { SiteMatch } from '../tracking/siteRules';
+import type { Quota } from '../types/usage';
+import { formatPatternName, getPatternKey } from '../utils/sitePattern';
+import { DistractingSwitch } from './limits/DistractingSwitch';
+import { LimitDialog } from './limits/LimitDialog';
+import { SiteLimitRow } from './limits/SiteLimitRow';
+import { UnreadRuleRow } from './limits/UnreadRuleRow';
 import { Row } from './Row';
 import { RowGroup } from './RowGroup';
-import { LimitDialog } from './settings/LimitDialog';
-import { SwitchRow } from './SwitchRow';
 
-function formatLimitSummary(limit: DomainLimit | undefined, domain: string, isChanging: boolean): string {
-    if (!limit) {
-        return 'No daily limit yet';
-    }
-    const parts = [
-        limit.enabled ? `${formatMinutes(limit.dailyMinutes)} a day` : 'Switched off',
-        limit.override && `${formatMinutes(limit.override.dailyMinutes)} today`,
-        limit.domain !== domain && `for all of ${limit.domain}`,
-        isChanging && 'changing at midnight',
-    ];
-    return parts.filter(Boolean).join(', ');
+interface SiteRuleRowsProps {
+    domain: string;
+    /** The page on screen, whose section may have rules of its own. */
+    url?: string;
 }
 
-/** The limit and the distracting mark that apply to `domain`, which may be those of a parent domain. */
-export function SiteRuleRows({ domain, url }: { domain: string; url?: string }) {
-    const { rules } = useServices();
-    const [isFormOpen, setFormOpen] = useState(false);
-    const limits = usePreference('domainLimits');
+/** The pattern key of the domain limit in force for `match`, or else of one that is switched off. */
+function findLimitedPattern(quotas: Quota[], match: SiteMatch): string | undefined {
+    const domainQuotas = quotas.slice(0, -1);
+    const quota = findEffectiveQuota(domainQuotas, match) ?? domainQuotas[match.limitIndexes[0] ?? -1];
+    return quota?.pattern ?? undefined;
+}
+
+/** The limit and the distracting mark that apply to `url`, or without it to `domain`. */
+export function SiteRuleRows({ domain, url }: SiteRuleRowsProps) {
     const siteRules = useSiteRules();
-    const match = siteRules.matchUrl(url ?? null) ?? siteRules.matchSite({ domain });
-    const limit = limits[match.limitIndexes[0] ?? -1];
-    const pendingChange = usePendingChange({ rule: 'domainLimits', id: limit?.id });
-    const markedDomain = match.markedPattern ?? undefined;
-    const isParentMarked = markedDomain !== undefined && markedDomain !== domain;
+    const limits = usePreference('domainLimits');
+    const isLimitListLoaded = useIsPreferenceLoaded('domainLimits');
+    const isDistractingListLoaded = useIsPreferenceLoaded('distractingDomains');
+    const [formPattern, setFormPattern] = useState<string | null>(null);
+    const siteMatch = siteRules.matchSite({ domain });
+    const match = siteRules.matchUrl(url ?? null) ?? siteMatch;
+    // No limit covers an always-allowed page, but its site may still have one.
+    const limitedPattern = useRuntimeState(({ quotas }) =>
+        findLimitedPattern(quotas, match.isAllowed ? siteMatch : match),
+    );
+
+    const findLimit = (pattern: string | undefined) => limits.find(limit => getPatternKey(limit) === pattern);
+    const { pathPrefix } = match.site;
+    const section = pathPrefix && !match.isAllowed ? getPatternKey({ domain, pathPrefix }) : undefined;
     return (
         <>
             <RowGroup>
-                <Row
-                    icon={Hourglass}
-                    title={limit ? 'Daily limit' : 'Limit this site'}
-                    description={formatLimitSummary(limit, domain, pendingChange !== undefined)}
-                    onPress={() => setFormOpen(true)}
-                />
-                <SwitchRow
-                    icon={Magnet}
-                    title="Distracting"
-                    description={isParentMarked ? `For all of ${markedDomain}` : 'Counts against focus in work hours'}
-                    isOn={markedDomain !== undefined}
-                    onChange={isOn => rules.setPatternListed('distractingDomains', markedDomain ?? domain, isOn)}
-                />
+                {isLimitListLoaded ? (
+                    <SiteLimitRow
+                        domain={domain}
+                        match={match}
+                        limit={findLimit(limitedPattern)}
+                        onPress={() => setFormPattern(limitedPattern ?? domain)}
+                    />
+                ) : (
+                    <UnreadRuleRow title="Daily limit" />
+                )}
+                {section !== undefined && limitedPattern !== undefined && !findLimit(section) && (
+                    <Row
+                        isTruncated
+                        icon={Plus}
+                        title={`Limit ${formatPatternName(section)}`}
+                        onPress={() => setFormPattern(section)}
+                    />
+                )}
+                {isDistractingListLoaded ? (
+                    <DistractingSwitch domain={domain} markedPattern={match.markedPattern} />
+                ) : (
+                    <UnreadRuleRow title="Distracting" />
+                )}
             </RowGroup>
-            {isFormOpen && (
+            {formPattern !== null && (
                 <LimitDialog
-                    limit={limit}
-                    initialDomain={limit ? getPatternKey(limit) : domain}
-                    onClose={() => setFormOpen(false)}
+                    limit={findLimit(formPattern)}
+                    initialPattern={formPattern}
+                    visibleSection={section}
+                    onClose={() => setFormPattern(null)}
                 />
             )}
         </>

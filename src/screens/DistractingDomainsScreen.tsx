@@ -1,22 +1,30 @@
 import Magnet from 'lucide-react-native/icons/magnet';
-import X from 'lucide-react-native/icons/x';
+import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { GroupedList } from '../components/GroupedList';
-import { IconButton } from '../components/IconButton';
+import { DomainField } from '../components/limits/DomainField';
+import { PatternRow } from '../components/limits/PatternRow';
+import { useDistractingMark } from '../components/limits/useDistractingMark';
 import { Row } from '../components/Row';
 import { RowGroup } from '../components/RowGroup';
-import { RowWithActions } from '../components/RowWithActions';
 import { Section } from '../components/Section';
-import { DomainField } from '../components/settings/DomainField';
 import { EditorFrame } from '../components/settings/EditorFrame';
 import { SiteChips } from '../components/settings/SiteChips';
 import { POPULAR_SITES } from '../constants/sites';
 import { useDomainField } from '../hooks/useDomainField';
 import { useDistractingDomains, useIsPreferenceLoaded } from '../hooks/usePreferences';
 import { useWeekRanking } from '../hooks/useReports';
+import { useRuntimeState, useSiteRules } from '../hooks/useRuntime';
 import { useServices } from '../hooks/useServices';
+import { useEffectiveTimeText } from '../hooks/useStrictMode';
+import { layout } from '../theme/layout';
+import { isUnrecordedSection } from '../tracking/patternValidation';
 import { listUncoveredDomains } from '../tracking/reports/limitSuggestions';
+import { isStrictModeInForce } from '../tracking/strictMode';
+import { NEW_SECTION_NOTE, SUBDOMAIN_NOTE } from '../utils/limitText';
+import { parsePatternInput } from '../utils/patternInput';
+import { listSectionOptions } from '../utils/sectionOptions';
 import { getPatternKey } from '../utils/sitePattern';
 
 const MAX_MOST_USED_COUNT = 5;
@@ -24,6 +32,10 @@ const MAX_MOST_USED_COUNT = 5;
 function AddDomainForm() {
     const { rules } = useServices();
     const { fieldProps, setError } = useDomainField('');
+    const siteRules = useSiteRules();
+    const isStrict = useRuntimeState(isStrictModeInForce);
+    const effectiveTimeText = useEffectiveTimeText();
+    const { pattern } = parsePatternInput(fieldProps.value);
 
     function addDomain() {
         const error = rules.addPattern('distractingDomains', fieldProps.value);
@@ -35,28 +47,37 @@ function AddDomainForm() {
     }
 
     return (
-        <Card>
+        <Card style={layout.tightStack}>
             <DomainField
                 {...fieldProps}
+                options={listSectionOptions(pattern)}
                 onSubmitEditing={addDomain}
                 action={<Button label="Add" onPress={addDomain} />}
             />
+            <AppText variant="caption" color="textSecondary">
+                {isUnrecordedSection(pattern, siteRules) ? NEW_SECTION_NOTE : SUBDOMAIN_NOTE}
+            </AppText>
+            {isStrict && (
+                <AppText
+                    variant="caption"
+                    color="warningText">{`Strict mode is on: adding a site applies now, and removing one starts ${effectiveTimeText}.`}</AppText>
+            )}
         </Card>
     );
 }
 
 function Suggestions({ markedDomains }: { markedDomains: ReadonlySet<string> }) {
-    const { rules } = useServices();
+    const { markPattern, confirmationDialog } = useDistractingMark();
     const mostUsedSites = listUncoveredDomains(useWeekRanking(), markedDomains).slice(0, MAX_MOST_USED_COUNT);
     const mostUsedDomains = new Set(mostUsedSites.map(getPatternKey));
     const popularSites = POPULAR_SITES.filter(
         ({ domain }) => !markedDomains.has(domain) && !mostUsedDomains.has(domain),
     );
-    const markDomain = (domain: string) => rules.setPatternListed('distractingDomains', domain, true);
     return (
         <>
-            <SiteChips title="Your most used" sites={mostUsedSites} onAdd={markDomain} />
-            <SiteChips title="Popular" sites={popularSites} onAdd={markDomain} />
+            <SiteChips title="Your most used" sites={mostUsedSites} onAdd={markPattern} />
+            <SiteChips title="Popular" sites={popularSites} onAdd={markPattern} />
+            {confirmationDialog}
         </>
     );
 }
@@ -64,18 +85,12 @@ function Suggestions({ markedDomains }: { markedDomains: ReadonlySet<string> }) 
 export function DistractingDomainsScreen() {
     const { rules } = useServices();
     const domains = useDistractingDomains();
+    const isListLoaded = useIsPreferenceLoaded('distractingDomains');
+    const isPendingListLoaded = useIsPreferenceLoaded('pendingChanges');
 
-    function renderRow(domain: string) {
-        return (
-            <RowWithActions host={domain} title={domain}>
-                <IconButton
-                    icon={X}
-                    label={`Remove ${domain}`}
-                    variant="subtle"
-                    onPress={() => rules.setPatternListed('distractingDomains', domain, false)}
-                />
-            </RowWithActions>
-        );
+    function renderRow(pattern: string) {
+        const unmarkPattern = () => rules.setPatternListed('distractingDomains', pattern, false);
+        return <PatternRow listName="distractingDomains" pattern={pattern} onRemove={unmarkPattern} />;
     }
 
     const header = (
@@ -93,7 +108,7 @@ export function DistractingDomainsScreen() {
 
     return (
         <EditorFrame
-            isLoaded={useIsPreferenceLoaded('distractingDomains')}
+            isLoaded={isListLoaded && isPendingListLoaded}
             title="Distracting domains"
             subtitle="They count against your focus">
             <GroupedList

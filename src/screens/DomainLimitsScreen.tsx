@@ -4,65 +4,108 @@ import { useState } from 'react';
 import { GroupedList } from '../components/GroupedList';
 import { IconBox } from '../components/IconBox';
 import { IconButton } from '../components/IconButton';
+import { AllowlistSection } from '../components/limits/AllowlistSection';
+import { LimitDialog } from '../components/limits/LimitDialog';
+import { LimitRow } from '../components/limits/LimitRow';
+import { UnreadRuleRow } from '../components/limits/UnreadRuleRow';
 import { PromptCard } from '../components/PromptCard';
+import { RowGroup } from '../components/RowGroup';
+import { Section } from '../components/Section';
 import { EditorFrame } from '../components/settings/EditorFrame';
-import { LimitDialog } from '../components/settings/LimitDialog';
-import { LimitRow } from '../components/settings/LimitRow';
 import { SiteChips } from '../components/settings/SiteChips';
 import { SuggestedLimits } from '../components/settings/SuggestedLimits';
 import { POPULAR_SITES } from '../constants/sites';
 import { useIsPreferenceLoaded, usePreference, useSetting } from '../hooks/usePreferences';
 import { useQuotas } from '../hooks/useRuntime';
+import { useServices } from '../hooks/useServices';
 import type { ScreenProps } from '../types/navigation';
+import type { Quota } from '../types/usage';
+import { AGGREGATE_LIMIT_NAME } from '../utils/limitText';
 import { getPatternKey } from '../utils/sitePattern';
 
-export function DomainLimitsScreen({ route }: ScreenProps<'DomainLimits'>) {
-    const limits = usePreference('domainLimits');
-    const quotas = useQuotas().slice(0, -1);
-    const isStrictModeEnabled = useSetting('isStrictModeEnabled');
-    // Null while the form is closed, and empty for a blank form.
-    const [formDomain, setFormDomain] = useState(
-        quotas.find(quota => quota.limit.id === route.params?.blockingLimitId)?.pattern ?? null,
-    );
-    const limitedDomains = new Set(limits.map(getPatternKey));
-    const openBlankForm = () => setFormDomain('');
+/** The limit with `limitId`, or else a new one. */
+interface FormTarget {
+    limitId?: string;
+    initialPattern?: string;
+}
 
-    const emptyState = (
-        <PromptCard
-            illustration={<IconBox icon={Hourglass} size={40} color="accent" />}
-            title="No limits yet"
-            message="Give a site its minutes for the day. When they’re used up, it closes until midnight."
-            button={{ label: 'Limit a site', onPress: openBlankForm }}
-        />
+export function DomainLimitsScreen({ navigation, route }: ScreenProps<'DomainLimits'>) {
+    const blockingLimitId = route.params?.blockingLimitId;
+    const { restrictions } = useServices();
+    const limits = usePreference('domainLimits');
+    const allowlist = usePreference('allowlist');
+    const quotas = useQuotas();
+    const isLimitListLoaded = useIsPreferenceLoaded('domainLimits');
+    const isPendingListLoaded = useIsPreferenceLoaded('pendingChanges');
+    const isAggregateLoaded = useIsPreferenceLoaded('aggregateLimit');
+    const isStrictModeEnabled = useSetting('isStrictModeEnabled');
+    const [formTarget, setFormTarget] = useState<FormTarget | null>(
+        blockingLimitId ? { limitId: blockingLimitId } : null,
+    );
+
+    const aggregateQuota = isAggregateLoaded ? quotas.at(-1) : undefined;
+    const listedPatterns = new Set([...limits, ...allowlist].map(getPatternKey));
+    const isEditingBlockingLimit = blockingLimitId !== undefined && formTarget?.limitId === blockingLimitId;
+    const openBlankForm = () => setFormTarget({});
+
+    function returnToPage() {
+        restrictions.continueToSite();
+        navigation.goBack();
+    }
+
+    function renderRow(quota: Quota) {
+        return <LimitRow quota={quota} onPress={() => setFormTarget({ limitId: quota.limit.id })} />;
+    }
+
+    const header = (
+        <>
+            <RowGroup>
+                {aggregateQuota ? renderRow(aggregateQuota) : <UnreadRuleRow title={AGGREGATE_LIMIT_NAME} />}
+            </RowGroup>
+            <Section title="Sites">
+                {limits.length === 0 && (
+                    <PromptCard
+                        illustration={<IconBox icon={Hourglass} size={40} color="accent" />}
+                        title={aggregateQuota?.limit.enabled ? 'No site has its own limit' : 'No limits yet'}
+                        message="Give a site, or just its feed, its minutes for the day. When they’re used up, it closes until midnight."
+                        button={{ label: 'Limit a site', onPress: openBlankForm }}
+                    />
+                )}
+            </Section>
+        </>
+    );
+    const footer = (
+        <>
+            <AllowlistSection />
+            <SuggestedLimits limitedDomains={listedPatterns} />
+            <SiteChips
+                title="Popular"
+                sites={POPULAR_SITES.filter(({ domain }) => !listedPatterns.has(domain))}
+                onAdd={initialPattern => setFormTarget({ initialPattern })}
+            />
+        </>
     );
 
     return (
         <EditorFrame
-            isLoaded={useIsPreferenceLoaded('domainLimits')}
+            isLoaded={isLimitListLoaded && isPendingListLoaded}
             title="Domain limits"
             subtitle={isStrictModeEnabled ? 'Strict mode is on' : 'Reset every day at midnight'}
             action={<IconButton icon={Plus} label="Add a limit" variant="primary" onPress={openBlankForm} />}>
             <GroupedList
-                items={quotas}
+                items={quotas.slice(0, -1)}
                 getKey={quota => quota.limit.id}
-                renderRow={quota => <LimitRow quota={quota} onPress={() => setFormDomain(quota.pattern)} />}
-                header={limits.length === 0 && emptyState}
-                footer={
-                    <>
-                        <SuggestedLimits limitedDomains={limitedDomains} />
-                        <SiteChips
-                            title="Popular"
-                            sites={POPULAR_SITES.filter(({ domain }) => !limitedDomains.has(domain))}
-                            onAdd={setFormDomain}
-                        />
-                    </>
-                }
+                renderRow={renderRow}
+                header={header}
+                footer={footer}
             />
-            {formDomain !== null && (
+            {formTarget && (
                 <LimitDialog
-                    limit={limits.find(limit => getPatternKey(limit) === formDomain)}
-                    initialDomain={formDomain}
-                    onClose={() => setFormDomain(null)}
+                    limit={quotas.find(({ limit }) => limit.id === formTarget.limitId)?.limit}
+                    initialPattern={formTarget.initialPattern}
+                    isTodayOnlyPreselected={isEditingBlockingLimit}
+                    onSaved={isEditingBlockingLimit ? returnToPage : undefined}
+                    onClose={() => setFormTarget(null)}
                 />
             )}
         </EditorFrame>

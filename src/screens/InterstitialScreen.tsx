@@ -10,15 +10,27 @@ import { useServices } from '../hooks/useServices';
 import { layout } from '../theme/layout';
 import { findEffectiveQuota } from '../tracking/quota';
 import { countOpens } from '../tracking/reports/todayReport';
+import type { UsageSegment } from '../types/usage';
+import { isHostInDomain } from '../utils/domain';
 import { formatCount, formatRemainingTime } from '../utils/formatting';
+import { formatPatternName, getPatternKey, isPatternWithin, parsePatternKey } from '../utils/sitePattern';
 
 const INTERSTITIAL_DELAY_SEC = 5;
 
-function Interstitial({ domain, url }: { domain: string; url: string }) {
+/** For a section, visits to the rest of its site are not opens. */
+function countPatternOpens(segments: UsageSegment[], pattern: string): number {
+    const { domain } = parsePatternKey(pattern);
+    const countedSegments = segments.filter(
+        segment => !isHostInDomain(segment.domain, domain) || isPatternWithin(getPatternKey(segment), pattern),
+    );
+    return countOpens(countedSegments, domain);
+}
+
+function Interstitial({ pattern, url }: { pattern: string; url: string }) {
     const { restrictions } = useServices();
     const remainingSec = useCountdown(INTERSTITIAL_DELAY_SEC);
     const quota = findEffectiveQuota(useQuotas(), useSiteRules().matchUrl(url));
-    const openCount = countOpens(useTodayUsage().segments, domain);
+    const openCount = countPatternOpens(useTodayUsage().segments, pattern);
     return (
         <RestrictionLayout
             illustration={<CountdownRings progress={1 - remainingSec / INTERSTITIAL_DELAY_SEC} />}
@@ -39,7 +51,7 @@ function Interstitial({ domain, url }: { domain: string; url: string }) {
                 Take a breath
             </AppText>
             <AppText variant="headline" weight="400" color="textSecondary" style={layout.centeredText}>
-                Still want to open {domain}?
+                Still want to open {formatPatternName(pattern)}?
             </AppText>
         </RestrictionLayout>
     );
@@ -48,7 +60,7 @@ function Interstitial({ domain, url }: { domain: string; url: string }) {
 export function InterstitialScreen() {
     const restriction = useRestrictionRoute();
     return restriction ? (
-        <Interstitial key={restriction.pattern} domain={restriction.pattern} url={restriction.url} />
+        <Interstitial key={restriction.pattern} pattern={restriction.pattern} url={restriction.url} />
     ) : (
         <ScreenBackground />
     );

@@ -33,7 +33,8 @@ export function createRuleControls({ getState, dispatch }: Runtime, snackbar: Sn
         requestChange(change);
         if (isImmediate) {
             const text = `${rule === 'allowlist' ? 'Removed' : 'Unmarked'} ${formatPatternName(pattern)}`;
-            snackbar.showMessage(text, () => setPatternListed(rule, pattern, true));
+            const canUndo = getChangeTiming(getState(), { ...change, isListed: true }).kind === 'immediate';
+            snackbar.showMessage(text, canUndo ? () => setPatternListed(rule, pattern, true) : undefined);
         }
     }
 

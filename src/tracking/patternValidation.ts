@@ -2,8 +2,9 @@
 import { MAX_LIST_LENGTH } from '../constants/limits';
 import type { PatternListName, SitePattern } from '../types/rules';
 import type { Preferences } from '../types/settings';
-import { formatPatternName, getPatternKey, isPatternWithin } from '../utils/sitePattern';
+import { formatPatternName, getPatternKey, isPatternWithin, parsePatternKey } from '../utils/sitePattern';
 import type { RuntimeState } from './runtimeState';
+import type { SiteRules } from './siteRules';
 
 type ListName = PatternListName | 'domainLimits';
 
@@ -25,15 +26,25 @@ const MESSAGES: Record<ListName, { unread: string; duplicate: string; full: stri
     },
 };
 
+/** The keys of the allowlist's entries, followed by those that strict mode has deferred. */
+export function listAllowedPatterns({
+    allowlist,
+    pendingChanges,
+}: Pick<Preferences, 'allowlist' | 'pendingChanges'>): string[] {
+    const pendingPatterns = pendingChanges.flatMap(({ change }) => (change.rule === 'allowlist' ? change.pattern : []));
+    return [...allowlist.map(getPatternKey), ...pendingPatterns];
+}
+
+/** Whether `pattern` is a section whose usage is not yet recorded separately from its site's. */
+export function isUnrecordedSection(pattern: string | undefined, rules: SiteRules): boolean {
+    const { pathPrefix } = parsePatternKey(pattern ?? '');
+    return pathPrefix !== null && rules.matchUrl(`https://${pattern}`)?.site.pathPrefix !== pathPrefix;
+}
+
 /** The allowlist wins over every other pattern, so none of its entries may contain a whole limit or mark. */
 function findAllowlistConflict(preferences: Preferences, listName: ListName, pattern: string): string | null {
     if (listName !== 'allowlist') {
-        const pendingPatterns = preferences.pendingChanges.flatMap(({ change }) =>
-            change.rule === 'allowlist' ? change.pattern : [],
-        );
-        const allowedPattern = [...preferences.allowlist.map(getPatternKey), ...pendingPatterns].find(entry =>
-            isPatternWithin(pattern, entry),
-        );
+        const allowedPattern = listAllowedPatterns(preferences).find(entry => isPatternWithin(pattern, entry));
         return allowedPattern
             ? `${formatPatternName(allowedPattern)} is always allowed, so this would never apply`
             : null;

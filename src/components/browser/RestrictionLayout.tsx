@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useIsLandscape } from '../../hooks/useWindowShape';
+import { useIsLandscape, useIsNarrow } from '../../hooks/useWindowShape';
 import { useServices } from '../../hooks/useServices';
 import { useSystemBack } from '../../hooks/useSystemBack';
 import { layout } from '../../theme/layout';
@@ -8,6 +8,7 @@ import { SPACING } from '../../theme/tokens';
 import { DecisionLayout } from '../DecisionLayout';
 import { MetricTiles, type Metric } from '../MetricTiles';
 import { ScreenBackground } from '../ScreenBackground';
+import { Snackbar } from '../Snackbar';
 import { TabCountButton } from './TabCountButton';
 
 interface RestrictionLayoutProps {
@@ -15,14 +16,17 @@ interface RestrictionLayoutProps {
     /** The lines of text. */
     children: ReactNode;
     metrics: Metric[];
+    /** Cards below the metrics. */
+    details?: ReactNode;
     primaryButton: ReactNode;
     secondaryButton: ReactNode;
 }
 
 /** The frame of Blocked and of the interstitial. System Back leaves the site. */
-export function RestrictionLayout({ illustration, children, metrics, ...buttons }: RestrictionLayoutProps) {
+export function RestrictionLayout({ illustration, children, metrics, details, ...buttons }: RestrictionLayoutProps) {
     const { browser, restrictions } = useServices();
     const isLandscape = useIsLandscape();
+    const gap = useIsNarrow() ? SPACING.md : SPACING.xxl;
 
     useEffect(() => {
         Keyboard.dismiss();
@@ -38,11 +42,17 @@ export function RestrictionLayout({ illustration, children, metrics, ...buttons 
             <View style={styles.header}>
                 <TabCountButton />
             </View>
-            <DecisionLayout {...buttons} contentStyle={[isLandscape && layout.row, styles.content]}>
+            <DecisionLayout
+                {...buttons}
+                overlay={<Snackbar />}
+                contentStyle={[isLandscape && layout.row, styles.content, { gap }]}>
                 <View style={styles.illustration}>{illustration}</View>
-                <View style={[styles.details, isLandscape && layout.fill]}>
+                <View style={[{ gap }, isLandscape && layout.fill]}>
                     <View style={styles.texts}>{children}</View>
-                    <MetricTiles metrics={metrics} />
+                    <View style={layout.tightStack}>
+                        {metrics.length > 0 && <MetricTiles metrics={metrics} />}
+                        {details}
+                    </View>
                 </View>
             </DecisionLayout>
         </ScreenBackground>
@@ -51,8 +61,7 @@ export function RestrictionLayout({ illustration, children, metrics, ...buttons 
 
 const styles = StyleSheet.create({
     header: { alignItems: 'flex-end', paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
-    content: { justifyContent: 'center', gap: SPACING.xxl },
+    content: { justifyContent: 'center' },
     illustration: { alignItems: 'center' },
-    details: { gap: SPACING.xxl },
     texts: { gap: SPACING.xs },
 });

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { layout } from '../../theme/layout';
+import { formatPatternName } from '../../utils/sitePattern';
 import { Chip } from '../Chip';
 import { Section } from '../Section';
 
@@ -22,8 +23,8 @@ export function SiteChips({ title, sites, onAdd }: SiteChipsProps) {
                     <Chip
                         key={domain}
                         icon={Plus}
-                        label={domain}
-                        accessibilityLabel={`Add ${domain}`}
+                        label={formatPatternName(domain)}
+                        accessibilityLabel={`Add ${formatPatternName(domain)}`}
                         onPress={() => onAdd(domain)}
                     />
                 ))}

@@ -3,7 +3,9 @@ import { useWeekRanking } from '../../hooks/useReports';
 import { useServices } from '../../hooks/useServices';
 import { listUncoveredDomains, suggestLimits } from '../../tracking/reports/limitSuggestions';
 import { formatDuration, formatMinutes } from '../../utils/formatting';
+import { formatPatternName } from '../../utils/sitePattern';
 import { Chip } from '../Chip';
+import { useStrictConfirmation } from '../limits/useStrictConfirmation';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
@@ -12,13 +14,21 @@ const MAX_SUGGESTION_COUNT = 3;
 
 export function SuggestedLimits({ limitedDomains }: { limitedDomains: ReadonlySet<string> }) {
     const { limits, snackbar } = useServices();
+    const { confirmIfStrict, confirmationDialog } = useStrictConfirmation();
     const suggestions = suggestLimits(listUncoveredDomains(useWeekRanking(), limitedDomains), RANGE_DAY_COUNTS.week);
     if (suggestions.length === 0) {
         return null;
     }
 
     function addLimit(domain: string, dailyMinutes: number) {
-        snackbar.showMessage(limits.addLimit(domain, dailyMinutes)?.message ?? 'Limit added');
+        confirmIfStrict({
+            title: `Limit ${formatPatternName(domain)} to ${formatMinutes(dailyMinutes)}?`,
+            confirmLabel: 'Add limit',
+            onConfirm() {
+                const error = limits.addLimit(domain, dailyMinutes, { loadedHost: domain });
+                snackbar.showMessage(error?.message ?? 'Limit added');
+            },
+        });
     }
 
     return (
@@ -28,18 +38,19 @@ export function SuggestedLimits({ limitedDomains }: { limitedDomains: ReadonlySe
                     <Row
                         key={domain}
                         host={domain}
-                        title={domain}
+                        title={formatPatternName(domain)}
                         description={`${formatDuration(dailySeconds)} a day`}
                         badge={
                             <Chip
                                 label={`Limit to ${formatMinutes(dailyMinutes)}`}
-                                accessibilityLabel={`Limit ${domain} to ${formatMinutes(dailyMinutes)}`}
+                                accessibilityLabel={`Limit ${formatPatternName(domain)} to ${formatMinutes(dailyMinutes)}`}
                                 onPress={() => addLimit(domain, dailyMinutes)}
                             />
                         }
                     />
                 ))}
             </RowGroup>
+            {confirmationDialog}
         </Section>
     );
 }

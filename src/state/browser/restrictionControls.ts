@@ -1,6 +1,8 @@
+import { findBlock } from '../../tracking/accessPolicy';
 import { extendQuota } from '../../tracking/limitEdits';
 import { findExtendableQuota } from '../../tracking/restrictions';
 import { createLimitChange } from '../../tracking/ruleChanges';
+import { getActiveTab } from '../../utils/tabs';
 import type { Runtime } from '../runtime';
 
 /** The buttons of Blocked, the interstitial and a scroll stop. */
@@ -19,5 +21,18 @@ export function createRestrictionControls({ getState, dispatch }: Runtime) {
         }
     }
 
-    return { leaveRestrictedSite: () => dispatch({ type: 'restrictedSiteLeft' }), continueToSite, extendBlockingQuota };
+    /** Unloads a blocked page first, which would otherwise keep Blocked on screen while `url` loads. */
+    function openUnblockedUrl(url: string) {
+        if (findBlock(getActiveTab(getState().browser).url, getState())) {
+            dispatch({ type: 'startPageOpened' });
+        }
+        dispatch({ type: 'urlOpened', url });
+    }
+
+    return {
+        leaveRestrictedSite: () => dispatch({ type: 'restrictedSiteLeft' }),
+        continueToSite,
+        extendBlockingQuota,
+        openUnblockedUrl,
+    };
 }
