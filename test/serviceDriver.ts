@@ -51,8 +51,13 @@ function createServiceDriver(services) {
 
     function commitPage(url, title = '') {
         const tabId = getActiveTabId();
-        services.pages.setHandle(tabId, { sendCommand: command => recordCommand(tabId, command) });
-        emitPageEvent({ type: 'commit', url, title, canGoBack: false, canGoForward: false });
+        services.pages.setHandle(tabId, {
+            sendCommand: command => recordCommand(tabId, command),
+            // A traversal is pending like any other navigation, until `completeLoad`.
+            goBack: () => {},
+            goForward: () => {},
+        });
+        emitPageEvent({ type: 'commit', url, title, canGoBack: tabs.getActiveTab().isCommitted, canGoForward: false });
         emitPageEvent({ type: 'loadEnd' });
     }
 

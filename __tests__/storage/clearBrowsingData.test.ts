@@ -32,7 +32,7 @@ describe('Clear browsing data', () => {
 
         await app.services.dataClearing.clearBrowsingData();
 
-        expect(app.getTabs()).toMatchObject([{ url: '', previousUrls: [] }]);
+        expect(app.getTabs()).toMatchObject([{ url: '', history: { entries: [] } }]);
     });
 
     it('clears the cookies, cache and site storage of the web view', async () => {

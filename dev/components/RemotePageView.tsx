@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { createDocumentAttribution } from '../../src/device/webView/documentAttribution';
 import { createCommandScript, createPageScript } from '../../src/device/webView/pageScript';
 import { parsePageMessage } from '../../src/device/webView/parsePageMessage';
-import type { PageViewProps } from '../../src/types/page';
+import type { PageEvent, PageViewProps } from '../../src/types/page';
 import type { BrowserClient, PageConnection } from '../browserClient';
 import type { PageAction, PageOutput } from '../protocol.mts';
 import { PageCanvas, type PageCanvasHandle } from './PageCanvas';
@@ -25,6 +26,7 @@ export function RemotePageView({
     const [isLoading, setIsLoading] = useState(true);
     const [committedUrl, setCommittedUrl] = useState<string>();
     const [unavailableReason, setUnavailableReason] = useState<string>();
+    const [attributeDocument] = useState(createDocumentAttribution);
     const script = createPageScript(initialConfig);
 
     const sendAction = useCallback((action: PageAction) => connectionRef.current?.sendAction(action), []);
@@ -41,18 +43,22 @@ export function RemotePageView({
         }
     }
 
+    function handleEvent(event: PageEvent) {
+        if (event.type === 'commit') {
+            setCommittedUrl(event.url);
+        } else if (event.type === 'loadEnd') {
+            setIsLoading(false);
+        }
+        onEvent(event.type === 'commit' ? { ...event, url: attributeDocument(event.url) } : event);
+    }
+
     const handleOutput = useEffectEvent((output: PageOutput) => {
         switch (output.type) {
             case 'frame':
                 canvasRef.current?.drawFrame(output.jpegBase64);
                 break;
             case 'event':
-                if (output.event.type === 'commit') {
-                    setCommittedUrl(output.event.url);
-                } else if (output.event.type === 'loadEnd') {
-                    setIsLoading(false);
-                }
-                onEvent(output.event);
+                handleEvent(output.event);
                 break;
             case 'postMessage': {
                 const message = parsePageMessage(output.data);
@@ -102,6 +108,8 @@ export function RemotePageView({
             reloadPage: () => sendAction({ type: 'reload' }),
             stopLoading: () => sendAction({ type: 'stop' }),
             sendCommand: command => sendAction({ type: 'runScript', script: createCommandScript(command) }),
+            // The preview opens a tab for `window.open`, so it never has a popup.
+            closePopup: () => {},
         }),
         [sendAction],
     );

@@ -29,6 +29,25 @@ const BRIDGE_SCRIPT = `
     });
 `;
 
+// A window opens as a tab, without an opener. One without a URL does so when its location is set.
+const BLANK_WINDOW_SCRIPT = `{
+    const openWindow = window.open.bind(window);
+    const openUrl = url => void openWindow(url);
+    window.open = (url, ...options) => {
+        if (url && url !== 'about:blank') {
+            return openWindow(url, ...options);
+        }
+        const location = Object.defineProperty({ assign: openUrl, replace: openUrl }, 'href', { set: openUrl });
+        const blankWindow = { closed: false, document: document.implementation.createHTMLDocument(), close() {}, focus() {} };
+        return Object.defineProperty(blankWindow, 'location', { get: () => location, set: openUrl });
+    };
+}`;
+
+/** Playwright opens each page at about:blank, an entry that a phone's web view does not have. */
+export function getFirstEntryIndex(entries: { url: string }[]): number {
+    return entries[0]?.url === 'about:blank' ? 1 : 0;
+}
+
 function createPageError(code: string): PageError {
     return { kind: ERROR_KINDS.find(([pattern]) => pattern.test(code))?.[1] ?? 'unknown', code };
 }
@@ -43,12 +62,9 @@ export async function reportPageEvents({ page, cdp, mainFrameId, sendOutput }: P
     let isErrorDocument = false;
 
     async function sendCommit(url: string) {
-        if (!/^https?:/.test(url)) {
-            return;
-        }
         const { result } = await cdp.send('Runtime.evaluate', { expression: 'document.title' });
         const { entries, currentIndex } = await cdp.send('Page.getNavigationHistory');
-        const canGoBack = entries.slice(0, currentIndex).some(entry => entry.url !== 'about:blank');
+        const canGoBack = currentIndex > getFirstEntryIndex(entries);
         const canGoForward = currentIndex < entries.length - 1;
         const title = String(result.value ?? '');
         sendOutput({ type: 'event', event: { type: 'commit', url, title, canGoBack, canGoForward } });
@@ -105,10 +121,11 @@ export async function reportPageEvents({ page, cdp, mainFrameId, sendOutput }: P
         }),
         page.exposeBinding('requestPreviewNavigation', ({ frame }, url: unknown) => {
             if (frame === page.mainFrame()) {
-                sendOutput({ type: 'navigationRequest', url: String(url), requestId: null });
+                enqueueTask(() => sendOutput({ type: 'navigationRequest', url: String(url), requestId: null }));
             }
         }),
         page.addInitScript(BRIDGE_SCRIPT),
+        page.addInitScript(BLANK_WINDOW_SCRIPT),
         cdp.send('Page.enable'),
         cdp.send('Network.enable'),
     ]);

@@ -1,6 +1,6 @@
 import { devices, type Disposable, type Page } from 'playwright-core';
 import type { PageAction, PageOutput } from '../protocol.mts';
-import { reportPageEvents } from './pageEvents.mts';
+import { getFirstEntryIndex, reportPageEvents } from './pageEvents.mts';
 import { interceptRequests } from './requestInterceptor.mts';
 import { createScreencast } from './screencast.mts';
 import { createTaskQueue, logUnexpectedError } from './taskQueue.mts';
@@ -35,7 +35,7 @@ export async function createRemotePage(page: Page, options: RemotePageOptions): 
     async function traverseHistory(offset: number) {
         const { entries, currentIndex } = await cdp.send('Page.getNavigationHistory');
         const entry = entries[currentIndex + offset];
-        if (entry && entry.url !== 'about:blank') {
+        if (entry && currentIndex + offset >= getFirstEntryIndex(entries)) {
             await cdp.send('Page.navigateToHistoryEntry', { entryId: entry.id });
         }
     }

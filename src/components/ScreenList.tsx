@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../theme/layout';
@@ -11,16 +11,29 @@ export interface ScreenListProps<Item> {
     renderRow(item: Item, index: number): ReactElement;
     header?: ReactNode;
     footer?: ReactNode;
+    /** The item that is scrolled into view when the list opens. */
+    initialIndex?: number;
 }
 
 // Leaves room to scroll the last row above a snackbar.
 const END_PADDING = 4 * SPACING.xl;
 
 /** A screen's scrolling content around a virtualized list. */
-export function ScreenList<Item>({ items, getKey, renderRow, header, footer }: ScreenListProps<Item>) {
+export function ScreenList<Item>({ items, getKey, renderRow, header, footer, initialIndex }: ScreenListProps<Item>) {
     const insets = useSafeAreaInsets();
+    const listRef = useRef<FlashListRef<Item>>(null);
+
+    // `initialScrollIndex` would put the item at the top, and hide earlier items that fit on the screen.
+    function revealInitialItem() {
+        if (initialIndex) {
+            void listRef.current?.scrollToIndex({ index: initialIndex, viewPosition: 0.5, animated: false });
+        }
+    }
+
     return (
         <FlashList
+            ref={listRef}
+            onLoad={revealInitialItem}
             data={items}
             keyExtractor={getKey}
             renderItem={({ item, index }) => <View style={layout.pageColumn}>{renderRow(item, index)}</View>}

@@ -39,6 +39,7 @@ export function TabsScreen({ navigation }: ScreenProps<'Tabs'>) {
             }>
             <ScreenList
                 items={tabs}
+                initialIndex={tabs.findIndex(tab => tab.id === activeTabId)}
                 getKey={tab => tab.id}
                 renderRow={tab => (
                     <TabCard tab={tab} isActive={tab.id === activeTabId} onSelect={() => showTab(tab.id)} />

@@ -15,7 +15,8 @@ import { createTabControls } from './browser/tabs';
 import { createVisitedPages } from './browser/visitedPages';
 import { createDataClearing } from './dataClearing';
 import { createBannerEffect } from './effects/banners';
-import { createPageConfigEffect } from './effects/pageConfig';
+import { createCoveredPageEffect } from './effects/coveredPage';
+import { createPageConfigEffect, createTapRequestEffect } from './effects/pageConfig';
 import { createBackgroundPlayEffect, createPlaybackTimeoutEffect } from './effects/playback';
 import { createLimitControls } from './limits';
 import { createNotificationService } from './notifications';
@@ -42,8 +43,7 @@ export function createServices(device: Device) {
     const pages = createPageHandles();
     const pageMessages = createPageMessages();
     const bookmarks = createBookmarks(storage, snackbar);
-    const visitedPages = createVisitedPages(storage);
-    const externalLinks = createExternalLinks(device.links, snackbar);
+    const visitedPages = createVisitedPages(storage, snackbar);
     const notifications = createNotificationService(device.notifications);
     const retention = createRetention(storage);
     const preferencePersistence = createPreferencePersistence(storage);
@@ -53,6 +53,8 @@ export function createServices(device: Device) {
 
     const runtime = createRuntime(device, [
         createPageConfigEffect(pages),
+        createTapRequestEffect(pages),
+        createCoveredPageEffect(pages),
         createPlaybackTimeoutEffect(pages),
         createBackgroundPlayEffect(device, pages),
         createBannerEffect(device.alerts, notifications, pages),
@@ -69,6 +71,7 @@ export function createServices(device: Device) {
 
     const preferences = createPreferenceControls(runtime);
     const tabs = createTabControls(runtime, snackbar);
+    const externalLinks = createExternalLinks(device.links, runtime, snackbar);
     const reports = createReports(runtime, storage);
     const playback = createPlaybackControls(runtime, pages);
     const limits = createLimitControls(runtime, clock, snackbar);
@@ -134,9 +137,9 @@ export function createServices(device: Device) {
         limits,
         rules,
         restrictions: createRestrictionControls(runtime),
-        incomingLinks: createIncomingLinks(device.links, runtime, firstScreenData),
+        incomingLinks: createIncomingLinks(device.links, tabs, firstScreenData),
         browser: createBrowserControls({ network, runtime, tabs, pages }),
-        pageEvents: createPageEvents(runtime, network, externalLinks),
+        pageEvents: createPageEvents({ network, runtime, tabs, externalLinks }),
         setup: createSetup(preferences, limits, rules),
         dataClearing: createDataClearing({ device, storage, runtime, reports, retention, visitedPages, snackbar }),
     };

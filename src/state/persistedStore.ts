@@ -13,6 +13,8 @@ export interface PersistedStore<Value> extends StoreApi<PersistedState<Value>> {
     getValue(): Value;
     /** Ignored before the value has loaded, unless the store has `mergeUnsaved`. */
     setValue(value: Value): void;
+    /** Like `setValue`, but ignores `writeDelayMs`: for a change by the user. */
+    saveValue(value: Value): void;
     updateFields(fields: Partial<Value>): void;
 }
 
@@ -31,17 +33,19 @@ export function createPersistedStore<Value>(
     const store = createStore<PersistedState<Value>>(() => ({ value: entry.defaultValue, isLoaded: false }));
     const getValue = () => store.getState().value;
 
-    function setValue(value: Value) {
+    function changeValue(value: Value, delayMs?: number) {
         const { isLoaded } = store.getState();
-        if (isLoaded && writeDelayMs === undefined) {
+        if (isLoaded && delayMs === undefined) {
             storage.saveValue(entry, value);
         } else if (isLoaded) {
-            storage.writeValue(entry, value, writeDelayMs);
+            storage.writeValue(entry, value, delayMs);
         }
         if (isLoaded || mergeUnsaved) {
             store.setState({ value });
         }
     }
+
+    const setValue = (value: Value) => changeValue(value, writeDelayMs);
 
     async function readStoredValue() {
         const storedValue = await storage.readValue(entry);
@@ -57,6 +61,7 @@ export function createPersistedStore<Value>(
         loadValue: () => storage.loadWithRetry(readStoredValue),
         getValue,
         setValue,
+        saveValue: value => changeValue(value),
         updateFields: fields => setValue({ ...getValue(), ...fields }),
     };
 }

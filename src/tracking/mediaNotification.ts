@@ -16,12 +16,15 @@ export interface MediaNotificationState {
 
 export const NO_MEDIA_NOTIFICATION: MediaNotificationState = { content: null, titleLockedUntil: 0 };
 
-function getContent({ browser, preferences }: RuntimeState): MediaNotification | null {
+function getContent({ browser, preferences, mediaNotification }: RuntimeState): MediaNotification | null {
     const tab = findTab(browser, browser.playbackTabId);
     const domain = tab && getHost(tab.url);
-    return domain && preferences.settings.backgroundPlay
-        ? { title: tab.title || domain, domain, isPlaying: tab.isAudible }
-        : null;
+    if (!domain || !preferences.settings.backgroundPlay) {
+        return null;
+    }
+    // A later document on the host takes over the title only once it has played.
+    const shownTitle = mediaNotification.content?.domain === domain ? mediaNotification.content.title : domain;
+    return { title: (tab.hasPlayed && tab.title) || shownTitle, domain, isPlaying: tab.isAudible };
 }
 
 export function updateMediaNotification(state: RuntimeState): RuntimeState {

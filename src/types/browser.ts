@@ -2,6 +2,7 @@ import type { LifecycleState } from './device';
 import type { PageError, PageRequest } from './page';
 import type { PageConfig } from './pageScript';
 import type { BlockReason } from './rules';
+import type { TabHistory } from './tabHistory';
 
 export interface Tab {
     id: string;
@@ -27,24 +28,34 @@ export interface OpenTab extends Tab {
     pendingUrl: string | null;
     /** A navigation that was refused or has failed. */
     attemptedUrl: string | null;
-    /** The last committed URL of each earlier host, oldest first. */
-    previousUrls: string[];
+    history: TabHistory;
     /** Whether the page view displays `url`. */
     isCommitted: boolean;
     isLoading: boolean;
     progress: number;
     error: PageError | null;
+    /** This and `canGoForward` describe the page view's own list, not `history`. */
     canGoBack: boolean;
     canGoForward: boolean;
     /** The pattern key of the block that covered this tab with Blocked, until the user continues or leaves. */
     blockedPattern: string | null;
     isAudible: boolean;
+    /** Whether the current document has been audible. */
+    hasPlayed: boolean;
+    hasTypedText: boolean;
+    isPopupOpen: boolean;
+    /** The user declined to leave the app, so this document may not ask again before the next tap. */
+    isPromptSuppressed: boolean;
+    /** An app link's web page has been loaded since the user's last action, so another could be a loop. */
+    hasLoadedFallback: boolean;
+    /** The Short that was opened as an ordinary video, until the tab leaves that video. */
+    redirectedVideoId: string | null;
     isFullscreen: boolean;
     isDesktopSite: boolean;
     findResult: { matchCount: number; matchIndex: number } | null;
     lastCrashAt: number | null;
-    /** Opened by a link in another tab, so going back from its first page closes it. */
-    hasOpener: boolean;
+    /** Where the link that opened this tab was, and so where Back leads from its first page. */
+    opener: 'tab' | 'app' | null;
 }
 
 export interface BrowserState {
@@ -86,4 +97,6 @@ export interface Bookmark {
 export interface VisitedPage {
     url: string;
     title: string;
+    /** The epoch time of the latest visit. Format 1 did not record it. */
+    visitedAt?: number;
 }

@@ -1,5 +1,5 @@
 import type { BrowserState, OpenTab } from '../types/browser';
-import { getHost } from './url';
+import { BLANK_URL, getHost } from './url';
 
 export function findTab({ tabs }: BrowserState, tabId: string | null): OpenTab | undefined {
     return tabs.find(tab => tab.id === tabId);
@@ -22,14 +22,13 @@ export function isStartPage(tab: OpenTab): boolean {
     return getDisplayUrl(tab) === '';
 }
 
-/** Whether `tab` shows a loaded page, unless a restriction covers it. */
+/** Whether `tab` shows a loaded page of a site, unless a restriction covers it. */
 export function hasLoadedPage(tab: OpenTab): boolean {
-    return tab.isCommitted && !tab.error;
+    return tab.isCommitted && !tab.error && tab.url !== BLANK_URL;
 }
 
-/** From the start page, Forward reopens the page that Back left. */
 export function canTabGoForward(tab: OpenTab): boolean {
-    return isStartPage(tab) ? tab.previousUrls.length > 0 : tab.canGoForward && !tab.error;
+    return tab.history.index < tab.history.entries.length - 1 || (hasLoadedPage(tab) && tab.canGoForward);
 }
 
 export function listAudibleHosts({ tabs }: BrowserState): string[] {

@@ -6,6 +6,9 @@ import { SEARCH_ENGINES } from '../constants/searchEngines';
 import type { SearchEngine } from '../types/settings';
 import { getTextBefore, joinUrlParts, splitHttpUrl } from './urlParts';
 
+/** The URL of a committed document that belongs to no site. It is never requested. */
+export const BLANK_URL = 'about:blank';
+
 // The usual form of a URL from the engine: a lowercase domain name without userinfo or port.
 const NORMALIZED_ORIGIN = /^https?:\/\/([a-z\d.-]{1,253}\.[a-z]{2,63})(?=\/)/;
 // Matches a path that the URL parser may change: a possible dot segment, or a character that it rewrites.
@@ -106,16 +109,6 @@ export function isSearchPageUrl(text: string): boolean {
         return false;
     }
     return url.pathname === parseHttpUrl(engine.queryUrl)?.pathname && url.searchParams.has('q');
-}
-
-/** The web page that an Android intent: link offers when its app is missing. */
-export function getIntentFallbackUrl(intentUrl: string): string | null {
-    const encodedUrl = /^intent:.*;S\.browser_fallback_url=([^;]+)/i.exec(intentUrl)?.[1] ?? '';
-    try {
-        return getLoadableUrl(decodeURIComponent(encodedUrl));
-    } catch {
-        return null;
-    }
 }
 
 /** Whether `host` ends in a public, reserved or local suffix. */

@@ -9,6 +9,7 @@ export const LAUNCH_DATA_KEYS = [
     'domainLimits',
     'distractingDomains',
     'tabs',
+    'tabHistories',
     'bookmarks',
     'visitedPages',
     'nightlyBlockSchedule',

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
-import type { PageCommand, PageConfig } from '../../src/types/pageScript';
+import type { PageCommand, PageConfig, PageMessage } from '../../src/types/pageScript';
 import type { LoadFailure } from './loadFailures';
 
 export interface NativeWebViewProps {
@@ -21,6 +21,11 @@ export interface Navigation {
 
 export type SameDocumentChange = 'pushState' | 'replaceState' | 'hashLink' | 'history';
 
+/** When the page script's report of a navigation arrives, relative to the engine's own event. */
+export type ReportTiming = 'early' | 'late' | 'never';
+
+const CHANGE_KINDS = { pushState: 'push', replaceState: 'replace', hashLink: 'push', history: 'traverse' } as const;
+
 interface HistoryEntry {
     url: string;
     title: string;
@@ -35,6 +40,13 @@ function parseScriptArgument<Argument>(script: string): Argument {
     return JSON.parse(lastCall.replace(/\);(\}\)\(\);)? true;$/, ''));
 }
 
+function getNavigationKind({ type, historyIndex }: Navigation) {
+    if (type === 'reload' || type === 'backforward') {
+        return type === 'reload' ? 'reload' : 'traverse';
+    }
+    return historyIndex === undefined ? 'push' : 'replace';
+}
+
 /** The history and loading state of a native web view. A subclass emits one platform's callback sequences. */
 export abstract class FakeWebView {
     props: NativeWebViewProps;
@@ -44,6 +56,7 @@ export abstract class FakeWebView {
     pageConfig: PageConfig | null = null;
     pendingNavigation: Navigation | null = null;
     isDocumentLoading = false;
+    reportTiming: ReportTiming = 'never';
     private history: HistoryEntry[] = [];
     private historyIndex = -1;
     private serializedSource = '';
@@ -107,13 +120,17 @@ export abstract class FakeWebView {
         }
     }
 
+    replaceLocation(url: string): void {
+        this.startNavigation({ url, type: 'other', historyIndex: this.historyIndex });
+    }
+
     traverseHistory(offset: number): void {
         const previousEntry = this.currentEntry;
         const historyIndex = this.historyIndex + offset;
         const entry = this.history[historyIndex];
         if (entry?.documentId === previousEntry.documentId) {
             this.historyIndex = historyIndex;
-            this.emitSameDocumentChange('history', previousEntry.url);
+            this.reportSameDocumentChange('history', previousEntry.url);
         } else if (entry) {
             this.startNavigation({ url: entry.url, type: 'backforward', historyIndex });
         }
@@ -160,11 +177,13 @@ export abstract class FakeWebView {
     }
 
     commitNavigation(): void {
-        this.commitDocument(this.takePendingNavigation(), '');
+        const navigation = this.takePendingNavigation();
+        const navigationKind = this.reportTiming === 'never' ? null : getNavigationKind(navigation);
+        this.commitDocument(navigation, '');
         this.isDocumentLoading = true;
         this.pageConfig = parseScriptArgument(this.props.injectedJavaScriptBeforeContentLoaded);
         this.emitCommit();
-        this.emitMessage(JSON.stringify({ type: 'documentStart' }), this.currentEntry.url);
+        this.emitMessage(JSON.stringify({ type: 'documentStart', navigationKind }), this.currentEntry.url);
     }
 
     finishDocument(title: string): void {
@@ -185,12 +204,24 @@ export abstract class FakeWebView {
     changeDocumentUrl(url: string, change: Exclude<SameDocumentChange, 'history'>): void {
         const previousEntry = this.currentEntry;
         this.setEntry({ ...previousEntry, url }, change === 'replaceState' ? this.historyIndex : undefined);
-        this.emitSameDocumentChange(change, previousEntry.url);
+        this.reportSameDocumentChange(change, previousEntry.url);
     }
 
     protected commitDocument({ url, historyIndex }: Navigation, title: string): void {
         this.setEntry({ url, title, documentId: this.loadCount }, historyIndex);
         this.pageConfig = null;
+    }
+
+    private reportSameDocumentChange(change: SameDocumentChange, previousUrl: string): void {
+        const { url } = this.currentEntry;
+        const data = JSON.stringify({ type: 'historyChange', kind: CHANGE_KINDS[change], url } satisfies PageMessage);
+        if (this.reportTiming === 'early') {
+            this.emitMessage(data, previousUrl);
+        }
+        this.emitSameDocumentChange(change, previousUrl);
+        if (this.reportTiming === 'late') {
+            this.emitMessage(data, url);
+        }
     }
 
     private setEntry(entry: HistoryEntry, historyIndex: number | undefined): void {

@@ -6,7 +6,7 @@ import { isHiddenFromAccessibility, screen } from '@testing-library/react-native
 import { Platform } from 'react-native';
 import type { PageCommand, PageConfig, PageMessage } from '../../src/types/pageScript';
 import type { LoadFailure } from './loadFailures';
-import type { FakeWebView, NativeWebViewProps } from './FakeWebView';
+import type { FakeWebView, NativeWebViewProps, ReportTiming } from './FakeWebView';
 import { findMountedView, flushOperations, HOST_COMPONENT_NAME, setQueueHeld } from './nativeComponent';
 
 function findHostElements() {
@@ -112,6 +112,25 @@ export function pushState(url: string): void {
 
 export function replaceState(url: string): void {
     updateView(view => view.changeDocumentUrl(url, 'replaceState'));
+}
+
+/** Starts a `location.replace`. */
+export function replaceLocation(url: string): void {
+    updateView(view => view.replaceLocation(url));
+}
+
+/** Starts a traversal that the app did not ask for: `history.go(offset)`, or a swipe on iOS. */
+export function traverseInPage(offset: number): void {
+    updateView(view => view.traverseHistory(offset));
+}
+
+export function setReportTiming(reportTiming: ReportTiming): void {
+    getView().reportTiming = reportTiming;
+}
+
+/** 'backforward' means that the engine uses its own list, and so restores scroll position and form text. */
+export function getPendingNavigationType(): string | undefined {
+    return getView().pendingNavigation?.type;
 }
 
 /** Returns whether the iframe was allowed to load `url`. */

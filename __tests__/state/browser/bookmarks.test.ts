@@ -54,3 +54,21 @@ describe('bookmarks', () => {
         expect(bookmarks.store.getValue()).toHaveLength(500);
     });
 });
+
+it('makes no second bookmark for another fragment of a page', async () => {
+    const { bookmarks } = (await startServices()).services;
+    bookmarks.addBookmark({ url: 'https://example.com/guide', title: 'Guide' });
+
+    bookmarks.addBookmark({ url: 'https://example.com/guide#part-2', title: 'Guide' });
+
+    expect(bookmarks.store.getValue()).toHaveLength(1);
+});
+
+it('removes the bookmark of a page from any of its fragments', async () => {
+    const { bookmarks } = (await startServices()).services;
+    bookmarks.addBookmark({ url: 'https://example.com/guide', title: 'Guide' });
+
+    bookmarks.removeBookmark('https://example.com/guide#part-2');
+
+    expect(bookmarks.store.getValue()).toEqual([]);
+});

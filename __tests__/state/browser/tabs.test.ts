@@ -1,4 +1,5 @@
 import { createDomains } from '../../../test/factories';
+import { flushPromises } from '../../../test/fakeDevice';
 import { startBrowsing, startPlayback } from '../../../test/serviceDriver';
 
 const listMountedIndexes = app => app.getTabs().flatMap((tab, index) => (tab.request ? index : []));
@@ -37,6 +38,42 @@ describe('opening tabs', () => {
 
         expect(app.getTabs()).toHaveLength(expectedTabCount);
         expect(app.getTab().pendingUrl).toBe('https://example.org/');
+    });
+
+    it('says so when a link from another app takes the place of the tenth tab’s page', async () => {
+        const app = await startWithTabs(10);
+
+        app.device.links.emitUrl('https://example.org/');
+        await flushPromises();
+
+        expect(app.getSnackbar().text).toBe('You have 10 tabs, so the link opened in this one');
+    });
+
+    it('stays on the current page when a link opens in the background', async () => {
+        const app = await startWithTabs(1);
+
+        app.services.tabs.openUrlInBackgroundTab('https://example.org/');
+
+        expect(app.getTab().url).toBe('https://example.com/');
+        expect(app.getSnackbar().text).toBe('Opened in a background tab');
+    });
+
+    it('loads a background tab when it is selected', async () => {
+        const app = await startWithTabs(1);
+        app.services.tabs.openUrlInBackgroundTab('https://example.org/');
+
+        app.services.tabs.selectTab(app.getTabs()[1].id);
+
+        expect(app.getTab().pendingUrl).toBe('https://example.org/');
+    });
+
+    it('refuses an eleventh tab in the background with a message', async () => {
+        const app = await startWithTabs(10);
+
+        app.services.tabs.openUrlInBackgroundTab('https://example.org/');
+
+        expect(app.getTab().url).toBe('https://site8.example/');
+        expect(app.getSnackbar().text).toBe('You can have up to 10 tabs');
     });
 
     it('ignores a new window from a tab that is off screen', async () => {
@@ -100,7 +137,19 @@ describe('mounted pages', () => {
 
         openLoadedTabs(app, 5);
 
-        expect(listMountedIndexes(app)).toEqual([0, 3, 4, 5]);
+        expect(listMountedIndexes(app)).toEqual([0, 2, 3, 4, 5]);
+    });
+
+    it.each([
+        ['typed text', { type: 'message', message: { type: 'typedText', hasTypedText: true } }],
+        ['a popup', { type: 'popup', isOpen: true }],
+    ])('include a tab with %s', async (_, event) => {
+        const app = await startWithTabs(1);
+        app.emitPageEvent(event);
+
+        openLoadedTabs(app, 5);
+
+        expect(listMountedIndexes(app)).toEqual([0, 2, 3, 4, 5]);
     });
 
     it('include an unmounted tab once it is selected', async () => {

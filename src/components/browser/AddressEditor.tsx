@@ -1,9 +1,10 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { useEffect, useRef, useState, type ComponentRef } from 'react';
-import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+import { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { ADDRESS_LABEL } from '../../constants/labels';
 import { MAX_ADDRESS_LENGTH } from '../../constants/limits';
 import { useColors } from '../../hooks/useColors';
+import { useSelectingAutoFocus } from '../../hooks/useSelectingAutoFocus';
 import { useServices } from '../../hooks/useServices';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
@@ -19,23 +20,14 @@ import { BottomBar } from './BottomBar';
 
 const TOO_LONG_MESSAGE = `That’s too long. An address can have up to ${MAX_ADDRESS_LENGTH.toLocaleString('en-US')} characters.`;
 
-// On iOS, `autoFocus` skips `selectTextOnFocus`, which only the focus command applies.
-const CAN_AUTO_FOCUS = Platform.OS !== 'ios';
-
 export function AddressEditor({ onClose }: { onClose(): void }) {
     const { browser, tabs } = useServices();
     const colors = useColors();
-    const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+    const focusProps = useSelectingAutoFocus();
     const [initialText] = useState(() => getDisplayUrl(tabs.getActiveTab()));
     const [text, setText] = useState(initialText);
     const address = trimInput(text);
     const isTooLong = address.length > MAX_ADDRESS_LENGTH;
-
-    useEffect(() => {
-        if (!CAN_AUTO_FOCUS) {
-            inputRef.current?.focus();
-        }
-    }, []);
 
     function submitAddress() {
         if (address !== '' && !isTooLong) {
@@ -46,7 +38,7 @@ export function AddressEditor({ onClose }: { onClose(): void }) {
 
     function clearText() {
         setText('');
-        inputRef.current?.focus();
+        focusProps.ref.current?.focus();
     }
 
     return (
@@ -61,14 +53,12 @@ export function AddressEditor({ onClose }: { onClose(): void }) {
                 <View style={styles.row}>
                     <FieldBox borderColor={isTooLong ? 'danger' : 'accent'} style={layout.fill}>
                         <AppTextInput
-                            ref={inputRef}
+                            {...focusProps}
                             aria-label={ADDRESS_LABEL}
                             placeholder={ADDRESS_LABEL}
                             value={text}
                             onChangeText={setText}
                             onSubmitEditing={submitAddress}
-                            autoFocus={CAN_AUTO_FOCUS}
-                            selectTextOnFocus
                             keyboardType={Platform.OS === 'ios' ? 'web-search' : 'url'}
                             returnKeyType="go"
                         />

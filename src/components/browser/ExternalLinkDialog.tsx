@@ -1,38 +1,33 @@
 import Download from 'lucide-react-native/icons/download';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
+import type { PendingLink } from '../../state/browser/externalLinks';
+import { formatLinkTarget } from '../../utils/appLinks';
 import { Dialog } from '../Dialog';
 
-const LINK_TEXTS = {
-    tel: {
-        icon: Phone,
-        title: 'Open your phone app?',
-        request: 'This page wants to start a call.',
-        confirmLabel: 'Open',
-    },
-    mailto: {
-        icon: Mail,
-        title: 'Open your mail app?',
-        request: 'This page wants to start an email.',
-        confirmLabel: 'Open',
-    },
-    sms: {
-        icon: MessageSquare,
-        title: 'Open your messages app?',
-        request: 'This page wants to start a text.',
-        confirmLabel: 'Open',
-    },
-    download: {
-        icon: Download,
-        title: 'Download this file?',
-        request: 'Share its link with an app that can save it.',
-        confirmLabel: 'Share',
-    },
-};
-const MAX_TARGET_LENGTH = 120;
+const SCHEME_TEXTS = new Map([
+    ['tel', { icon: Phone, title: 'Open your phone app?', action: 'start a call' }],
+    ['mailto', { icon: Mail, title: 'Open your mail app?', action: 'start an email' }],
+    ['sms', { icon: MessageSquare, title: 'Open your messages app?', action: 'start a text' }],
+]);
+const MAX_SCHEME_LENGTH = 40;
+
+function getDialogTexts(link: PendingLink) {
+    if (link.kind === 'download') {
+        const request = 'Share its link with an app that can save it.';
+        return { icon: Download, title: 'Download this file?', request, confirmLabel: 'Share' };
+    }
+    const { icon, title, action } = SCHEME_TEXTS.get(link.scheme) ?? {
+        icon: ExternalLink,
+        title: 'Open another app?',
+        action: `open the app for “${link.scheme.slice(0, MAX_SCHEME_LENGTH)}” links`,
+    };
+    return { icon, title, request: `${link.host ?? 'This page'} wants to ${action}.`, confirmLabel: 'Open' };
+}
 
 export function ExternalLinkDialog() {
     const { externalLinks } = useServices();
@@ -40,14 +35,13 @@ export function ExternalLinkDialog() {
     if (!link) {
         return null;
     }
-    const { request, ...dialogProps } = LINK_TEXTS[link.kind];
-    const target = link.url.replace(/^[a-z]+:\/*|\?.*$/gi, '').slice(0, MAX_TARGET_LENGTH);
+    const { request, ...dialogProps } = getDialogTexts(link);
     return (
         <Dialog
             {...dialogProps}
-            message={`${request}\n${target}`.trim()}
+            message={`${request}\n${formatLinkTarget(link.url)}`}
             onConfirm={() => externalLinks.openLink(link)}
-            onCancel={externalLinks.dismissLink}
+            onCancel={() => externalLinks.cancelLink(link)}
         />
     );
 }

@@ -14,7 +14,9 @@ import { IconButton } from '../IconButton';
 import { BottomBar } from './BottomBar';
 
 export function FindBar({ onClose }: { onClose(): void }) {
-    const { findInPage } = useServices().browser;
+    const { browser, pages } = useServices();
+    const { findInPage } = browser;
+    const tabId = useActiveTab(tab => tab.id);
     const [text, setText] = useState('');
     const result = useActiveTab(tab => tab.findResult);
     const isLoading = useActiveTab(tab => tab.isLoading);
@@ -26,8 +28,9 @@ export function FindBar({ onClose }: { onClose(): void }) {
 
     useAnnouncement(resultText);
     // Also repeats the search when another page has loaded.
-    useEffect(() => findInPage(query, 0), [findInPage, query, isLoading]);
-    useEffect(() => () => findInPage('', 0), [findInPage]);
+    useEffect(() => findInPage(query, 0), [findInPage, query, isLoading, tabId]);
+    // By the time of the cleanup, another tab can be the active one.
+    useEffect(() => () => pages.sendCommand(tabId, { type: 'find', query: '', matchIndex: 0 }), [pages, tabId]);
 
     return (
         <BottomBar style={styles.bar}>

@@ -1,10 +1,16 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
+import { useSelectingAutoFocus } from '../../hooks/useSelectingAutoFocus';
 import { useServices } from '../../hooks/useServices';
 import type { Bookmark } from '../../types/browser';
 import { trimInput } from '../../utils/url';
 import { Dialog } from '../Dialog';
-import { FormField } from '../FormField';
+import { FormField, type FormFieldProps } from '../FormField';
+
+/** A component of its own, because a dialog can mount its content later than itself. */
+function SelectedField(fieldProps: FormFieldProps) {
+    return <FormField {...fieldProps} {...useSelectingAutoFocus()} />;
+}
 
 export function RenameBookmarkDialog({ bookmark, onClose }: { bookmark: Bookmark; onClose(): void }) {
     const { bookmarks } = useServices();
@@ -22,14 +28,12 @@ export function RenameBookmarkDialog({ bookmark, onClose }: { bookmark: Bookmark
 
     return (
         <Dialog icon={Pencil} title="Rename bookmark" confirmLabel="Save" onConfirm={saveTitle} onCancel={onClose}>
-            <FormField
+            <SelectedField
                 label="Name"
                 value={text}
                 errorMessage={isSubmitted && title === '' ? 'Enter a name' : undefined}
                 onChangeText={setText}
                 onSubmitEditing={saveTitle}
-                autoFocus
-                selectTextOnFocus
                 autoCapitalize="sentences"
                 returnKeyType="done"
             />

@@ -7,6 +7,7 @@ import { useRuntimeState } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
 import { findBlock } from '../../tracking/accessPolicy';
 import type { OpenTab } from '../../types/browser';
+import type { BlockReason } from '../../types/rules';
 import { getDisplayUrl } from '../../utils/tabs';
 import { getHost } from '../../utils/url';
 import { Badge } from '../Badge';
@@ -21,13 +22,22 @@ interface TabCardProps {
     onSelect(): void;
 }
 
+const BLOCK_LABELS: Record<BlockReason, string> = {
+    quota: 'Used up',
+    nightlyBlockSchedule: 'Quiet hours',
+    workHours: 'Work hours',
+    manualBlock: 'Focus',
+    reminderBlock: 'On a break',
+};
+
 export function TabCard({ tab, isActive, onSelect }: TabCardProps) {
     const { tabs } = useServices();
     const colors = useColors();
     const host = getHost(getDisplayUrl(tab)) ?? undefined;
-    const isBlocked = useRuntimeState(state => findBlock(getDisplayUrl(tab), state) !== null);
+    const blockReason = useRuntimeState(state => findBlock(getDisplayUrl(tab), state)?.reason);
+    const blockLabel = blockReason && BLOCK_LABELS[blockReason];
     const title = (!tab.error && tab.title) || host || 'Start page';
-    const states = [isActive && 'Current tab', tab.isAudible && 'Playing', isBlocked && 'Used up'];
+    const states = [isActive && 'Current tab', tab.isAudible && 'Playing', blockLabel];
     return (
         <Card style={[styles.card, isActive && { borderColor: colors.accent }]}>
             <RowWithActions
@@ -36,7 +46,7 @@ export function TabCard({ tab, isActive, onSelect }: TabCardProps) {
                 title={title}
                 description={host ?? 'Nothing open yet'}
                 aria-valuetext={states.filter(Boolean).join(', ')}
-                badge={isBlocked && <Badge label="Used up" color="danger" />}
+                badge={blockLabel && <Badge label={blockLabel} color="textSecondary" />}
                 trailing={tab.isAudible && <Icon icon={Volume} color="accent" />}
                 onPress={onSelect}>
                 <IconButton icon={X} label={`Close ${title}`} variant="subtle" onPress={() => tabs.closeTab(tab.id)} />

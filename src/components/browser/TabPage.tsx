@@ -1,7 +1,9 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useRuntimeState } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
 import { useBrowserState } from '../../hooks/useTabs';
+import { isTabOnScreen } from '../../tracking/activity';
 import type { PageEvent, PageHandle } from '../../types/page';
 
 interface TabPageProps {
@@ -19,9 +21,11 @@ export const TabPage = memo(function TabPage({ tabId, isVisible }: TabPageProps)
                 viewKey: tab.viewKey,
                 config: tab.pageConfig,
                 isDesktopSite: tab.isDesktopSite,
+                isPlaybackTab: tabId === state.playbackTabId,
             }
         );
     });
+    const isUncovered = useRuntimeState(state => isTabOnScreen(tabId, state.browser) && !state.restriction);
     const setHandle = useCallback((handle: PageHandle | null) => pages.setHandle(tabId, handle), [pages, tabId]);
     const handleEvent = useCallback((event: PageEvent) => pageEvents.handleEvent(tabId, event), [pageEvents, tabId]);
     const shouldAllowNavigation = useCallback(
@@ -44,7 +48,11 @@ export const TabPage = memo(function TabPage({ tabId, isVisible }: TabPageProps)
                 request={page.request}
                 initialConfig={page.config}
                 isDesktopSite={page.isDesktopSite}
+                isInteractive={isVisible && isUncovered}
+                shouldKeepVisible={page.isPlaybackTab}
                 shouldAllowNavigation={shouldAllowNavigation}
+                shouldPreventAppLink={pageEvents.shouldPreventAppLink}
+                shouldAllowPopupUrl={url => pageEvents.shouldAllowPopupUrl(tabId, url)}
                 onEvent={handleEvent}
             />
         </View>

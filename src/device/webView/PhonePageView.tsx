@@ -26,8 +26,8 @@ function renderEmptyOverlay() {
 }
 
 export function PhonePageView({ ref, ...props }: PageViewProps) {
-    const { tabId, request, initialConfig, isDesktopSite, shouldAllowNavigation, onEvent } = props;
-    const { shouldPreventAppLink = () => true } = props;
+    const { tabId, request, initialConfig, isDesktopSite, shouldAllowNavigation, shouldPreventAppLink, onEvent } =
+        props;
     const webViewRef = useRef<WebView>(null);
     const previousPropsRef = useRef({ requestId: request.id, isDesktopSite });
     const [state] = useState(() => createNavigationState(request.url));

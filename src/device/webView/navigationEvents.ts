@@ -2,13 +2,15 @@ import type { WebViewMessage } from 'react-native-webview/lib/WebViewTypes';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import type { PageError, PageViewProps } from '../../types/page';
 import type { PageMessage } from '../../types/pageScript';
+import { BLANK_URL } from '../../utils/url';
 import { isPendingUrl, setPendingUrl, type NavigationState, type Page } from './navigationState';
 import { isHttpUrl, isPlaceholderTitle, isSameOrigin } from './pageUrls';
 import { parsePageMessage } from './parsePageMessage';
 
 /** What a platform's web view callbacks need to emit PageEvents. */
-export interface CallbackContext extends Required<
-    Pick<PageViewProps, 'shouldAllowNavigation' | 'shouldPreventAppLink' | 'onEvent'>
+export interface CallbackContext extends Pick<
+    PageViewProps,
+    'shouldAllowNavigation' | 'shouldPreventAppLink' | 'onEvent'
 > {
     state: NavigationState;
     /** Loads `url` through the `source` prop. */
@@ -63,9 +65,9 @@ function shouldReportCommit(state: NavigationState, page: Page): boolean {
 
 export function reportCommit({ state, onEvent }: CallbackContext, nativePage: Page): void {
     state.engineUrl = nativePage.url;
-    // An about:, data: or blob: document is attributed to the page that preceded it.
-    const url = isHttpUrl(nativePage.url) ? nativePage.url : state.page?.url;
-    if (url === undefined) {
+    const url = state.attributeDocument(nativePage.url);
+    // A view's initial empty document is no page.
+    if (url === BLANK_URL && !state.page && !nativePage.canGoBack) {
         return;
     }
     // Android's title can be null, contrary to the library's types.

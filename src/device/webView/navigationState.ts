@@ -1,4 +1,5 @@
 import type { WebViewNativeEvent } from 'react-native-webview/lib/WebViewTypes';
+import { createDocumentAttribution, type AttributeDocument } from './documentAttribution';
 import { isSameUrlIgnoringFragment } from './pageUrls';
 
 export type Page = Pick<WebViewNativeEvent, 'url' | 'title' | 'canGoBack' | 'canGoForward'>;
@@ -16,6 +17,7 @@ export interface NavigationState {
     isErrorDocumentCurrent: boolean;
     /** Android only: the failed URL, from onError until the engine commits its error document. */
     pendingErrorDocumentUrl: string | null;
+    attributeDocument: AttributeDocument;
 }
 
 export function createNavigationState(initialUrl: string): NavigationState {
@@ -26,6 +28,7 @@ export function createNavigationState(initialUrl: string): NavigationState {
         hasError: false,
         isErrorDocumentCurrent: false,
         pendingErrorDocumentUrl: null,
+        attributeDocument: createDocumentAttribution(),
     };
 }
 

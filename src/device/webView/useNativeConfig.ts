@@ -9,7 +9,7 @@ const MAX_CONSECUTIVE_DIALOG_COUNT = 3;
 
 /** Keeps native code supplied with the decisions that the engines need synchronously. */
 export function useNativeConfig(props: Omit<PageViewProps, 'ref'>) {
-    const { tabId, initialConfig, isInteractive = true, shouldKeepVisible = true } = props;
+    const { tabId, initialConfig, isInteractive, shouldKeepVisible } = props;
     const [dialogCount, setDialogCount] = useState(0);
     const canShowDialog = isInteractive && dialogCount < MAX_CONSECUTIVE_DIALOG_COUNT;
     const isVisibilityForced = shouldKeepVisible && initialConfig.isBackgroundPlayEnabled;

@@ -17,8 +17,7 @@ const CLOSED_STATE: PopupState = { isOpen: false, url: null, hasError: false };
 
 /** Tracks the popup that native code lays over the web view, and decides when it closes. */
 export function usePopup(props: Omit<PageViewProps, 'ref'>) {
-    const { tabId, isInteractive = true, shouldAllowNavigation, onEvent } = props;
-    const { shouldAllowPopupUrl = shouldAllowNavigation } = props;
+    const { tabId, isInteractive, shouldAllowNavigation, shouldAllowPopupUrl, onEvent } = props;
     // A store, because several native events can arrive between two renders.
     const [store] = useState(() => createStore(() => CLOSED_STATE));
     const state = useStore(store);
@@ -37,8 +36,17 @@ export function usePopup(props: Omit<PageViewProps, 'ref'>) {
         }
     }
 
-    function closeIfRefused(url: string | null) {
-        if (url !== null && isHttpUrl(url) && !shouldAllowPopupUrl(url)) {
+    /** A refused `url` goes to a tab, which counts its time or shows its restriction. */
+    function closeIfRefused(url: string) {
+        if (isHttpUrl(url) && !shouldAllowPopupUrl(url)) {
+            closePopup();
+            onEvent({ type: 'openWindow', url });
+        }
+    }
+
+    function recheckUrl() {
+        const { url } = store.getState();
+        if (url !== null && !shouldAllowPopupUrl(url)) {
             closePopup();
         }
     }
@@ -88,5 +96,5 @@ export function usePopup(props: Omit<PageViewProps, 'ref'>) {
         return () => subscription?.remove();
     }, [isOnScreen]);
 
-    return { state, closePopup, recheckUrl: () => closeIfRefused(store.getState().url) };
+    return { state, closePopup, recheckUrl };
 }

@@ -2,7 +2,8 @@ import { MAX_ADDRESS_LENGTH, MAX_LIST_LENGTH, MAX_TITLE_LENGTH } from '../../con
 import { bookmarksEntry } from '../../storage/browserEntries';
 import type { Storage } from '../../storage/createStorage';
 import type { Bookmark } from '../../types/browser';
-import { insertItem, removeDuplicateUrls } from '../../utils/lists';
+import { findBookmark } from '../../utils/bookmarks';
+import { insertItem } from '../../utils/lists';
 import { getHost } from '../../utils/url';
 import { createPersistedStore } from '../persistedStore';
 import type { SnackbarService } from '../snackbar';
@@ -11,6 +12,9 @@ export function createBookmarks(storage: Storage, snackbar: SnackbarService) {
     const store = createPersistedStore(storage, bookmarksEntry);
 
     function findRefusalMessage(url: string): string | null {
+        if (findBookmark(store.getValue(), url)) {
+            return 'Already bookmarked';
+        }
         if (!store.getState().isLoaded) {
             return 'Couldn’t read your bookmarks, so nothing was added';
         }
@@ -24,15 +28,15 @@ export function createBookmarks(storage: Storage, snackbar: SnackbarService) {
         const refusalMessage = findRefusalMessage(url);
         if (!refusalMessage) {
             const bookmark = { url, title: title || getHost(url) || url };
-            store.setValue(removeDuplicateUrls(insertItem(store.getValue(), index, bookmark)));
+            store.setValue(insertItem(store.getValue(), index, bookmark));
         }
         snackbar.showMessage(refusalMessage ?? 'Bookmark added');
     }
 
     function removeBookmark(url: string) {
-        const index = store.getValue().findIndex(bookmark => bookmark.url === url);
-        const removedBookmark = store.getValue()[index];
+        const removedBookmark = findBookmark(store.getValue(), url);
         if (removedBookmark) {
+            const index = store.getValue().indexOf(removedBookmark);
             store.setValue(store.getValue().filter(bookmark => bookmark !== removedBookmark));
             snackbar.showMessage('Bookmark removed', () => addBookmark(removedBookmark, index));
         }

@@ -1,5 +1,8 @@
+import { shouldCloseOnLeave } from '../../tracking/tabs/tabList';
+import { canViewTraverse, isOnFirstPage } from '../../tracking/tabs/traversal';
 import type { Network } from '../../types/device';
 import type { PageCommand } from '../../types/pageScript';
+import type { HistoryOffset } from '../../types/tabHistory';
 import { getDisplayUrl, hasLoadedPage, isStartPage } from '../../utils/tabs';
 import { resolveAddressInput } from '../../utils/url';
 import type { Runtime } from '../runtime';
@@ -28,33 +31,43 @@ export function createBrowserControls({ network, runtime: { getState, dispatch }
         }
     }
 
-    /** Returns false on the start page, where there is nothing to go back to. */
+    function traverseHistory(offset: HistoryOffset) {
+        const tab = tabs.getActiveTab();
+        const handle = canViewTraverse(tab, offset, getState()) ? pages.getHandle(tab.id) : undefined;
+        dispatch({ type: 'historyTraversed', offset });
+        if (offset < 0) {
+            handle?.goBack();
+        } else {
+            handle?.goForward();
+        }
+    }
+
+    /** Returns false if system Back should leave the app: on the start page, and from another app's link. */
     function goBack(): boolean {
         const tab = tabs.getActiveTab();
         if (isStartPage(tab)) {
             return false;
         }
-        if (tab.isFullscreen) {
+        if (tab.isPopupOpen) {
+            pages.getHandle(tab.id)?.closePopup();
+        } else if (tab.isFullscreen) {
             sendCommand({ type: 'exitFullscreen' });
             dispatch({ type: 'fullscreenExited' });
-        } else if (tab.error && tab.isCommitted) {
-            dispatch({ type: 'errorPageDismissed' });
-        } else if (tab.canGoBack) {
-            pages.getHandle(tab.id)?.goBack();
-        } else if (tab.hasOpener) {
-            tabs.closeTab(tab.id);
+        } else if (isOnFirstPage(tab, getState())) {
+            leaveFirstPage();
+            return tab.opener !== 'app';
         } else {
-            dispatch({ type: 'startPageOpened' });
+            traverseHistory(-1);
         }
         return true;
     }
 
-    function goForward() {
+    function leaveFirstPage() {
         const tab = tabs.getActiveTab();
-        if (isStartPage(tab)) {
-            openUrl(tab.previousUrls.at(-1) ?? '');
+        if (shouldCloseOnLeave(getState().browser, tab)) {
+            tabs.closeTab(tab.id);
         } else {
-            pages.getHandle(tab.id)?.goForward();
+            dispatch({ type: 'startPageOpened' });
         }
     }
 
@@ -84,7 +97,7 @@ export function createBrowserControls({ network, runtime: { getState, dispatch }
         openUrl,
         submitAddress,
         goBack,
-        goForward,
+        goForward: () => traverseHistory(1),
         reloadPage,
         stopLoading,
         setDesktopSite: (isDesktopSite: boolean) => dispatch({ type: 'desktopSiteChanged', isDesktopSite }),

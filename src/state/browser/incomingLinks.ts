@@ -1,16 +1,17 @@
 import type { Links } from '../../types/device';
+import { parseIncomingLink } from '../../utils/appLinks';
 import { createEmitter } from '../../utils/emitter';
-import { getHost } from '../../utils/url';
-import type { Runtime } from '../runtime';
+import type { TabControls } from './tabs';
 
 /** Links from other apps. Each waits for `launchPromise`, so that it is checked against the stored quotas. */
-export function createIncomingLinks(links: Links, { dispatch }: Runtime, launchPromise: Promise<unknown>) {
+export function createIncomingLinks(links: Links, tabs: TabControls, launchPromise: Promise<unknown>) {
     const emitter = createEmitter<string>();
 
-    async function openLink(url: string | null) {
+    async function openLink(link: string | null) {
         await launchPromise;
-        if (url && getHost(url)) {
-            dispatch({ type: 'urlOpenedInNewTab', url, hasOpener: false });
+        const url = link && parseIncomingLink(link);
+        if (url) {
+            tabs.openUrlInNewTab(url, 'app');
             emitter.emitValue(url);
         }
     }

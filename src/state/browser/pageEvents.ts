@@ -1,53 +1,61 @@
 import { isTabOnScreen } from '../../tracking/activity';
 import { findUrlRestriction } from '../../tracking/restrictions';
+import { isPopupUrlAllowed, shouldRefuseSiteApp } from '../../tracking/tabs/linkPolicy';
 import type { Network } from '../../types/device';
 import type { PageEvent } from '../../types/page';
-import { findTab, getActiveTab } from '../../utils/tabs';
-import { getHost, getIntentFallbackUrl, getScheme } from '../../utils/url';
+import { findTab } from '../../utils/tabs';
+import { getHost, getScheme } from '../../utils/url';
 import type { Runtime } from '../runtime';
 import type { ExternalLinks } from './externalLinks';
+import type { TabControls } from './tabs';
 
-// None of these leaves the web view, and their time counts toward the page that opened them.
+// None of these leaves the web view.
 const IN_PAGE_SCHEMES = ['about', 'data', 'blob'];
 
-/** The callbacks of each tab's page view. */
-export function createPageEvents({ getState, dispatch }: Runtime, network: Network, externalLinks: ExternalLinks) {
-    const isOnScreen = (tabId: string) => isTabOnScreen(tabId, getState().browser);
+interface Dependencies {
+    network: Network;
+    runtime: Runtime;
+    tabs: TabControls;
+    externalLinks: ExternalLinks;
+}
 
-    function handleAppLink(url: string) {
-        const fallbackUrl = getIntentFallbackUrl(url);
-        if (fallbackUrl && fallbackUrl !== getActiveTab(getState().browser).url) {
-            dispatch({ type: 'urlOpened', url: fallbackUrl });
-        } else {
-            externalLinks.requestAppLink(url);
-        }
-    }
+/** The callbacks of each tab's page view. */
+export function createPageEvents({ network, runtime: { getState, dispatch }, tabs, externalLinks }: Dependencies) {
+    const getTab = (tabId: string) => findTab(getState().browser, tabId);
+    const isOnScreen = (tabId: string) => isTabOnScreen(tabId, getState().browser) && !getState().restriction;
 
     function shouldAllowNavigation(tabId: string, url: string): boolean {
-        if (findTab(getState().browser, tabId) && getHost(url)) {
+        const tab = getTab(tabId);
+        if (tab && getHost(url)) {
             dispatch({ type: 'navigationRequested', tabId, url });
-            return !findUrlRestriction(url, getState());
+            const isRedirected = getTab(tabId)?.request !== tab.request;
+            return !isRedirected && !findUrlRestriction(url, getState());
         }
         if (IN_PAGE_SCHEMES.includes(getScheme(url))) {
             return true;
         }
         if (isOnScreen(tabId)) {
-            handleAppLink(url);
+            externalLinks.requestAppLink(url);
         }
         return false;
     }
 
+    function shouldAllowPopupUrl(tabId: string, url: string): boolean {
+        const tab = getTab(tabId);
+        return tab !== undefined && isPopupUrlAllowed(url, tab, getState());
+    }
+
     function handleOpenWindow(url: string) {
         if (getHost(url)) {
-            dispatch({ type: 'urlOpenedInNewTab', url, hasOpener: true });
+            tabs.openUrlInNewTab(url);
         } else if (getScheme(url) && !IN_PAGE_SCHEMES.includes(getScheme(url))) {
-            handleAppLink(url);
+            externalLinks.requestAppLink(url);
         }
     }
 
     function handleEvent(tabId: string, event: PageEvent): void {
         // Android delays an unmount while paused, so a discarded view can still send events.
-        if (!findTab(getState().browser, tabId)?.request) {
+        if (!getTab(tabId)?.request) {
             return;
         }
         switch (event.type) {
@@ -65,5 +73,10 @@ export function createPageEvents({ getState, dispatch }: Runtime, network: Netwo
         }
     }
 
-    return { shouldAllowNavigation, handleEvent };
+    return {
+        shouldAllowNavigation,
+        shouldAllowPopupUrl,
+        shouldPreventAppLink: (url: string) => shouldRefuseSiteApp(url, getState()),
+        handleEvent,
+    };
 }

@@ -1,18 +1,20 @@
 import { MAX_LIST_LENGTH } from '../../constants/limits';
 import { MINUTE_MS } from '../../constants/time';
-import { visitedPagesEntry } from '../../storage/browserEntries';
+import { MAX_HISTORY_URL_LENGTH, visitedPagesEntry } from '../../storage/browserEntries';
 import type { Storage } from '../../storage/createStorage';
+import { getMalformedCopyKey } from '../../storage/keys';
 import type { StateChange } from '../../tracking/runtimeState';
-import type { VisitedPage } from '../../types/browser';
-import { removeDuplicateUrls } from '../../utils/lists';
+import { MAX_HISTORY_LENGTH } from '../../tracking/tabs/historyList';
+import type { OpenTab, VisitedPage } from '../../types/browser';
+import { insertItem, removeDuplicateUrls } from '../../utils/lists';
 import { findTab } from '../../utils/tabs';
-import { removeFragment } from '../../utils/url';
+import { getHost, removeFragment } from '../../utils/url';
 import { createPersistedStore } from '../persistedStore';
+import type { SnackbarService } from '../snackbar';
 
-// The list is large and only feeds suggestions, so it is mostly saved when the app goes to the background.
+// The list is large, so visits are mostly saved when the app goes to the background.
 const WRITE_DELAY_MS = 20 * MINUTE_MS;
-// Keeps a full list well under the 2 MB that Android can read from one row.
-const MAX_URL_LENGTH = 1024;
+const VISIT_EVENT_TYPES = ['commit', 'title', 'documentStart', 'historyChange'];
 
 export type VisitedPages = ReturnType<typeof createVisitedPages>;
 
@@ -20,31 +22,76 @@ function addVisits(earlierPages: VisitedPage[], laterPages: VisitedPage[]): Visi
     return removeDuplicateUrls([...laterPages, ...earlierPages]).slice(0, MAX_LIST_LENGTH);
 }
 
-function findVisitedPage({ event, state }: StateChange): VisitedPage | null {
-    if (event.type !== 'pageEvent') {
-        return null;
+/** The URLs on the host of `tab` that the page has replaced in its history since `previousTab`. */
+function listReplacedUrls({ history, isCommitted }: OpenTab, tab: OpenTab): string[] {
+    if (!isCommitted || history.targetIndex !== null) {
+        return [];
     }
-    const { type } = event.event.type === 'message' ? event.event.message : event.event;
-    const tab = findTab(state.browser, event.tabId);
-    return tab?.isCommitted && (type === 'commit' || type === 'title') ? { url: tab.url, title: tab.title } : null;
+    const remainingUrls = new Set(tab.history.entries.map(({ url }) => url));
+    // A full history loses its oldest entry to a push.
+    const startIndex = history.entries.length === MAX_HISTORY_LENGTH ? 1 : 0;
+    return history.entries
+        .slice(startIndex, history.index + 1)
+        .map(({ url }) => url)
+        .filter(url => !remainingUrls.has(url) && getHost(url) === getHost(tab.url));
 }
 
 /** The most recently visited pages, newest first. */
-export function createVisitedPages(storage: Storage) {
+export function createVisitedPages(storage: Storage, snackbar: SnackbarService) {
     const store = createPersistedStore(storage, visitedPagesEntry, {
         writeDelayMs: WRITE_DELAY_MS,
         mergeUnsaved: addVisits,
     });
 
-    function recordVisit(change: StateChange) {
-        const page = findVisitedPage(change);
-        if (page && page.url.length <= MAX_URL_LENGTH) {
+    function recordVisit({ event, previous, state }: StateChange) {
+        if (event.type !== 'pageEvent') {
+            return;
+        }
+        const { type } = event.event.type === 'message' ? event.event.message : event.event;
+        const tab = findTab(state.browser, event.tabId);
+        const previousTab = findTab(previous.browser, event.tabId);
+        if (!VISIT_EVENT_TYPES.includes(type) || !tab?.isCommitted || !previousTab) {
+            return;
+        }
+        const { url, title } = tab;
+        if (!getHost(url) || url.length > MAX_HISTORY_URL_LENGTH) {
+            return;
+        }
+        const replacedUrls = listReplacedUrls(previousTab, tab);
+        const pages = store.getValue().filter(page => !replacedUrls.includes(page.url));
+        if (type === 'commit') {
             // Some pages change their fragment on every scroll, which would fill the list.
-            const pages = store.getValue();
-            const isSameDocument = removeFragment(pages[0]?.url ?? '') === removeFragment(page.url);
-            store.setValue(addVisits(isSameDocument ? pages.slice(1) : pages, [page]));
+            const isSameDocument = removeFragment(pages[0]?.url ?? '') === removeFragment(url);
+            store.setValue(addVisits(isSameDocument ? pages.slice(1) : pages, [{ url, title, visitedAt: state.time }]));
+        } else {
+            // A message is no visit, so an open page that changes its title does not undo its removal.
+            store.setValue(pages.map(page => (page.url === url ? { ...page, title } : page)));
         }
     }
 
-    return { store, recordVisit };
+    function removePage(url: string) {
+        const pages = store.getValue();
+        const index = pages.findIndex(page => page.url === url);
+        const removedPage = pages[index];
+        if (removedPage) {
+            store.saveValue(pages.filter(page => page !== removedPage));
+            snackbar.showMessage('Page removed', () => restorePage(removedPage, pages.slice(index + 1)));
+        }
+    }
+
+    /** Inserts `page` before `olderPages`, since visits after its removal have shifted its index. */
+    function restorePage(page: VisitedPage, olderPages: VisitedPage[]) {
+        const pages = store.getValue();
+        const olderPageSet = new Set(olderPages);
+        const index = pages.findIndex(otherPage => olderPageSet.has(otherPage));
+        store.saveValue(addVisits([], insertItem(pages, index === -1 ? pages.length : index, page)));
+    }
+
+    function clearPages() {
+        store.saveValue([]);
+        snackbar.showMessage('Visited pages cleared');
+        storage.deleteKeys(key => key === getMalformedCopyKey(visitedPagesEntry.key)).catch(snackbar.showSaveFailure);
+    }
+
+    return { store, recordVisit, removePage, clearPages };
 }

@@ -1,4 +1,5 @@
 import type { RuntimeEvent } from '../../tracking/runtimeState';
+import type { OpenTab } from '../../types/browser';
 import { findTab } from '../../utils/tabs';
 import type { PageHandles } from '../browser/pageHandles';
 import type { Effect } from '../runtime';
@@ -27,6 +28,21 @@ export function createPageConfigEffect(pages: PageHandles): Effect {
         for (const { id, pageConfig } of state.browser.tabs) {
             if (pageConfig !== findTab(previous.browser, id)?.pageConfig || id === getNewDocumentTabId(event)) {
                 pages.sendCommand(id, { type: 'configure', config: pageConfig });
+            }
+        }
+    };
+}
+
+function isWaitingForTap(tab: OpenTab | undefined): boolean {
+    return tab !== undefined && (tab.isPromptSuppressed || tab.hasLoadedFallback);
+}
+
+/** Asks each document of a tab whose app links wait for a tap to report one. */
+export function createTapRequestEffect(pages: PageHandles): Effect {
+    return ({ event, previous, state }) => {
+        for (const { id } of state.browser.tabs.filter(isWaitingForTap)) {
+            if (!isWaitingForTap(findTab(previous.browser, id)) || id === getNewDocumentTabId(event)) {
+                pages.sendCommand(id, { type: 'reportNextTap' });
             }
         }
     };

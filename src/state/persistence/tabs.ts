@@ -1,12 +1,13 @@
 import { dequal } from 'dequal';
 import { MAX_ADDRESS_LENGTH } from '../../constants/limits';
 import { MINUTE_MS, SECOND_MS } from '../../constants/time';
-import { tabsEntry } from '../../storage/browserEntries';
+import { MAX_HISTORY_URL_LENGTH, tabHistoriesEntry, tabsEntry } from '../../storage/browserEntries';
 import type { Storage } from '../../storage/createStorage';
 import type { StateChange } from '../../tracking/runtimeState';
 import type { BrowserState, OpenTab, StoredTab } from '../../types/browser';
+import type { HistoryEntry, StoredTabHistory } from '../../types/tabHistory';
 import { getDisplayUrl, isStartPage } from '../../utils/tabs';
-import { parseHttpUrl } from '../../utils/url';
+import { BLANK_URL, parseHttpUrl } from '../../utils/url';
 import type { Dispatch } from '../runtime';
 
 const WRITE_DELAY_MS = 5 * SECOND_MS;
@@ -16,6 +17,9 @@ const TITLE_WRITE_DELAY_MS = 10 * MINUTE_MS;
 /** A tab whose first page never loaded keeps that address. Of a URL over `MAX_ADDRESS_LENGTH` only the origin is kept. */
 function getStoredUrl(tab: OpenTab): string {
     const url = tab.url || getDisplayUrl(tab);
+    if (url === BLANK_URL) {
+        return '';
+    }
     return url.length > MAX_ADDRESS_LENGTH ? `${parseHttpUrl(url)?.origin}/` : url;
 }
 
@@ -30,16 +34,42 @@ function getStoredTabs({ tabs, activeTabId }: BrowserState): StoredTab[] {
     });
 }
 
+function getStoredHistory({ id, history: { entries, index } }: OpenTab): StoredTabHistory {
+    const isStorable = ({ url }: HistoryEntry) => url !== BLANK_URL && url.length <= MAX_HISTORY_URL_LENGTH;
+    return {
+        tabId: id,
+        urls: entries.filter(isStorable).map(({ url }) => url),
+        index: entries.slice(0, index + 1).filter(isStorable).length - 1,
+    };
+}
+
 export function createTabPersistence(storage: Storage) {
     let isLoaded = false;
+    let storedHistories: StoredTabHistory[] = [];
 
     function loadTabs(dispatch: Dispatch): Promise<void> {
         return storage.loadWithRetry(async () => {
-            dispatch({ type: 'tabsLoaded', storedTabs: await storage.readValue(tabsEntry) });
+            const [storedTabs, histories] = await Promise.all([
+                storage.readValue(tabsEntry),
+                storage.readValue(tabHistoriesEntry),
+            ]);
+            storedHistories = histories;
+            dispatch({ type: 'tabsLoaded', storedTabs, histories });
         });
     }
 
+    function writeHistories({ tabs }: BrowserState) {
+        const histories = tabs.map(getStoredHistory).filter(({ urls }) => urls.length > 0);
+        if (!dequal(histories, storedHistories)) {
+            storedHistories = histories;
+            storage.writeValue(tabHistoriesEntry, histories);
+        }
+    }
+
     function writeChanges({ event, previous, state }: StateChange) {
+        if (isLoaded && event.type === 'lifecycleChanged' && event.lifecycleState === 'background') {
+            writeHistories(state.browser);
+        }
         if (event.type === 'tabsLoaded') {
             isLoaded = true;
             if (!previous.browser.tabs.every(isStartPage)) {

@@ -1,23 +1,36 @@
 import type { BrowserState, OpenTab, StoredTab } from '../../types/browser';
+import type { HistoryOffset, StoredTabHistory } from '../../types/tabHistory';
 import { getActiveTab, isStartPage } from '../../utils/tabs';
 import { getLoadableUrl } from '../../utils/url';
 import { findUrlRestriction } from '../restrictions';
 import type { RuntimeState } from '../runtimeState';
-import { clearAttemptedNavigation, refuseNavigation, replacePage, requestUrl, unmountPageView } from './tab';
+import {
+    AFTER_USER_ACTION,
+    refuseNavigation,
+    requestUrl,
+    restoreTab,
+    showStartPage,
+    stopLoad,
+    unmountPageView,
+} from './tab';
 import { closeAllTabs, closeTab, mapTab, openTab, reopenTab, restoreTabs, selectTab } from './tabList';
+import { traverseHistory } from './traversal';
 
 /** The events that change nothing but the tabs. One without a `tabId` concerns the active tab. */
 export type BrowserEvent =
-    | { type: 'tabsLoaded'; storedTabs: StoredTab[] }
+    | { type: 'tabsLoaded'; storedTabs: StoredTab[]; histories: StoredTabHistory[] }
     | { type: 'tabOpened' }
     | { type: 'tabSelected'; tabId: string }
     | { type: 'tabClosed'; tabId: string }
     | { type: 'tabReopened'; tab: OpenTab; earlierState: BrowserState }
     | { type: 'allTabsClosed' }
     | { type: 'urlOpened'; url: string }
-    | { type: 'urlOpenedInNewTab'; url: string; hasOpener: boolean }
+    | { type: 'urlOpenedInNewTab'; url: string; opener: OpenTab['opener'] }
+    | { type: 'urlOpenedInBackgroundTab'; url: string }
+    | { type: 'fallbackOpened'; url: string }
+    | { type: 'promptCanceled'; tabId: string }
     | { type: 'startPageOpened' }
-    | { type: 'errorPageDismissed' }
+    | { type: 'historyTraversed'; offset: HistoryOffset }
     | { type: 'reloadStarted' }
     | { type: 'loadStopped' }
     | { type: 'desktopSiteChanged'; isDesktopSite: boolean }
@@ -36,14 +49,32 @@ function mapActiveTab(browser: BrowserState, transition: (tab: OpenTab) => OpenT
 function openUrl(browser: BrowserState, unvalidatedUrl: string, state: RuntimeState): BrowserState {
     const url = getLoadableUrl(unvalidatedUrl);
     const transition = findUrlRestriction(url, state) ? refuseNavigation : requestUrl;
-    return url ? mapActiveTab(browser, tab => transition(tab, url)) : browser;
+    return url
+        ? mapActiveTab(browser, tab => transition({ ...tab, ...AFTER_USER_ACTION, redirectedVideoId: null }, url))
+        : browser;
+}
+
+/** Selects the tab for a link from `opener`: a new one, unless the active one is unused or no more can be opened. */
+function selectTabForLink(browser: BrowserState, opener: OpenTab['opener'], time: number): BrowserState {
+    const isUnused = (tab: OpenTab) => isStartPage(tab) && tab.history.index < 0;
+    const nextBrowser = isUnused(getActiveTab(browser)) ? browser : openTab(browser, time);
+    return mapActiveTab(nextBrowser, tab => (isUnused(tab) ? { ...tab, opener } : tab));
+}
+
+/** Like a restored tab, the new one loads when it is first selected. */
+function openBackgroundTab(browser: BrowserState, unvalidatedUrl: string, time: number): BrowserState {
+    const url = getLoadableUrl(unvalidatedUrl);
+    const nextBrowser = openTab(browser, time);
+    return url && nextBrowser !== browser
+        ? { ...mapActiveTab(nextBrowser, tab => restoreTab({ ...tab, url })), activeTabId: browser.activeTabId }
+        : browser;
 }
 
 export function applyBrowserEvent(state: RuntimeState, event: BrowserEvent): BrowserState {
     const { browser, time } = state;
     switch (event.type) {
         case 'tabsLoaded':
-            return restoreTabs(browser, event.storedTabs);
+            return restoreTabs(browser, event.storedTabs, event.histories);
         case 'tabOpened':
             return openTab(browser, time);
         case 'tabSelected':
@@ -56,18 +87,22 @@ export function applyBrowserEvent(state: RuntimeState, event: BrowserEvent): Bro
             return closeAllTabs(browser, time);
         case 'urlOpened':
             return openUrl(browser, event.url, state);
-        case 'urlOpenedInNewTab': {
-            const isActiveTabBlank = isStartPage(getActiveTab(browser));
-            return openUrl(isActiveTabBlank ? browser : openTab(browser, time, event.hasOpener), event.url, state);
-        }
+        case 'urlOpenedInNewTab':
+            return openUrl(selectTabForLink(browser, event.opener, time), event.url, state);
+        case 'urlOpenedInBackgroundTab':
+            return openBackgroundTab(browser, event.url, time);
+        case 'fallbackOpened':
+            return mapActiveTab(openUrl(browser, event.url, state), tab => ({ ...tab, hasLoadedFallback: true }));
+        case 'promptCanceled':
+            return mapTab(browser, event.tabId, tab => ({ ...tab, isPromptSuppressed: true }));
         case 'startPageOpened':
-            return mapActiveTab(browser, tab => replacePage(tab, ''));
-        case 'errorPageDismissed':
-            return mapActiveTab(browser, clearAttemptedNavigation);
+            return mapActiveTab(browser, showStartPage);
+        case 'historyTraversed':
+            return mapActiveTab(browser, tab => traverseHistory({ ...tab, ...AFTER_USER_ACTION }, event.offset, state));
         case 'reloadStarted':
-            return mapActiveTab(browser, tab => ({ ...tab, isLoading: true, progress: 0 }));
+            return mapActiveTab(browser, tab => ({ ...tab, ...AFTER_USER_ACTION, isLoading: true, progress: 0 }));
         case 'loadStopped':
-            return mapActiveTab(browser, tab => ({ ...tab, isLoading: false, pendingUrl: null }));
+            return mapActiveTab(browser, stopLoad);
         case 'desktopSiteChanged':
             return mapActiveTab(browser, tab => ({ ...tab, isDesktopSite: event.isDesktopSite }));
         case 'fullscreenExited':

@@ -7,13 +7,18 @@ import type { BrowserState, OpenTab } from '../../types/browser';
 import type { HiddenElement, PageConfig } from '../../types/pageScript';
 import type { Settings } from '../../types/settings';
 import { findTab } from '../../utils/tabs';
+import { getHost } from '../../utils/url';
 import { isMediaAllowed, isTabOnScreen } from '../activity';
 import { findTabRestriction } from '../restrictions';
 import type { RuntimeState } from '../runtimeState';
 import { isSessionLimitExceeded, SESSION_TIMEOUT_MS } from '../session';
 import type { SiteMatch } from '../siteRules';
+import { redirectShort } from './shortsRedirect';
 import { requestUrl } from './tab';
 import { unmountExcessPageViews } from './tabList';
+
+/** How long the media notification waits for the next document on its host to play. */
+const NEXT_DOCUMENT_TIMEOUT_MS = 30 * SECOND_MS;
 
 function isInGrayscaleScope(matches: (SiteMatch | null)[], { preferences, session }: RuntimeState): boolean {
     switch (preferences.settings.grayscaleScope) {
@@ -57,13 +62,15 @@ function applyRestriction(tab: OpenTab, state: RuntimeState): OpenTab {
         return { ...tab, blockedPattern: restriction.pattern };
     }
     const url = tab.attemptedUrl ?? (tab.request ? '' : tab.url);
-    return url && !restriction && !tab.error && isTabOnScreen(tab.id, state.browser) ? requestUrl(tab, url) : tab;
+    const shouldLoad = url !== '' && !restriction && !tab.error && isTabOnScreen(tab.id, state.browser);
+    return shouldLoad && getHost(url) ? redirectShort(requestUrl(tab, url), state) : tab;
 }
 
 /** `playbackTabId` outlasts pauses and track changes, because Android cannot restart its service in the background. */
 function updatePlaybackTab(browser: BrowserState, time: number): BrowserState {
     const tab = findTab(browser, browser.playbackTabId);
-    const playbackExpiresAt = tab?.isAudible ? null : getPlaybackExpiryTime(browser, time);
+    const timeoutMs = tab?.hasPlayed ? SESSION_TIMEOUT_MS : NEXT_DOCUMENT_TIMEOUT_MS;
+    const playbackExpiresAt = tab?.isAudible ? null : getPlaybackExpiryTime(browser, timeoutMs, time);
     if (!tab?.isCommitted || tab.pageConfig.isMediaSuspended || time >= (playbackExpiresAt ?? Infinity)) {
         return browser.playbackTabId === null ? browser : { ...browser, playbackTabId: null, playbackExpiresAt: null };
     }
@@ -71,8 +78,8 @@ function updatePlaybackTab(browser: BrowserState, time: number): BrowserState {
 }
 
 /** An expiry that is overdue passed while the app was frozen, so it waits for the reports of that time. */
-function getPlaybackExpiryTime({ playbackExpiresAt }: BrowserState, time: number): number {
-    const expiresAt = playbackExpiresAt ?? time + SESSION_TIMEOUT_MS;
+function getPlaybackExpiryTime({ playbackExpiresAt }: BrowserState, timeoutMs: number, time: number): number {
+    const expiresAt = Math.min(playbackExpiresAt ?? Infinity, time + timeoutMs);
     return time - expiresAt > SECOND_MS ? time + MAX_EVENT_GAP_MS : expiresAt;
 }
 
@@ -81,7 +88,9 @@ export function enforcePolicy(state: RuntimeState): BrowserState {
     const browser = updatePlaybackTab(state.browser, state.time);
     const context = { ...state, browser };
     const tabs = browser.tabs.map(tab =>
-        tab.request || tab.id === browser.activeTabId ? updatePageConfig(applyRestriction(tab, context), context) : tab,
+        tab.request || tab.id === browser.activeTabId
+            ? updatePageConfig(applyRestriction(redirectShort(tab, context), context), context)
+            : tab,
     );
     const isChanged = tabs.some((tab, index) => tab !== browser.tabs[index]);
     return unmountExcessPageViews(isChanged ? updatePlaybackTab({ ...browser, tabs }, state.time) : browser);

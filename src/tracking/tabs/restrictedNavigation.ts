@@ -7,8 +7,9 @@ import { chargeUsage } from '../accessPolicy';
 import { findTabRestriction, findUrlRestriction } from '../restrictions';
 import type { RuntimeState } from '../runtimeState';
 import { confirmSite } from '../session';
-import { clearAttemptedNavigation, getUrlsIncludingCurrent, refuseNavigation, replacePage } from './tab';
-import { closeTab, mapTab } from './tabList';
+import { findShortsRedirect, redirectShort } from './shortsRedirect';
+import { refuseNavigation, remountAtEntry, returnToCommittedPage, showStartPage } from './tab';
+import { closeTab, mapTab, shouldCloseOnLeave } from './tabList';
 
 /** Exempts the site of `url` from the interstitial for this session, whose timeout restarts. */
 function confirmUrl({ session, rules, time }: RuntimeState, url: string): SessionState {
@@ -19,14 +20,18 @@ function confirmUrl({ session, rules, time }: RuntimeState, url: string): Sessio
 export function checkNavigation(state: RuntimeState, tabId: string, url: string): RuntimeState {
     const { browser, rules } = state;
     const restriction = findUrlRestriction(url, state);
-    if (!restriction) {
+    const tab = findTab(browser, tabId);
+    if (tab && findShortsRedirect(tab, url, state)) {
+        return { ...state, browser: mapTab(browser, tabId, () => redirectShort({ ...tab, pendingUrl: url }, state)) };
+    }
+    if (!tab || !restriction) {
         return state;
     }
-    const isRedirectFromConfirmedSite = rules.matchUrl(findTab(browser, tabId)?.pendingUrl ?? null)?.isDistracting;
+    const isRedirectFromConfirmedSite = rules.matchUrl(tab.pendingUrl)?.isDistracting;
     if (restriction.kind === 'interstitial' && isRedirectFromConfirmedSite) {
         return { ...state, session: confirmUrl(state, url) };
     }
-    return { ...state, browser: mapTab(browser, tabId, tab => refuseNavigation(tab, url)) };
+    return { ...state, browser: mapTab(browser, tabId, () => refuseNavigation(tab, url)) };
 }
 
 /** Whether leaving `restriction` may return to `url`. It may be distracting only if just a section is restricted. */
@@ -41,18 +46,18 @@ function returnToAllowedPage(state: RuntimeState, restriction: Restriction): Bro
     const { browser, time } = state;
     const tab = getActiveTab(browser);
     if (restriction.kind === 'scrollInterstitial') {
-        return mapTab(browser, tab.id, () => replacePage(tab, ''));
+        return mapTab(browser, tab.id, showStartPage);
     }
     if (tab.isCommitted && tab.url !== restriction.url && !findUrlRestriction(tab.url, state)) {
-        return mapTab(browser, tab.id, clearAttemptedNavigation);
+        return mapTab(browser, tab.id, returnToCommittedPage);
     }
     // An attempt from the start page returns to it, not to a page that the user had already left.
-    const candidateUrls = tab.url ? getUrlsIncludingCurrent(tab) : [];
-    const allowedUrl = candidateUrls.filter(url => isReturnTarget(url, restriction, state)).at(-1);
-    if (!allowedUrl && tab.hasOpener) {
-        return closeTab(browser, tab.id, time);
+    const candidates = tab.url ? tab.history.entries.slice(0, tab.history.index + 1) : [];
+    const allowedIndex = candidates.map(({ url }) => isReturnTarget(url, restriction, state)).lastIndexOf(true);
+    if (allowedIndex >= 0) {
+        return mapTab(browser, tab.id, () => remountAtEntry(tab, allowedIndex));
     }
-    return mapTab(browser, tab.id, () => replacePage(tab, allowedUrl ?? ''));
+    return shouldCloseOnLeave(browser, tab) ? closeTab(browser, tab.id, time) : mapTab(browser, tab.id, showStartPage);
 }
 
 /** "Go back" on Blocked, "Not now" on the interstitial and "I'm done" at a scroll stop. */

@@ -2,6 +2,7 @@
 import { MAX_MOUNTED_TAB_COUNT, MAX_TAB_COUNT } from '../../constants/limits';
 import type { BrowserState, OpenTab, StoredTab } from '../../types/browser';
 import type { LifecycleState } from '../../types/device';
+import type { StoredTabHistory } from '../../types/tabHistory';
 import { insertItem } from '../../utils/lists';
 import { isStartPage } from '../../utils/tabs';
 import { createBlankTab, restoreTab, unmountPageView } from './tab';
@@ -33,15 +34,15 @@ export function mapTab(browser: BrowserState, tabId: string, transition: (tab: O
 }
 
 /** Opens and selects a blank tab, unless there are `MAX_TAB_COUNT` already. */
-export function openTab(browser: BrowserState, time: number, hasOpener = false): BrowserState {
+export function openTab(browser: BrowserState, time: number): BrowserState {
     if (browser.tabs.length >= MAX_TAB_COUNT) {
         return browser;
     }
     const createdTabCount = browser.createdTabCount + 1;
-    const tab = { ...createBlankTab(`${time.toString(36)}-${createdTabCount}`, time), hasOpener };
+    const tab = createBlankTab(`${time.toString(36)}-${createdTabCount}`, time);
     const isIdTaken = browser.tabs.some(({ id }) => id === tab.id);
     return isIdTaken
-        ? openTab({ ...browser, createdTabCount }, time, hasOpener)
+        ? openTab({ ...browser, createdTabCount }, time)
         : { ...browser, createdTabCount, tabs: [...browser.tabs, tab], activeTabId: tab.id };
 }
 
@@ -60,6 +61,11 @@ export function closeTab(browser: BrowserState, tabId: string, time: number): Br
     return activeTab ? { ...browser, tabs, activeTabId: activeTab.id } : closeAllTabs(browser, time);
 }
 
+/** Whether leaving the first page of `tab` closes it, instead of showing the start page. */
+export function shouldCloseOnLeave(browser: BrowserState, tab: OpenTab): boolean {
+    return tab.opener !== null && browser.tabs.length > 1;
+}
+
 /** Undoes `closeTab`. `earlierState` is the state in which `tab` was closed. */
 export function reopenTab(browser: BrowserState, tab: OpenTab, earlierState: BrowserState): BrowserState {
     const wasOnlyTab = earlierState.tabs.length === 1;
@@ -72,8 +78,13 @@ export function reopenTab(browser: BrowserState, tab: OpenTab, earlierState: Bro
 }
 
 /** Keeps any tabs that were opened while `storedTabs` could not be read. */
-export function restoreTabs(browser: BrowserState, storedTabs: StoredTab[]): BrowserState {
-    const tabs = storedTabs.map(restoreTab);
+export function restoreTabs(
+    browser: BrowserState,
+    storedTabs: StoredTab[],
+    histories: StoredTabHistory[],
+): BrowserState {
+    const findHistory = (tab: StoredTab) => histories.find(({ tabId }) => tabId === tab.id);
+    const tabs = storedTabs.map(tab => restoreTab(tab, findHistory(tab)));
     if (!browser.tabs.every(isStartPage)) {
         return { ...browser, tabs: [...tabs, ...browser.tabs] };
     }
@@ -81,6 +92,7 @@ export function restoreTabs(browser: BrowserState, storedTabs: StoredTab[]): Bro
     return activeTab ? { ...browser, tabs, activeTabId: activeTab.id } : browser;
 }
 
+/** Keeps the most recent page views, and besides them each one whose unmount would lose something of the user's. */
 export function unmountExcessPageViews(browser: BrowserState): BrowserState {
     const mountedTabs = browser.tabs.filter(tab => tab.request);
     const excessCount = mountedTabs.length - MAX_MOUNTED_TAB_COUNT;
@@ -88,7 +100,8 @@ export function unmountExcessPageViews(browser: BrowserState): BrowserState {
         return browser;
     }
     return sortByRecency(mountedTabs)
-        .filter(({ id }) => id !== browser.activeTabId && id !== browser.playbackTabId)
+        .filter(({ id }) => id !== browser.activeTabId)
         .slice(-excessCount)
+        .filter(tab => tab.id !== browser.playbackTabId && !tab.hasTypedText && !tab.isPopupOpen)
         .reduce((state, { id }) => mapTab(state, id, unmountPageView), browser);
 }
