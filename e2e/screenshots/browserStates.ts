@@ -1,7 +1,17 @@
 import { pressButtons } from '../controls';
 import { PLAIN_PAGE } from '../preview';
-import { EMPTY, MINUTE_MS, SAMPLE } from './stateInputs';
+import { EMPTY, LONG_DOMAIN, MINUTE_MS, SAMPLE } from './stateInputs';
 import { openArticle } from './stateActions';
+
+async function openVisitedPages(page, preview) {
+    await preview.openApp({ ...SAMPLE, time: '2027-01-07T21:44:00Z' });
+    await preview.loadPage('https://docs.example/');
+    await page.evaluate(time => window.preview.setClock(time), SAMPLE.time);
+    await preview.loadPage(`https://${LONG_DOMAIN}/`);
+    await preview.advanceClock(MINUTE_MS);
+    await preview.loadPage('https://video.example/');
+    await pressButtons(page, 'Menu', 'Visited pages');
+}
 
 export const BROWSER_STATES = {
     'error-offline': async (page, preview) => {
@@ -38,6 +48,26 @@ export const BROWSER_STATES = {
     tabs: async (page, preview) => {
         await preview.openApp({ ...SAMPLE, domainLimits: [{ domain: 'github.com', dailyMinutes: 1, enabled: true }] });
         await pressButtons(page, 'Tabs, 4 open', 'Close Attention economy');
+    },
+    'tabs-full': async (page, preview) => {
+        await preview.openApp(EMPTY);
+        for (let tabCount = 1; tabCount < 10; tabCount += 1) {
+            await pressButtons(page, `Tabs, ${tabCount} open`, 'New tab');
+        }
+        await pressButtons(page, 'Tabs, 10 open');
+    },
+    'visited-pages': openVisitedPages,
+    'visited-pages-no-match': async (page, preview) => {
+        await openVisitedPages(page, preview);
+        await page.getByLabel('Search visited pages').fill('glacier');
+    },
+    'visited-pages-clear': async (page, preview) => {
+        await openVisitedPages(page, preview);
+        await pressButtons(page, 'Clear visited pages');
+    },
+    'visited-pages-empty': async (page, preview) => {
+        await preview.openApp(EMPTY);
+        await pressButtons(page, 'Menu', 'Visited pages');
     },
     bookmarks: async (page, preview) => {
         await preview.openApp(SAMPLE);
