@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Platform, TextInput } from 'react-native';
-import { getAddressBar, openAddressEditor, renderAppWithPage } from '../../test/userActions';
+import { getAddressBar, openAddressEditor, pressButtons, renderAppWithPage } from '../../test/userActions';
 
 it('focuses the address field by command on iOS, where autoFocus does not select its text', async () => {
     await renderAppWithPage();
@@ -15,5 +15,15 @@ it('focuses the address field by command on iOS, where autoFocus does not select
             android: { autoFocus: true, focusCallCount: 0 },
             ios: { autoFocus: false, focusCallCount: 1 },
         }),
+    );
+});
+
+it('focuses a bookmark’s name field by command on iOS', async () => {
+    await renderAppWithPage();
+
+    await pressButtons('Menu', 'Bookmark', 'Menu', 'Bookmarks', 'Rename Example');
+
+    expect(screen.UNSAFE_getByType(TextInput).instance.focus).toHaveBeenCalledTimes(
+        Platform.select({ android: 0, ios: 1 }),
     );
 });

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { fillField, pressButtons, renderAppWithPage } from '../../test/userActions';
 import {
@@ -111,4 +112,15 @@ it('clears the find highlights of a tab that is switched away from', async () =>
     await app.emitIncomingLink('https://example.org/');
 
     expect(getReceivedCommands({ tabId }).findLast(({ type }) => type === 'find').query).toBe('');
+});
+
+it.each([
+    ['tel:+1%20555', 'example.com wants to start a call. +1 555'],
+    ['shop://item/1', 'example.com wants to open the app for “shop” links. shop://item/1'],
+])('asks about %s with "%s"', async (url, expectedText) => {
+    await renderAppWithPage();
+
+    tapLink(url);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

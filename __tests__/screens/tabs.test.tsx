@@ -18,6 +18,26 @@ async function openTwoTabs() {
 }
 
 describe('Tabs', () => {
+    it.each([
+        ['Used up', { domainLimits: [{ domain: 'example.com', dailyMinutes: 1 }] }],
+        [
+            'Work hours',
+            {
+                distractingDomains: ['example.com'],
+                workHours: { enabled: true },
+                settings: { isWorkHoursBlockEnabled: true },
+            },
+        ],
+    ])('names the reason for a blocked tab: %s', async (label, rules) => {
+        const app = await renderAppWithPage();
+        app.advanceClock(60_000);
+        await pressButtons('Tabs, 1 open');
+
+        app.applySettings(rules);
+
+        expect(getControl('Example')).toHaveAccessibilityValue({ text: `Current tab, ${label}` });
+    });
+
     it('lists the title and domain of each tab, and marks the current one', async () => {
         await openTwoTabs();
 

@@ -15,7 +15,9 @@ export function getActiveTab({ tabs, activeTabId }: BrowserState): OpenTab {
 
 /** The URL that stands for `tab`: the failed one on an error page, and a pending one only without a page. */
 export function getDisplayUrl(tab: OpenTab): string {
-    return (tab.error && tab.attemptedUrl) || tab.url || tab.pendingUrl || tab.attemptedUrl || '';
+    // The end of a refused navigation also clears the `pendingUrl` of a request that has replaced it.
+    const loadingUrl = tab.pendingUrl ?? (tab.isLoading && tab.request?.url);
+    return (tab.error && tab.attemptedUrl) || tab.url || loadingUrl || tab.attemptedUrl || '';
 }
 
 export function isStartPage(tab: OpenTab): boolean {

@@ -38,7 +38,7 @@ describe('a request', () => {
 
         expect(view.getEvents('commit', 'message', 'loadEnd')).toEqual([
             { type: 'commit', url: 'https://example.org/story', title: '', canGoBack: true, canGoForward: false },
-            { type: 'message', message: { type: 'documentStart' } },
+            { type: 'message', message: { type: 'documentStart', navigationKind: null } },
         ]);
     });
 

@@ -1,3 +1,4 @@
+import { getDisplayUrl } from '../../../src/utils/tabs';
 import { flushPromises } from '../../../test/fakeDevice';
 import { startBrowsing, startServices } from '../../../test/serviceDriver';
 
@@ -104,6 +105,17 @@ describe('a link to another app', () => {
         app.followLink(url);
 
         expect(app.getTab().request).toBe(request);
+    });
+
+    it('shows the address of a first load’s fallback after the refused load has ended', async () => {
+        const app = await startServices();
+        app.services.browser.submitAddress('example.com');
+        app.followLink('intent://example.org/#Intent;scheme=https;end');
+        app.emitPageEvent({ type: 'loadEnd' });
+
+        app.emitPageEvent({ type: 'progress', progress: 0.1 });
+
+        expect(getDisplayUrl(app.getTab())).toBe('https://example.org/');
     });
 
     it('loads a second fallback after a tap', async () => {

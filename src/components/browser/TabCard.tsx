@@ -24,7 +24,7 @@ interface TabCardProps {
 
 const BLOCK_LABELS: Record<BlockReason, string> = {
     quota: 'Used up',
-    nightlyBlockSchedule: 'Quiet hours',
+    nightlyBlockSchedule: 'Bedtime',
     workHours: 'Work hours',
     manualBlock: 'Focus',
     reminderBlock: 'On a break',
