@@ -1,11 +1,14 @@
 import { TOTALS_RETENTION_DAYS } from '../src/constants/limits';
+import { DEFAULT_SCROLL_THRESHOLD } from '../src/constants/presets';
 import { bookmarksEntry, tabsEntry, visitedPagesEntry } from '../src/storage/browserEntries';
 import { FORMAT_VERSION_KEY } from '../src/storage/keys';
 import { FORMAT_VERSION } from '../src/storage/migrations';
 import { DEFAULT_PREFERENCES, PREFERENCE_ENTRIES } from '../src/storage/settingsEntries';
+import { getDay } from '../src/tracking/usageState';
 import { domainLimitSchema, type DomainLimit, type ListedPattern } from '../src/types/rules';
 import { addDaysToDate, getDayOfDate, getLocalDay, listDates } from '../src/utils/dates';
-import { createSampleDay } from './sampleUsage';
+import { getPatternKey } from '../src/utils/sitePattern';
+import { simulateSampleDay } from './sampleUsage';
 import { createSeededRandom } from './seededRandom';
 import { encodeDay, encodeEntry, type StoreEntry } from './storeEntries';
 
@@ -21,7 +24,10 @@ const LIMITS = [
     { domain: 'instagram.com', dailyMinutes: 20, enabled: true },
     { domain: 'fieldnotes.example', dailyMinutes: 30, enabled: true },
     { domain: 'x.com', dailyMinutes: 15, enabled: false },
+    { domain: 'youtube.com', pathPrefix: '/shorts', dailyMinutes: 10, enabled: true },
 ];
+const AGGREGATE_LIMIT = { ...DEFAULT_PREFERENCES.aggregateLimit, enabled: true, dailyMinutes: 90, weekendMinutes: 120 };
+const ALLOWED_SECTION = { domain: 'instagram.com', pathPrefix: '/direct' };
 const PAGES = [
     { url: 'https://fieldnotes.example/', name: 'Field Notes', title: 'Nine days on the high route' },
     { url: 'https://en.wikipedia.org/wiki/Attention_economy', name: 'Wikipedia', title: 'Attention economy' },
@@ -34,11 +40,13 @@ function encodeUsage(now: number, timeZone: string, distractingDomains: ListedPa
     const limitsDate = addDaysToDate(today, -LIMIT_AGE_DAYS);
     const createdAt = new Date(getDayOfDate(limitsDate, timeZone).start).toISOString();
     const limits = LIMITS.map((limit): DomainLimit => {
-        return domainLimitSchema.parse({ ...limit, id: limit.domain, createdAt });
+        return domainLimitSchema.parse({ ...limit, id: getPatternKey(limit), createdAt });
     });
+    const allowlist = [{ ...ALLOWED_SECTION, addedAt: createdAt }];
+    const rules = { domainLimits: limits, aggregateLimit: AGGREGATE_LIMIT, allowlist };
     const getRandom = createSeededRandom(SEED);
     const dayEntries = listDates(today, TOTALS_RETENTION_DAYS).flatMap((date, index) => {
-        const day = createSampleDay({
+        const policy = simulateSampleDay({
             day: getDayOfDate(date, timeZone),
             now,
             leisureFactor: INITIAL_LEISURE_FACTOR - ((INITIAL_LEISURE_FACTOR - 0.9) * index) / TOTALS_RETENTION_DAYS,
@@ -46,13 +54,18 @@ function encodeUsage(now: number, timeZone: string, distractingDomains: ListedPa
                 ...DEFAULT_PREFERENCES,
                 workHours: WORK_HOURS,
                 distractingDomains,
-                domainLimits: date >= limitsDate ? limits : [],
+                ...(date >= limitsDate && rules),
             },
             getRandom,
         });
-        return encodeDay(date, today, day);
+        return encodeDay(getDay(policy.usage, date), policy, today);
     });
-    return [encodeEntry(PREFERENCE_ENTRIES.domainLimits, limits), ...dayEntries];
+    return [
+        encodeEntry(PREFERENCE_ENTRIES.domainLimits, limits),
+        encodeEntry(PREFERENCE_ENTRIES.aggregateLimit, AGGREGATE_LIMIT),
+        encodeEntry(PREFERENCE_ENTRIES.allowlist, allowlist),
+        ...dayEntries,
+    ];
 }
 
 /** The stored data of someone who has used the app for six months up to `now`, and uses it less and less. */
@@ -69,6 +82,8 @@ export function createSampleEntries(now: number, timeZone: string): Record<strin
         encodeEntry(PREFERENCE_ENTRIES.settings, {
             ...PREFERENCE_ENTRIES.settings.defaultValue,
             isWelcomeCompleted: true,
+            scrollThresholdScreenCount: DEFAULT_SCROLL_THRESHOLD,
+            isScrollStopOfferAnswered: true,
         }),
         encodeEntry(PREFERENCE_ENTRIES.workHours, WORK_HOURS),
         encodeEntry(PREFERENCE_ENTRIES.distractingDomains, distractingDomains),

@@ -11,13 +11,15 @@ export interface Metric {
 }
 
 const MIN_TILE_WIDTH = 88;
-const MAX_LARGE_VALUE_LENGTH = 7;
+/** The characters that fit across all tiles of a row in the larger type. */
+const MAX_LARGE_ROW_LENGTHS = { narrow: 16, regular: 22 };
 
 export function MetricTiles({ metrics }: { metrics: Metric[] }) {
     const { fontScale } = useWindowDimensions();
     const isNarrow = useIsNarrow();
-    const isCompact =
-        metrics.length > 2 && (isNarrow || metrics.some(({ value }) => value.length > MAX_LARGE_VALUE_LENGTH));
+    const longestValueLength = Math.max(...metrics.map(({ value }) => value.length));
+    const isCompact = longestValueLength * metrics.length > MAX_LARGE_ROW_LENGTHS[isNarrow ? 'narrow' : 'regular'];
+    const isCramped = isNarrow && metrics.length > 2;
     return (
         <View style={layout.wrapRow}>
             {metrics.map(({ label, value }) => (
@@ -25,11 +27,13 @@ export function MetricTiles({ metrics }: { metrics: Metric[] }) {
                     key={label}
                     accessible
                     aria-label={`${label}, ${value}`}
-                    style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
-                    <AppText variant="overline" color="textSecondary">
+                    style={[styles.tile, isCramped && styles.crampedTile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
+                    <AppText variant="overline" color="textSecondary" style={isCramped && styles.crampedLabel}>
                         {label}
                     </AppText>
-                    <AppText variant={isCompact ? 'headline' : 'title'}>{value}</AppText>
+                    <AppText variant={isCompact ? 'headline' : 'title'} style={isCramped && styles.crampedValue}>
+                        {value}
+                    </AppText>
                 </Card>
             ))}
         </View>
@@ -37,5 +41,8 @@ export function MetricTiles({ metrics }: { metrics: Metric[] }) {
 }
 
 const styles = StyleSheet.create({
-    tile: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.md, paddingRight: 0 },
+    tile: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.md },
+    crampedTile: { paddingHorizontal: SPACING.sm },
+    crampedLabel: { letterSpacing: 0 },
+    crampedValue: { fontSize: 16, lineHeight: 22, letterSpacing: -0.3 },
 });

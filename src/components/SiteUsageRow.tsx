@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../theme/layout';
 import { ROW_HEIGHT, SPACING } from '../theme/tokens';
+import { getUnicodeDomain } from '../utils/url';
 import { AppText } from './AppText';
 import { SiteAvatar } from './SiteAvatar';
 import { Touchable } from './Touchable';
@@ -14,17 +15,21 @@ interface SiteUsageRowProps {
     rank?: number;
     share?: string;
     note?: string;
+    /** Lines below the bar, such as the site's sections. */
+    details?: { label: string; value: string }[];
 }
 
-export function SiteUsageRow({ domain, value, bar, onPress, rank, share, note }: SiteUsageRowProps) {
-    const label = [domain, value, share, note].filter(Boolean).join(', ');
+export function SiteUsageRow({ domain, value, bar, onPress, rank, share, note, details = [] }: SiteUsageRowProps) {
+    const name = getUnicodeDomain(domain);
+    const detailTexts = details.map(detail => `${detail.label} ${detail.value}`);
+    const label = [name, value, share, ...detailTexts, note].filter(Boolean).join(', ');
     return (
         <Touchable aria-label={label} onPress={onPress} style={[layout.row, styles.row]}>
             <SiteAvatar host={domain} rank={rank} />
             <View style={styles.content}>
                 <View style={layout.spreadRow}>
                     <AppText weight="500" numberOfLines={1} style={styles.domain}>
-                        {domain}
+                        {name}
                     </AppText>
                     <View style={styles.figures}>
                         <AppText variant="caption" weight="600" isTabular>
@@ -38,6 +43,16 @@ export function SiteUsageRow({ domain, value, bar, onPress, rank, share, note }:
                     </View>
                 </View>
                 {bar}
+                {details.map(detail => (
+                    <View key={detail.label} style={layout.spreadRow}>
+                        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.domain}>
+                            {detail.label}
+                        </AppText>
+                        <AppText variant="caption" color="textSecondary" isTabular>
+                            {detail.value}
+                        </AppText>
+                    </View>
+                ))}
                 {note !== undefined && (
                     <AppText variant="caption" color="textSecondary">
                         {note}

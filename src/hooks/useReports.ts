@@ -1,6 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 import { MINUTE_MS } from '../constants/time';
-import type { DomainGrouping, DomainUsage } from '../tracking/reports/domainRanking';
+import type { TodayReport } from '../state/reports';
+import type { DomainGrouping } from '../tracking/reports/domainGrouping';
+import type { CandidateDomain } from '../tracking/reports/limitSuggestions';
 import type { ReportRange } from '../types/navigation';
 import { useCurrentTime } from './useCurrentTime';
 import { useRuntimeState } from './useRuntime';
@@ -19,12 +21,14 @@ interface LoadResult<Report> {
 
 /** `report` is null while it loads. It follows counting once a minute, not every second. */
 function useReport<Report>(loadReport: () => Promise<Report>) {
+    const { storage } = useServices();
     const [result, setResult] = useState<LoadResult<Report> | null>(null);
     const [attemptCount, setAttemptCount] = useState(1);
     const time = useCurrentTime(MINUTE_MS);
     const preferences = useRuntimeState(state => state.preferences);
     const savedDays = useRuntimeState(state => state.usage.savedDays);
     const loadedDates = useRuntimeState(state => state.usage.loadedDates);
+    const isCheckpointLoaded = useRuntimeState(state => state.usage.isCheckpointLoaded);
 
     useEffect(() => {
         let isCurrent = true;
@@ -35,15 +39,28 @@ function useReport<Report>(loadReport: () => Promise<Report>) {
         return () => {
             isCurrent = false;
         };
-    }, [loadReport, attemptCount, time, preferences, savedDays, loadedDates]);
+    }, [loadReport, attemptCount, time, preferences, savedDays, loadedDates, isCheckpointLoaded]);
+
+    function retryLoad() {
+        void storage.retryFailedLoads().then(() => setAttemptCount(count => count + 1));
+    }
 
     const { report = null, isReadFailing = false } = result?.loadReport === loadReport ? result : {};
-    const loadStatus: LoadStatus = { isReadFailing, retryLoad: () => setAttemptCount(attemptCount + 1) };
+    const loadStatus: LoadStatus = { isReadFailing, retryLoad };
     return { report, loadStatus };
 }
 
 export function useDomainGrouping(): DomainGrouping {
     return useRuntimeState(useServices().reports.getGrouping);
+}
+
+/** Null until today's totals have been read. Changes every second while time is counted. */
+export function useTodayReport(): TodayReport | null {
+    return useRuntimeState(useServices().reports.getTodayReport);
+}
+
+export function useWeeklyReview() {
+    return useReport(useServices().reports.loadWeeklyReview);
 }
 
 /** Null while loading or without data. */
@@ -52,7 +69,7 @@ export function useUsualSeconds(): number | null {
 }
 
 /** The most used domains of the last seven days; empty while loading. */
-export function useWeekRanking(): DomainUsage[] {
+export function useWeekRanking(): CandidateDomain[] {
     return useReport(useServices().reports.loadWeekRanking).report ?? [];
 }
 

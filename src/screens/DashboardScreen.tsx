@@ -1,63 +1,75 @@
-import { sum } from 'd3-array';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChartArea from 'lucide-react-native/icons/chart-area';
-import Wind from 'lucide-react-native/icons/wind';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { GroupedList } from '../components/GroupedList';
 import { IconButton } from '../components/IconButton';
+import { MetricTiles } from '../components/MetricTiles';
+import { HistoryLoadCard } from '../components/reports/HistoryLoadCard';
 import { HourlyUsageCard } from '../components/reports/HourlyUsageCard';
 import { NoUsageCard } from '../components/reports/NoUsageCard';
 import { RankedDomainRow } from '../components/reports/RankedDomainRow';
+import { getScrollMetrics } from '../components/reports/reportText';
 import { WorkHoursSection } from '../components/reports/WorkHoursSection';
 import { Row } from '../components/Row';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenFrame } from '../components/ScreenFrame';
-import { ScrollContent } from '../components/ScrollContent';
 import { Section } from '../components/Section';
 import { StorageNotice } from '../components/settings/StorageNotice';
 import { SetupSection } from '../components/SetupSection';
 import { TOP_DOMAIN_COUNT } from '../constants/reports';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useSetting } from '../hooks/usePreferences';
-import { useDomainGrouping } from '../hooks/useReports';
-import { useToday, useTodayUsage } from '../hooks/useRuntime';
-import { rankDomains } from '../tracking/reports/domainRanking';
-import { summarizeUsage } from '../tracking/reports/summary';
+import { useTodayReport } from '../hooks/useReports';
+import { useToday } from '../hooks/useRuntime';
+import { useServices } from '../hooks/useServices';
+import type { TodayReport } from '../state/reports';
+import { layout } from '../theme/layout';
+import type { DomainUsage } from '../tracking/reports/domainRanking';
+import { listReviewDates } from '../tracking/reports/weeklyReview';
 import type { ScreenProps } from '../types/navigation';
-import type { DailyDomainTotal } from '../types/usage';
-import { formatCount, formatFullDate } from '../utils/formatting';
+import { formatDateRange, formatFullDate } from '../utils/formatting';
 
-function TopSitesSection({ totals }: { totals: DailyDomainTotal[] }) {
-    const navigation = useAppNavigation();
-    const domains = rankDomains([totals], useDomainGrouping()).slice(0, TOP_DOMAIN_COUNT);
+function TodayOverview({ report }: { report: TodayReport | null }) {
+    const isReadFailing = useStore(useServices().storage.statusStore, status => status.isReadFailing);
+    if (!report) {
+        // StorageNotice reports a failed read.
+        return isReadFailing ? null : <HistoryLoadCard />;
+    }
+    const hasUsage = report.summary.seconds > 0;
     return (
-        <Section title="Top sites" action={{ label: 'See all', onPress: () => navigation.navigate('History') }}>
-            <RowGroup>
-                {domains.map((usage, rank) => (
-                    <RankedDomainRow
-                        key={usage.domain}
-                        usage={usage}
-                        rank={rank}
-                        topSeconds={domains[0]?.seconds ?? 0}
-                        onPress={() => navigation.navigate('Domain', { domain: usage.domain })}
+        <>
+            <View style={layout.tightStack}>
+                {hasUsage ? (
+                    <HourlyUsageCard summary={report.summary} hourlySeconds={report.hourlySeconds} />
+                ) : (
+                    <NoUsageCard
+                        title="Browse to start tracking."
+                        message="Your time, top sites and focus during work hours will show up here."
                     />
-                ))}
-            </RowGroup>
-        </Section>
+                )}
+                {(hasUsage || report.exitCount > 0) && <MetricTiles metrics={getScrollMetrics(report)} />}
+            </View>
+            {hasUsage ? (
+                <WorkHoursSection summary={report.summary} neutralSeconds={report.neutralSeconds} />
+            ) : (
+                <SetupSection />
+            )}
+        </>
     );
 }
 
-function DismissalsSection() {
-    const isInterstitialEnabled = useSetting('isInterstitialEnabled');
-    const count = sum(useTodayUsage().totals, total => total.exitCount);
-    if (!isInterstitialEnabled && count === 0) {
-        return null;
-    }
+function ReviewSection() {
+    const navigation = useAppNavigation();
     return (
-        <Section title="Pauses">
+        <Section title="Weekly review">
             <RowGroup>
                 <Row
-                    icon={Wind}
-                    iconColor="accent"
-                    title={`“Not now” ${formatCount(count, 'time')} today`}
-                    description="When a distracting site was about to open"
+                    icon={CalendarCheck}
+                    iconColor="success"
+                    title="Your week"
+                    description={formatDateRange(listReviewDates(useToday().date))}
+                    onPress={() => navigation.navigate('WeeklyReview')}
                 />
             </RowGroup>
         </Section>
@@ -66,8 +78,35 @@ function DismissalsSection() {
 
 export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
     const { date } = useToday();
-    const { totals, segments } = useTodayUsage();
-    const summary = summarizeUsage(totals);
+    const report = useTodayReport();
+    const [isExpanded, setExpanded] = useState(false);
+    const domains = report?.domains ?? [];
+    const expandAction = {
+        label: isExpanded ? 'Show fewer' : `All ${domains.length} today`,
+        onPress: () => setExpanded(!isExpanded),
+    };
+
+    function renderRow(usage: DomainUsage, rank: number) {
+        return (
+            <RankedDomainRow
+                report={report}
+                usage={usage}
+                rank={rank}
+                onPress={() => navigation.navigate('Domain', { domain: usage.domain })}
+            />
+        );
+    }
+
+    const header = (
+        <>
+            <StorageNotice />
+            <TodayOverview report={report} />
+            {domains.length > 0 && (
+                <Section title="Top sites" action={domains.length > TOP_DOMAIN_COUNT ? expandAction : undefined} />
+            )}
+        </>
+    );
+
     return (
         <ScreenFrame
             title="Dashboard"
@@ -80,25 +119,13 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
                     onPress={() => navigation.navigate('History')}
                 />
             }>
-            <ScrollContent>
-                <StorageNotice />
-                {summary.seconds === 0 ? (
-                    <>
-                        <NoUsageCard
-                            title="Browse to start tracking."
-                            message="Your time, top sites and focus during work hours will show up here."
-                        />
-                        <SetupSection />
-                    </>
-                ) : (
-                    <>
-                        <HourlyUsageCard summary={summary} segments={segments} />
-                        <WorkHoursSection summary={summary} />
-                        <TopSitesSection totals={totals} />
-                    </>
-                )}
-                <DismissalsSection />
-            </ScrollContent>
+            <GroupedList
+                items={isExpanded ? domains : domains.slice(0, TOP_DOMAIN_COUNT)}
+                getKey={usage => usage.domain}
+                renderRow={renderRow}
+                header={header}
+                footer={<ReviewSection />}
+            />
         </ScreenFrame>
     );
 }

@@ -1,48 +1,52 @@
+import Headphones from 'lucide-react-native/icons/headphones';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { MetricTiles } from '../components/MetricTiles';
 import { OptionChips } from '../components/OptionChips';
 import { DomainChartCard } from '../components/reports/DomainChartCard';
 import { HistoryLoadCard } from '../components/reports/HistoryLoadCard';
+import { getScrollMetrics } from '../components/reports/reportText';
+import { Row } from '../components/Row';
+import { RowGroup } from '../components/RowGroup';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollContent } from '../components/ScrollContent';
 import { Section } from '../components/Section';
+import { StorageNotice } from '../components/settings/StorageNotice';
 import { SiteRuleRows } from '../components/SiteRuleRows';
-import { RANGE_DAY_COUNTS, RANGE_OPTIONS } from '../constants/reports';
-import { usePreference } from '../hooks/usePreferences';
+import { RANGE_OPTIONS } from '../constants/reports';
+import { useIsPreferenceLoaded } from '../hooks/usePreferences';
 import { useDomainReport } from '../hooks/useReports';
-import { useToday } from '../hooks/useRuntime';
 import { layout } from '../theme/layout';
 import type { DomainReport } from '../tracking/reports/domainReport';
 import type { ScreenProps } from '../types/navigation';
-import { listDates } from '../utils/dates';
-import { formatCompactDuration, formatCount, formatShare } from '../utils/formatting';
+import { formatCompactDuration, formatCount, formatDuration, formatShare } from '../utils/formatting';
+import { formatPatternName } from '../utils/sitePattern';
+import { getUnicodeDomain } from '../utils/url';
 
-function getMetrics({ seconds, dailySeconds }: DomainReport, limitMinutes: number | undefined) {
+function getTimeMetrics({ seconds, averageSeconds, dailySeconds, atLimitDayCount }: DomainReport) {
     return [
         { label: 'Total', value: formatCompactDuration(seconds) },
-        { label: 'Average', value: formatCompactDuration(seconds / dailySeconds.length) },
-        limitMinutes === undefined
+        { label: 'Average', value: formatCompactDuration(averageSeconds) },
+        atLimitDayCount === null
             ? { label: 'Top day', value: formatCompactDuration(Math.max(...dailySeconds)) }
-            : {
-                  label: 'At limit',
-                  value: formatCount(dailySeconds.filter(daySeconds => daySeconds >= limitMinutes * 60).length, 'day'),
-              },
+            : { label: 'At limit', value: formatCount(atLimitDayCount, 'day') },
     ];
+}
+
+function formatSectionUsage({ seconds, atLimitDayCount }: DomainReport['sections'][number]): string {
+    const limitText = atLimitDayCount === null ? '' : ` · At its limit ${formatCount(atLimitDayCount, 'day')}`;
+    return formatDuration(seconds) + limitText;
 }
 
 export function DomainScreen({ route: { params } }: ScreenProps<'Domain'>) {
     const { domain } = params;
     const [range, setRange] = useState(params.range ?? 'week');
-    const dates = listDates(useToday().date, RANGE_DAY_COUNTS[range]);
     const { report, loadStatus } = useDomainReport(domain, range);
-    const limitMinutes = usePreference('domainLimits').find(
-        limit => limit.enabled && limit.domain === domain,
-    )?.dailyMinutes;
+    const areLimitsLoaded = useIsPreferenceLoaded('domainLimits');
 
     return (
         <ScreenFrame
-            title={domain}
+            title={getUnicodeDomain(domain)}
             subtitle={
                 report ? `${formatShare(report.seconds, report.allDomainsSeconds)} of your browsing` : 'Time by day'
             }>
@@ -51,19 +55,39 @@ export function DomainScreen({ route: { params } }: ScreenProps<'Domain'>) {
                     <OptionChips options={RANGE_OPTIONS} value={range} onChange={setRange} />
                     {report ? (
                         <>
-                            <DomainChartCard
-                                dates={dates}
-                                dailySeconds={report.dailySeconds}
-                                limitMinutes={limitMinutes}
-                            />
-                            <MetricTiles metrics={getMetrics(report, limitMinutes)} />
+                            <DomainChartCard report={report} colorIndex={report.colorIndex} />
+                            <MetricTiles metrics={getTimeMetrics(report)} />
+                            <MetricTiles metrics={getScrollMetrics(report)} />
                         </>
                     ) : (
                         <HistoryLoadCard {...loadStatus} />
                     )}
+                    {report && report.concurrentSeconds > 0 && (
+                        <RowGroup>
+                            <Row
+                                icon={Headphones}
+                                title={`${formatDuration(report.concurrentSeconds)} playing behind other pages`}
+                                description="Counts toward limits, but not in the totals"
+                            />
+                        </RowGroup>
+                    )}
                 </View>
+                {report && report.sections.length > 0 && (
+                    <Section title="Sections">
+                        <RowGroup>
+                            {report.sections.map(section => (
+                                <Row
+                                    key={section.pathPrefix}
+                                    host={domain}
+                                    title={formatPatternName(domain + section.pathPrefix)}
+                                    description={formatSectionUsage(section)}
+                                />
+                            ))}
+                        </RowGroup>
+                    </Section>
+                )}
                 <Section title="Manage">
-                    <SiteRuleRows domain={domain} />
+                    {areLimitsLoaded ? <SiteRuleRows domain={domain} /> : <StorageNotice />}
                 </Section>
             </ScrollContent>
         </ScreenFrame>

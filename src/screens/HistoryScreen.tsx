@@ -32,8 +32,10 @@ function getFocusMetrics(summary: UsageSummary) {
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
     const [range, setRange] = useState<ReportRange>('week');
     const [isDistractingOnly, setDistractingOnly] = useState(false);
-    const dates = listDates(useToday().date, RANGE_DAY_COUNTS[range]);
+    const { date } = useToday();
+    const dayCount = RANGE_DAY_COUNTS[range];
     const { report, loadStatus } = useRangeReport(range, isDistractingOnly);
+    const dates = report?.period.dates ?? listDates(date, dayCount);
     const domains = report?.domains ?? [];
 
     function renderOverview() {
@@ -44,7 +46,11 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
             const hasFocusMetrics = !isDistractingOnly && getWorkSeconds(report.summary) > 0;
             return (
                 <>
-                    <RangeChartCard title={isDistractingOnly ? 'Distracting' : 'Total'} dates={dates} report={report} />
+                    <RangeChartCard
+                        title={isDistractingOnly ? 'Distracting' : 'Total'}
+                        dayCount={dayCount}
+                        report={report}
+                    />
                     {hasFocusMetrics && <MetricTiles metrics={getFocusMetrics(report.summary)} />}
                 </>
             );
@@ -72,7 +78,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
             <RankedDomainRow
                 usage={usage}
                 rank={rank}
-                topSeconds={domains[0]?.seconds ?? 0}
+                report={report}
                 share={formatShare(usage.seconds, report?.summary.seconds ?? 0)}
                 note={isDistractingOnly ? `${formatDuration(getWorkSeconds(usage))} in work hours` : undefined}
                 onPress={() => navigation.navigate('Domain', { domain: usage.domain, range })}

@@ -1,35 +1,43 @@
-import type { Storage } from '../storage/createStorage';
-import type { StorageEntry } from '../storage/entry';
-
 // Small enough that validating one read never delays an answer to the web view.
-const DATES_PER_READ = 14;
+const DATES_PER_READ = 10;
 
-/** The stored rows of each date, read on demand. `getLiveRows` returns those that the runtime holds instead. */
-export function createDayCache<Row>(
-    storage: Storage,
-    createEntry: (date: string) => StorageEntry<Row[]>,
-    getLiveRows: (date: string) => Row[] | undefined,
+/** The stored value of each date, read on demand. `getLiveValue` returns one that the runtime holds instead. */
+export function createDayCache<Value>(
+    readDays: (dates: string[]) => Promise<Value[]>,
+    getLiveValue: (date: string) => Value | undefined,
 ) {
-    const rowsByDate = new Map<string, Row[]>();
-    const findRows = (date: string) => getLiveRows(date) ?? rowsByDate.get(date);
+    const valuesByDate = new Map<string, Value>();
     let lastRead: Promise<unknown> = Promise.resolve();
 
-    async function readMissingDates(dates: string[]) {
-        const missingDates = dates.filter(date => !findRows(date));
-        for (let start = 0; start < missingDates.length; start += DATES_PER_READ) {
-            const batch = missingDates.slice(start, start + DATES_PER_READ);
-            const days = await storage.readValues(batch.map(createEntry));
-            batch.forEach((date, index) => rowsByDate.set(date, days[index] ?? []));
+    async function readBatch(dates: string[]): Promise<Value[]> {
+        const missingDates = dates.filter(date => !valuesByDate.has(date) && getLiveValue(date) === undefined);
+        if (missingDates.length === 0) {
+            return dates.map(date => getLiveValue(date) ?? (valuesByDate.get(date) as Value));
         }
+        const values = await readDays(missingDates);
+        missingDates.forEach((date, index) => valuesByDate.set(date, values[index] as Value));
+        // The other dates may have been cleared during the read.
+        return readBatch(dates);
     }
 
     /** Waits for earlier calls, so that overlapping ones do not read and validate a date twice. */
-    async function loadDays(dates: string[]): Promise<Row[][]> {
-        const read = lastRead.then(() => readMissingDates(dates));
+    function loadBatch(dates: string[]): Promise<Value[]> {
+        const read = lastRead.then(() => readBatch(dates));
         lastRead = Promise.allSettled([read]);
-        await read;
-        return dates.map(date => findRows(date) ?? []);
+        return read;
     }
 
-    return { loadDays, clearRows: () => rowsByDate.clear() };
+    /** `onDay` receives each value in order, in the task that read it, which spreads its work over several tasks. */
+    async function loadDays(dates: string[], onDay?: (value: Value) => void): Promise<Value[]> {
+        const values: Value[] = [];
+        for (let start = 0; start < dates.length; start += DATES_PER_READ) {
+            for (const value of await loadBatch(dates.slice(start, start + DATES_PER_READ))) {
+                values.push(value);
+                onDay?.(value);
+            }
+        }
+        return values;
+    }
+
+    return { loadDays, clearValues: () => valuesByDate.clear() };
 }

@@ -1,83 +1,169 @@
+import { sum } from 'd3-array';
 import { TOTALS_RETENTION_DAYS } from '../constants/limits';
-import { RANGE_DAY_COUNTS } from '../constants/reports';
+import { DAYS_PER_WEEK, RANGE_DAY_COUNTS } from '../constants/reports';
+import { SECOND_MS } from '../constants/time';
 import type { Storage } from '../storage/createStorage';
-import { createSegmentsEntry, createTotalsEntry } from '../storage/usageEntries';
-import { createDomainGrouping, rankDomains } from '../tracking/reports/domainRanking';
-import { getDomainReport } from '../tracking/reports/domainReport';
-import { getRangeReport } from '../tracking/reports/rangeReport';
-import { getScrollSummary } from '../tracking/reports/scrollReport';
-import { getUsualSeconds } from '../tracking/reports/todayReport';
+import { getTotalMs } from '../tracking/dayUsage';
+import { assignColors, type ColorIndexes } from '../tracking/reports/colorAssignment';
+import type { ReportPeriod } from '../tracking/reports/dailyAverage';
+import { createDomainGrouping, type DomainGrouping } from '../tracking/reports/domainGrouping';
+import { createRankingBuilder, rankDomains, type DomainUsage } from '../tracking/reports/domainRanking';
+import { createDomainFilter, getDomainReport } from '../tracking/reports/domainReport';
+import { listCandidateDomains } from '../tracking/reports/limitSuggestions';
+import { getRangeReport, type PeriodRanking } from '../tracking/reports/rangeReport';
+import { findReviewSuggestion } from '../tracking/reports/reviewSuggestion';
+import { getDailyScreenCount, getScrollCounts } from '../tracking/reports/scrollReport';
+import { getNeutralSeconds, summarizeUsage } from '../tracking/reports/summary';
+import { getHourlySeconds, getUsualSeconds } from '../tracking/reports/timeline';
+import { getWeeklyReview, listReviewDates } from '../tracking/reports/weeklyReview';
+import { areTotalsLoaded, getDay } from '../tracking/usageState';
 import type { ReportRange } from '../types/navigation';
 import type { DomainLimit, ListedPattern } from '../types/rules';
-import { listDates } from '../utils/dates';
+import type { DailyDomainTotal, DayUsage } from '../types/usage';
+import { addDaysToDate, listDates, type LocalDay } from '../utils/dates';
 import { memoizeLastCall } from '../utils/memoize';
-import { getPatternKey } from '../utils/sitePattern';
-import { createDayCache } from './dayCache';
 import type { Runtime } from './runtime';
+import { createStoredDays } from './storedDays';
 
 export type Reports = ReturnType<typeof createReports>;
+export type TodayReport = NonNullable<ReturnType<Reports['getTodayReport']>>;
+
+type RowFilter = (total: DailyDomainTotal) => boolean;
+
+function getPreviousPeriod(period: ReportPeriod, dayCount: number): ReportPeriod {
+    return { ...period, dates: listDates(addDaysToDate(period.dates[0] ?? period.today, -1), dayCount) };
+}
 
 /** The one read API of the reports. Each `load` function rejects if a stored day cannot be read. */
-export function createReports({ getState }: Runtime, storage: Storage) {
-    const totals = createDayCache(storage, createTotalsEntry, date => getState().usage.days[date]?.totals);
-    const segments = createDayCache(storage, createSegmentsEntry, date => getState().usage.days[date]?.segments);
+export function createReports(runtime: Runtime, storage: Storage) {
+    const { getState } = runtime;
+    const storedDays = createStoredDays(runtime, storage);
+    const { totals, segments, timelines, allowances, loadPeriod, loadRecentPeriod } = storedDays;
     const createGrouping = memoizeLastCall((limits: DomainLimit[], distractingDomains: ListedPattern[]) =>
         createDomainGrouping([...limits, ...distractingDomains]),
     );
-    const listRecentDates = (dayCount: number) => listDates(getState().calendar.date, dayCount);
+    let colorIndexes: ColorIndexes = new Map();
 
     function getGrouping() {
         const { domainLimits, distractingDomains } = getState().preferences;
         return createGrouping(domainLimits, distractingDomains);
     }
 
-    async function loadRangeReport(range: ReportRange, isDistractingOnly: boolean) {
-        const dayCount = RANGE_DAY_COUNTS[range];
-        // The period before the range is loaded too, for the comparison.
-        const days = await totals.loadDays(listRecentDates(Math.min(2 * dayCount, TOTALS_RETENTION_DAYS)));
-        const report = getRangeReport({
-            days: days.slice(-dayCount),
-            previousDays: days.slice(0, -dayCount),
-            grouping: getGrouping(),
-            domainFilter: isDistractingOnly
-                ? new Set(getState().preferences.distractingDomains.map(getPatternKey))
-                : undefined,
-        });
-        return report;
+    function updateColorIndexes(domains: DomainUsage[]): ColorIndexes {
+        colorIndexes = assignColors(colorIndexes, domains);
+        return colorIndexes;
     }
 
-    async function loadDomainReport(domain: string, range: ReportRange) {
-        return getDomainReport(await totals.loadDays(listRecentDates(RANGE_DAY_COUNTS[range])), domain, getGrouping());
+    function createDistractingFilter(): RowFilter {
+        const { canMatchRule } = getGrouping();
+        const { matchSite } = getState().rules;
+        return total => canMatchRule(total) && matchSite(total).isDistracting;
     }
 
-    async function loadWeekRanking() {
-        return rankDomains(await totals.loadDays(listRecentDates(RANGE_DAY_COUNTS.week)), getGrouping());
+    async function loadRanking(period: ReportPeriod, isIncluded?: RowFilter): Promise<PeriodRanking> {
+        const { addDay, buildRanking } = createRankingBuilder(period.dates.length, getGrouping());
+        await totals.loadDays(period.dates, rows => addDay(isIncluded ? rows.filter(isIncluded) : rows));
+        return { ...buildRanking(), period };
     }
 
-    async function loadScrollSummary() {
-        return getScrollSummary(await totals.loadDays(listRecentDates(RANGE_DAY_COUNTS.week)), getState().rules);
+    const createTodayReport = memoizeLastCall((usage: DayUsage, day: LocalDay, grouping: DomainGrouping) => {
+        const { domains } = rankDomains([usage.totals], grouping);
+        return {
+            summary: summarizeUsage(usage.totals),
+            neutralSeconds: sum(usage.totals, getNeutralSeconds),
+            hourlySeconds: getHourlySeconds(usage.segments, day),
+            domains,
+            colorIndexes: updateColorIndexes(domains),
+            ...getScrollCounts(usage.totals),
+        };
+    });
+
+    /** Null until today's totals have been read. Keeps its identity while they do not change. */
+    function getTodayReport() {
+        const { usage, calendar } = getState();
+        return areTotalsLoaded(usage, calendar.date)
+            ? createTodayReport(getDay(usage, calendar.date), calendar, getGrouping())
+            : null;
     }
 
     /** The mean usage by this time of day over the previous seven days; null without data. */
     async function loadUsualSeconds() {
-        const days = await segments.loadDays(listRecentDates(RANGE_DAY_COUNTS.week + 1).slice(0, -1));
+        const days = await timelines.loadDays(listDates(addDaysToDate(getState().calendar.date, -1), DAYS_PER_WEEK));
         return getUsualSeconds(days, getState().calendar, getState().time);
     }
 
-    function clearCache() {
-        totals.clearRows();
-        segments.clearRows();
+    async function loadRangeReport(range: ReportRange, isDistractingOnly: boolean) {
+        const dayCount = RANGE_DAY_COUNTS[range];
+        const period = await loadRecentPeriod(dayCount);
+        const previousPeriod = getPreviousPeriod(period, Math.min(dayCount, TOTALS_RETENTION_DAYS - dayCount));
+        const isDistracting = createDistractingFilter();
+        // A row with `distractionSeconds` was marked on its day, even if its site no longer is.
+        const wasDistracting: RowFilter = total => total.distractionSeconds > 0 || isDistracting(total);
+        const isIncluded = isDistractingOnly ? wasDistracting : undefined;
+        const previous = await loadRanking(previousPeriod, isIncluded);
+        const report = getRangeReport(await loadRanking(period, isIncluded), previous);
+        return { ...report, colorIndexes: updateColorIndexes(report.domains) };
+    }
+
+    async function loadDomainReport(domain: string, range: ReportRange) {
+        const period = await loadRecentPeriod(RANGE_DAY_COUNTS[range]);
+        const isIncluded = createDomainFilter(domain, getGrouping());
+        const dailyTotals: DailyDomainTotal[][] = [];
+        let allDomainsSeconds = 0;
+        await totals.loadDays(period.dates, rows => {
+            dailyTotals.push(rows.filter(isIncluded));
+            allDomainsSeconds += sum(rows, getTotalMs) / SECOND_MS;
+        });
+        const dailyAllowances = await allowances.loadDays(period.dates);
+        const days = period.dates.map((date, index) => ({
+            date,
+            totals: dailyTotals[index] ?? [],
+            allowances: dailyAllowances[index] ?? null,
+        }));
+        const report = getDomainReport(domain, { period, days }, getGrouping(), getState());
+        return { ...report, allDomainsSeconds, colorIndex: colorIndexes.get(domain) };
+    }
+
+    async function loadWeekRanking() {
+        return listCandidateDomains(await loadRanking(await loadRecentPeriod(DAYS_PER_WEEK)));
+    }
+
+    async function loadScrollSummary() {
+        const period = await loadRecentPeriod(DAYS_PER_WEEK);
+        const days = await totals.loadDays(period.dates);
+        const { scrollStopCount, exitCount } = getScrollCounts(days.flat());
+        const dailyDistractingScreenCount = getDailyScreenCount(days, period, createDistractingFilter());
+        return { dailyDistractingScreenCount, scrollStopCount, exitCount };
+    }
+
+    async function loadWeeklyReview() {
+        const period = await loadPeriod(listReviewDates(getState().calendar.date));
+        const previous = await loadRanking(getPreviousPeriod(period, DAYS_PER_WEEK));
+        const week = {
+            ranking: await loadRanking(period),
+            days: await totals.loadDays(period.dates),
+            timelines: await timelines.loadDays(period.dates),
+        };
+        const isDistracting = createDistractingFilter();
+        const distractingRanking = await loadRanking(period, isDistracting);
+        const dailyScreenCount = getDailyScreenCount(week.days, period, isDistracting) ?? 0;
+        const { preferences, unreadPreferences } = getState();
+        const suggestion = findReviewSuggestion({ ...week, preferences, distractingRanking, dailyScreenCount });
+        // An unread rule may already be on.
+        return { ...getWeeklyReview(week, previous), suggestion: unreadPreferences.length > 0 ? null : suggestion };
     }
 
     return {
         totals,
         segments,
         getGrouping,
+        getTodayReport,
+        loadUsualSeconds,
         loadRangeReport,
         loadDomainReport,
         loadWeekRanking,
         loadScrollSummary,
-        loadUsualSeconds,
-        clearCache,
+        loadWeeklyReview,
+        clearCache: storedDays.clearCache,
     };
 }

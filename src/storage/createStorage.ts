@@ -93,6 +93,10 @@ export function createStorage(deviceStore: Store, clock: Clock, onSaveFailure: (
         void writer.flushDueWrites().then(() => statusStore.getState().isWriteFailing && onSaveFailure());
     }
 
+    function listKeys(isMatchingKey: (key: string) => boolean): Promise<string[]> {
+        return runOperation(async store => (await store.getAllKeys()).filter(isMatchingKey));
+    }
+
     /** Deletes the matching keys and their pending writes. On rejection nothing has changed. */
     function deleteKeys(isMatchingKey: (key: string) => boolean): Promise<void> {
         return runOperation(async store => {
@@ -114,6 +118,7 @@ export function createStorage(deviceStore: Store, clock: Clock, onSaveFailure: (
         saveValue,
         acknowledgeMalformedKeys: () => statusStore.setState({ malformedKeys: [] }),
         flushPendingWrites: writer.flushPendingWrites,
+        listKeys,
         deleteKeys,
     };
 }

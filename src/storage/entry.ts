@@ -32,6 +32,16 @@ export function createObjectEntry<Value extends object>(key: string, schema: Zod
     return { key, defaultValue, decodeValue, encodeValue: value => value };
 }
 
+/** A value that is null when absent, and when any part of it is malformed. */
+export function createNullableEntry<Value>(key: string, schema: ZodType<Value>): StorageEntry<Value | null> {
+    function decodeValue(json: unknown): DecodeResult<Value | null> {
+        const result = schema.safeParse(json);
+        return { value: result.data ?? null, isIntact: result.success || json === null };
+    }
+
+    return { key, defaultValue: null, decodeValue, encodeValue: value => value };
+}
+
 interface RowCodec<Row, Item> {
     decodeRow(row: Row): Item;
     encodeRow(item: Item): Row;

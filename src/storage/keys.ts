@@ -4,12 +4,25 @@ import { countDaysBetween } from '../utils/dates';
 export const FORMAT_VERSION_KEY = 'formatVersion';
 
 const KEY_PATTERN = /^(?:[a-z]+:(?!\d))?([^:]*)(?::(.*))?$/;
-const RETENTION_DAYS = new Map([
+const DAY_KEYS = [
     ['totals', TOTALS_RETENTION_DAYS],
+    ['allowances', TOTALS_RETENTION_DAYS],
     ['segments', SEGMENTS_RETENTION_DAYS],
-]);
+    ['earlierSegments', SEGMENTS_RETENTION_DAYS],
+    ['timeline', SEGMENTS_RETENTION_DAYS],
+] as const;
+const RETENTION_DAYS = new Map<string, number>(DAY_KEYS);
 const USAGE_KEY_NAMES = [...RETENTION_DAYS.keys(), 'checkpoint'];
 const BROWSING_KEY_NAMES = ['tabs', 'tabHistories', 'visitedPages'];
+
+export function getDayKey(name: (typeof DAY_KEYS)[number][0], date: string): string {
+    return `${name}:${date}`;
+}
+
+/** Every key that `date` can have. They belong together, so a day is copied or replaced with all of them. */
+export function listDayKeys(date: string): string[] {
+    return DAY_KEYS.map(([name]) => getDayKey(name, date));
+}
 
 /** The key that keeps the last malformed text of `key`. */
 export function getMalformedCopyKey(key: string): string {

@@ -5,6 +5,7 @@ import { isInterval } from '../tracking/segments';
 import type { DailyDomainTotal, SiteCounts, UsageInterval, UsageRecord, UsageSegment } from '../types/usage';
 import { memoizeByKey } from '../utils/memoize';
 import { createEncodedListEntry, createObjectEntry, type StorageEntry } from './entry';
+import { getDayKey } from './keys';
 
 // Usage rows are stored as tuples, which take about a third of the bytes of objects. Fields that most rows lack
 // are in one trailing object. Segments and totals are read by the thousand, so their schemas are compiled.
@@ -69,6 +70,7 @@ type SegmentRow = z.infer<typeof segmentRowSchema>;
 type CheckpointRow = z.infer<typeof checkpointRowSchema>;
 type TotalRow = z.infer<typeof totalRowSchema>;
 
+const SEGMENT_BLOCK_LENGTH = 100;
 const MAX_INTERNED_HOST_COUNT = 10_000;
 
 // With one string per host, six months of totals take less memory and are faster to group.
@@ -126,8 +128,8 @@ export const checkpointEntry: StorageEntry<UsageRecord[]> = createEncodedListEnt
             : [record.date, record.domain, record.scrolledScreenCount ?? 0, ...encodeDetails(record)],
 });
 
-export function createSegmentsEntry(date: string): StorageEntry<UsageSegment[]> {
-    return createEncodedListEntry(`segments:${date}`, segmentRowSchema, {
+function createSegmentListEntry(key: string, date: string): StorageEntry<UsageSegment[]> {
+    return createEncodedListEntry(key, segmentRowSchema, {
         decodeRow([durationSec, row]) {
             const interval = decodeInterval(date, row);
             return Object.assign(interval, { id: String(interval.start), durationSec });
@@ -136,8 +138,23 @@ export function createSegmentsEntry(date: string): StorageEntry<UsageSegment[]> 
     });
 }
 
+export function createEarlierSegmentsEntry(date: string): StorageEntry<UsageSegment[]> {
+    return createSegmentListEntry(getDayKey('earlierSegments', date), date);
+}
+
+/** The segments that follow those of `earlierSegments`. In format 1 it holds all of them. */
+export function createSegmentsEntry(date: string): StorageEntry<UsageSegment[]> {
+    return createSegmentListEntry(getDayKey('segments', date), date);
+}
+
+/** Splits off whole blocks before the last segment, which can still grow, so that most merges leave them as stored. */
+export function splitSegments(segments: UsageSegment[]): [earlier: UsageSegment[], latest: UsageSegment[]] {
+    const earlierCount = Math.floor(Math.max(0, segments.length - 1) / SEGMENT_BLOCK_LENGTH) * SEGMENT_BLOCK_LENGTH;
+    return [segments.slice(0, earlierCount), segments.slice(earlierCount)];
+}
+
 export function createTotalsEntry(date: string): StorageEntry<DailyDomainTotal[]> {
-    return createEncodedListEntry(`totals:${date}`, totalRowSchema, {
+    return createEncodedListEntry(getDayKey('totals', date), totalRowSchema, {
         decodeRow([
             host,
             seconds,

@@ -17,10 +17,32 @@ const DARK_COLORS = {
     success: '#3DA66E',
     thumb: '#FFFFFF',
     backdrop: '#000000B3',
-    /** Chart series by rank. The last is for everything below the top five. */
-    series: ['#4C8DF6', '#9B8AF5', '#2FB8A8', '#E2A336', '#DB7BC8', '#8B9099'],
+    /** The colors of sites in charts. The last is for everything below the top five. */
+    series: [
+        '#4C8DF6',
+        '#9B8AF5',
+        '#2FB8A8',
+        '#E2A336',
+        '#DB7BC8',
+        '#8DBF4A',
+        '#F0805A',
+        '#6FD0F2',
+        '#C4A484',
+        '#8B9099',
+    ],
     /** The series colors, darkened where needed to be readable as text. */
-    seriesText: ['#4C8DF6', '#9B8AF5', '#2FB8A8', '#E2A336', '#DB7BC8', '#8B9099'],
+    seriesText: [
+        '#4C8DF6',
+        '#9B8AF5',
+        '#2FB8A8',
+        '#E2A336',
+        '#DB7BC8',
+        '#8DBF4A',
+        '#F0805A',
+        '#6FD0F2',
+        '#C4A484',
+        '#8B9099',
+    ],
 };
 
 const LIGHT_COLORS: typeof DARK_COLORS = {
@@ -38,8 +60,30 @@ const LIGHT_COLORS: typeof DARK_COLORS = {
     success: '#1A7347',
     thumb: '#FFFFFF',
     backdrop: '#11131673',
-    series: ['#1F5AD9', '#6550CF', '#0B7368', '#B8730A', '#A6368F', '#62676F'],
-    seriesText: ['#1F5AD9', '#6550CF', '#0A6F65', '#8B5705', '#A6368F', '#5F646C'],
+    series: [
+        '#1F5AD9',
+        '#6550CF',
+        '#0B7368',
+        '#B8730A',
+        '#A6368F',
+        '#55800F',
+        '#C4451C',
+        '#0C86B8',
+        '#7A5636',
+        '#62676F',
+    ],
+    seriesText: [
+        '#1F5AD9',
+        '#6550CF',
+        '#0A6F65',
+        '#8B5705',
+        '#A6368F',
+        '#45690B',
+        '#A83812',
+        '#08648C',
+        '#7A5636',
+        '#5F646C',
+    ],
 };
 
 const ACCENT_COLORS: Record<AccentColor, Record<ColorScheme, string>> = {

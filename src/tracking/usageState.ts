@@ -18,6 +18,8 @@ export interface UsageState {
     checkpoint: UsageRecord[];
     /** The dates whose totals and segments have both been read. */
     loadedDates: string[];
+    /** The date whose totals were read at launch, ahead of its segments. */
+    launchTotalsDate: string | null;
     isCheckpointLoaded: boolean;
     unsavedMs: number;
     unmergedMs: number;
@@ -38,6 +40,7 @@ export const INITIAL_USAGE: UsageState = {
     days: {},
     checkpoint: EMPTY_CHECKPOINT,
     loadedDates: [],
+    launchTotalsDate: null,
     isCheckpointLoaded: false,
     unsavedMs: 0,
     unmergedMs: 0,
@@ -47,6 +50,11 @@ export const INITIAL_USAGE: UsageState = {
 
 export function getDay(usage: UsageState, date: string): DayUsage {
     return usage.days[date] ?? EMPTY_DAY;
+}
+
+/** False while the totals of `date` lack stored usage that has not been read. */
+export function areTotalsLoaded(usage: UsageState, date: string): boolean {
+    return usage.isCheckpointLoaded && (date === usage.launchTotalsDate || usage.loadedDates.includes(date));
 }
 
 function setDay(usage: UsageState, date: string, day: DayUsage): UsageState {
@@ -128,7 +136,10 @@ export function applyUsageEvent(usage: UsageState, event: UsageEvent): UsageStat
         case 'totalsLoaded':
             return usage.loadedDates.includes(event.date)
                 ? usage
-                : applyStoredDay(usage, event.date, { totals: event.totals, segments: [] });
+                : applyStoredDay({ ...usage, launchTotalsDate: event.date }, event.date, {
+                      totals: event.totals,
+                      segments: [],
+                  });
         case 'dayLoaded': {
             const { date } = event;
             const day = rebuildMissingTotals(event.day);

@@ -12,7 +12,7 @@ export type RouteParams = {
     Bookmarks: undefined;
     VisitedPages: undefined;
     Dashboard: undefined;
-    History: { range?: ReportRange } | undefined;
+    History: undefined;
     WeeklyReview: undefined;
     Domain: { domain: string; range?: ReportRange };
     Settings: undefined;

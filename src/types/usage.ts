@@ -59,6 +59,21 @@ export interface DayUsage {
     segments: UsageSegment[];
 }
 
+/** When a day's time was spent, by the wall clock. Derived from the day's segments. */
+export interface DayTimeline {
+    secondsByMinute: number[];
+    /** On the sites that were marked distracting, inside or outside work hours. */
+    distractingSecondsByHour: number[];
+}
+
+/** The rules that were last in force on a day. */
+export interface DayAllowances {
+    /** Each enabled domain limit, including a "Today only" raise and a quota extension. */
+    limits: [pattern: string, allowedMs: number][];
+    /** Pattern keys. */
+    allowlist: string[];
+}
+
 /** An increment to a day's usage. */
 export type UsageRecord = UsageInterval | SiteCounts;
 

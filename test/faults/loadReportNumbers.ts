@@ -1,12 +1,7 @@
-import { getDomainReport } from '../../src/tracking/reports/domainReport';
 import { suggestLimits } from '../../src/tracking/reports/limitSuggestions';
-import { accumulateSeries, getRangeReport } from '../../src/tracking/reports/rangeReport';
-import { getFocusRatio, getNeutralSeconds } from '../../src/tracking/reports/summary';
-import { countOpens, getHourlySeconds, getUsualSeconds, listHours } from '../../src/tracking/reports/todayReport';
-
-const YESTERDAY = '2027-03-09';
-const TODAY = '2027-03-10';
-const HOURS = listHours(TODAY, 'UTC');
+import { accumulateSeries } from '../../src/tracking/reports/rangeReport';
+import { getFocusRatio } from '../../src/tracking/reports/summary';
+import { countOpens } from '../../src/tracking/reports/todayReport';
 
 function listNumbers(value) {
     if (value !== null && typeof value === 'object') {
@@ -16,24 +11,22 @@ function listNumbers(value) {
 }
 
 /** Every duration, count and share that the reports derive from the two dates of the fixture. */
-export async function loadReportNumbers({ device, reports, runtime }) {
-    const [earlierTotals, totals] = await reports.totals.loadDays([YESTERDAY, TODAY]);
-    const [earlierSegments, segments] = await reports.segments.loadDays([YESTERDAY, TODAY]);
-    const { calendar: day, quotas } = runtime.getState();
-    const grouping = reports.getGrouping();
-    const days = [earlierTotals, totals];
-    const { summary, domains, series } = getRangeReport({ days, previousDays: [], grouping });
+export async function loadReportNumbers({ reports, runtime }) {
+    const { calendar, quotas } = runtime.getState();
+    const [segments] = await reports.segments.loadDays([calendar.date]);
+    const { summary, domains, series, averageSeconds } = await reports.loadRangeReport('week', false);
 
     return listNumbers([
         summary,
         domains,
+        averageSeconds,
         series.map(accumulateSeries),
         getFocusRatio(summary),
-        getNeutralSeconds(summary),
-        suggestLimits(domains, days.length),
-        getDomainReport(days, 'example.com', grouping),
-        getHourlySeconds(segments, HOURS),
-        getUsualSeconds([earlierSegments], day, device.clock.getTime()),
+        reports.getTodayReport(),
+        suggestLimits(await reports.loadWeekRanking(), 7),
+        await reports.loadDomainReport('example.com', 'week'),
+        await reports.loadScrollSummary(),
+        await reports.loadUsualSeconds(),
         countOpens(segments, 'example.com'),
         quotas,
     ]);

@@ -1,10 +1,15 @@
 import { getFocusRatio } from '../../../src/tracking/reports/summary';
-import { countOpens, getHourlySeconds, getUsualSeconds, listHours } from '../../../src/tracking/reports/todayReport';
-import { getLocalDay } from '../../../src/utils/dates';
-import { createSegment } from '../../../test/factories';
+import { createTimeline, getHourlySeconds, getUsualSeconds } from '../../../src/tracking/reports/timeline';
+import { countOpens } from '../../../src/tracking/reports/todayReport';
+import { getDayOfDate, getLocalDay } from '../../../src/utils/dates';
+import { createPolicy, createSegment } from '../../../test/factories';
 
 function getUsualSecondsAt(time, earlierDays, timeZone = 'UTC') {
-    return getUsualSeconds(earlierDays, getLocalDay(Date.parse(time), timeZone), Date.parse(time));
+    const { rules } = createPolicy();
+    const timelines = earlierDays.map(segments =>
+        createTimeline(segments, getLocalDay(segments[0]?.start ?? 0, timeZone), rules),
+    );
+    return getUsualSeconds(timelines, getLocalDay(Date.parse(time), timeZone), Date.parse(time));
 }
 
 describe('the focus ratio', () => {
@@ -22,17 +27,14 @@ describe('the hourly chart', () => {
     it('divides a segment between the hours that it overlaps', () => {
         const segments = [createSegment('2027-03-10T09:50Z', 900, { category: 'focus' })];
 
-        expect(getHourlySeconds(segments, listHours('2027-03-10', 'UTC')).slice(9, 11)).toEqual([
-            { focus: 600, distraction: 0, neutral: 0 },
-            { focus: 300, distraction: 0, neutral: 0 },
-        ]);
+        expect(getHourlySeconds(segments, getDayOfDate('2027-03-10', 'UTC')).focus.slice(9, 11)).toEqual([600, 300]);
     });
 
     it('leaves the hour that daylight saving skips empty', () => {
         const segments = [createSegment('2027-03-14T01:50-05:00', 1200)];
-        const hours = getHourlySeconds(segments, listHours('2027-03-14', 'America/New_York'));
+        const hours = getHourlySeconds(segments, getDayOfDate('2027-03-14', 'America/New_York'));
 
-        expect(hours.slice(1, 4).map(({ neutral }) => neutral)).toEqual([600, 0, 600]);
+        expect(hours.neutral.slice(1, 4)).toEqual([600, 0, 600]);
     });
 });
 

@@ -1,20 +1,20 @@
 import { sum } from 'd3-array';
-import { G, Line, Rect } from 'react-native-svg';
+import { line } from 'd3-shape';
+import { G, Path, Rect } from 'react-native-svg';
 import { useColors } from '../../hooks/useColors';
+import type { ChartProps } from './ChartCanvas';
 import { ChartFrame, type Plot } from './ChartFrame';
 import type { AxisLabel } from './dateAxis';
 
 /** The stacked parts of one column, bottom first. */
 type Column = { seconds: number; color: string }[];
 
-interface ColumnChartProps {
-    summary: string;
+interface ColumnChartProps extends ChartProps {
     plotHeight?: number;
     columns: Column[];
     labels: AxisLabel[];
-    limitSeconds?: number;
-    selectedIndex: number | null;
-    onSelect(index: number | null): void;
+    /** The height of the limit line over each column; 0 where there is none. */
+    limitSeconds?: number[];
 }
 
 const COLUMN_WIDTH_RATIO = 0.68;
@@ -23,7 +23,20 @@ const UNSELECTED_OPACITY = 0.5;
 
 const getColumnSeconds = (column: Column) => sum(column, part => part.seconds);
 
-export function ColumnChart({ columns, limitSeconds, selectedIndex, onSelect, ...frameProps }: ColumnChartProps) {
+function getLimitPath(limitSeconds: number[], { width, getY }: Plot): string {
+    const edges = limitSeconds.flatMap((seconds, index) => [
+        { seconds, index },
+        { seconds, index: index + 1 },
+    ]);
+    const drawLine = line<(typeof edges)[number]>()
+        .defined(edge => edge.seconds > 0)
+        .x(edge => (edge.index * width) / limitSeconds.length)
+        .y(edge => getY(edge.seconds));
+    return drawLine(edges) ?? '';
+}
+
+export function ColumnChart({ columns, limitSeconds = [], ...frameProps }: ColumnChartProps) {
+    const { selectedIndex } = frameProps;
     const colors = useColors();
 
     function renderColumn(column: Column, index: number, { width, getY }: Plot) {
@@ -57,11 +70,10 @@ export function ColumnChart({ columns, limitSeconds, selectedIndex, onSelect, ..
         return (
             <>
                 {columns.map((column, index) => renderColumn(column, index, plot))}
-                {limitSeconds !== undefined && (
-                    <Line
-                        x2={plot.width}
-                        y1={plot.getY(limitSeconds)}
-                        y2={plot.getY(limitSeconds)}
+                {limitSeconds.some(Boolean) && (
+                    <Path
+                        d={getLimitPath(limitSeconds, plot)}
+                        fill="none"
                         stroke={colors.warningFill}
                         strokeWidth={1.5}
                         strokeDasharray={[4, 4]}
@@ -74,10 +86,8 @@ export function ColumnChart({ columns, limitSeconds, selectedIndex, onSelect, ..
     return (
         <ChartFrame
             {...frameProps}
-            maxSeconds={Math.max(limitSeconds ?? 0, ...columns.map(getColumnSeconds))}
-            onTouch={position =>
-                onSelect(position === null ? null : Math.min(columns.length - 1, Math.floor(position * columns.length)))
-            }
+            maxSeconds={Math.max(...limitSeconds, ...columns.map(getColumnSeconds))}
+            getIndex={position => Math.min(columns.length - 1, Math.floor(position * columns.length))}
             renderPlot={renderPlot}
         />
     );

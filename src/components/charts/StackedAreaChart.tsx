@@ -2,18 +2,16 @@ import { area, curveLinear, curveMonotoneX, stack } from 'd3-shape';
 import { memo, useMemo } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
 import { useColors } from '../../hooks/useColors';
-import { getRankColor } from '../../theme/colors';
 import type { UsageSeries } from '../../tracking/reports/rangeReport';
+import type { ChartProps } from './ChartCanvas';
 import { ChartFrame, type Plot } from './ChartFrame';
 import { getDateLabels } from './dateAxis';
 
-interface StackedAreaChartProps {
-    summary: string;
+interface StackedAreaChartProps extends ChartProps {
     dates: string[];
     /** In rank order, which is also the order from the bottom up. */
     series: UsageSeries[];
-    selectedIndex: number | null;
-    onSelect(index: number | null): void;
+    seriesColors: string[];
 }
 
 /** The lower and upper edge of a layer on one day, in seconds. */
@@ -21,7 +19,7 @@ type Band = { 0: number; 1: number };
 
 interface AreaLayerProps extends Pick<Plot, 'width' | 'getY'> {
     bands: Band[];
-    color: string;
+    color: string | undefined;
 }
 
 // Outlines would hide the layers where days are closer than this.
@@ -51,7 +49,8 @@ const AreaLayer = memo(function AreaLayer({ bands, color, width, getY }: AreaLay
     );
 });
 
-export function StackedAreaChart({ summary, dates, series, selectedIndex, onSelect }: StackedAreaChartProps) {
+export function StackedAreaChart({ dates, series, seriesColors, ...chartProps }: StackedAreaChartProps) {
+    const { selectedIndex } = chartProps;
     const colors = useColors();
     const lastIndex = dates.length - 1;
     const layers = useMemo(() => stackSeries(series), [series]);
@@ -62,13 +61,7 @@ export function StackedAreaChart({ summary, dates, series, selectedIndex, onSele
             <>
                 <Line x1={x} x2={x} y1={top} y2={getY(0)} stroke={colors.text} />
                 {layers.map((bands, rank) => (
-                    <Circle
-                        key={rank}
-                        cx={x}
-                        cy={getY(bands[index]?.[1] ?? 0)}
-                        r={3}
-                        fill={getRankColor(colors.series, rank)}
-                    />
+                    <Circle key={rank} cx={x} cy={getY(bands[index]?.[1] ?? 0)} r={3} fill={seriesColors[rank]} />
                 ))}
             </>
         );
@@ -76,13 +69,7 @@ export function StackedAreaChart({ summary, dates, series, selectedIndex, onSele
 
     function renderPlot(plot: Plot) {
         const areas = layers.map((bands, rank) => (
-            <AreaLayer
-                key={rank}
-                bands={bands}
-                color={getRankColor(colors.series, rank)}
-                width={plot.width}
-                getY={plot.getY}
-            />
+            <AreaLayer key={rank} bands={bands} color={seriesColors[rank]} width={plot.width} getY={plot.getY} />
         ));
         return (
             <>
@@ -95,10 +82,10 @@ export function StackedAreaChart({ summary, dates, series, selectedIndex, onSele
 
     return (
         <ChartFrame
-            summary={summary}
+            {...chartProps}
             maxSeconds={Math.max(0, ...(layers.at(-1) ?? []).map(band => band[1]))}
             labels={getDateLabels(dates, index => index / lastIndex)}
-            onTouch={position => onSelect(position === null ? null : Math.round(position * lastIndex))}
+            getIndex={position => Math.round(position * lastIndex)}
             renderPlot={renderPlot}
         />
     );

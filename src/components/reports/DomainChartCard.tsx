@@ -1,67 +1,64 @@
+import { mean } from 'd3-array';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { RANGE_DAY_COUNTS } from '../../constants/reports';
+import { MINUTE_MS, SECOND_MS } from '../../constants/time';
 import { useColors } from '../../hooks/useColors';
+import { getRankColor } from '../../theme/colors';
 import { layout } from '../../theme/layout';
-import { averageByPeriod, type DailyAverage } from '../../tracking/reports/domainReport';
-import { formatAxisDate, formatDuration, formatFullDate, formatMinutes } from '../../utils/formatting';
+import { averageDays, hasWeeklyBins, listDateBins, type DateBin } from '../../tracking/reports/dailyAverage';
+import type { DomainReport } from '../../tracking/reports/domainReport';
+import { formatDuration, formatMinutes } from '../../utils/formatting';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { ColumnChart } from '../charts/ColumnChart';
 import { getDateLabels } from '../charts/dateAxis';
 import { CardHeading } from './CardHeading';
 import { ChartHeadline } from './ChartHeadline';
+import { formatDateBin } from './reportText';
 
 interface DomainChartCardProps {
-    dates: string[];
-    dailySeconds: number[];
-    limitMinutes: number | undefined;
+    report: DomainReport;
+    /** The site's index in the series palette, if it has one. */
+    colorIndex: number | undefined;
 }
 
-function formatPeriod({ firstDate, lastDate }: DailyAverage): string {
-    return firstDate === lastDate
-        ? formatFullDate(firstDate)
-        : `Daily average, ${formatAxisDate(firstDate)} – ${formatAxisDate(lastDate)}`;
-}
-
-export function DomainChartCard({ dates, dailySeconds, limitMinutes }: DomainChartCardProps) {
+export function DomainChartCard({ report, colorIndex }: DomainChartCardProps) {
+    const { period, dailySeconds, dailyAllowedMs } = report;
     const colors = useColors();
+    const color = colorIndex === undefined ? colors.accent : getRankColor(colors.series, colorIndex);
     const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
-    // Beyond a month, daily bars would be about a point wide. Averages stay comparable with the limit line.
-    const isWeekly = dates.length > RANGE_DAY_COUNTS.month;
-    const periods = averageByPeriod(dates, dailySeconds, isWeekly ? RANGE_DAY_COUNTS.week : 1);
-    const selectedIndex = touchedIndex ?? periods.length - 1;
-    const selectedPeriod = periods[selectedIndex];
-    const title = isWeekly ? 'Each week' : 'Each day';
+    const getAllowedMs = (bin: DateBin) => mean(bin.dayIndexes, index => dailyAllowedMs[index]);
+    const bins = listDateBins(period);
+    const binSeconds = bins.map(bin => averageDays(dailySeconds, bin.dayIndexes));
+    const selectedIndex = touchedIndex ?? bins.findIndex(bin => bin.lastDate >= period.today);
+    const selectedBin = bins[selectedIndex];
+    const allowedMs =
+        touchedIndex === null
+            ? dailyAllowedMs[period.dates.indexOf(period.today)]
+            : selectedBin && getAllowedMs(selectedBin);
+    const isToday = selectedBin?.firstDate === period.today;
+    const title = hasWeeklyBins(period) ? 'Each week' : 'Each day';
+    const badge = allowedMs ? (
+        <Badge label={`Limit ${formatMinutes(Math.round(allowedMs / MINUTE_MS))}`} color="warningText" />
+    ) : null;
 
     return (
         <Card style={layout.stack}>
             <View>
-                <CardHeading
-                    title={title}
-                    badge={
-                        limitMinutes !== undefined && (
-                            <Badge label={`Limit ${formatMinutes(limitMinutes)}`} color="warningText" />
-                        )
-                    }
-                />
+                <CardHeading title={title} badge={badge} />
                 <ChartHeadline
-                    seconds={selectedPeriod?.seconds ?? 0}
-                    caption={
-                        selectedPeriod && selectedPeriod.firstDate !== dates.at(-1)
-                            ? formatPeriod(selectedPeriod)
-                            : 'Today'
-                    }
+                    seconds={binSeconds[selectedIndex] ?? 0}
+                    caption={selectedBin && !isToday ? formatDateBin(selectedBin) : 'Today'}
                 />
             </View>
             <ColumnChart
-                summary={`${title}, over ${dates.length} days. Highest: ${formatDuration(Math.max(...periods.map(period => period.seconds)))}.`}
-                columns={periods.map(({ seconds }) => [{ seconds, color: colors.accent }])}
+                summary={`${title}, over ${period.dates.length} days. Highest: ${formatDuration(Math.max(...binSeconds))}.`}
+                columns={binSeconds.map(seconds => [{ seconds, color }])}
                 labels={getDateLabels(
-                    periods.map(period => period.lastDate),
-                    index => (index + 0.5) / periods.length,
+                    bins.map(bin => bin.lastDate),
+                    index => (index + 0.5) / bins.length,
                 )}
-                limitSeconds={limitMinutes && limitMinutes * 60}
+                limitSeconds={bins.map(bin => (getAllowedMs(bin) ?? 0) / SECOND_MS)}
                 selectedIndex={selectedIndex}
                 onSelect={setTouchedIndex}
             />

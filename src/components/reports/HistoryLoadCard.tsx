@@ -8,9 +8,9 @@ import { IconBox } from '../IconBox';
 import { PromptCard } from '../PromptCard';
 
 /** Stands in for a report whose days have not loaded. */
-export function HistoryLoadCard({ isReadFailing, retryLoad }: LoadStatus) {
+export function HistoryLoadCard({ isReadFailing, retryLoad }: Partial<LoadStatus>) {
     const colors = useColors();
-    if (isReadFailing) {
+    if (isReadFailing && retryLoad) {
         return (
             <PromptCard
                 illustration={<IconBox icon={TriangleAlert} size={40} color="warningText" />}

@@ -1,47 +1,41 @@
-import { useMemo, useState } from 'react';
+import { sum } from 'd3-array';
+import { useState } from 'react';
 import { HOUR_AXIS_LABELS } from '../../constants/labels';
 import { useColors } from '../../hooks/useColors';
 import { usePreference } from '../../hooks/usePreferences';
 import { useUsualSeconds } from '../../hooks/useReports';
-import { useToday } from '../../hooks/useRuntime';
 import { CATEGORY_COLORS } from '../../theme/usageColors';
 import { getPercentChange, getWorkSeconds, type UsageSummary } from '../../tracking/reports/summary';
-import { getHourlySeconds, listHours } from '../../tracking/reports/todayReport';
-import type { UsageSegment } from '../../types/usage';
-import { formatDuration, formatTimeOfDay } from '../../utils/formatting';
+import type { UsageCategory } from '../../types/usage';
+import { formatDuration } from '../../utils/formatting';
 import { Card } from '../Card';
 import { ColumnChart } from '../charts/ColumnChart';
 import { CardHeading } from './CardHeading';
 import { ChangeBadge } from './ChangeBadge';
 import { HeroDuration } from './HeroDuration';
+import { formatHour } from './reportText';
 
 interface HourlyUsageCardProps {
     summary: UsageSummary;
-    segments: UsageSegment[];
+    hourlySeconds: Record<UsageCategory, number[]>;
 }
 
 const PLOT_HEIGHT = 64;
 const HOUR_LABELS = HOUR_AXIS_LABELS.map(text => ({ text, position: Number(text) / 24 }));
 
-function formatHour(hour: number): string {
-    return `${formatTimeOfDay(hour * 60)}–${formatTimeOfDay((hour + 1) * 60)}`;
-}
-
-export function HourlyUsageCard({ summary, segments }: HourlyUsageCardProps) {
+export function HourlyUsageCard({ summary, hourlySeconds }: HourlyUsageCardProps) {
     const colors = useColors();
-    const { date, timeZone } = useToday();
     const usualSeconds = useUsualSeconds();
     const hasCategories = usePreference('workHours').enabled || getWorkSeconds(summary) > 0;
     const [selectedHour, setSelectedHour] = useState<number | null>(null);
-    const hours = useMemo(() => listHours(date, timeZone), [date, timeZone]);
-    const hourlySeconds = useMemo(() => getHourlySeconds(segments, hours), [segments, hours]);
-    const hourTotals = hourlySeconds.map(({ focus, distraction, neutral }) => focus + distraction + neutral);
-    const peakSeconds = Math.max(...hourTotals);
-    const columns = hourlySeconds.map(({ focus, distraction, neutral }) => [
-        { seconds: focus, color: colors[CATEGORY_COLORS.focus] },
-        { seconds: distraction, color: colors[CATEGORY_COLORS.distraction] },
-        { seconds: neutral, color: hasCategories ? colors[CATEGORY_COLORS.neutral] : colors.accent },
+    const { focus, distraction, neutral } = hourlySeconds;
+    const columns = neutral.map((seconds, hour) => [
+        { seconds: focus[hour] ?? 0, color: colors[CATEGORY_COLORS.focus] },
+        { seconds: distraction[hour] ?? 0, color: colors[CATEGORY_COLORS.distraction] },
+        { seconds, color: hasCategories ? colors[CATEGORY_COLORS.neutral] : colors.accent },
     ]);
+    const hourTotals = columns.map(parts => sum(parts, part => part.seconds));
+    const peakSeconds = Math.max(...hourTotals);
 
     return (
         <Card>
@@ -50,7 +44,8 @@ export function HourlyUsageCard({ summary, segments }: HourlyUsageCardProps) {
                 badge={
                     selectedHour === null && (
                         <ChangeBadge
-                            percentChange={getPercentChange(summary.seconds, usualSeconds ?? 0)}
+                            unit="percent"
+                            change={getPercentChange(summary.seconds, usualSeconds ?? 0)}
                             baseline="usual"
                         />
                     )

@@ -1,12 +1,16 @@
 import { sum } from 'd3-array';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TOP_DOMAIN_COUNT } from '../../constants/reports';
 import { useColors } from '../../hooks/useColors';
 import { getRankColor } from '../../theme/colors';
 import { layout } from '../../theme/layout';
+import { SPACING } from '../../theme/tokens';
+import { getColorIndex, type ColorIndexes } from '../../tracking/reports/colorAssignment';
+import { averageDays, listDateBins } from '../../tracking/reports/dailyAverage';
 import { accumulateSeries, type RangeReport } from '../../tracking/reports/rangeReport';
-import { formatAxisDate, formatCount, formatDuration, formatFullDate } from '../../utils/formatting';
+import { formatAxisDate, formatCount, formatDuration } from '../../utils/formatting';
+import { getUnicodeDomain } from '../../utils/url';
 import { Card } from '../Card';
 import { StackedAreaChart } from '../charts/StackedAreaChart';
 import { SegmentedControl } from '../SegmentedControl';
@@ -14,11 +18,12 @@ import { CardHeading } from './CardHeading';
 import { ChangeBadge } from './ChangeBadge';
 import { ChartHeadline } from './ChartHeadline';
 import { LegendLabel } from './LegendLabel';
+import { formatDateBin } from './reportText';
 
 interface RangeChartCardProps {
     title: string;
-    dates: string[];
-    report: RangeReport;
+    dayCount: number;
+    report: RangeReport & { colorIndexes: ColorIndexes };
 }
 
 const MODE_OPTIONS = [
@@ -26,53 +31,84 @@ const MODE_OPTIONS = [
     { value: false, label: 'Per day' },
 ];
 
-export function RangeChartCard({ title, dates, report }: RangeChartCardProps) {
+function getCumulativeChart({ period: { dates }, series }: RangeReport) {
+    return {
+        dates,
+        series: series.map(accumulateSeries),
+        getCaption: (index: number) => dates[index] && `In total by ${formatAxisDate(dates[index])}`,
+    };
+}
+
+function getDailyChart({ period, series }: RangeReport) {
+    const bins = listDateBins(period);
+    return {
+        dates: bins.map(bin => bin.lastDate),
+        series: series.map(({ domain, values }) => ({
+            domain,
+            values: bins.map(bin => averageDays(values, bin.dayIndexes)),
+        })),
+        getCaption: (index: number) => bins[index] && formatDateBin(bins[index]),
+    };
+}
+
+export function RangeChartCard({ title, dayCount, report }: RangeChartCardProps) {
     const colors = useColors();
-    const otherCount = report.domains.length - TOP_DOMAIN_COUNT;
     const [isCumulative, setCumulative] = useState(true);
     const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-    const series = useMemo(
-        () => (isCumulative ? report.series.map(accumulateSeries) : report.series),
+    const { dates, series, getCaption } = useMemo(
+        () => (isCumulative ? getCumulativeChart(report) : getDailyChart(report)),
         [report, isCumulative],
     );
-    const averageText = `${formatDuration(report.summary.seconds / dates.length)} a day`;
+    const averageText = `${formatDuration(report.averageSeconds)} a day`;
+    const otherLabel = `Other · ${formatCount(report.domains.length - TOP_DOMAIN_COUNT, 'site')}`;
+    const legend = report.series.map(({ domain, values }, rank) => ({
+        label: domain === null ? otherLabel : getUnicodeDomain(domain),
+        color: getRankColor(colors.series, getColorIndex(report.colorIndexes, domain, rank)),
+        seconds: sum(values),
+    }));
+    const seriesTexts = legend.map(({ label, seconds }) => `${label} ${formatDuration(seconds)}`);
 
     function getHeadline() {
-        const date = selectedIndex !== null && dates[selectedIndex];
-        if (!date) {
-            return { seconds: report.summary.seconds, caption: averageText };
-        }
-        const seconds = sum(series, ({ values }) => values[selectedIndex] ?? 0);
-        return { seconds, caption: isCumulative ? `In total by ${formatAxisDate(date)}` : formatFullDate(date) };
+        const caption = selectedIndex !== null && getCaption(selectedIndex);
+        return caption
+            ? { seconds: sum(series, ({ values }) => values[selectedIndex]), caption }
+            : { seconds: report.summary.seconds, caption: averageText };
     }
 
-    const seriesTexts = report.series.map(
-        ({ domain, values }) => `${domain ?? 'Other'} ${formatDuration(sum(values, value => value))}`,
-    );
+    function changeMode(isNewModeCumulative: boolean) {
+        setCumulative(isNewModeCumulative);
+        setSelectedIndex(null);
+    }
 
     return (
         <Card style={layout.stack}>
             <View>
                 <CardHeading
                     title={title}
-                    badge={<ChangeBadge percentChange={report.percentChange} baseline={`prior ${dates.length} days`} />}
+                    badge={
+                        <ChangeBadge change={report.percentChange} unit="percent" baseline={`prior ${dayCount} days`} />
+                    }
                 />
                 <ChartHeadline {...getHeadline()} />
             </View>
             <StackedAreaChart
-                summary={`Time over ${dates.length} days, ${averageText}. ${seriesTexts.join(', ')}.`}
+                summary={`Time over ${dayCount} days, ${averageText}. ${seriesTexts.join(', ')}.`}
                 dates={dates}
                 series={series}
+                seriesColors={legend.map(({ color }) => color)}
                 selectedIndex={selectedIndex}
                 onSelect={setSelectedIndex}
             />
-            {otherCount > 0 && (
-                <LegendLabel
-                    label={`Other · ${formatCount(otherCount, 'site')}`}
-                    color={getRankColor(colors.series, TOP_DOMAIN_COUNT)}
-                />
-            )}
-            <SegmentedControl options={MODE_OPTIONS} value={isCumulative} onChange={setCumulative} />
+            <View testID="chartLegend" style={styles.legend}>
+                {legend.map(({ label, color }) => (
+                    <LegendLabel key={label} label={label} color={color} />
+                ))}
+            </View>
+            <SegmentedControl options={MODE_OPTIONS} value={isCumulative} onChange={changeMode} />
         </Card>
     );
 }
+
+const styles = StyleSheet.create({
+    legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
+});

@@ -1,22 +1,41 @@
 import { useColors } from '../../hooks/useColors';
 import { getRankColor } from '../../theme/colors';
-import type { DomainUsage } from '../../tracking/reports/domainRanking';
+import { getColorIndex, type ColorIndexes } from '../../tracking/reports/colorAssignment';
+import { rankSections, type DomainUsage } from '../../tracking/reports/domainRanking';
 import { formatDuration } from '../../utils/formatting';
 import { SiteUsageRow } from '../SiteUsageRow';
 import { UsageBar } from '../UsageBar';
+import { formatSectionName } from './reportText';
 
 interface RankedDomainRowProps {
+    report: { domains: DomainUsage[]; colorIndexes: ColorIndexes } | null;
     usage: DomainUsage;
     rank: number;
-    /** The time of the first-ranked domain, which fills the bar. */
-    topSeconds: number;
     share?: string;
     note?: string;
     onPress(): void;
 }
 
-export function RankedDomainRow({ usage, topSeconds, ...rowProps }: RankedDomainRowProps) {
-    const colors = useColors();
-    const bar = <UsageBar fraction={usage.seconds / topSeconds} color={getRankColor(colors.series, rowProps.rank)} />;
-    return <SiteUsageRow {...rowProps} domain={usage.domain} value={formatDuration(usage.seconds)} bar={bar} />;
+const MAX_SECTION_COUNT = 3;
+
+export function RankedDomainRow({ report, usage, rank, ...rowProps }: RankedDomainRowProps) {
+    const { domain, seconds } = usage;
+    const colorIndex = getColorIndex(report?.colorIndexes ?? new Map(), domain, rank);
+    const color = getRankColor(useColors().series, colorIndex);
+    const details = rankSections(usage)
+        .slice(0, MAX_SECTION_COUNT)
+        .map(section => ({
+            label: `of which ${formatSectionName(domain, section.pathPrefix)}`,
+            value: formatDuration(section.seconds),
+        }));
+    return (
+        <SiteUsageRow
+            {...rowProps}
+            domain={domain}
+            rank={colorIndex}
+            value={formatDuration(seconds)}
+            bar={<UsageBar fraction={seconds / (report?.domains[0]?.seconds ?? seconds)} color={color} />}
+            details={details}
+        />
+    );
 }

@@ -5,7 +5,7 @@ import { usePreference } from '../../hooks/usePreferences';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { CATEGORY_COLORS } from '../../theme/usageColors';
-import { getFocusRatio, getNeutralSeconds, type UsageSummary } from '../../tracking/reports/summary';
+import { getFocusRatio, type UsageSummary } from '../../tracking/reports/summary';
 import { formatDuration, formatWorkWindow } from '../../utils/formatting';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -15,7 +15,7 @@ import { SetWorkHoursRow } from '../SetWorkHoursRow';
 import { FocusRing } from './FocusRing';
 import { LegendLabel } from './LegendLabel';
 
-export function WorkHoursSection({ summary }: { summary: UsageSummary }) {
+export function WorkHoursSection({ summary, neutralSeconds }: { summary: UsageSummary; neutralSeconds: number }) {
     const colors = useColors();
     const navigation = useAppNavigation();
     const workHours = usePreference('workHours');
@@ -31,7 +31,7 @@ export function WorkHoursSection({ summary }: { summary: UsageSummary }) {
     const rows = [
         { label: 'Focused', color: CATEGORY_COLORS.focus, value: formatDuration(summary.focusSeconds) },
         { label: 'Distracted', color: CATEGORY_COLORS.distraction, value: formatDuration(summary.distractionSeconds) },
-        { label: 'Neutral', color: CATEGORY_COLORS.neutral, value: formatDuration(getNeutralSeconds(summary)) },
+        { label: 'Neutral', color: CATEGORY_COLORS.neutral, value: formatDuration(neutralSeconds) },
     ];
     return (
         <Section

@@ -1,10 +1,32 @@
+import { dequal } from 'dequal';
 import type { Storage } from '../../storage/createStorage';
-import { checkpointEntry, createSegmentsEntry, createTotalsEntry } from '../../storage/usageEntries';
-import type { StateChange } from '../../tracking/runtimeState';
+import { createAllowancesEntry, createTimelineEntry } from '../../storage/reportEntries';
+import {
+    checkpointEntry,
+    createEarlierSegmentsEntry,
+    createSegmentsEntry,
+    createTotalsEntry,
+    splitSegments,
+} from '../../storage/usageEntries';
+import { getDayAllowances } from '../../tracking/reports/limitHistory';
+import { createTimeline } from '../../tracking/reports/timeline';
+import type { RuntimeState, StateChange } from '../../tracking/runtimeState';
+import { getDay } from '../../tracking/usageState';
+import type { DayAllowances, DayUsage, UsageSegment } from '../../types/usage';
+import { getDayOfDate } from '../../utils/dates';
+import { memoizeLastCall } from '../../utils/memoize';
 import type { Dispatch } from '../runtime';
+
+/** The values of the `earlierSegments` and `segments` keys of `date`. */
+export function readSegments(storage: Storage, date: string): Promise<UsageSegment[][]> {
+    return storage.readValues([createEarlierSegmentsEntry(date), createSegmentsEntry(date)]);
+}
 
 export function createUsagePersistence(storage: Storage) {
     const dayLoads = new Map<string, Promise<void>>();
+    const storedEarlierSegments = new Map<string, UsageSegment[]>();
+    const storedAllowances = new Map<string, DayAllowances | null>();
+    const getAllowances = memoizeLastCall(getDayAllowances);
 
     /** Quotas need only these two keys, so launch does not wait for the far more numerous segments. */
     function loadQuotaUsage(date: string, dispatch: Dispatch): Promise<unknown> {
@@ -24,11 +46,17 @@ export function createUsagePersistence(storage: Storage) {
     }
 
     async function readDay(date: string, dispatch: Dispatch) {
-        const [totals, segments] = await Promise.all([
+        // The segments are read first, so that validating them and applying the day are separate tasks.
+        const [[earlierSegments = [], latestSegments = []], allowances, , totals] = await Promise.all([
+            readSegments(storage, date),
+            storage.readValue(createAllowancesEntry(date)),
+            // A merge replaces this value, and no key is overwritten before it has been read.
+            storage.readValue(createTimelineEntry(date)),
             storage.readValue(createTotalsEntry(date)),
-            storage.readValue(createSegmentsEntry(date)),
         ]);
-        dispatch({ type: 'dayLoaded', date, day: { totals, segments } });
+        storedEarlierSegments.set(date, earlierSegments);
+        storedAllowances.set(date, allowances);
+        dispatch({ type: 'dayLoaded', date, day: { totals, segments: earlierSegments.concat(latestSegments) } });
     }
 
     function loadDay(date: string, dispatch: Dispatch): Promise<void> {
@@ -41,11 +69,43 @@ export function createUsagePersistence(storage: Storage) {
         [state.calendar.date, ...Object.keys(state.usage.days)].forEach(date => void loadDay(date, dispatch));
     }
 
-    function writeChanges({ previous, state: { usage } }: StateChange) {
+    function writeDay(date: string, { totals, segments }: DayUsage, { calendar, rules }: RuntimeState) {
+        const [earlierSegments, latestSegments] = splitSegments(segments);
+        if (!dequal(earlierSegments, storedEarlierSegments.get(date))) {
+            storedEarlierSegments.set(date, earlierSegments);
+            storage.writeValue(createEarlierSegmentsEntry(date), earlierSegments);
+        }
+        storage.writeValue(createSegmentsEntry(date), latestSegments);
+        storage.writeValue(createTotalsEntry(date), totals);
+        const timeline = createTimeline(segments, getDayOfDate(date, calendar.timeZone), rules);
+        storage.writeValue(createTimelineEntry(date), timeline);
+    }
+
+    /** Records today's allowances when counting starts, and when a rule changes on a day that has usage. */
+    function writeAllowances({ event, previous, state }: StateChange) {
+        const { preferences, calendar, counting, usage } = state;
+        if (event.type === 'usageCleared') {
+            storedAllowances.clear();
+        }
+        const isEdited = preferences !== previous.preferences && getDay(usage, calendar.date).totals.length > 0;
+        const isUnread = previous.unreadPreferences.some(name => name === 'domainLimits' || name === 'allowlist');
+        if (isUnread || !usage.loadedDates.includes(calendar.date) || !(counting.activity || isEdited)) {
+            return;
+        }
+        const allowances = getAllowances(preferences.domainLimits, preferences.allowlist, calendar.date);
+        if (!dequal(allowances, storedAllowances.get(calendar.date))) {
+            storage.writeValue(createAllowancesEntry(calendar.date), allowances);
+        }
+        storedAllowances.set(calendar.date, allowances);
+    }
+
+    function writeChanges(change: StateChange) {
+        const { previous, state } = change;
+        const { usage } = state;
+        writeAllowances(change);
         for (const [date, day] of Object.entries(usage.savedDays)) {
             if (day !== previous.usage.savedDays[date]) {
-                storage.writeValue(createTotalsEntry(date), day.totals);
-                storage.writeValue(createSegmentsEntry(date), day.segments);
+                writeDay(date, day, state);
             }
         }
         if (usage.savedCheckpoint !== previous.usage.savedCheckpoint) {

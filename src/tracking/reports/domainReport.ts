@@ -1,43 +1,55 @@
 import { sum } from 'd3-array';
+import { SECOND_MS } from '../../constants/time';
 import type { DailyDomainTotal } from '../../types/usage';
-import { isHostInDomain } from '../../utils/domain';
-import type { DomainGrouping } from './domainRanking';
+import { memoizeByKey } from '../../utils/memoize';
+import { isPatternWithin } from '../../utils/sitePattern';
+import type { AccessPolicy } from '../accessPolicy';
+import { getTotalMs } from '../dayUsage';
+import { getDailyAverage, type ReportPeriod } from './dailyAverage';
+import type { DomainGrouping } from './domainGrouping';
+import { rankDomains, rankSections, type SectionUsage } from './domainRanking';
+import { getLimitHistory, type LimitHistory, type RecordedDay } from './limitHistory';
+import { getScrollCounts, type ScrollCounts } from './scrollReport';
 
-export interface DailyAverage {
-    firstDate: string;
-    lastDate: string;
-    seconds: number;
-}
-
-export interface DomainReport {
+export interface DomainReport extends LimitHistory, ScrollCounts {
+    period: ReportPeriod;
     dailySeconds: number[];
     seconds: number;
-    allDomainsSeconds: number;
+    averageSeconds: number;
+    sections: (SectionUsage & LimitHistory)[];
+    /** Audio behind other pages, which is in no other figure. */
+    concurrentSeconds: number;
 }
 
-/** The usage of `domain` over `days`, without the subdomains that have a row of their own. */
-export function getDomainReport(days: DailyDomainTotal[][], domain: string, grouping: DomainGrouping): DomainReport {
-    // endsWith rules out most hosts at a fraction of the cost of the exact test.
-    const isIncluded = (host: string) =>
-        host.endsWith(domain) && isHostInDomain(host, domain) && isHostInDomain(domain, grouping.getReportDomain(host));
-    const dailySeconds = days.map(totals => sum(totals, total => (isIncluded(total.domain) ? total.seconds : 0)));
+/** Selects the rows that `getDomainReport` needs: those reported under `domain`, or that a limit on it can cover. */
+export function createDomainFilter(domain: string, { getReportDomain, canMatchRule }: DomainGrouping) {
+    const isHostIncluded = memoizeByKey(
+        host => getReportDomain(host) === domain || (canMatchRule({ domain: host }) && isPatternWithin(host, domain)),
+    );
+    return (total: DailyDomainTotal) => total.proxyPattern !== undefined || isHostIncluded(total.domain);
+}
+
+/** A subdomain that has a row of its own is left out of the usage, although a limit on `domain` covers it. */
+export function getDomainReport(
+    domain: string,
+    { period, days }: { period: ReportPeriod; days: RecordedDay[] },
+    grouping: DomainGrouping,
+    { preferences, calendar }: AccessPolicy,
+): DomainReport {
+    const ownDays = days.map(day => day.totals.filter(total => grouping.getReportDomain(total.domain) === domain));
+    const ownTotals = ownDays.flat();
+    const { domains, dailySeconds } = rankDomains(ownDays, grouping);
+    const getHistory = (pattern: string) => getLimitHistory(pattern, days, preferences, calendar.timeZone);
     return {
+        period,
         dailySeconds,
-        seconds: sum(dailySeconds, seconds => seconds),
-        allDomainsSeconds: sum(days, totals => sum(totals, total => total.seconds)),
+        seconds: sum(ownTotals, getTotalMs) / SECOND_MS,
+        averageSeconds: getDailyAverage(dailySeconds, period),
+        sections: domains
+            .flatMap(rankSections)
+            .map(section => ({ ...section, ...getHistory(domain + section.pathPrefix) })),
+        concurrentSeconds: sum(ownTotals, total => sum(Object.values(total.concurrentPlaybackSeconds ?? {}))),
+        ...getHistory(domain),
+        ...getScrollCounts(ownTotals),
     };
-}
-
-/** Averages `dailySeconds` over periods of `periodDays` that end on the last date. The first may be shorter. */
-export function averageByPeriod(dates: string[], dailySeconds: number[], periodDays: number): DailyAverage[] {
-    const averages: DailyAverage[] = [];
-    for (let endIndex = dates.length; endIndex > 0; endIndex -= periodDays) {
-        const startIndex = Math.max(0, endIndex - periodDays);
-        averages.unshift({
-            firstDate: dates[startIndex] ?? '',
-            lastDate: dates[endIndex - 1] ?? '',
-            seconds: sum(dailySeconds.slice(startIndex, endIndex), seconds => seconds) / (endIndex - startIndex),
-        });
-    }
-    return averages;
 }

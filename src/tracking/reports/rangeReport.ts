@@ -1,8 +1,7 @@
+import { cumsum, sum } from 'd3-array';
 import { TOP_DOMAIN_COUNT } from '../../constants/reports';
-import type { DailyDomainTotal } from '../../types/usage';
-import { memoizeByKey } from '../../utils/memoize';
-import { listMatchingPatterns } from '../../utils/sitePattern';
-import { rankDomains, type DomainGrouping, type DomainUsage } from './domainRanking';
+import { canComparePeriods, getDailyAverage, type ReportPeriod } from './dailyAverage';
+import type { DomainUsage, Ranking } from './domainRanking';
 import { getPercentChange, summarizeUsage, type UsageSummary } from './summary';
 
 export interface UsageSeries {
@@ -12,68 +11,45 @@ export interface UsageSeries {
     values: number[];
 }
 
+export interface PeriodRanking extends Ranking {
+    period: ReportPeriod;
+}
+
 export interface RangeReport {
+    period: ReportPeriod;
     summary: UsageSummary;
     domains: DomainUsage[];
     series: UsageSeries[];
+    averageSeconds: number;
+    /** Between the daily averages of the range and of the period before it. */
     percentChange: number | null;
 }
 
-interface RangeReportInput {
-    days: DailyDomainTotal[][];
-    previousDays: DailyDomainTotal[][];
-    grouping: DomainGrouping;
-    /** Restricts the report to these domains and their subdomains. */
-    domainFilter?: ReadonlySet<string>;
-}
-
-function getSeries(
-    days: DailyDomainTotal[][],
-    domains: DomainUsage[],
-    { getReportDomain }: DomainGrouping,
-): UsageSeries[] {
-    const series = domains.slice(0, TOP_DOMAIN_COUNT + 1).map(({ domain }, rank) => ({
-        domain: rank < TOP_DOMAIN_COUNT ? domain : null,
-        values: days.map(() => 0),
-    }));
-    const seriesByDomain = new Map(
-        domains.map(({ domain }, rank) => [domain, series[Math.min(rank, TOP_DOMAIN_COUNT)]]),
+function getSeries({ domains, dailySeconds }: Ranking): UsageSeries[] {
+    const topSeries = domains
+        .slice(0, TOP_DOMAIN_COUNT)
+        .map(usage => ({ domain: usage.domain, values: [...usage.dailySeconds] }));
+    const otherValues = dailySeconds.map((seconds, dayIndex) =>
+        Math.max(0, seconds - sum(topSeries, ({ values }) => values[dayIndex])),
     );
-    const getValuesOfHost = memoizeByKey(host => seriesByDomain.get(getReportDomain(host))?.values ?? null);
-    days.forEach((totals, dayIndex) => {
-        for (const total of totals) {
-            const values = getValuesOfHost(total.domain);
-            if (values) {
-                values[dayIndex] = (values[dayIndex] ?? 0) + total.seconds;
-            }
-        }
-    });
-    return series;
+    return domains.length > TOP_DOMAIN_COUNT ? [...topSeries, { domain: null, values: otherValues }] : topSeries;
 }
 
-export function getRangeReport({ days, previousDays, grouping, domainFilter }: RangeReportInput): RangeReport {
-    function rankIncludedDomains(periodDays: DailyDomainTotal[][]): DomainUsage[] {
-        const allDomains = rankDomains(periodDays, grouping);
-        return domainFilter
-            ? allDomains.filter(({ domain }) =>
-                  listMatchingPatterns({ domain }).some(pattern => domainFilter.has(pattern)),
-              )
-            : allDomains;
-    }
-
-    const domains = rankIncludedDomains(days);
-    const summary = summarizeUsage(domains);
-    const previousSummary = summarizeUsage(rankIncludedDomains(previousDays));
+export function getRangeReport(ranking: PeriodRanking, previous: PeriodRanking): RangeReport {
+    const { period, domains, dailySeconds } = ranking;
+    const averageSeconds = getDailyAverage(dailySeconds, period);
     return {
-        summary,
+        period,
+        summary: summarizeUsage(domains),
         domains,
-        series: getSeries(days, domains, grouping),
-        percentChange: getPercentChange(summary.seconds, previousSummary.seconds),
+        series: getSeries(ranking),
+        averageSeconds,
+        percentChange: canComparePeriods(period, previous.period)
+            ? getPercentChange(averageSeconds, getDailyAverage(previous.dailySeconds, previous.period))
+            : null,
     };
 }
 
 export function accumulateSeries({ domain, values }: UsageSeries): UsageSeries {
-    const runningTotals: number[] = [];
-    values.forEach(value => runningTotals.push((runningTotals.at(-1) ?? 0) + value));
-    return { domain, values: runningTotals };
+    return { domain, values: [...cumsum(values)] };
 }

@@ -1,10 +1,10 @@
-import { mean, sum } from 'd3-array';
+import { sum } from 'd3-array';
 import type { DailyDomainTotal } from '../../types/usage';
-import type { SiteRules } from '../siteRules';
+import { getDailyAverage, type ReportPeriod } from './dailyAverage';
 
-export interface ScrollSummary {
-    /** Null if scrolling was counted on none of the days. */
-    dailyDistractingScreenCount: number | null;
+export interface ScrollCounts {
+    /** In whole screens. Null if scrolling was not counted. */
+    scrolledScreenCount: number | null;
     scrollStopCount: number;
     exitCount: number;
 }
@@ -14,17 +14,30 @@ function hasScrollCounts(totals: DailyDomainTotal[]): boolean {
     return totals.some(total => total.domain !== '' && total.scrolledScreenCount !== undefined);
 }
 
-/** The last of `days` is today, which is averaged only if no earlier day has a figure. */
-export function getScrollSummary(days: DailyDomainTotal[][], rules: SiteRules): ScrollSummary {
-    const completeDays = days.slice(0, -1).filter(hasScrollCounts);
-    const averagedDays = completeDays.length > 0 ? completeDays : days.filter(hasScrollCounts);
-    const dailyCount = mean(averagedDays, totals =>
-        sum(totals, total => (rules.matchSite(total).isDistracting ? total.scrolledScreenCount : 0)),
-    );
-    const totals = days.flat();
+function sumScreens(totals: DailyDomainTotal[]): number {
+    return sum(totals, total => total.scrolledScreenCount);
+}
+
+export function getScrollCounts(totals: DailyDomainTotal[]): ScrollCounts {
     return {
-        dailyDistractingScreenCount: dailyCount === undefined ? null : Math.round(dailyCount),
+        scrolledScreenCount: hasScrollCounts(totals) ? Math.round(sumScreens(totals)) : null,
         scrollStopCount: sum(totals, total => total.scrollStopCount),
         exitCount: sum(totals, total => total.exitCount),
     };
+}
+
+/** The daily average of the rows that pass `isIncluded`, since scrolling was first counted; null if it never was. */
+export function getDailyScreenCount(
+    days: DailyDomainTotal[][],
+    period: ReportPeriod,
+    isIncluded: (total: DailyDomainTotal) => boolean,
+): number | null {
+    const firstCountedDate = period.dates[days.findIndex(hasScrollCounts)];
+    if (!firstCountedDate) {
+        return null;
+    }
+    const hasUncountedDays = days.some(totals => totals.length > 0 && !hasScrollCounts(totals));
+    const firstUsageDate = hasUncountedDays ? firstCountedDate : period.firstUsageDate;
+    const dailyCounts = days.map(totals => sumScreens(totals.filter(isIncluded)));
+    return Math.round(getDailyAverage(dailyCounts, { ...period, firstUsageDate }));
 }

@@ -1,4 +1,5 @@
 import { sum } from 'd3-array';
+import { SECOND_MS } from '../../constants/time';
 
 export interface UsageSummary {
     seconds: number;
@@ -6,9 +7,10 @@ export interface UsageSummary {
     distractionSeconds: number;
 }
 
-export function summarizeUsage(rows: readonly UsageSummary[]): UsageSummary {
+/** The rows' `remainderMs` add up to further `seconds`, which have no category. */
+export function summarizeUsage(rows: readonly (UsageSummary & { remainderMs?: number })[]): UsageSummary {
     return {
-        seconds: sum(rows, row => row.seconds),
+        seconds: sum(rows, row => row.seconds) + Math.floor(sum(rows, row => row.remainderMs) / SECOND_MS),
         focusSeconds: sum(rows, row => row.focusSeconds),
         distractionSeconds: sum(rows, row => row.distractionSeconds),
     };
@@ -24,7 +26,8 @@ export function getNeutralSeconds(summary: UsageSummary): number {
 
 /** A rounded percentage, or null when `whole` is 0. */
 function getPercentage(part: number, whole: number): number | null {
-    return whole === 0 ? null : Math.round((part / whole) * 100);
+    // Adding 0 turns the -0 of a tiny decrease into 0.
+    return whole === 0 ? null : Math.round((part / whole) * 100) + 0;
 }
 
 export function getFocusRatio(summary: UsageSummary): number | null {

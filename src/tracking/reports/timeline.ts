@@ -1,0 +1,77 @@
+// When in a day the time was spent, by the wall clock.
+import { bisectRight, mean, range, sum } from 'd3-array';
+import { HOURS_PER_DAY } from '../../constants/reports';
+import { DAY_MS, HOUR_MS, MINUTE_MS, MINUTES_PER_DAY } from '../../constants/time';
+import type { DayTimeline, UsageCategory, UsageSegment } from '../../types/usage';
+import { getEpochTime, getWallClockMs, type LocalDay } from '../../utils/dates';
+import type { SiteRules } from '../siteRules';
+
+const HOURS = range(HOURS_PER_DAY);
+
+function listHourStarts({ date, timeZone, start, end }: LocalDay): number[] {
+    // A time zone conversion is slow, and only a day with a daylight saving transition needs one for each hour.
+    return HOURS.map(hour =>
+        end - start === DAY_MS ? start + hour * HOUR_MS : getEpochTime(date, hour * 60, timeZone),
+    );
+}
+
+function listMinuteStarts(day: LocalDay): number[] {
+    const hourStarts = listHourStarts(day);
+    return range(MINUTES_PER_DAY).map(minute => {
+        const hour = Math.floor(minute / 60);
+        return Math.min((hourStarts[hour] ?? 0) + (minute % 60) * MINUTE_MS, hourStarts[hour + 1] ?? Infinity);
+    });
+}
+
+/** The seconds of `segments` in each bin. The outer two bins are unbounded, to hold time recorded in another zone. */
+function distributeSeconds(segments: UsageSegment[], binStarts: number[]): number[] {
+    const innerEdges = binStarts.slice(1);
+    const binSeconds = binStarts.map(() => 0);
+    for (const { start, end, durationSec } of segments) {
+        for (let time = start, index = bisectRight(innerEdges, start); time < end; index += 1) {
+            const partEnd = Math.min(end, innerEdges[index] ?? end);
+            binSeconds[index] = (binSeconds[index] ?? 0) + (durationSec * (partEnd - time)) / (end - start);
+            time = partEnd;
+        }
+    }
+    return binSeconds;
+}
+
+export function getHourlySeconds(segments: UsageSegment[], day: LocalDay): Record<UsageCategory, number[]> {
+    const hourStarts = listHourStarts(day);
+    function distributeCategory(category: UsageCategory) {
+        const categorySegments = segments.filter(segment => segment.category === category);
+        return distributeSeconds(categorySegments, hourStarts);
+    }
+    return {
+        focus: distributeCategory('focus'),
+        distraction: distributeCategory('distraction'),
+        neutral: distributeCategory('neutral'),
+    };
+}
+
+/** Null for a day without usage. */
+export function createTimeline(segments: UsageSegment[], day: LocalDay, rules: SiteRules): DayTimeline | null {
+    if (segments.length === 0) {
+        return null;
+    }
+    const distractingSegments = segments.filter(segment => rules.matchSite(segment).isDistracting);
+    return {
+        secondsByMinute: distributeSeconds(segments, listMinuteStarts(day)).map(Math.round),
+        distractingSecondsByHour: distributeSeconds(distractingSegments, listHourStarts(day)).map(Math.round),
+    };
+}
+
+/** A null `timeline` is a day without usage. */
+export function getSecondsByHour(timeline: DayTimeline | null): number[] {
+    return HOURS.map(hour => sum(timeline?.secondsByMinute.slice(hour * 60, (hour + 1) * 60) ?? []));
+}
+
+/** The mean usage up to the current time of day, over those of `earlierDays` that have data; else null. */
+export function getUsualSeconds(earlierDays: (DayTimeline | null)[], today: LocalDay, now: number): number | null {
+    const elapsedMinutes = getWallClockMs(now, today.date, today.timeZone) / MINUTE_MS;
+    const minute = Math.floor(elapsedMinutes);
+    const sumUntilNow = ({ secondsByMinute }: DayTimeline) =>
+        sum(secondsByMinute.slice(0, minute)) + (secondsByMinute[minute] ?? 0) * (elapsedMinutes - minute);
+    return mean(earlierDays, timeline => timeline && sumUntilNow(timeline)) ?? null;
+}
