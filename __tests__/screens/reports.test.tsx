@@ -159,7 +159,7 @@ describe('Dashboard', () => {
 
         await pressButtons('Dashboard');
 
-        expect(screen.getByText('—')).toBeOnTheScreen();
+        expect(within(screen.getByLabelText('No focus ratio yet')).getByText('—')).toBeOnTheScreen();
         expect(screen.getByLabelText('Neutral, 5 min')).toBeOnTheScreen();
     });
 

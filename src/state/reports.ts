@@ -61,7 +61,7 @@ export function createReports(runtime: Runtime, storage: Storage) {
     }
 
     async function loadRanking(period: ReportPeriod, isIncluded?: RowFilter): Promise<PeriodRanking> {
-        const { addDay, buildRanking } = createRankingBuilder(period.dates.length, getGrouping());
+        const { addDay, buildRanking } = createRankingBuilder(getGrouping());
         await totals.loadDays(period.dates, rows => addDay(isIncluded ? rows.filter(isIncluded) : rows));
         return { ...buildRanking(), period };
     }
@@ -139,18 +139,24 @@ export function createReports(runtime: Runtime, storage: Storage) {
     async function loadWeeklyReview() {
         const period = await loadPeriod(listReviewDates(getState().calendar.date));
         const previous = await loadRanking(getPreviousPeriod(period, DAYS_PER_WEEK));
-        const week = {
-            ranking: await loadRanking(period),
-            days: await totals.loadDays(period.dates),
-            timelines: await timelines.loadDays(period.dates),
-        };
+        const ranking = await loadRanking(period);
+        const weekTimelines = await timelines.loadDays(period.dates);
         const isDistracting = createDistractingFilter();
         const distractingRanking = await loadRanking(period, isDistracting);
-        const dailyScreenCount = getDailyScreenCount(week.days, period, isDistracting) ?? 0;
+        const dailyScreenCount = getDailyScreenCount(ranking.days, period, isDistracting) ?? 0;
         const { preferences, unreadPreferences } = getState();
-        const suggestion = findReviewSuggestion({ ...week, preferences, distractingRanking, dailyScreenCount });
+        const suggestion = findReviewSuggestion({
+            ranking,
+            timelines: weekTimelines,
+            preferences,
+            distractingRanking,
+            dailyScreenCount,
+        });
         // An unread rule may already be on.
-        return { ...getWeeklyReview(week, previous), suggestion: unreadPreferences.length > 0 ? null : suggestion };
+        return {
+            ...getWeeklyReview(ranking, previous, weekTimelines),
+            suggestion: unreadPreferences.length > 0 ? null : suggestion,
+        };
     }
 
     return {

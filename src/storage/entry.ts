@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import { validate, type ZodType } from 'zod';
 
 export interface DecodeResult<Value> {
     value: Value;
@@ -47,25 +47,37 @@ interface RowCodec<Row, Item> {
     encodeRow(item: Item): Row;
 }
 
-/** A list, stored as rows of another shape, from which each malformed row is left out. */
-export function createEncodedListEntry<Row, Item>(
-    key: string,
-    rowSchema: ZodType<Row>,
-    { decodeRow, encodeRow }: RowCodec<NoInfer<Row>, Item>,
-): StorageEntry<Item[]> {
-    function decodeValue(json: unknown): DecodeResult<Item[]> {
-        if (!Array.isArray(json)) {
-            return { value: [], isIntact: false };
-        }
-        const rows = json.map(row => rowSchema.safeParse(row).data).filter(row => row !== undefined);
-        return { value: rows.map(decodeRow), isIntact: rows.length === json.length };
+function decodeList<Item>(json: unknown, decodeRows: (rows: unknown[]) => Item[]): DecodeResult<Item[]> {
+    if (!Array.isArray(json)) {
+        return { value: [], isIntact: false };
     }
-
-    return { key, defaultValue: [], decodeValue, encodeValue: items => items.map(encodeRow) };
+    const value = decodeRows(json);
+    return { value, isIntact: value.length === json.length };
 }
 
+/**
+ * A list, stored as rows of another shape, from which each malformed row is left out.
+ * Rows are validated without being copied, so `rowSchema` must not rely on defaults or on stripping fields.
+ */
+export function createEncodedListEntry<Row, Item>(
+    key: string,
+    rowSchema: ZodType<Row, Row>,
+    { decodeRow, encodeRow }: RowCodec<NoInfer<Row>, Item>,
+): StorageEntry<Item[]> {
+    const decodeRows = (rows: unknown[]) => rows.filter((row): row is Row => validate(rowSchema, row)).map(decodeRow);
+    return {
+        key,
+        defaultValue: [],
+        decodeValue: json => decodeList(json, decodeRows),
+        encodeValue: items => items.map(encodeRow),
+    };
+}
+
+/** A list from which each malformed item is left out. */
 export function createListEntry<Item>(key: string, itemSchema: ZodType<Item>): StorageEntry<Item[]> {
-    return createEncodedListEntry(key, itemSchema, { decodeRow: row => row, encodeRow: item => item });
+    const parseRows = (rows: unknown[]) =>
+        rows.map(row => itemSchema.safeParse(row).data).filter(item => item !== undefined);
+    return { key, defaultValue: [], decodeValue: json => decodeList(json, parseRows), encodeValue: items => items };
 }
 
 export function decodeStoredText<Value>(entry: StorageEntry<Value>, text: string): DecodeResult<Value> {

@@ -8,12 +8,13 @@ import { createEncodedListEntry, createObjectEntry, type StorageEntry } from './
 import { getDayKey } from './keys';
 
 // Usage rows are stored as tuples, which take about a third of the bytes of objects. Fields that most rows lack
-// are in one trailing object. Segments and totals are read by the thousand, so their schemas are compiled.
+// are in one trailing object. Segments and totals are read by the thousand, so their schemas are compiled, and
+// their rows are indexed: array destructuring runs the iterator protocol, which is slow without a JIT.
 
 const countSchema = z.number().min(0).max(Number.MAX_SAFE_INTEGER);
 
 const detailsSchema = z
-    .object({
+    .strictObject({
         pathPrefix: z.string().startsWith('/'),
         proxyPattern: z.string(),
         scrollStopCount: countSchema,
@@ -22,22 +23,19 @@ const detailsSchema = z
     })
     .partial();
 
-const intervalRowSchema = z
-    .tuple([
-        z.string(),
-        z.number(),
-        z.number(),
-        z.enum(['focus', 'distraction', 'neutral']),
-        z.boolean(),
-        z.boolean(),
-        detailsSchema.optional(),
-    ])
-    .refine(
-        ([, start, durationMs]) =>
-            Number.isSafeInteger(start) && Number.isInteger(durationMs) && durationMs >= 0 && durationMs < 2 * DAY_MS,
-    );
+const wholeNumberSchema = z.int().nonnegative();
 
-const segmentRowSchema = z.compile(z.tuple([z.int().nonnegative(), intervalRowSchema]));
+const intervalRowSchema = z.tuple([
+    z.string(),
+    z.int(),
+    wholeNumberSchema.lt(2 * DAY_MS),
+    z.enum(['focus', 'distraction', 'neutral']),
+    z.boolean(),
+    z.boolean(),
+    detailsSchema.optional(),
+]);
+
+const segmentRowSchema = z.compile(z.tuple([wholeNumberSchema, intervalRowSchema]));
 
 const checkpointRowSchema = z.union([
     z.tuple([z.iso.date(), intervalRowSchema]),
@@ -48,20 +46,14 @@ const totalRowSchema = z.compile(
     z
         .tuple([
             z.string(),
-            z.number(),
-            z.number(),
-            z.number(),
-            z.number(),
+            wholeNumberSchema,
+            wholeNumberSchema,
+            wholeNumberSchema,
+            wholeNumberSchema.lt(SECOND_MS),
             countSchema.optional(),
             detailsSchema.optional(),
         ])
-        .refine(
-            ([, seconds, focusSeconds, distractionSeconds, remainderMs]) =>
-                Math.min(focusSeconds, distractionSeconds, remainderMs) >= 0 &&
-                focusSeconds + distractionSeconds <= seconds &&
-                [seconds, focusSeconds, distractionSeconds, remainderMs].every(Number.isSafeInteger) &&
-                remainderMs < SECOND_MS,
-        ),
+        .refine(row => row[2] + row[3] <= row[1], 'focusSeconds + distractionSeconds must be at most seconds'),
 );
 
 type Details = z.infer<typeof detailsSchema>;
@@ -78,14 +70,10 @@ const internHost = memoizeByKey(host => host, MAX_INTERNED_HOST_COUNT);
 
 function encodeDetails(row: SiteCounts): [Details] | [] {
     const { pathPrefix, proxyPattern, scrollStopCount, exitCount, concurrentPlaybackSeconds } = row;
-    const details = {
-        pathPrefix: pathPrefix ?? undefined,
-        proxyPattern,
-        scrollStopCount,
-        exitCount,
-        concurrentPlaybackSeconds,
-    };
-    return Object.values(details).some(Boolean) ? [details] : [];
+    const hasDetails = pathPrefix || proxyPattern || scrollStopCount || exitCount || concurrentPlaybackSeconds;
+    return hasDetails
+        ? [{ pathPrefix: pathPrefix ?? undefined, proxyPattern, scrollStopCount, exitCount, concurrentPlaybackSeconds }]
+        : [];
 }
 
 function encodeInterval(interval: UsageInterval): IntervalRow {
@@ -94,19 +82,17 @@ function encodeInterval(interval: UsageInterval): IntervalRow {
 }
 
 function decodeInterval(date: string, row: IntervalRow): UsageInterval {
-    const [domain, start, durationMs, category, background, isSearchPage, details] = row;
-    const inWorkHours = category !== 'neutral';
-    return {
+    const interval = {
         date,
-        domain,
-        start,
-        end: start + durationMs,
-        inWorkHours,
-        category,
-        background,
-        isSearchPage,
-        ...details,
+        domain: row[0],
+        start: row[1],
+        end: row[1] + row[2],
+        inWorkHours: row[3] !== 'neutral',
+        category: row[3],
+        background: row[4],
+        isSearchPage: row[5],
     };
+    return row[6] ? { ...interval, ...row[6] } : interval;
 }
 
 function encodeTotal(total: DailyDomainTotal): TotalRow {
@@ -130,9 +116,9 @@ export const checkpointEntry: StorageEntry<UsageRecord[]> = createEncodedListEnt
 
 function createSegmentListEntry(key: string, date: string): StorageEntry<UsageSegment[]> {
     return createEncodedListEntry(key, segmentRowSchema, {
-        decodeRow([durationSec, row]) {
-            const interval = decodeInterval(date, row);
-            return Object.assign(interval, { id: String(interval.start), durationSec });
+        decodeRow(row) {
+            const interval = decodeInterval(date, row[1]);
+            return Object.assign(interval, { id: String(interval.start), durationSec: row[0] });
         },
         encodeRow: (segment): SegmentRow => [segment.durationSec, encodeInterval(segment)],
     });
@@ -155,26 +141,17 @@ export function splitSegments(segments: UsageSegment[]): [earlier: UsageSegment[
 
 export function createTotalsEntry(date: string): StorageEntry<DailyDomainTotal[]> {
     return createEncodedListEntry(getDayKey('totals', date), totalRowSchema, {
-        decodeRow([
-            host,
-            seconds,
-            focusSeconds,
-            distractionSeconds,
-            remainderMs,
-            scrolledScreenCount,
-            details,
-        ]): DailyDomainTotal {
-            const domain = internHost(host);
-            return {
+        decodeRow(row): DailyDomainTotal {
+            const total = {
                 date,
-                domain,
-                seconds,
-                focusSeconds,
-                distractionSeconds,
-                remainderMs,
-                scrolledScreenCount,
-                ...details,
+                domain: internHost(row[0]),
+                seconds: row[1],
+                focusSeconds: row[2],
+                distractionSeconds: row[3],
+                remainderMs: row[4],
+                scrolledScreenCount: row[5],
             };
+            return row[6] ? { ...total, ...row[6] } : total;
         },
         encodeRow: encodeTotal,
     });

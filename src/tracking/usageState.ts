@@ -9,7 +9,7 @@ import type { SiteRules } from './siteRules';
 
 // Both intervals are measured in counted time.
 export const CHECKPOINT_INTERVAL_MS = 5 * SECOND_MS;
-const MERGE_INTERVAL_MS = 10 * MINUTE_MS;
+const MERGE_INTERVAL_MS = 5 * MINUTE_MS;
 
 export interface UsageState {
     /** For today and each date in `checkpoint`: the stored usage, once read, plus that of `checkpoint`. */

@@ -1,19 +1,23 @@
+// Six months can hold 70,000 rows. Without a JIT, the loops over them are fastest when indexed and on integers.
 import { SECOND_MS } from '../../constants/time';
 import type { DailyDomainTotal } from '../../types/usage';
+import { getTotalMs } from '../dayUsage';
 import type { DomainGrouping } from './domainGrouping';
 import type { UsageSummary } from './summary';
 
 export interface DomainUsage extends UsageSummary {
     domain: string;
-    /** One value for each day of the ranking. */
-    dailySeconds: Float64Array;
+    totalMs: number;
+    /** The hosts that are reported under `domain`. */
+    hosts: string[];
     /** By path prefix; null if all of the time is outside sections. */
-    sectionSeconds: Map<string, number> | null;
+    sectionMs: Map<string, number> | null;
 }
 
 export interface Ranking {
     /** Largest first, without those under a second. */
     domains: DomainUsage[];
+    days: DailyDomainTotal[][];
     /** The total of each day. */
     dailySeconds: number[];
 }
@@ -23,64 +27,84 @@ export interface SectionUsage {
     seconds: number;
 }
 
-/** Ranks `dayCount` days that are added in order, so that a long range can be spread over several tasks. */
-export function createRankingBuilder(dayCount: number, { getReportDomain }: DomainGrouping) {
+/** Ranks days that are added in order, so that a long range can be spread over several tasks. */
+export function createRankingBuilder({ getReportDomain }: DomainGrouping) {
     const usageByDomain = new Map<string, DomainUsage>();
     const usageByHost = new Map<string, DomainUsage>();
+    const days: DailyDomainTotal[][] = [];
     const dailySeconds: number[] = [];
 
     function addHost(host: string): DomainUsage {
         const domain = getReportDomain(host);
-        const usage = usageByDomain.get(domain) ?? {
+        const usage: DomainUsage = usageByDomain.get(domain) ?? {
             domain,
+            totalMs: 0,
             seconds: 0,
             focusSeconds: 0,
             distractionSeconds: 0,
-            dailySeconds: new Float64Array(dayCount),
-            sectionSeconds: null,
+            hosts: [],
+            sectionMs: null,
         };
+        usage.hosts.push(host);
         usageByDomain.set(domain, usage);
         usageByHost.set(host, usage);
         return usage;
     }
 
     function addDay(totals: DailyDomainTotal[]) {
-        const dayIndex = dailySeconds.length;
-        let daySeconds = 0;
-        for (const total of totals) {
+        let dayMs = 0;
+        for (let index = 0; index < totals.length; index += 1) {
+            const total = totals[index] as DailyDomainTotal;
             const usage = usageByHost.get(total.domain) ?? addHost(total.domain);
-            const seconds = total.seconds + total.remainderMs / SECOND_MS;
-            daySeconds += seconds;
-            usage.seconds += seconds;
+            const totalMs = getTotalMs(total);
+            dayMs += totalMs;
+            usage.totalMs += totalMs;
             usage.focusSeconds += total.focusSeconds;
             usage.distractionSeconds += total.distractionSeconds;
-            usage.dailySeconds[dayIndex] = (usage.dailySeconds[dayIndex] ?? 0) + seconds;
             if (total.pathPrefix) {
-                usage.sectionSeconds ??= new Map();
-                usage.sectionSeconds.set(total.pathPrefix, (usage.sectionSeconds.get(total.pathPrefix) ?? 0) + seconds);
+                usage.sectionMs ??= new Map();
+                usage.sectionMs.set(total.pathPrefix, (usage.sectionMs.get(total.pathPrefix) ?? 0) + totalMs);
             }
         }
-        dailySeconds.push(daySeconds);
+        days.push(totals);
+        dailySeconds.push(dayMs / SECOND_MS);
     }
 
     function buildRanking(): Ranking {
-        const domains = [...usageByDomain.values()].filter(usage => usage.seconds >= 1);
-        return { domains: domains.sort((first, second) => second.seconds - first.seconds), dailySeconds };
+        const domains = [...usageByDomain.values()].filter(usage => usage.totalMs >= SECOND_MS);
+        domains.forEach(usage => (usage.seconds = usage.totalMs / SECOND_MS));
+        return { domains: domains.sort((first, second) => second.totalMs - first.totalMs), days, dailySeconds };
     }
 
     return { addDay, buildRanking };
 }
 
 export function rankDomains(days: DailyDomainTotal[][], grouping: DomainGrouping): Ranking {
-    const { addDay, buildRanking } = createRankingBuilder(days.length, grouping);
+    const { addDay, buildRanking } = createRankingBuilder(grouping);
     days.forEach(addDay);
     return buildRanking();
 }
 
+/** For each of `domains`, its seconds on each of `days`. */
+export function listDailySeconds(domains: DomainUsage[], days: DailyDomainTotal[][]): number[][] {
+    const series = domains.map(() => days.map(() => 0));
+    const valuesByHost = new Map(domains.flatMap(({ hosts }, rank) => hosts.map(host => [host, series[rank]])));
+    days.forEach((totals, dayIndex) => {
+        for (let index = 0; index < totals.length; index += 1) {
+            const total = totals[index] as DailyDomainTotal;
+            const values = valuesByHost.get(total.domain);
+            if (values) {
+                values[dayIndex] = (values[dayIndex] ?? 0) + getTotalMs(total) / SECOND_MS;
+            }
+        }
+    });
+    return series;
+}
+
 /** Largest first, without those under a second. */
-export function rankSections({ sectionSeconds }: DomainUsage): SectionUsage[] {
-    return [...(sectionSeconds ?? [])]
-        .map(([pathPrefix, seconds]) => ({ pathPrefix, seconds }))
+export function rankSections({ sectionMs }: DomainUsage): SectionUsage[] {
+    return [...(sectionMs ?? [])]
+        .map(([pathPrefix, totalMs]) => ({ pathPrefix, seconds: totalMs / SECOND_MS }))
         .filter(section => section.seconds >= 1)
         .sort((first, second) => second.seconds - first.seconds);
 }

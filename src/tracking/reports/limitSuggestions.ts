@@ -2,7 +2,7 @@ import { MAX_DAILY_MINUTES } from '../../constants/limits';
 import { parsePatternInput } from '../../utils/patternInput';
 import { listMatchingPatterns } from '../../utils/sitePattern';
 import { getDailyAverage } from './dailyAverage';
-import type { DomainUsage } from './domainRanking';
+import { listDailySeconds, type DomainUsage } from './domainRanking';
 import type { PeriodRanking } from './rangeReport';
 
 const MIN_DAILY_SECONDS = 10 * 60;
@@ -21,10 +21,10 @@ export interface CandidateDomain extends DomainUsage {
 }
 
 /** The leading domains of `ranking`, each with its daily average. */
-export function listCandidateDomains({ domains, period }: PeriodRanking): CandidateDomain[] {
-    return domains
-        .slice(0, MAX_CANDIDATE_COUNT)
-        .map(usage => ({ ...usage, averageSeconds: getDailyAverage(usage.dailySeconds, period) }));
+export function listCandidateDomains({ domains, days, period }: PeriodRanking): CandidateDomain[] {
+    const candidates = domains.slice(0, MAX_CANDIDATE_COUNT);
+    const series = listDailySeconds(candidates, days);
+    return candidates.map((usage, rank) => ({ ...usage, averageSeconds: getDailyAverage(series[rank] ?? [], period) }));
 }
 
 /** The leading `rankedDomains` that a domain field would accept and that `existingDomains` do not cover. */

@@ -1,9 +1,10 @@
 // When in a day the time was spent, by the wall clock.
-import { bisectRight, mean, range, sum } from 'd3-array';
+import { mean, range, sum } from 'd3-array';
 import { HOURS_PER_DAY } from '../../constants/reports';
 import { DAY_MS, HOUR_MS, MINUTE_MS, MINUTES_PER_DAY } from '../../constants/time';
 import type { DayTimeline, UsageCategory, UsageSegment } from '../../types/usage';
 import { getEpochTime, getWallClockMs, type LocalDay } from '../../utils/dates';
+import { clampNumber } from '../../utils/numbers';
 import type { SiteRules } from '../siteRules';
 
 const HOURS = range(HOURS_PER_DAY);
@@ -25,12 +26,16 @@ function listMinuteStarts(day: LocalDay): number[] {
 
 /** The seconds of `segments` in each bin. The outer two bins are unbounded, to hold time recorded in another zone. */
 function distributeSeconds(segments: UsageSegment[], binStarts: number[]): number[] {
-    const innerEdges = binStarts.slice(1);
+    const binEnds = [...binStarts.slice(1), Infinity];
     const binSeconds = binStarts.map(() => 0);
+    let index = 0;
     for (const { start, end, durationSec } of segments) {
-        for (let time = start, index = bisectRight(innerEdges, start); time < end; index += 1) {
-            const partEnd = Math.min(end, innerEdges[index] ?? end);
+        // Segments are in order of time, unless the clock was set back.
+        index = start < (binStarts[index] ?? start) ? 0 : index;
+        for (let time = start; time < end;) {
+            const partEnd = clampNumber(binEnds[index] ?? end, time, end);
             binSeconds[index] = (binSeconds[index] ?? 0) + (durationSec * (partEnd - time)) / (end - start);
+            index += partEnd < end ? 1 : 0;
             time = partEnd;
         }
     }

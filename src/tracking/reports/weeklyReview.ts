@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 import { DAYS_PER_WEEK, MIN_COMPARED_DAY_COUNT } from '../../constants/reports';
-import type { DailyDomainTotal, DayTimeline } from '../../types/usage';
+import type { DayTimeline } from '../../types/usage';
 import { addDaysToDate, getWeekday, listDates } from '../../utils/dates';
 import { canComparePeriods, getDailyAverage, listAveragedDayIndexes } from './dailyAverage';
 import type { PeriodRanking } from './rangeReport';
@@ -30,12 +30,6 @@ export interface WeeklyReview extends ScrollCounts {
     changes: DomainChange[];
 }
 
-export interface WeekUsage {
-    ranking: PeriodRanking;
-    days: DailyDomainTotal[][];
-    timelines: (DayTimeline | null)[];
-}
-
 /** The last full Monday to Sunday before `today`. */
 export function listReviewDates(today: string): string[] {
     return listDates(addDaysToDate(today, -(getWeekday(today) || DAYS_PER_WEEK)), DAYS_PER_WEEK);
@@ -59,7 +53,11 @@ function listBiggestChanges(ranking: PeriodRanking, previous: PeriodRanking): Do
         .slice(0, MAX_CHANGE_COUNT);
 }
 
-export function getWeeklyReview({ ranking, days, timelines }: WeekUsage, previous: PeriodRanking): WeeklyReview {
+export function getWeeklyReview(
+    ranking: PeriodRanking,
+    previous: PeriodRanking,
+    timelines: (DayTimeline | null)[],
+): WeeklyReview {
     const averageSeconds = getDailyAverage(ranking.dailySeconds, ranking.period);
     const canCompare = canComparePeriods(ranking.period, previous.period) && previous.domains.length > 0;
     const heatmap = timelines.map(getSecondsByHour);
@@ -73,6 +71,6 @@ export function getWeeklyReview({ ranking, days, timelines }: WeekUsage, previou
             hours => sum(hours.slice(0, LATE_NIGHT_END_HOUR)) + sum(hours.slice(LATE_NIGHT_START_HOUR)),
         ),
         changes: canCompare ? listBiggestChanges(ranking, previous) : [],
-        ...getScrollCounts(days.flat()),
+        ...getScrollCounts(ranking.days.flat()),
     };
 }
