@@ -73,6 +73,17 @@ describe('audio with a 90 min limit while the Dashboard is open', () => {
         expect([app.getUsage().seconds, app.getTab().isAudible]).toEqual([3600, false]);
     });
 
+    it('is charged without a gap if the page ignores the pause', async () => {
+        const app = await startPlayback(createLimit(90));
+        app.services.tabs.setBrowserFocused(false);
+        app.advanceWithPlayback(HOUR_MS - 1000);
+        app.advanceClock(5000);
+
+        app.reportPlayback({ isAudible: true, playedMs: 5000 });
+
+        expect(app.getUsage().seconds).toBe(3604);
+    });
+
     it('is charged again after Play, until the quota ends', async () => {
         const app = await startPlayback(createLimit(90));
         app.services.tabs.setBrowserFocused(false);

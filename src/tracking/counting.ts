@@ -4,7 +4,7 @@ import type { Activity, TimeInterval } from '../types/usage';
 import { clampNumber } from '../utils/numbers';
 import { advancePolicy } from './accessPolicy';
 import { findVisibleTab, recordActivity } from './activity';
-import { addUncountedTime, type UncountedInterval } from './playbackReports';
+import { addUncountedTime, type UncountedInterval } from './latePlayback';
 import type { RuntimeState } from './runtimeState';
 import { addActiveTime, advanceSession, confirmSite, endTimedOutSession } from './session';
 import { saveCheckpoint } from './usageState';
@@ -44,20 +44,38 @@ function countActivity(state: RuntimeState, activity: Activity, interval: TimeIn
     };
 }
 
+/** The part of `interval` in which playback is confirmed by a report and within the background cap. */
+function getPlaybackInterval(counting: CountingState, { start, end }: TimeInterval): TimeInterval {
+    const latestEnd = Math.min(counting.playbackConfirmedUntil, start + counting.remainingBackgroundMs);
+    return { start, end: counting.activity?.playingUrl ? clampNumber(latestEnd, start, end) : start };
+}
+
+/** Pauses the session at the start of `interval`, and keeps `interval` for the reports that may arrive late. */
+function skipInterval(state: RuntimeState, interval: TimeInterval): RuntimeState {
+    if (interval.end <= interval.start) {
+        return state;
+    }
+    const { counting, session } = state;
+    return {
+        ...state,
+        session: counting.activity ? { ...session, pausedAt: interval.start } : session,
+        counting: { ...counting, uncounted: addUncountedTime(state, interval) },
+    };
+}
+
 /** Charges the interval from `previous.time` to `now` to the activity that ran during it. */
 export function countElapsedTime(previous: RuntimeState, now: number): RuntimeState {
-    const { activity, playbackConfirmedUntil, remainingBackgroundMs } = previous.counting;
+    const { activity } = previous.counting;
     const start = previous.time;
     // A longer gap between two events means sleep, a frozen app or a change of the clock.
     const end = now - start > MAX_EVENT_GAP_MS ? start : Math.max(start, now);
-    const playbackEnd = activity?.playingUrl
-        ? clampNumber(Math.min(playbackConfirmedUntil, start + remainingBackgroundMs), start, end)
-        : start;
+    const playback = getPlaybackInterval(previous.counting, { start, end });
 
-    let state = activity?.playingUrl ? countActivity(previous, activity, { start, end: playbackEnd }) : previous;
+    // First the part with playback, beside the visible page if there is one, and then the part without.
+    let state = activity?.playingUrl ? countActivity(previous, activity, playback) : previous;
     state = activity?.visibleUrl
-        ? countActivity(state, { ...activity, playingUrl: null }, { start: playbackEnd, end })
-        : addUncountedTime(state, { start: playbackEnd, end: now });
+        ? countActivity(state, { ...activity, playingUrl: null }, { start: playback.end, end })
+        : skipInterval(state, { start: playback.end, end: now });
     return advancePolicy({ ...state, session: endTimedOutSession(state.session, now) }, now);
 }
 
