@@ -1,4 +1,5 @@
 import { getDomain } from 'tldts';
+import { MAX_DOMAIN_LENGTH } from '../constants/limits';
 import { KNOWN_SITES } from '../constants/sites';
 
 /** Whether `host` is `domain` or one of its subdomains. */
@@ -23,7 +24,8 @@ export function listCoveringDomains(host: string): string[] {
     for (let domain = host; domain.length > icannDomain.length; domain = domain.slice(domain.indexOf('.') + 1)) {
         domains.push(domain);
     }
-    return [...domains, icannDomain];
+    // No pattern is longer, whereas a page can navigate to a host with thousands of labels.
+    return [...domains.filter(domain => domain.length <= MAX_DOMAIN_LENGTH), icannDomain];
 }
 
 /** `host` under the main domain of its site: mobile.twitter.com gives mobile.x.com. */

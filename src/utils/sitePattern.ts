@@ -10,6 +10,9 @@ export const MAX_PATH_SEGMENT_COUNT = 8;
 const MAX_CACHED_HOST_COUNT = 5000;
 // Neither a domain nor a normalized path contains it.
 const SITE_KEY_SEPARATOR = ' ';
+// Delimiters and invisible characters, which stay percent-encoded so that a pattern key parses to itself.
+const RESERVED_CHARACTERS = /[/\\?#%\s\p{Cc}\p{Cf}]/gu;
+const PERCENT_ENCODED_BYTES = /(%[\da-f]{2})+/gi;
 
 export function getPatternKey({ domain, pathPrefix }: Site): string {
     return pathPrefix ? domain + pathPrefix : domain;
@@ -32,18 +35,25 @@ export function parseSiteKey(key: string): Site {
     return { ...parsePatternKey(pattern), proxyPattern };
 }
 
-function decodeSegment(segment: string): string {
+/** Bytes that are not UTF-8 are returned unchanged. */
+function decodeBytes(encodedBytes: string): string {
     try {
-        return decodeURIComponent(segment).replace(/[\s/?#%]/g, encodeURIComponent);
+        return decodeURIComponent(encodedBytes);
     } catch {
-        return segment;
+        return encodedBytes;
     }
+}
+
+function normalizeSegment(segment: string): string {
+    const text = segment.replace(PERCENT_ENCODED_BYTES, decodeBytes);
+    // encodeURIComponent leaves the asterisk, which the site field reads as a wildcard.
+    return text.replace(RESERVED_CHARACTERS, encodeURIComponent).replace(/\*/g, '%2A');
 }
 
 /** The first segments of `path`, decoded and in lowercase, without empty ones; null if it has none. */
 export function normalizePath(path: string): string | null {
     const segments = path.split('/').filter(Boolean).slice(0, MAX_PATH_SEGMENT_COUNT);
-    return segments.length === 0 ? null : `/${segments.map(decodeSegment).join('/')}`.toLowerCase();
+    return segments.length === 0 ? null : `/${segments.map(normalizeSegment).join('/')}`.toLowerCase();
 }
 
 const listSiteDomains = memoizeByKey(host => {
