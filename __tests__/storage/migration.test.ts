@@ -73,6 +73,32 @@ describe('a migration that cannot read', () => {
     });
 });
 
+describe('a limit of format 1', () => {
+    function launchWithLimit(fields) {
+        const limit = { id: 'a', dailyMinutes: 30, enabled: true, createdAt: '', override: null, pendingChange: null };
+        return launchWithStoredValues({ formatVersion: 1, domainLimits: [{ ...limit, ...fields }] });
+    }
+
+    it.each(['www.youtube', '-bad-.com', 'example.notasuffix', 'co.uk'])(
+        'for %s, which the form now refuses, can be edited',
+        async domain => {
+            const app = await launchWithLimit({ domain });
+
+            app.editLimit(domain, { dailyMinutes: 10 });
+
+            expect(app.getLimits()).toMatchObject([{ domain, dailyMinutes: 10 }]);
+        },
+    );
+
+    it('loses its "Today only" raise if it is switched off', async () => {
+        const override = { date: '2027-03-10', dailyMinutes: 60 };
+
+        const app = await launchWithLimit({ domain: 'x.com', enabled: false, override });
+
+        expect(app.getLimits()).toMatchObject([{ dailyMinutes: 30, override: null }]);
+    });
+});
+
 describe('the version 2 fixture', () => {
     it('loads every preference unchanged', async () => {
         const app = await launchWithStoredValues(version2);

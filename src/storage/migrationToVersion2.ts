@@ -14,6 +14,7 @@ const retentionSchema = z.object({ lastRunDate: z.iso.date(), datesSinceJump: li
 const dismissalsSchema = z.object({ date: z.iso.date(), count: z.int().positive() });
 const limitSchema = z.looseObject({
     id: z.string(),
+    enabled: z.boolean(),
     override: z.object({ date: z.iso.date(), dailyMinutes: z.int() }).nullable(),
     pendingChange: z
         .object({
@@ -39,13 +40,12 @@ function convertLimit(row: unknown, timeZone: string): { limit: unknown; pending
         return { limit: row, pendingChanges: [] };
     }
     const { pendingChange, override, ...fields } = parsedRow;
-    const limit = {
-        ...fields,
-        override: override && {
-            dailyMinutes: override.dailyMinutes,
-            endsAt: getDayOfDate(override.date, timeZone).end,
-        },
+    const newOverride = override && {
+        dailyMinutes: override.dailyMinutes,
+        endsAt: getDayOfDate(override.date, timeZone).end,
     };
+    // In format 2 a disabled limit has no `override`.
+    const limit = { ...fields, override: fields.enabled ? newOverride : null };
     if (!pendingChange) {
         return { limit, pendingChanges: [] };
     }
