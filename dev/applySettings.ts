@@ -1,4 +1,5 @@
 import type { Services } from '../src/state/createServices';
+import { DEFAULT_PREFERENCES } from '../src/storage/settingsEntries';
 import {
     domainLimitSchema,
     listedPatternSchema,
@@ -27,7 +28,10 @@ export interface SettingsInput {
     settings?: Partial<Settings>;
 }
 
-/** Replaces the lists in `input`, merges its objects and completes Welcome, regardless of strict mode. */
+/**
+ * Replaces each rule in `input` and completes Welcome, regardless of strict mode. An omitted field of a rule takes its
+ * default. The fields of `input.settings` are independent of each other, so the omitted ones keep their values.
+ */
 export function applySettings({ device, runtime }: Services, input: SettingsInput): void {
     const { domainLimits, distractingDomains, allowlist, ...objects } = input;
     const current = runtime.getState().preferences;
@@ -45,7 +49,7 @@ export function applySettings({ device, runtime }: Services, input: SettingsInpu
         if (!(name in current)) {
             throw new RangeError(`input must hold only fields of SettingsInput, got ${name}`);
         }
-        Object.assign(preferences, { [name]: { ...current[name], ...objects[name] } });
+        Object.assign(preferences, { [name]: { ...DEFAULT_PREFERENCES[name], ...objects[name] } });
     }
     preferences.settings = { ...current.settings, isWelcomeCompleted: true, ...input.settings };
     if (domainLimits) {
