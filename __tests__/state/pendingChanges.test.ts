@@ -25,6 +25,7 @@ const ALL_RULES = {
     distractingDomains: ['x.com'],
     allowlist: ['x.com/i/chat'],
 };
+const TODAY_ONLY_RAISE = { dailyMinutes: 60, endsAt: Date.parse('2027-03-11T00:00Z') };
 const END_OF_STRICT_MODE = { rule: 'isStrictModeEnabled', value: false };
 
 it.each([
@@ -38,6 +39,7 @@ it.each([
     ['deferred', { rule: 'allowlist', pattern: 'x.com/home', isListed: true }],
     ['immediate', { rule: 'allowlist', pattern: 'x.com/i/chat', isListed: false }],
     ['deferred', { rule: 'aggregateLimit', limit: { ...AGGREGATE_LIMIT, dailyMinutes: 10, weekendMinutes: 31 } }],
+    ['deferred', { rule: 'aggregateLimit', limit: { ...AGGREGATE_LIMIT, override: TODAY_ONLY_RAISE } }],
     ['immediate', { rule: 'aggregateLimit', limit: { ...AGGREGATE_LIMIT, weekendMinutes: 29 } }],
     ['deferred', { rule: 'nightlyBlockSchedule', schedule: { ...BEDTIME, startMinute: 1260, endMinute: 419 } }],
     ['deferred', { rule: 'nightlyBlockSchedule', schedule: { ...BEDTIME, weekdays: [0, 1, 2, 3, 4] } }],

@@ -134,3 +134,11 @@ describe('a usage row', () => {
         expect(app.getState().quotas[0].usedMs).toBe(expectedMs);
     });
 });
+
+it('charges a quota once when it covers both a copy and its proxy', async () => {
+    const domainLimits = [{ domain: 'google.com', dailyMinutes: 5 }];
+
+    const app = await startBrowsing('google.com/amp/s/news.google.com/', 60_000, { domainLimits });
+
+    expect(app.getState().quotas[0].usedMs).toBe(60_000);
+});

@@ -27,6 +27,16 @@ it('keeps pending changes through a switch from London to Honolulu and back', as
     ]);
 });
 
+it('applies a pending change at London’s midnight after a switch to New York', async () => {
+    const app = await startServices(STRICT_IN_LONDON);
+    app.services.limits.deleteLimit(app.getLimit('x.com'));
+    changeTimeZone(app, 'America/New_York');
+
+    app.advanceClock(15 * 3_600_000);
+
+    expect(app.getLimits()).toEqual([]);
+});
+
 describe('a "Today only" raise at 00:13 in Madrid, followed by a switch to Lisbon', () => {
     it.each([
         ['2027-03-10T22:59:59Z', 3_600_000],
