@@ -1,7 +1,10 @@
 import { launchWithStoredValues } from '../storage/storageDriver';
-import { getRemainingMs, readStoredUsage, sumNumbers } from './usageOracle';
+import { ADDRESSES_BY_URL, getRemainingMs } from './accessOracle';
+import { getLocalDate } from './calendarOracle';
+import { readStoredRows, readStoredUsage, sumDurationsBy, sumNumbers } from './usageOracle';
 
 const MAX_TIMEOUT_COUNT = 5000;
+const MAX_COUNTED_GAP_MS = 15_000;
 
 /** Turns an endless chain of timeouts, which would hang the test run, into an error. */
 export function limitTimeoutCount(clock) {
@@ -16,35 +19,108 @@ export function limitTimeoutCount(clock) {
     };
 }
 
-/** The time that one event added to the segments of `date`, which only its last ones can hold. */
-function listCharges(previous, state, date) {
-    const earlierSegments = previous.usage.days[date]?.segments ?? [];
-    const getDurationMs = segment => (segment ? segment.end - segment.start : 0);
-    return state.usage.days[date].segments
-        .map((segment, index) => ({
-            ...segment,
-            durationMs: getDurationMs(segment) - getDurationMs(earlierSegments[index]),
-        }))
-        .filter(charge => charge.durationMs > 0);
+/** The inputs of the oracles, and the addresses that the user can see and hear. */
+export function takeSnapshot(app) {
+    const { preferences, usage, browser, restriction } = app.getState();
+    const loadedTabs = browser.tabs.filter(tab => tab.isCommitted);
+    const uncoveredTab = loadedTabs.find(tab => tab.id === browser.activeTabId && !tab.error && !restriction);
+    const isOnScreen = browser.isBrowserFocused && browser.lifecycleState === 'active';
+    return {
+        time: app.device.clock.getTime(),
+        timeZone: app.device.clock.getTimeZone(),
+        preferences,
+        usage,
+        visibleAddress: isOnScreen ? ADDRESSES_BY_URL[uncoveredTab?.url] : undefined,
+        accessibleAddresses: loadedTabs
+            .filter(tab => tab === uncoveredTab || tab.isAudible || !tab.pageConfig.isMediaSuspended)
+            .map(tab => ADDRESSES_BY_URL[tab.url]),
+    };
 }
 
-function monitorCharges({ runtime }, monitor) {
-    runtime.store.subscribe((state, previous) => {
-        const isLoad =
-            state.usage.loadedDates !== previous.usage.loadedDates ||
-            state.usage.isCheckpointLoaded !== previous.usage.isCheckpointLoaded;
-        const charges = isLoad ? [] : Object.keys(state.usage.days).flatMap(date => listCharges(previous, state, date));
-        for (const { domain, date, background, durationMs } of charges) {
-            monitor.countedMs += durationMs;
-            monitor.backgroundMs += background ? durationMs : 0;
-            monitor.overQuotaMs += Math.max(0, durationMs - Math.max(0, getRemainingMs(previous, domain, date)));
+function listAccessibleBlockedAddresses(snapshot) {
+    return snapshot.accessibleAddresses.filter(address => getRemainingMs(snapshot, address) === 0);
+}
+
+/** The milliseconds that this run has counted for each "date address background": all segments but the loaded ones. */
+function getCountedUsage({ days, loadedDates, isCheckpointLoaded }, launchEntries) {
+    const loadedKeys = loadedDates.map(date => `segments:${date}`).concat(isCheckpointLoaded ? 'checkpoint' : []);
+    const loadedRows = loadedKeys.flatMap(key => readStoredRows(launchEntries, key));
+    const rows = Object.values(days)
+        .flatMap(day => day.segments)
+        .map(({ date, domain, pathPrefix, background, start, end }) => ({
+            date,
+            address: domain + (pathPrefix ?? ''),
+            background,
+            durationMs: end - start,
+        }));
+    return sumDurationsBy(
+        rows.concat(loadedRows.map(row => ({ ...row, durationMs: -row.durationMs }))),
+        ({ date, address, background }) => `${date} ${address} ${background}`,
+    );
+}
+
+/** The differences between two results of `getCountedUsage`. */
+function listCharges(earlierUsage, laterUsage) {
+    return Object.keys({ ...earlierUsage, ...laterUsage })
+        .map(key => {
+            const [date, address, background] = key.split(' ');
+            const durationMs = (laterUsage[key] ?? 0) - (earlierUsage[key] ?? 0);
+            return { date, address, isBackground: background === 'true', durationMs };
+        })
+        .filter(charge => charge.durationMs !== 0);
+}
+
+function recordCharges(monitor, before, charges) {
+    for (const { date, address, isBackground, durationMs } of charges) {
+        monitor.countedMs += durationMs;
+        monitor.droppedMs += Math.max(0, -durationMs);
+        monitor.backgroundMs += isBackground ? durationMs : 0;
+        // Playback that is reported late is charged under the rules of an earlier time than that of `before`.
+        if (!monitor.isReportLate && date === getLocalDate(before.time, before.timeZone)) {
+            monitor.overQuotaMs += Math.max(0, durationMs - getRemainingMs(before, address));
         }
+    }
+}
+
+/** The time between two events for which a page was on screen and was not charged. */
+function getFreeMs(monitor, before, after, charges) {
+    const gapMs = after.time - before.time;
+    if (!before.visibleAddress || gapMs <= 0 || gapMs > MAX_COUNTED_GAP_MS) {
+        return 0;
+    }
+    // An overdue timeout cannot start a block on time, and a blocked page is not charged.
+    const isBlockOverdue =
+        monitor.isTimeoutOverdue &&
+        [before.time, after.time].some(time => getRemainingMs({ ...before, time }, before.visibleAddress) < gapMs);
+    return isBlockOverdue
+        ? 0
+        : gapMs - sumNumbers(charges.map(charge => (charge.isBackground ? 0 : charge.durationMs)));
+}
+
+function monitorEvents(app, monitor, launchEntries) {
+    let before = takeSnapshot(app);
+    let countedUsage = getCountedUsage(before.usage, launchEntries);
+    app.services.runtime.store.subscribe(() => {
+        const after = takeSnapshot(app);
+        const earlierUsage = countedUsage;
+        countedUsage = after.usage === before.usage ? countedUsage : getCountedUsage(after.usage, launchEntries);
+        const charges = countedUsage === earlierUsage ? [] : listCharges(earlierUsage, countedUsage);
+        recordCharges(monitor, before, charges);
+        monitor.freeMs += getFreeMs(monitor, before, after, charges);
+        monitor.accessibleBlockedCount += listAccessibleBlockedAddresses(after).length;
+        monitor.isTimeoutOverdue = false;
+        before = after;
     });
 }
 
-function monitorSessionLimitCrossings({ runtime }, monitor) {
+function monitorSession({ runtime }, monitor) {
     let wasExceeded = runtime.getState().session.alertedAt !== null;
-    runtime.store.subscribe(({ session, preferences }) => {
+    runtime.store.subscribe(({ session, preferences, time }, previous) => {
+        if (session.startedAt !== previous.session.startedAt) {
+            // A session that is read late, or resumed by a late report, may already have had its reminder.
+            wasExceeded = session.alertedAt !== null && session.alertedAt !== time;
+            Object.assign(monitor, { scrolledScreenCount: 0, isScrollStopDue: false });
+        }
         const isExceeded = session.activeSec >= preferences.sessionLimit.minutes * 60;
         monitor.crossingCount += isExceeded && !wasExceeded ? 1 : 0;
         wasExceeded = isExceeded;
@@ -55,48 +131,44 @@ function monitorSessionLimitCrossings({ runtime }, monitor) {
 export async function launchMonitoredApp(values, options) {
     const driver = await launchWithStoredValues(values, options);
     const monitor = {
-        isStorageWorking: !options.failingReads,
+        isStorageWorking: !options.failingReads && !options.areWritesFailing,
+        isTimeoutOverdue: false,
+        isReportLate: false,
         elapsedMs: 0,
         countedMs: 0,
+        droppedMs: 0,
         backgroundMs: 0,
         overQuotaMs: 0,
+        freeMs: 0,
+        accessibleBlockedCount: 0,
         crossingCount: driver.device.alerts.calls.sounds.length,
+        scrolledScreenCount: 0,
+        isScrollStopDue: false,
     };
     limitTimeoutCount(driver.device.clock);
-    monitorCharges(driver.services, monitor);
-    monitorSessionLimitCrossings(driver.services, monitor);
+    monitorEvents(driver, monitor, new Map(driver.store.entries));
+    monitorSession(driver.services, monitor);
     return { ...driver, monitor, launchUsage: readStoredUsage(driver.store.entries) };
 }
 
-/** The hosts of the page that the Browser screen displays and of every page that may play media. */
-function listAccessibleHosts(app) {
-    const { tabs, activeTabId } = app.services.runtime.getState().browser;
-    const isDisplayed = tab => tab.id === activeTabId && !tab.error && !app.getRestriction();
-    return tabs
-        .filter(tab => tab.isCommitted && (!tab.pageConfig.isMediaSuspended || isDisplayed(tab)))
-        .map(tab => new URL(tab.url).hostname);
-}
-
-/** Everything that the invariants need to know about `app` now. */
+/** Everything that the invariants need to know about `app` now, which may be later than its last event. */
 export function observeApp(app) {
-    const { date } = app.services.runtime.getState().calendar;
+    const snapshot = takeSnapshot(app);
+    const { restriction, unreadPreferences } = app.getState();
     const storedUsage = readStoredUsage(app.store.entries);
     const savedMs = sumNumbers(Object.values(storedUsage)) - sumNumbers(Object.values(app.launchUsage));
     return {
         ...app.monitor,
         ...app.getStorageStatus(),
-        date,
+        ...snapshot,
+        restriction,
+        unreadPreferences,
         storedUsage,
         unsavedMs: app.monitor.countedMs - savedMs,
         keysWrittenUnread: [...app.store.calls.keysWrittenUnread],
-        accessibleExhaustedHosts: listAccessibleHosts(app).filter(
-            host => getRemainingMs(app.getState(), host, date) <= 0,
-        ),
+        accessibleBlockedCount: app.monitor.accessibleBlockedCount + listAccessibleBlockedAddresses(snapshot).length,
         soundCount: app.device.alerts.calls.sounds.length,
         lifecycleState: app.device.lifecycle.getState(),
-        restrictionKind: app.getRestriction()?.kind,
-        pendingChanges: app.getPendingChanges(),
-        limits: app.getLimits(),
-        storedLimits: app.getStoredValue('domainLimits'),
+        storedFormatVersion: app.getStoredValue('formatVersion'),
     };
 }

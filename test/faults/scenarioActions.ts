@@ -1,4 +1,7 @@
 import { flushPromises } from '../fakeDevice';
+import { isDistracting, isMarked } from './accessOracle';
+import { UNEDITED_DOMAIN } from './initialValues';
+import { takeSnapshot } from './monitoredApp';
 
 // Just under the gap that the tracker discards, so that a few updates cover a minute.
 const LATE_TICK_MS = 14_000;
@@ -18,6 +21,7 @@ function advanceTime(app, { durationMs }) {
 
 function skipTime(app, durationMs) {
     app.monitor.elapsedMs += durationMs;
+    app.monitor.isTimeoutOverdue = true;
     app.device.clock.skipTime(durationMs);
 }
 
@@ -29,13 +33,37 @@ async function advanceWithLateTicks(app, { tickCount }) {
     }
 }
 
+function submitAddress(app, { url }) {
+    showBrowserScreen(app);
+    app.loadPage(url);
+}
+
+/** Also works out whether a scroll stop is due afterwards. */
+function scrollPage(app, { screenCount, isVideo }) {
+    const { monitor } = app;
+    const { preferences, visibleAddress = '' } = takeSnapshot(app);
+    const threshold = preferences.settings.scrollThresholdScreenCount;
+    const isCounted = isVideo ? isMarked(preferences, visibleAddress) : isDistracting(preferences, visibleAddress);
+    app.reportScroll(screenCount, isVideo ? screenCount : 0);
+    if (threshold !== null && isCounted) {
+        monitor.scrolledScreenCount += screenCount;
+        monitor.isScrollStopDue ||= monitor.scrolledScreenCount >= threshold;
+    }
+}
+
+function continueToSite(app) {
+    if (app.getRestriction()?.kind === 'scrollInterstitial') {
+        Object.assign(app.monitor, { scrolledScreenCount: 0, isScrollStopDue: false });
+    }
+    app.services.restrictions.continueToSite();
+}
+
 const pageActions = {
-    submitAddress(app, { host }) {
-        showBrowserScreen(app);
-        app.loadPage(host);
-    },
-    followLink: (app, { host }) => app.followLink(`https://${host}/link`),
-    commitRedirect: (app, { host }) => app.commitPage(`https://${host}/redirect`),
+    submitAddress,
+    scrollPage,
+    continueToSite,
+    followLink: (app, { url }) => app.followLink(url),
+    commitRedirect: (app, { url }) => app.commitPage(url),
     failPage(app, { isCrash }) {
         const failure = { url: 'https://example.org/', error: { kind: 'dns', code: '-2' }, isPageReplaced: true };
         app.emitPageEvent(isCrash ? { type: 'crash' } : { type: 'error', ...failure });
@@ -49,34 +77,55 @@ const pageActions = {
         app.setForeground(false);
     },
     stopPlayback: app => app.reportPlayback({ isAudible: false }),
-    continueToSite: app => app.services.restrictions.continueToSite(),
+    playBehindNewTab(app, { url }) {
+        app.reportPlayback({ isAudible: true });
+        app.services.tabs.openTab();
+        submitAddress(app, { url });
+    },
+    extendQuota: app => app.services.restrictions.extendBlockingQuota(),
     leaveRestrictedSite: app => app.services.restrictions.leaveRestrictedSite(),
 };
 
+function selectLimit(app, listIndex) {
+    return selectItem(
+        app.getLimits().filter(limit => limit.domain !== UNEDITED_DOMAIN),
+        listIndex,
+    );
+}
+
 const settingsActions = {
-    addLimit: (app, { host, minutes }) => app.services.limits.addLimit(host, minutes),
-    editLimit(app, { listIndex, minutes, enabled, isTodayOnly }) {
-        const limit = selectItem(app.getLimits(), listIndex);
+    addLimit: (app, { pattern, minutes }) => app.services.limits.addLimit(pattern, minutes),
+    /** A null `pattern` keeps the limit's own. */
+    editLimit(app, { listIndex, pattern, edit }) {
+        const limit = selectLimit(app, listIndex);
         if (limit) {
-            app.editLimit(limit.domain, { dailyMinutes: minutes, enabled, isTodayOnly });
+            app.services.limits.updateLimit(limit, pattern ?? limit.domain + (limit.pathPrefix ?? ''), edit);
         }
     },
     deleteLimit(app, { listIndex }) {
-        const limit = selectItem(app.getLimits(), listIndex);
+        const limit = selectLimit(app, listIndex);
         if (limit) {
             app.services.limits.deleteLimit(limit);
         }
     },
-    setStrictMode: (app, { isEnabled }) =>
-        app.services.rules.requestChange({ rule: 'isStrictModeEnabled', value: isEnabled }),
+    editAggregateLimit: (app, { edit }) => app.services.limits.updateAggregateLimit(edit),
+    setPatternListed: (app, { rule, pattern, isListed }) =>
+        app.services.rules.setPatternListed(rule, pattern, isListed),
+    requestChange: (app, { change }) => app.services.rules.requestChange(change),
+    cancelChange(app, { listIndex }) {
+        const pendingChanges = app.getPendingChanges().filter(({ change }) => change.id !== UNEDITED_DOMAIN);
+        if (pendingChanges.length > 0) {
+            app.services.rules.cancelChange(selectItem(pendingChanges, listIndex).change);
+        }
+    },
+    pressUndo: app => app.getSnackbar()?.onUndo?.(),
+    startFocus: (app, { minutes }) => app.services.rules.startFocus(minutes),
+    startBreak: app => app.services.rules.startBreak(),
+    endTemporaryBlock: (app, { source }) => app.services.rules.endTemporaryBlock(source),
     editSessionLimit(app, { successiveMinutes }) {
         successiveMinutes.forEach(minutes => app.services.preferences.updateSessionLimit({ minutes }));
     },
-    setDistracting: (app, { host, isDistracting }) =>
-        app.services.rules.setPatternListed('distractingDomains', host, isDistracting),
-    toggleSetting(app, { field }) {
-        app.services.preferences.updateSettings({ [field]: !app.getState().preferences.settings[field] });
-    },
+    setBackgroundPlay: (app, { backgroundPlay }) => app.services.preferences.updateSettings({ backgroundPlay }),
 };
 
 const deviceActions = {
@@ -97,11 +146,16 @@ const deviceActions = {
         app.advanceClock(0);
         if (audibleTab) {
             const playedMs = durationMs * playedFraction;
+            app.monitor.isReportLate = true;
             app.reportPlayback({ tabId: audibleTab.id, isAudible: playedFraction === 1, playedMs });
+            app.monitor.isReportLate = false;
         }
     },
     changeClock(app, { offsetMs }) {
+        app.monitor.isTimeoutOverdue = true;
         app.device.clock.setTime(app.device.clock.getTime() + offsetMs);
+        // The device reports no change of its clock, so the rules can follow it only from the next event.
+        app.services.runtime.dispatch({ type: 'tick' });
         advanceTime(app, { durationMs: 1000 });
     },
     changeTimeZone(app, { timeZone }) {

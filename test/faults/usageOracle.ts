@@ -1,41 +1,41 @@
-// These functions restate the quota rule and the storage format, and so import nothing from src/.
+// These functions restate the storage format, and so import nothing from src/.
 
 export function sumNumbers(numbers) {
     return numbers.reduce((sum, number) => sum + number, 0);
 }
 
-function isCoveredBy(host, limit) {
-    return `.${host}`.endsWith(`.${limit.domain}`);
+function decodeInterval(date, [domain, , durationMs, , background, , details]) {
+    return { date, address: domain + (details?.pathPrefix ?? ''), background, durationMs };
 }
 
-/** The time left for `host` on `date` under the loaded limits and usage; Infinity without a limit. */
-export function getRemainingMs({ preferences, usage }, host, date) {
-    const limits = preferences.domainLimits.filter(limit => limit.enabled && isCoveredBy(host, limit));
-    const remainingTimes = limits.map(limit => {
-        const { dailyMinutes } = limit.override ?? limit;
-        const totals = (usage.days[date]?.totals ?? []).filter(total => isCoveredBy(total.domain, limit));
-        return dailyMinutes * 60_000 - sumNumbers(totals.map(total => total.seconds * 1000 + total.remainderMs));
-    });
-    return Math.min(...remainingTimes);
+function decodeTotal(date, [domain, seconds, , , remainderMs, , details]) {
+    return { date, address: domain + (details?.pathPrefix ?? ''), durationMs: seconds * 1000 + remainderMs };
 }
 
-/** The milliseconds on disk for each "date host", over the totals and the checkpoint. */
+/** The rows that hold time under `key`, each as `{ date, address, durationMs }`. */
+export function readStoredRows(entries, key) {
+    const [name, date] = key.split(':');
+    const rows = JSON.parse(entries.get(key) ?? '[]');
+    if (name === 'checkpoint') {
+        return rows.filter(row => Array.isArray(row[1])).map(row => decodeInterval(row[0], row[1]));
+    }
+    return rows.map(row => (name === 'totals' ? decodeTotal(date, row) : decodeInterval(date, row[1])));
+}
+
+/** The sum of `durationMs` for each result of `getKey`. */
+export function sumDurationsBy(rows, getKey) {
+    const sums = {};
+    for (const row of rows) {
+        sums[getKey(row)] = (sums[getKey(row)] ?? 0) + row.durationMs;
+    }
+    return sums;
+}
+
+/** The milliseconds on disk for each "date address", over the totals and the checkpoint. */
 export function readStoredUsage(entries) {
-    const usage = {};
-
-    function addUsage(date, host, durationMs) {
-        usage[`${date} ${host}`] = (usage[`${date} ${host}`] ?? 0) + durationMs;
-    }
-
-    for (const [key, text] of entries) {
-        const [name, date] = key.split(':');
-        if (name === 'totals') {
-            JSON.parse(text).forEach(([host, seconds, , , remainderMs]) =>
-                addUsage(date, host, seconds * 1000 + remainderMs),
-            );
-        } else if (name === 'checkpoint') {
-            JSON.parse(text).forEach(([rowDate, [host, , durationMs]]) => addUsage(rowDate, host, durationMs));
-        }
-    }
-    return usage;
+    const keys = [...entries.keys()].filter(key => /^(totals:|checkpoint)/.test(key));
+    return sumDurationsBy(
+        keys.flatMap(key => readStoredRows(entries, key)),
+        ({ date, address }) => `${date} ${address}`,
+    );
 }
