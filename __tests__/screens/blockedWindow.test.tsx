@@ -1,6 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { flushUpdates } from '../../test/renderApp';
-import { getAddressBar, getControl, pressButtons, queryControl, renderAppWithPage } from '../../test/userActions';
+import {
+    getAddressBar,
+    getControl,
+    getHeading,
+    pressButtons,
+    queryControl,
+    renderAppWithPage,
+} from '../../test/userActions';
 
 const BEDTIME = { time: '2027-03-10T22:59:00Z', nightlyBlockSchedule: { enabled: true } };
 const WORK_HOURS = {
@@ -25,6 +32,14 @@ describe('Blocked in a scheduled window', () => {
 
         expect(screen.getByText(expectedReason)).toBeOnTheScreen();
         expect(screen.getByText(expectedTime)).toBeOnTheScreen();
+    });
+
+    it('leads to Quiet hours', async () => {
+        await browseDistractingSite(BEDTIME);
+
+        await pressButtons('Edit quiet hours');
+
+        expect(getHeading('Quiet hours')).toBeOnTheScreen();
     });
 
     it('does not offer "5 more minutes" for an exhausted limit', async () => {

@@ -110,6 +110,16 @@ export const LIMIT_STATES = {
         'reddit.com',
     ),
     'limit-form-delete-strict': createSettingsState(STRICT, 'Domain limits', 'reddit.com', 'Delete limit'),
+    'menu-section-rules': async (page, preview) => {
+        const options = {
+            ...DISTRACTING_FEED,
+            ...SECTION_LIMIT,
+            aggregateLimit: { enabled: true },
+            settings: STRICT.settings,
+        };
+        await createBrowsingState(options, FEED_URL, 1)(page, preview);
+        await pressButtons(page, 'Menu');
+    },
     'allowlist-form': createSettingsState(SAMPLE, 'Domain limits', 'Add'),
     'distracting-domains-pending-removal': createSettingsState(STRICT, 'Distracting domains', 'Remove x.com'),
     'distracting-domains-confirmation': createSettingsState(STRICT, 'Distracting domains', 'Add tiktok.com'),

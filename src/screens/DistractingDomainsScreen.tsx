@@ -58,9 +58,9 @@ function AddDomainForm() {
                 {isUnrecordedSection(pattern, siteRules) ? NEW_SECTION_NOTE : SUBDOMAIN_NOTE}
             </AppText>
             {isStrict && (
-                <AppText
-                    variant="caption"
-                    color="warningText">{`Strict mode is on: adding a site applies now, and removing one starts ${effectiveTimeText}.`}</AppText>
+                <AppText variant="caption" color="warningText">
+                    Strict mode is on: adding a site applies now, and removing one starts {effectiveTimeText}.
+                </AppText>
             )}
         </Card>
     );

@@ -1,6 +1,6 @@
 // The wording of limits and of their pending changes.
 import type { Limit, RuleChange, Schedule } from '../types/rules';
-import { formatCount, formatMinutes, formatWorkSchedule } from './formatting';
+import { formatCount, formatMinutes, formatWeekdays, formatWorkWindow } from './formatting';
 import { findKnownSite, formatPatternName, getPatternKey, parsePatternKey } from './sitePattern';
 
 type LimitMinutes = Pick<Limit, 'dailyMinutes' | 'weekendMinutes' | 'override'>;
@@ -68,7 +68,9 @@ function formatLimitChange(limit: Limit | null): string {
 }
 
 function formatScheduleChange(schedule: Schedule): string {
-    return schedule.enabled ? `Changes to ${formatWorkSchedule(schedule)}` : 'Switches off';
+    return schedule.enabled
+        ? `Changes to ${formatWorkWindow(schedule)} (${formatWeekdays(schedule.weekdays)})`
+        : 'Switches off';
 }
 
 /** What a change that strict mode has deferred will do, to be followed by its time. */
@@ -79,7 +81,13 @@ export function formatDeferredChange(change: RuleChange): string {
     if ('isListed' in change) {
         return change.isListed ? 'Becomes always allowed' : 'Unmarked';
     }
-    return 'schedule' in change ? formatScheduleChange(change.schedule) : 'Switches off';
+    if ('schedule' in change) {
+        return formatScheduleChange(change.schedule);
+    }
+    if (typeof change.value === 'number') {
+        return `Changes to ${change.value} screens`;
+    }
+    return change.rule === 'isStrictModeEnabled' ? 'Ends' : 'Switches off';
 }
 
 /** `effectiveTimeText` is the result of `useEffectiveTimeText`. */

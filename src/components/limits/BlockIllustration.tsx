@@ -4,7 +4,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import Target from 'lucide-react-native/icons/target';
 import { useColors } from '../../hooks/useColors';
 import { useIsNarrow } from '../../hooks/useWindowShape';
-import { getRankColor } from '../../theme/colors';
+import { getMarkColor } from '../../theme/markColors';
 import type { BlockReason } from '../../types/rules';
 import { Ring } from '../Ring';
 import { SiteAvatar } from '../SiteAvatar';
@@ -17,7 +17,6 @@ interface BlockIllustrationProps {
 }
 
 const SOURCE_ICONS = { nightlyBlockSchedule: Moon, workHours: Briefcase, manualBlock: Target, reminderBlock: Coffee };
-const VIOLET_SERIES_INDEX = 1;
 const REGULAR_SIZES = { ring: 124, stroke: 7, avatar: 56, icon: 46 };
 const NARROW_SIZES = { ring: 76, stroke: 5, avatar: 36, icon: 32 };
 
@@ -35,7 +34,7 @@ export function BlockIllustration({ reason, domain }: BlockIllustrationProps) {
         );
     }
     const SourceIcon = SOURCE_ICONS[reason];
-    const color = reason === 'nightlyBlockSchedule' ? getRankColor(colors.series, VIOLET_SERIES_INDEX) : colors.accent;
+    const color = getMarkColor(colors, reason === 'nightlyBlockSchedule' ? 'bedtime' : 'accent');
     return (
         <Halo color={color}>
             <SourceIcon aria-hidden size={sizes.icon} color={color} strokeWidth={1.75} />
