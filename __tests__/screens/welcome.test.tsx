@@ -179,7 +179,7 @@ describe('short videos from 22:15, after Setup with 2 h for YouTube and bedtime'
         app.advanceClock(elapsedMinutes * MINUTE_MS);
         await flushUpdates();
 
-        expect(app.services.runtime.getState().restriction).toMatchObject({ reason: 'nightlyBlockSchedule' });
+        expect(screen.getByText('Available again at 07:00')).toBeOnTheScreen();
     });
 
     it('leave the whole quota of the next day', async () => {

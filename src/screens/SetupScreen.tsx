@@ -29,6 +29,7 @@ import { useServices } from '../hooks/useServices';
 import { layout } from '../theme/layout';
 import type { ScreenProps } from '../types/navigation';
 import { formatMinutes, formatWorkSchedule, formatWorkWindow } from '../utils/formatting';
+import { AGGREGATE_LIMIT_NAME } from '../utils/limitText';
 import { toggleItem } from '../utils/lists';
 
 function getMinuteOptions(presets: number[]) {
@@ -83,7 +84,7 @@ export function SetupScreen({ navigation }: ScreenProps<'Setup'>) {
                 </Section>
                 <Section title="And for all of them together">
                     <OptionChips
-                        label="All distracting sites"
+                        label={AGGREGATE_LIMIT_NAME}
                         options={AGGREGATE_OPTIONS}
                         value={aggregateMinutes}
                         onChange={setAggregateMinutes}

@@ -8,6 +8,7 @@ import { ROW_HEIGHT, SPACING } from '../../theme/tokens';
 import { isQuotaClosed } from '../../tracking/blockWindowStatus';
 import type { Quota } from '../../types/usage';
 import { formatQuotaStatus } from '../../utils/formatting';
+import { AGGREGATE_LIMIT_NAME } from '../../utils/limitText';
 import { formatPatternName, parsePatternKey } from '../../utils/sitePattern';
 import { AppText } from '../AppText';
 import { IconBox } from '../IconBox';
@@ -25,7 +26,7 @@ function QuotaRow({ quota }: { quota: Quota }) {
     const navigation = useAppNavigation();
     const isClosed = useRuntimeState(state => isQuotaClosed(quota, state));
     const domain = quota.pattern && parsePatternKey(quota.pattern).domain;
-    const title = quota.pattern ? formatPatternName(quota.pattern) : 'All distracting sites';
+    const title = quota.pattern ? formatPatternName(quota.pattern) : AGGREGATE_LIMIT_NAME;
     const status = isClosed && quota.remainingMs > 0 ? 'Closed now' : formatQuotaStatus(quota);
     return (
         <Touchable
