@@ -114,6 +114,16 @@ describe('closing tabs', () => {
         expect(app.getTabs().map(({ url }) => url)).toEqual(expectedUrls);
     });
 
+    it('returns to the opener, not to a tab that it opened in the background', async () => {
+        const app = await startWithTabs(1);
+        app.services.tabs.openUrlInBackgroundTab('https://example.org/');
+        app.services.tabs.openUrlInNewTab('https://docs.example/');
+
+        app.services.tabs.closeTab(app.getTab().id);
+
+        expect(app.getTab().url).toBe('https://example.com/');
+    });
+
     it('returns to the opener on Back from a new window', async () => {
         const app = await startWithTabs(1);
         app.emitPageEvent({ type: 'openWindow', url: 'https://example.org/' });

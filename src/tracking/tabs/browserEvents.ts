@@ -65,9 +65,15 @@ function selectTabForLink(browser: BrowserState, opener: OpenTab['opener'], time
 function openBackgroundTab(browser: BrowserState, unvalidatedUrl: string, time: number): BrowserState {
     const url = getLoadableUrl(unvalidatedUrl);
     const nextBrowser = openTab(browser, time);
-    return url && nextBrowser !== browser
-        ? { ...mapActiveTab(nextBrowser, tab => restoreTab({ ...tab, url })), activeTabId: browser.activeTabId }
-        : browser;
+    if (!url || nextBrowser === browser) {
+        return browser;
+    }
+    // The tab has never been active, so closing another one must not prefer it.
+    const lastActiveAt = new Date(0).toISOString();
+    return {
+        ...mapActiveTab(nextBrowser, tab => restoreTab({ ...tab, url, lastActiveAt })),
+        activeTabId: browser.activeTabId,
+    };
 }
 
 export function applyBrowserEvent(state: RuntimeState, event: BrowserEvent): BrowserState {
