@@ -89,7 +89,6 @@ describe('in any sequence of actions and faults', () => {
         await expectNoStep(
             ({ after }) =>
                 after.restriction?.kind === 'blocked' &&
-                after.restriction.url in ADDRESSES_BY_URL &&
                 getRemainingMs(after, ADDRESSES_BY_URL[after.restriction.url]) > 0,
         );
     });

@@ -3,6 +3,9 @@
 import { getLocalDate, getWallClock, isInSchedule } from './calendarOracle';
 import { sumNumbers } from './usageOracle';
 
+/** No rule covers it when a scenario starts. */
+export const UNRESTRICTED_URL = 'https://notexample.com/?q=example.com';
+
 /** Each URL that a scenario opens, with the address that it is counted as. */
 export const ADDRESSES_BY_URL = {
     'https://example.com/': 'example.com',
@@ -10,7 +13,7 @@ export const ADDRESSES_BY_URL = {
     'https://www.example.com//%46eed/1': 'example.com/feed/1',
     'https://example.com/help/1': 'example.com/help/1',
     'https://example-com.translate.goog/feed': 'example.com/feed',
-    'https://notexample.com/?q=example.com': 'notexample.com',
+    [UNRESTRICTED_URL]: 'notexample.com',
     'https://m.youtube.com/shorts/1': 'm.youtube.com/shorts/1',
     'https://youtu.be/1': 'youtube.com/1',
     'https://music.youtube.com/': 'music.youtube.com',

@@ -1,5 +1,5 @@
 import { flushPromises } from '../fakeDevice';
-import { isDistracting, isMarked } from './accessOracle';
+import { isDistracting, isMarked, UNRESTRICTED_URL } from './accessOracle';
 import { UNEDITED_DOMAIN } from './initialValues';
 import { takeSnapshot } from './monitoredApp';
 
@@ -65,7 +65,7 @@ const pageActions = {
     followLink: (app, { url }) => app.followLink(url),
     commitRedirect: (app, { url }) => app.commitPage(url),
     failPage(app, { isCrash }) {
-        const failure = { url: 'https://example.org/', error: { kind: 'dns', code: '-2' }, isPageReplaced: true };
+        const failure = { url: UNRESTRICTED_URL, error: { kind: 'dns', code: '-2' }, isPageReplaced: true };
         app.emitPageEvent(isCrash ? { type: 'crash' } : { type: 'error', ...failure });
     },
     openTab: app => app.services.tabs.openTab(),
