@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../../src/constants/time';
 import { findBlockEndTime } from '../../src/tracking/accessPolicy';
 import { createWorkHours } from '../../test/factories';
-import { startBrowsing, startPlayback } from '../../test/serviceDriver';
+import { startBrowsing, startPlayback, startServices } from '../../test/serviceDriver';
 
 const BEDTIME = { nightlyBlockSchedule: { enabled: true }, distractingDomains: ['example.com'] };
 const STRICT_MODE = { settings: { isStrictModeEnabled: true } };
@@ -189,4 +189,16 @@ it('in strict mode a shorter focus does not replace a longer one', async () => {
     app.advanceClock(HOUR_MS);
 
     expect(getBlockReason(app)).toBe('manualBlock');
+});
+
+it.each([
+    ['reminderBlock', '2027-03-09T10:05Z', rules => rules.startBreak()],
+    ['manualBlock', '2027-03-09T12:00Z', rules => rules.startFocus(120)],
+])('after the date is set back a day, %s ends at %s', async (source, expectedTime, startBlock) => {
+    const app = await startServices({ time: '2027-03-10T10:00Z' });
+    startBlock(app.services.rules);
+
+    const restartedApp = await app.restartServices({ time: '2027-03-09T10:00Z' });
+
+    expect(restartedApp.getState().preferences.temporaryBlocks[source].endsAt).toBe(Date.parse(expectedTime));
 });

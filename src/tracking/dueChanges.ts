@@ -7,6 +7,7 @@ import type { AccessPolicy } from './accessPolicy';
 import { getCalendar } from './calendar';
 import { applyRuleChange, getPreferenceName } from './ruleChanges';
 import { getEffectiveTime } from './strictMode';
+import { clampBlockEndTimes } from './temporaryBlocks';
 
 // No deadline is set this far ahead, so one that is further away means that the clock was set back.
 const MAX_DEADLINE_DISTANCE_MS = 48 * HOUR_MS;
@@ -50,12 +51,13 @@ export function applyDueChanges(
         );
     const clearExpiredRaises = <Kind extends Limit>(limit: Kind) =>
         clearExpiredFields(limit, ['override', 'quotaExtension'], time);
+    const temporaryBlocks = clearExpiredFields(preferences.temporaryBlocks, ['manualBlock', 'reminderBlock'], time);
 
     return reuseIfEqual(previous, {
         ...preferences,
         pendingChanges: reuseIfEqual(previous.pendingChanges, pendingChanges),
         domainLimits: reuseIfEqual(preferences.domainLimits, preferences.domainLimits.map(clearExpiredRaises)),
         aggregateLimit: clearExpiredRaises(preferences.aggregateLimit),
-        temporaryBlocks: clearExpiredFields(preferences.temporaryBlocks, ['manualBlock', 'reminderBlock'], time),
+        temporaryBlocks: reuseIfEqual(preferences.temporaryBlocks, clampBlockEndTimes(temporaryBlocks, time)),
     });
 }

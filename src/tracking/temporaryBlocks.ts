@@ -1,4 +1,5 @@
 // "Focus now" and "Take a break".
+import { FOCUS_MINUTE_PRESETS } from '../constants/presets';
 import { MINUTE_MS } from '../constants/time';
 import type { TemporaryBlocks } from '../types/rules';
 import { getSiteDomain } from '../utils/domain';
@@ -7,6 +8,7 @@ import type { RuntimeState } from './runtimeState';
 import { isStrictModeInForce } from './strictMode';
 
 const BREAK_DURATION_MS = 5 * MINUTE_MS;
+const MAX_FOCUS_DURATION_MS = Math.max(...FOCUS_MINUTE_PRESETS) * MINUTE_MS;
 
 export type TemporaryBlockEvent =
     | { type: 'focusStarted'; minutes: number }
@@ -36,4 +38,15 @@ export function applyTemporaryBlockEvent(state: RuntimeState, event: TemporaryBl
         case 'temporaryBlockEnded':
             return isStrict ? blocks : { ...blocks, [event.source]: null };
     }
+}
+
+/** Setting the clock back leaves no block with more than its longest duration to run from `time`. */
+export function clampBlockEndTimes({ manualBlock, reminderBlock }: TemporaryBlocks, time: number): TemporaryBlocks {
+    return {
+        manualBlock: manualBlock && { endsAt: Math.min(manualBlock.endsAt, time + MAX_FOCUS_DURATION_MS) },
+        reminderBlock: reminderBlock && {
+            ...reminderBlock,
+            endsAt: Math.min(reminderBlock.endsAt, time + BREAK_DURATION_MS),
+        },
+    };
 }
