@@ -70,13 +70,15 @@ function listCharges(earlierUsage, laterUsage) {
         .filter(charge => charge.durationMs !== 0);
 }
 
-function recordCharges(monitor, before, charges) {
+function recordCharges(monitor, before, after, charges) {
+    const isChangeDue = before.preferences.pendingChanges.some(({ effectiveAt }) => effectiveAt <= after.time);
+    // Playback that is reported late is charged under the rules of an earlier time than that of `before`.
+    const hasSameRules = !monitor.isReportLate && !isChangeDue;
     for (const { date, address, isBackground, durationMs } of charges) {
         monitor.countedMs += durationMs;
         monitor.droppedMs += Math.max(0, -durationMs);
         monitor.backgroundMs += isBackground ? durationMs : 0;
-        // Playback that is reported late is charged under the rules of an earlier time than that of `before`.
-        if (!monitor.isReportLate && date === getLocalDate(before.time, before.timeZone)) {
+        if (hasSameRules && date === getLocalDate(before.time, before.timeZone)) {
             monitor.overQuotaMs += Math.max(0, durationMs - getRemainingMs(before, address));
         }
     }
@@ -105,7 +107,7 @@ function monitorEvents(app, monitor, launchEntries) {
         const earlierUsage = countedUsage;
         countedUsage = after.usage === before.usage ? countedUsage : getCountedUsage(after.usage, launchEntries);
         const charges = countedUsage === earlierUsage ? [] : listCharges(earlierUsage, countedUsage);
-        recordCharges(monitor, before, charges);
+        recordCharges(monitor, before, after, charges);
         monitor.freeMs += getFreeMs(monitor, before, after, charges);
         monitor.accessibleBlockedCount += listAccessibleBlockedAddresses(after).length;
         monitor.isTimeoutOverdue = false;
