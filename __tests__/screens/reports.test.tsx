@@ -355,6 +355,17 @@ describe('one domain', () => {
         expect(screen.getByText('20 min playing behind other pages')).toBeOnTheScreen();
     });
 
+    it('names the time that its limit covered, where that differs', async () => {
+        await openDashboard([createTotal('example.com', 120), createTotal('news.example.com', 480)], {
+            domainLimits: [{ domain: 'example.com', dailyMinutes: 10 }],
+            distractingDomains: ['news.example.com'],
+        });
+
+        await pressButtons('example.com');
+
+        expect(screen.getByText('Today · 10 min toward the limit')).toBeOnTheScreen();
+    });
+
     it('says so when the limits cannot be read', async () => {
         const store = createUsageStore(MINUTES_BY_DATE);
         store.entries.set('formatVersion', '2');

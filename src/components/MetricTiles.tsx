@@ -19,7 +19,7 @@ export function MetricTiles({ metrics }: { metrics: Metric[] }) {
     const isNarrow = useIsNarrow();
     const longestValueLength = Math.max(...metrics.map(({ value }) => value.length));
     const isCompact = longestValueLength * metrics.length > MAX_LARGE_ROW_LENGTHS[isNarrow ? 'narrow' : 'regular'];
-    const isCramped = isNarrow && metrics.length > 2;
+    const isCramped = isNarrow && (isCompact || metrics.length > 2);
     return (
         <View style={layout.wrapRow}>
             {metrics.map(({ label, value }) => (

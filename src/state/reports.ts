@@ -7,7 +7,13 @@ import { getTotalMs } from '../tracking/dayUsage';
 import { assignColors, type ColorIndexes } from '../tracking/reports/colorAssignment';
 import type { ReportPeriod } from '../tracking/reports/dailyAverage';
 import { createDomainGrouping, type DomainGrouping } from '../tracking/reports/domainGrouping';
-import { createRankingBuilder, rankDomains, type DomainUsage } from '../tracking/reports/domainRanking';
+import {
+    createRankingBuilder,
+    joinRankings,
+    rankDomains,
+    type DomainUsage,
+    type Ranking,
+} from '../tracking/reports/domainRanking';
 import { createDomainFilter, getDomainReport } from '../tracking/reports/domainReport';
 import { listCandidateDomains } from '../tracking/reports/limitSuggestions';
 import { getRangeReport, type PeriodRanking } from '../tracking/reports/rangeReport';
@@ -20,7 +26,7 @@ import { areTotalsLoaded, getDay } from '../tracking/usageState';
 import type { ReportRange } from '../types/navigation';
 import type { DomainLimit, ListedPattern } from '../types/rules';
 import type { DailyDomainTotal, DayUsage } from '../types/usage';
-import { addDaysToDate, listDates, type LocalDay } from '../utils/dates';
+import { addDaysToDate, countDaysBetween, listDates, type LocalDay } from '../utils/dates';
 import { memoizeLastCall } from '../utils/memoize';
 import type { Runtime } from './runtime';
 import { createStoredDays } from './storedDays';
@@ -42,6 +48,7 @@ export function createReports(runtime: Runtime, storage: Storage) {
     const createGrouping = memoizeLastCall((limits: DomainLimit[], distractingDomains: ListedPattern[]) =>
         createDomainGrouping([...limits, ...distractingDomains]),
     );
+    const pastRankings = new Map<string, { days: DailyDomainTotal[][]; grouping: DomainGrouping; ranking: Ranking }>();
     let colorIndexes: ColorIndexes = new Map();
 
     function getGrouping() {
@@ -60,10 +67,33 @@ export function createReports(runtime: Runtime, storage: Storage) {
         return total => canMatchRule(total) && matchSite(total).isDistracting;
     }
 
+    async function rankDates(dates: string[], isIncluded?: RowFilter) {
+        const grouping = getGrouping();
+        const { addDay, buildRanking } = createRankingBuilder(grouping);
+        const days = await totals.loadDays(dates, rows => addDay(isIncluded ? rows.filter(isIncluded) : rows));
+        return { days, grouping, ranking: buildRanking() };
+    }
+
+    /** Reuses the ranking of the days before today for as long as they and the grouping are unchanged. */
+    async function loadPastRanking({ dates, today }: ReportPeriod): Promise<Ranking> {
+        const pastDates = dates.filter(date => date < today);
+        const key = `${countDaysBetween(pastDates[0] ?? today, today)} ${pastDates.length}`;
+        const cached = pastRankings.get(key);
+        const isCurrent =
+            cached?.grouping === getGrouping() &&
+            (await totals.loadDays(pastDates)).every((rows, index) => rows === cached.days[index]);
+        const result = isCurrent ? cached : await rankDates(pastDates);
+        pastRankings.set(key, result);
+        return result.ranking;
+    }
+
     async function loadRanking(period: ReportPeriod, isIncluded?: RowFilter): Promise<PeriodRanking> {
-        const { addDay, buildRanking } = createRankingBuilder(getGrouping());
-        await totals.loadDays(period.dates, rows => addDay(isIncluded ? rows.filter(isIncluded) : rows));
-        return { ...buildRanking(), period };
+        if (isIncluded) {
+            return { ...(await rankDates(period.dates, isIncluded)).ranking, period };
+        }
+        const pastRanking = await loadPastRanking(period);
+        const { days, ranking } = await rankDates(period.dates.filter(date => date >= period.today));
+        return { ...(days.length > 0 ? joinRankings(pastRanking, ranking) : pastRanking), period };
     }
 
     const createTodayReport = memoizeLastCall((usage: DayUsage, day: LocalDay, grouping: DomainGrouping) => {
@@ -140,10 +170,11 @@ export function createReports(runtime: Runtime, storage: Storage) {
         const period = await loadPeriod(listReviewDates(getState().calendar.date));
         const previous = await loadRanking(getPreviousPeriod(period, DAYS_PER_WEEK));
         const ranking = await loadRanking(period);
+        const days = await totals.loadDays(period.dates);
         const weekTimelines = await timelines.loadDays(period.dates);
         const isDistracting = createDistractingFilter();
         const distractingRanking = await loadRanking(period, isDistracting);
-        const dailyScreenCount = getDailyScreenCount(ranking.days, period, isDistracting) ?? 0;
+        const dailyScreenCount = getDailyScreenCount(days, period, isDistracting) ?? 0;
         const { preferences, unreadPreferences } = getState();
         const suggestion = findReviewSuggestion({
             ranking,
@@ -155,8 +186,14 @@ export function createReports(runtime: Runtime, storage: Storage) {
         // An unread rule may already be on.
         return {
             ...getWeeklyReview(ranking, previous, weekTimelines),
+            ...getScrollCounts(days.flat()),
             suggestion: unreadPreferences.length > 0 ? null : suggestion,
         };
+    }
+
+    function clearCache() {
+        storedDays.clearCache();
+        pastRankings.clear();
     }
 
     return {
@@ -170,6 +207,6 @@ export function createReports(runtime: Runtime, storage: Storage) {
         loadWeekRanking,
         loadScrollSummary,
         loadWeeklyReview,
-        clearCache: storedDays.clearCache,
+        clearCache,
     };
 }

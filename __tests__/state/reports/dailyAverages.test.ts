@@ -112,6 +112,19 @@ describe('the total of a range', () => {
         expect((await services.reports.loadRangeReport('halfYear', false)).summary.seconds).toBe(5490);
     });
 
+    it('follows usage that is added after it was first loaded', async () => {
+        const app = await startBrowsing('example.com', 60_000, {
+            store: createStoreWithRecords(createDailyVisits('2027-03-09', 1)),
+        });
+        await app.services.reports.loadRangeReport('week', false);
+
+        app.advanceClock(60_000);
+
+        expect((await app.services.reports.loadRangeReport('week', false)).series).toEqual([
+            { domain: 'example.com', values: [0, 0, 0, 0, 0, 3600, 120] },
+        ]);
+    });
+
     it('includes a date that a move west has put in the future', async () => {
         const options = { time: '2027-03-10T00:30-05:00', timeZone: 'America/New_York' };
         const app = await startBrowsing('example.com', 60_000, options);

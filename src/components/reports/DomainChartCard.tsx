@@ -1,19 +1,20 @@
 import { mean } from 'd3-array';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { MINUTE_MS, SECOND_MS } from '../../constants/time';
+import { SECOND_MS } from '../../constants/time';
 import { useColors } from '../../hooks/useColors';
 import { getRankColor } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { averageDays, hasWeeklyBins, listDateBins, type DateBin } from '../../tracking/reports/dailyAverage';
 import type { DomainReport } from '../../tracking/reports/domainReport';
-import { formatDuration, formatMinutes } from '../../utils/formatting';
+import { formatDuration } from '../../utils/formatting';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { ColumnChart } from '../charts/ColumnChart';
 import { getDateLabels } from '../charts/dateAxis';
 import { CardHeading } from './CardHeading';
 import { ChartHeadline } from './ChartHeadline';
+import { LegendLabel } from './LegendLabel';
 import { formatDateBin } from './reportText';
 
 interface DomainChartCardProps {
@@ -22,46 +23,67 @@ interface DomainChartCardProps {
     colorIndex: number | undefined;
 }
 
+const MIN_VISIBLE_DIFFERENCE_SECONDS = 60;
+
+/** A limit can cover more than the site's own time, or less: a subdomain's row, playback, an allowed section. */
+function getBar(bin: DateBin, { dailySeconds, dailyAllowedMs, dailyUsedMs }: DomainReport) {
+    const getUsedMs = (index: number) => dailyUsedMs[index] ?? (dailySeconds[index] ?? 0) * SECOND_MS;
+    const seconds = averageDays(dailySeconds, bin.dayIndexes);
+    const usedSeconds = (mean(bin.dayIndexes, getUsedMs) ?? 0) / SECOND_MS;
+    return {
+        ...bin,
+        seconds,
+        usedSeconds: Math.abs(usedSeconds - seconds) < MIN_VISIBLE_DIFFERENCE_SECONDS ? seconds : usedSeconds,
+        allowedSeconds: (mean(bin.dayIndexes, index => dailyAllowedMs[index]) ?? 0) / SECOND_MS,
+    };
+}
+
+function formatCaption(bar: ReturnType<typeof getBar>, today: string): string {
+    const dateText = bar.firstDate === today ? 'Today' : formatDateBin(bar);
+    return bar.usedSeconds === bar.seconds
+        ? dateText
+        : `${dateText} · ${formatDuration(bar.usedSeconds)} toward the limit`;
+}
+
 export function DomainChartCard({ report, colorIndex }: DomainChartCardProps) {
-    const { period, dailySeconds, dailyAllowedMs } = report;
+    const { period, dailyAllowedMs } = report;
     const colors = useColors();
     const color = colorIndex === undefined ? colors.accent : getRankColor(colors.series, colorIndex);
     const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
-    const getAllowedMs = (bin: DateBin) => mean(bin.dayIndexes, index => dailyAllowedMs[index]);
-    const bins = listDateBins(period);
-    const binSeconds = bins.map(bin => averageDays(dailySeconds, bin.dayIndexes));
-    const selectedIndex = touchedIndex ?? bins.findIndex(bin => bin.lastDate >= period.today);
-    const selectedBin = bins[selectedIndex];
-    const allowedMs =
-        touchedIndex === null
-            ? dailyAllowedMs[period.dates.indexOf(period.today)]
-            : selectedBin && getAllowedMs(selectedBin);
-    const isToday = selectedBin?.firstDate === period.today;
+    const bars = listDateBins(period).map(bin => getBar(bin, report));
+    const selectedIndex = touchedIndex ?? bars.findIndex(bar => bar.lastDate >= period.today);
+    const selectedBar = bars[selectedIndex];
+    const todayAllowedSeconds = (dailyAllowedMs[period.dates.indexOf(period.today)] ?? 0) / SECOND_MS;
+    const allowedSeconds = touchedIndex === null ? todayAllowedSeconds : (selectedBar?.allowedSeconds ?? 0);
     const title = hasWeeklyBins(period) ? 'Each week' : 'Each day';
-    const badge = allowedMs ? (
-        <Badge label={`Limit ${formatMinutes(Math.round(allowedMs / MINUTE_MS))}`} color="warningText" />
-    ) : null;
+    const badge = allowedSeconds > 0 && <Badge label={`Limit ${formatDuration(allowedSeconds)}`} color="warningText" />;
+    const peakSeconds = Math.max(...bars.map(bar => bar.seconds));
 
     return (
         <Card style={layout.stack}>
             <View>
                 <CardHeading title={title} badge={badge} />
-                <ChartHeadline
-                    seconds={binSeconds[selectedIndex] ?? 0}
-                    caption={selectedBin && !isToday ? formatDateBin(selectedBin) : 'Today'}
-                />
+                {selectedBar && (
+                    <ChartHeadline seconds={selectedBar.seconds} caption={formatCaption(selectedBar, period.today)} />
+                )}
             </View>
             <ColumnChart
-                summary={`${title}, over ${period.dates.length} days. Highest: ${formatDuration(Math.max(...binSeconds))}.`}
-                columns={binSeconds.map(seconds => [{ seconds, color }])}
+                summary={`${title}, over ${period.dates.length} days. Highest: ${formatDuration(peakSeconds)}.`}
+                columns={bars.map(({ seconds, usedSeconds }) => [
+                    { seconds, color },
+                    { seconds: Math.max(0, usedSeconds - seconds), color: colors.textSecondary },
+                ])}
                 labels={getDateLabels(
-                    bins.map(bin => bin.lastDate),
-                    index => (index + 0.5) / bins.length,
+                    bars.map(bar => bar.lastDate),
+                    index => (index + 0.5) / bars.length,
                 )}
-                limitSeconds={bins.map(bin => (getAllowedMs(bin) ?? 0) / SECOND_MS)}
+                limitSeconds={bars.map(bar => bar.allowedSeconds)}
                 selectedIndex={selectedIndex}
                 onSelect={setTouchedIndex}
             />
+            {bars.some(bar => bar.usedSeconds > bar.seconds) && (
+                <LegendLabel label="Also counted toward the limit" color={colors.textSecondary} />
+            )}
         </Card>
     );
 }

@@ -20,11 +20,12 @@ function getLastTwoLabels(host: string): string {
 export function createDomainGrouping(namedRows: readonly Site[]): DomainGrouping {
     const namedDomains = new Set(namedRows.filter(row => !row.pathPrefix).map(row => row.domain));
     const namedSuffixes = new Set(namedRows.map(row => getLastTwoLabels(row.domain)));
-    const hasNamedSuffix = (host: string) => namedSuffixes.has(getLastTwoLabels(host));
 
     const describeHost = memoizeByKey(host => {
-        const registrableDomain = getRegistrableDomain(host);
-        const canMatchRule = hasNamedSuffix(host) || DOMAIN_ALIAS.test(registrableDomain);
+        // The public suffix lookup is the main cost of a report, and a host of two labels has no parent to find.
+        const suffix = getLastTwoLabels(host);
+        const registrableDomain = suffix === host ? host : getRegistrableDomain(host);
+        const canMatchRule = namedSuffixes.has(suffix) || DOMAIN_ALIAS.test(registrableDomain);
         const reportDomain = canMatchRule
             ? (listMatchingPatterns({ domain: host }).find(domain => namedDomains.has(domain)) ?? getSiteDomain(host))
             : registrableDomain;

@@ -16,6 +16,8 @@ export interface RecordedDay {
 export interface LimitHistory {
     /** Null for each day on which no limit was enforced. */
     dailyAllowedMs: (number | null)[];
+    /** The time that the limit covered; null where `dailyAllowedMs` is. */
+    dailyUsedMs: (number | null)[];
     /** Null if no limit was enforced on any day. */
     atLimitDayCount: number | null;
 }
@@ -62,9 +64,9 @@ export function getLimitHistory(
         }
         return limit && totals.length > 0 && date >= creationDate ? getRegularMinutes(limit, date) * MINUTE_MS : null;
     });
-    const atLimitDays = days.filter((day, index) => {
-        const allowedMs = dailyAllowedMs[index];
-        return allowedMs && getUsedMs(pattern, day, preferences) >= allowedMs;
-    });
-    return { dailyAllowedMs, atLimitDayCount: dailyAllowedMs.some(Boolean) ? atLimitDays.length : null };
+    const dailyUsedMs = days.map((day, index) => (dailyAllowedMs[index] ? getUsedMs(pattern, day, preferences) : null));
+    const atLimitDayCount = dailyAllowedMs.filter(
+        (allowedMs, index) => allowedMs && (dailyUsedMs[index] ?? 0) >= allowedMs,
+    ).length;
+    return { dailyAllowedMs, dailyUsedMs, atLimitDayCount: dailyAllowedMs.some(Boolean) ? atLimitDayCount : null };
 }

@@ -2,7 +2,7 @@ import { MAX_DAILY_MINUTES } from '../../constants/limits';
 import { parsePatternInput } from '../../utils/patternInput';
 import { listMatchingPatterns } from '../../utils/sitePattern';
 import { getDailyAverage } from './dailyAverage';
-import { listDailySeconds, type DomainUsage } from './domainRanking';
+import type { DomainUsage } from './domainRanking';
 import type { PeriodRanking } from './rangeReport';
 
 const MIN_DAILY_SECONDS = 10 * 60;
@@ -21,9 +21,9 @@ export interface CandidateDomain extends DomainUsage {
 }
 
 /** The leading domains of `ranking`, each with its daily average. */
-export function listCandidateDomains({ domains, days, period }: PeriodRanking): CandidateDomain[] {
+export function listCandidateDomains({ domains, period, listDailySeconds }: PeriodRanking): CandidateDomain[] {
     const candidates = domains.slice(0, MAX_CANDIDATE_COUNT);
-    const series = listDailySeconds(candidates, days);
+    const series = listDailySeconds(candidates);
     return candidates.map((usage, rank) => ({ ...usage, averageSeconds: getDailyAverage(series[rank] ?? [], period) }));
 }
 

@@ -1,7 +1,7 @@
 import { cumsum, sum } from 'd3-array';
 import { TOP_DOMAIN_COUNT } from '../../constants/reports';
 import { canComparePeriods, getDailyAverage, type ReportPeriod } from './dailyAverage';
-import { listDailySeconds, type DomainUsage, type Ranking } from './domainRanking';
+import type { DomainUsage, Ranking } from './domainRanking';
 import { getPercentChange, summarizeUsage, type UsageSummary } from './summary';
 
 export interface UsageSeries {
@@ -25,8 +25,8 @@ export interface RangeReport {
     percentChange: number | null;
 }
 
-function getSeries({ domains, days, dailySeconds }: Ranking): UsageSeries[] {
-    const topSeries = listDailySeconds(domains.slice(0, TOP_DOMAIN_COUNT), days).map((values, rank) => ({
+function getSeries({ domains, dailySeconds, listDailySeconds }: Ranking): UsageSeries[] {
+    const topSeries = listDailySeconds(domains.slice(0, TOP_DOMAIN_COUNT)).map((values, rank) => ({
         domain: domains[rank]?.domain ?? null,
         values,
     }));

@@ -4,7 +4,7 @@ import type { DayTimeline } from '../../types/usage';
 import { addDaysToDate, getWeekday, listDates } from '../../utils/dates';
 import { canComparePeriods, getDailyAverage, listAveragedDayIndexes } from './dailyAverage';
 import type { PeriodRanking } from './rangeReport';
-import { getScrollCounts, type ScrollCounts } from './scrollReport';
+import type { ScrollCounts } from './scrollReport';
 import { getSecondsByHour } from './timeline';
 
 export const LATE_NIGHT_START_HOUR = 23;
@@ -38,16 +38,17 @@ export function listReviewDates(today: string): string[] {
 function listBiggestChanges(ranking: PeriodRanking, previous: PeriodRanking): DomainChange[] {
     const dayCount = listAveragedDayIndexes(ranking.period).length;
     const previousDayCount = listAveragedDayIndexes(previous.period).length;
-    const changes = new Map<string, DomainChange>();
-    for (const { domain, seconds } of previous.domains) {
-        changes.set(domain, { domain, averageSeconds: 0, changeSeconds: -seconds / previousDayCount });
-    }
-    for (const { domain, seconds } of ranking.domains) {
-        const averageSeconds = seconds / dayCount;
-        const changeSeconds = averageSeconds + (changes.get(domain)?.changeSeconds ?? 0);
-        changes.set(domain, { domain, averageSeconds, changeSeconds });
-    }
-    return [...changes.values()]
+    // A domain under MIN_CHANGE_SECONDS a day in both weeks cannot have changed by that much.
+    const candidates = [
+        ...ranking.domains.filter(usage => usage.seconds >= MIN_CHANGE_SECONDS * dayCount),
+        ...previous.domains.filter(usage => usage.seconds >= MIN_CHANGE_SECONDS * previousDayCount),
+    ];
+    return [...new Set(candidates.map(usage => usage.domain))]
+        .map(domain => {
+            const averageSeconds = (ranking.usageByDomain.get(domain)?.seconds ?? 0) / dayCount;
+            const previousSeconds = (previous.usageByDomain.get(domain)?.seconds ?? 0) / previousDayCount;
+            return { domain, averageSeconds, changeSeconds: averageSeconds - previousSeconds };
+        })
         .filter(change => Math.abs(change.changeSeconds) >= MIN_CHANGE_SECONDS)
         .sort((first, second) => Math.abs(second.changeSeconds) - Math.abs(first.changeSeconds))
         .slice(0, MAX_CHANGE_COUNT);
@@ -57,7 +58,7 @@ export function getWeeklyReview(
     ranking: PeriodRanking,
     previous: PeriodRanking,
     timelines: (DayTimeline | null)[],
-): WeeklyReview {
+): Omit<WeeklyReview, keyof ScrollCounts> {
     const averageSeconds = getDailyAverage(ranking.dailySeconds, ranking.period);
     const canCompare = canComparePeriods(ranking.period, previous.period) && previous.domains.length > 0;
     const heatmap = timelines.map(getSecondsByHour);
@@ -71,6 +72,5 @@ export function getWeeklyReview(
             hours => sum(hours.slice(0, LATE_NIGHT_END_HOUR)) + sum(hours.slice(LATE_NIGHT_START_HOUR)),
         ),
         changes: canCompare ? listBiggestChanges(ranking, previous) : [],
-        ...getScrollCounts(ranking.days.flat()),
     };
 }
