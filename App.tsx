@@ -4,8 +4,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { ThemeProvider } from './src/components/ThemeProvider';
 import { ServicesContext } from './src/context/ServicesContext';
 import { useAppColorScheme, useColors } from './src/hooks/useColors';
+import { useKeyboardEvents } from './src/hooks/useKeyboardEvents';
 import { useSetting } from './src/hooks/usePreferences';
 import { useServices } from './src/hooks/useServices';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -20,6 +22,7 @@ function AppContent() {
     const themeMode = useSetting('themeMode');
     const barStyle = useAppColorScheme() === 'dark' ? 'light-content' : 'dark-content';
 
+    useKeyboardEvents();
     useEffect(() => device.setThemeMode(themeMode), [device, themeMode]);
     // Once per mount, because a link can start a new Android activity while the services are still running.
     useEffect(() => void incomingLinks.openInitialLink(), [incomingLinks]);
@@ -37,7 +40,9 @@ function AppContent() {
 export function App({ services }: { services: Services }) {
     return (
         <ServicesContext value={services}>
-            <AppContent />
+            <ThemeProvider>
+                <AppContent />
+            </ThemeProvider>
         </ServicesContext>
     );
 }

@@ -6,6 +6,7 @@ import { createFakeLinks, type FakeLinks, type LinkCall } from './fakeLinks';
 import { createFakeMedia } from './fakeMedia';
 import { createFakeNetwork } from './fakeNetwork';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
+import { createFakeScreenReader } from './fakeScreenReader';
 import { createPreviewAlerts } from './previewAlerts';
 import { createPreviewClock, saveClockState, type PreviewClock } from './previewClock';
 import { createPreviewStore } from './previewStore';
@@ -68,6 +69,7 @@ export function createPreviewDevice(logEvent: (text: string) => void): PreviewDe
         alerts: createPreviewAlerts(logEvent),
         haptics: { playImpact() {} },
         links: createFakeLinks(null, call => logEvent(formatLinkCall(call))),
+        screenReader: createFakeScreenReader(),
         media: createFakeMedia(),
         setThemeMode() {},
         PageView: props => <RemotePageView {...props} client={client} />,

@@ -1,5 +1,6 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import type { SettingsInput } from '../dev/applySettings';
+import { getControl } from './controls';
 
 interface Point {
     x: number;
@@ -29,6 +30,13 @@ export const PLAIN_PAGE = {
 
 /** A tap on the player of video.example plays or pauses it. */
 const VIDEO_PLAYER_POSITION = { x: 100, y: 150 };
+
+/** Left of the timer. */
+const SWIPE_X = 60;
+/** Chromium adds no momentum to a touch that rests for this long before its release. */
+const SWIPE_REST_MS = 150;
+/** Longer than a pager's snap animation. */
+const SWIPE_GAP_MS = 500;
 
 function createPreviewDriver(page: Page) {
     const pageArea = page.locator('.page-canvas:not([aria-hidden="true"] *):visible');
@@ -78,6 +86,25 @@ function createPreviewDriver(page: Page) {
         await expect.poll(listAudibleHosts).toContain('video.example');
     }
 
+    /** Scrolls by touch, without momentum. A positive `distance` scrolls down. */
+    async function swipePage(distance: number, swipeCount = 1) {
+        const startY = distance > 0 ? distance + 60 : 60;
+        for (let index = 0; index < swipeCount; index += 1) {
+            await page.mouse.move(SWIPE_X, startY);
+            await page.mouse.down();
+            await page.mouse.move(SWIPE_X, startY - distance, { steps: 10 });
+            await page.waitForTimeout(SWIPE_REST_MS);
+            await page.mouse.up();
+            await page.waitForTimeout(SWIPE_GAP_MS);
+        }
+    }
+
+    async function swipeToScrollStop() {
+        while (await getControl(page, 'I’m done').isHidden()) {
+            await swipePage(600);
+        }
+    }
+
     /** Returns the red, green and blue values. */
     function readPixel(point: Point): Promise<number[]> {
         return pageArea.evaluate((canvas: HTMLCanvasElement, { x, y }) => {
@@ -106,6 +133,8 @@ function createPreviewDriver(page: Page) {
         loadPage,
         classifyPixel,
         tapPage,
+        swipePage,
+        swipeToScrollStop,
         playVideo,
         advanceClock: (durationMs: number) => page.evaluate(value => window.preview.advanceClock(value), durationMs),
         setForeground: (isForeground: boolean) =>

@@ -4,6 +4,7 @@ import { createFakeLinks } from '../dev/fakeLinks';
 import { createFakeMedia } from '../dev/fakeMedia';
 import { createFakeNetwork } from '../dev/fakeNetwork';
 import { createFakeNotifications } from '../dev/fakeNotifications';
+import { createFakeScreenReader } from '../dev/fakeScreenReader';
 import { createFakeStore } from '../dev/fakeStore';
 import { createFakeAlerts } from './fakeAlerts';
 
@@ -29,6 +30,7 @@ export function createFakeDevice({
         clock: createFakeClock(new Date(time).getTime(), timeZone),
         lifecycle: createFakeLifecycle(),
         network: createFakeNetwork(),
+        screenReader: createFakeScreenReader(),
         links: createFakeLinks(initialUrl),
         notifications: createFakeNotifications(),
         media: createFakeMedia(),

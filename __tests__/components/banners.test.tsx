@@ -45,6 +45,15 @@ describe('reminder banner', () => {
         expect(getReceivedCommands()).toContainEqual({ type: 'pauseMedia' });
     });
 
+    it('stays over Blocked when both limits end together', async () => {
+        const app = await renderAppWithPage({ ...FIVE_MINUTE_LIMIT, sessionLimit: { minutes: 5 } });
+
+        app.advanceClock(300_000);
+
+        expect(queryControl('Go back')).toBeOnTheScreen();
+        expect(queryControl('Take a break')).toBeOnTheScreen();
+    });
+
     it('closes when another screen opens', async () => {
         const app = await renderAppWithPage(ONE_MINUTE_SESSION);
         app.advanceClock(60_000);
@@ -55,7 +64,50 @@ describe('reminder banner', () => {
     });
 });
 
-describe('quota warning banner', () => {
+describe('warning banner', () => {
+    it.each([
+        ['Bedtime starts in 1 minute', { time: '2027-03-10T22:58:00Z', nightlyBlockSchedule: { enabled: true } }],
+        [
+            'Work hours start in 1 minute',
+            { time: '2027-03-10T08:58:00Z', workHours: { enabled: true }, settings: { isWorkHoursBlockEnabled: true } },
+        ],
+        ['1 minute left on All distracting sites', { aggregateLimit: { enabled: true, dailyMinutes: 2 } }],
+    ])('says "%s"', async (expectedTitle, options) => {
+        const app = await renderAppWithPage({ distractingDomains: ['example.com'], ...options });
+
+        app.advanceClock(65_000);
+
+        expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    });
+
+    it('does not claim a full minute on a page opened 30 s before bedtime', async () => {
+        await renderAppWithPage({
+            time: '2027-03-10T22:59:30Z',
+            distractingDomains: ['example.com'],
+            nightlyBlockSchedule: { enabled: true },
+        });
+
+        expect(screen.getByText('Bedtime starts in under a minute')).toBeOnTheScreen();
+    });
+
+    it('does not claim a full minute for a new limit that has 20 s left', async () => {
+        const app = await renderAppWithPage();
+        app.advanceClock(280_000);
+
+        app.applySettings(FIVE_MINUTE_LIMIT);
+
+        expect(screen.getByText('Under a minute left on example.com')).toBeOnTheScreen();
+    });
+
+    it('shares one banner, with one Dismiss, with a reminder', async () => {
+        const app = await renderAppWithPage({ ...FIVE_MINUTE_LIMIT, sessionLimit: { minutes: 4 } });
+
+        app.advanceClock(240_000);
+
+        expect(screen.getByTestId('banner')).toHaveTextContent(/1 minute left on example\.com.*That’s your 4 minutes/);
+        expect(screen.getAllByRole('button', { name: 'Dismiss' })).toHaveLength(1);
+    });
+
     it('names the domain one minute before its quota is exhausted', async () => {
         const app = await renderAppWithPage(FIVE_MINUTE_LIMIT);
 

@@ -55,7 +55,7 @@ describe('timer readout', () => {
         app.advanceClock(125_000);
 
         expect(screen.getByText('02:05')).toBeOnTheScreen();
-        expect(screen.getByText('2 min today')).toBeOnTheScreen();
+        expect(screen.getByText('2 min')).toBeOnTheScreen();
     });
 
     it.each([

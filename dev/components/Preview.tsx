@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { App } from '../../App';
+import { ThemeProvider } from '../../src/components/ThemeProvider';
 import { ServicesContext } from '../../src/context/ServicesContext';
 import type { PreviewApi } from '../previewApi';
 import type { PreviewState } from '../previewState';
@@ -25,7 +26,11 @@ export function Preview({ store, api }: PreviewProps) {
             </div>
             <div className="screen screen-overlay">
                 {conditions.isLocked && <LockScreen device={device} onUnlock={() => api.setForeground(true)} />}
-                {isFramed && <SystemBars conditions={conditions} />}
+                {isFramed && (
+                    <ThemeProvider>
+                        <SystemBars conditions={conditions} />
+                    </ThemeProvider>
+                )}
             </div>
             {isFramed && <ControlPanel api={api} conditions={conditions} eventLog={eventLog} />}
         </ServicesContext>

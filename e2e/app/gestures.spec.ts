@@ -15,6 +15,10 @@ test.describe('the timer', () => {
         await preview.loadPage('https://example.com');
     });
 
+    test('is one line, 44 pt high', async ({ page }) => {
+        expect(await getTimer(page).boundingBox()).toMatchObject({ height: 44 });
+    });
+
     test('expands on a tap', async ({ page }) => {
         await getTimer(page).click();
 
@@ -24,7 +28,16 @@ test.describe('the timer', () => {
     test('snaps to the corner nearest to where it is released', async ({ page }) => {
         await dragTimer(page, 120, 200);
 
-        await expect.poll(() => getTimer(page).boundingBox()).toMatchObject({ x: 12, y: 12 });
+        await expect.poll(() => getTimer(page).boundingBox()).toMatchObject({ x: 12, y: 64 });
+    });
+
+    test('moves below a banner', async ({ page, preview }) => {
+        await preview.applySettings({ sessionLimit: { minutes: 1 }, settings: { timerCorner: 'tr' } });
+
+        await preview.advanceClock(60_000);
+
+        const { height } = await page.getByTestId('banner').boundingBox();
+        await expect.poll(() => getTimer(page).boundingBox()).toMatchObject({ y: Math.round(height) + 20 });
     });
 
     test('hides on a long press', async ({ page }) => {

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../hooks/useColors';
 import type { ColorRole } from '../theme/colors';
@@ -9,11 +10,11 @@ interface IconProps {
     color?: ColorRole;
 }
 
-export function Icon({ icon: Glyph, size = 18, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ icon: Glyph, size = 18, color = 'text' }: IconProps) {
     const colors = useColors();
     return (
         <View aria-hidden>
             <Glyph size={size} color={colors[color]} />
         </View>
     );
-}
+});

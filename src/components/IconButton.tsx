@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Trash from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useColors } from '../hooks/useColors';
 import type { ColorRole } from '../theme/colors';
@@ -29,7 +30,13 @@ const VARIANT_STYLES: Record<Variant, { iconSize: number; color: ColorRole; fill
 /** These remove or dismiss something, so a double tap on them acts once. Every other icon button is repeatable. */
 const REMOVAL_ICONS = [X, Trash];
 
-export function IconButton({ icon, label, onPress, variant = 'plain', isDisabled }: IconButtonProps) {
+export const IconButton = memo(function IconButton({
+    icon,
+    label,
+    onPress,
+    variant = 'plain',
+    isDisabled,
+}: IconButtonProps) {
     const colors = useColors();
     const { iconSize, color, fill, border } =
         VARIANT_STYLES[isDisabled && variant === 'primary' ? 'outlined' : variant];
@@ -44,7 +51,7 @@ export function IconButton({ icon, label, onPress, variant = 'plain', isDisabled
             <Icon icon={icon} size={iconSize} color={isDisabled ? 'textDisabled' : color} />
         </Touchable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     button: {

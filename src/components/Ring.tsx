@@ -11,38 +11,68 @@ interface Arc {
     color: ColorRole;
 }
 
-interface RingProps {
+export interface RingShape {
     size: number;
     strokeWidth: number;
+}
+
+interface RingTrackProps extends RingShape {
+    /** SVG circles with the props of `getArcProps`. */
+    arcs: ReactNode;
+    children?: ReactNode;
+}
+
+interface RingProps extends RingShape {
     arcs: Arc[];
     children?: ReactNode;
 }
 
-export function Ring({ size, strokeWidth, arcs, children }: RingProps) {
+function getCircleProps({ size, strokeWidth }: RingShape) {
+    return { cx: size / 2, cy: size / 2, r: (size - strokeWidth) / 2, fill: 'none', strokeWidth };
+}
+
+export function getArcProps(shape: RingShape, start: number, end: number) {
+    const circleProps = getCircleProps(shape);
+    const circumference = 2 * Math.PI * circleProps.r;
+    return {
+        ...circleProps,
+        strokeDasharray: [(end - start) * circumference, circumference],
+        strokeDashoffset: -start * circumference,
+    };
+}
+
+export function RingTrack({ arcs, children, ...shape }: RingTrackProps) {
     const colors = useColors();
-    const circle = { cx: size / 2, cy: size / 2, r: (size - strokeWidth) / 2, fill: 'none', strokeWidth };
-    const circumference = 2 * Math.PI * circle.r;
+    const { size } = shape;
     return (
         <View style={[styles.ring, { width: size, height: size }]}>
             <View aria-hidden style={styles.drawing}>
                 <Svg width={size} height={size}>
-                    <Circle {...circle} stroke={colors.border} />
-                    {arcs
-                        .filter(({ start, end }) => end > start)
-                        .map(({ start, end, color }) => (
-                            <Circle
-                                key={color}
-                                {...circle}
-                                stroke={colors[color]}
-                                strokeDasharray={[(end - start) * circumference, circumference]}
-                                strokeDashoffset={-start * circumference}
-                                strokeLinecap={arcs.length === 1 ? 'round' : 'butt'}
-                            />
-                        ))}
+                    <Circle {...getCircleProps(shape)} stroke={colors.border} />
+                    {arcs}
                 </Svg>
             </View>
             {children}
         </View>
+    );
+}
+
+export function Ring({ arcs, children, ...shape }: RingProps) {
+    const colors = useColors();
+    const circles = arcs
+        .filter(({ start, end }) => end > start)
+        .map(({ start, end, color }) => (
+            <Circle
+                key={color}
+                {...getArcProps(shape, start, end)}
+                stroke={colors[color]}
+                strokeLinecap={arcs.length === 1 ? 'round' : 'butt'}
+            />
+        ));
+    return (
+        <RingTrack {...shape} arcs={circles}>
+            {children}
+        </RingTrack>
     );
 }
 

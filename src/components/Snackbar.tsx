@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useOverlayLayout } from '../hooks/useOverlayHeights';
 import { useServices } from '../hooks/useServices';
 import { layout } from '../theme/layout';
 import { BUTTON_HEIGHT, FLOATING_SHADOW, SPACING } from '../theme/tokens';
@@ -15,6 +16,7 @@ export function Snackbar({ bottomInset = 0 }: { bottomInset?: number }) {
     const { snackbar } = useServices();
     const isFocused = useIsFocused();
     const message = useStore(snackbar.store, state => (isFocused ? state.message : null));
+    const handleLayout = useOverlayLayout('snackbar', message !== null);
     useAnnouncement(message?.text);
 
     if (!message) {
@@ -29,6 +31,7 @@ export function Snackbar({ bottomInset = 0 }: { bottomInset?: number }) {
     return (
         <FadeInView
             startOffset={SPACING.md}
+            onLayout={handleLayout}
             style={[layout.pageColumn, styles.container, { bottom: bottomInset + SPACING.md }]}>
             <Card style={styles.card}>
                 <AppText numberOfLines={3} style={styles.text}>

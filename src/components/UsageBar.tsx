@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../hooks/useColors';
 import { clampNumber } from '../utils/numbers';
@@ -7,15 +8,25 @@ interface UsageBarProps {
     color: string;
 }
 
-export function UsageBar({ fraction, color }: UsageBarProps) {
+export function UsageBarTrack({ children }: { children: ReactNode }) {
     const colors = useColors();
+    return <View style={[styles.bar, { backgroundColor: colors.border }]}>{children}</View>;
+}
+
+export function UsageBarFill({ fraction, color }: UsageBarProps) {
     return (
-        <View style={[styles.bar, { backgroundColor: colors.border }]}>
-            <View
-                testID="usageBarFill"
-                style={[styles.bar, { width: `${clampNumber(fraction, 0, 1) * 100}%`, backgroundColor: color }]}
-            />
-        </View>
+        <View
+            testID="usageBarFill"
+            style={[styles.bar, { width: `${clampNumber(fraction, 0, 1) * 100}%`, backgroundColor: color }]}
+        />
+    );
+}
+
+export function UsageBar(props: UsageBarProps) {
+    return (
+        <UsageBarTrack>
+            <UsageBarFill {...props} />
+        </UsageBarTrack>
     );
 }
 

@@ -7,6 +7,7 @@ import { createPhoneLifecycle } from './lifecycle';
 import { createPhoneLinks } from './links';
 import { createPhoneNetwork } from './network';
 import { createPhoneNotifications } from './notifications/createPhoneNotifications';
+import { createPhoneScreenReader } from './screenReader';
 import { createPhoneStore } from './store';
 import { PhonePageView } from './webView/PhonePageView';
 
@@ -18,6 +19,7 @@ export function createPhoneDevice(): Device {
         clock: createPhoneClock(),
         lifecycle: createPhoneLifecycle(),
         network: createPhoneNetwork(),
+        screenReader: createPhoneScreenReader(),
         links: createPhoneLinks(),
         notifications: createPhoneNotifications(),
         media: { setBackgroundPlayEnabled: isEnabled => NativeDevice.setBackgroundPlayEnabled(isEnabled) },

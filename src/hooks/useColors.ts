@@ -1,16 +1,11 @@
-import { useMemo } from 'react';
-import { useColorScheme } from 'react-native';
-import { getColors, type Colors, type ColorScheme } from '../theme/colors';
-import { useSetting } from './usePreferences';
+import { useContext } from 'react';
+import { ThemeContext } from '../context/ThemeContext';
+import type { Colors, ColorScheme } from '../theme/colors';
 
 export function useAppColorScheme(): ColorScheme {
-    const themeMode = useSetting('themeMode');
-    const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-    return themeMode === 'system' ? systemScheme : themeMode;
+    return useContext(ThemeContext).scheme;
 }
 
 export function useColors(): Colors {
-    const scheme = useAppColorScheme();
-    const accentColor = useSetting('accentColor');
-    return useMemo(() => getColors(scheme, accentColor), [scheme, accentColor]);
+    return useContext(ThemeContext).colors;
 }

@@ -21,14 +21,17 @@ function getNearestCorner(x: number, y: number): TimerCorner {
     return `${y < 0.5 ? 't' : 'b'}${x < 0.5 ? 'l' : 'r'}`;
 }
 
-function springToCorner(x: SharedValue<number>, y: SharedValue<number>, corner: TimerCorner) {
+function springToCorner(x: SharedValue<number>, y: SharedValue<number>, corner: TimerCorner, isTopOnly: boolean) {
     'worklet';
     x.set(withSpring(CORNER_POSITIONS[corner].x, SPRING));
-    y.set(withSpring(CORNER_POSITIONS[corner].y, SPRING));
+    y.set(withSpring(isTopOnly ? 0 : CORNER_POSITIONS[corner].y, SPRING));
 }
 
-/** Lets an absolutely positioned item be dragged within an area, and springs it to the nearest corner. */
-export function useCornerDrag(corner: TimerCorner, onCornerChange: (corner: TimerCorner) => void) {
+/**
+ * Lets an absolutely positioned item be dragged within an area, and springs it to the nearest corner.
+ * While `isTopOnly`, it rests at the top on the side of `corner`.
+ */
+export function useCornerDrag(corner: TimerCorner, isTopOnly: boolean, onCornerChange: (corner: TimerCorner) => void) {
     const x = useSharedValue(CORNER_POSITIONS[corner].x);
     const y = useSharedValue(CORNER_POSITIONS[corner].y);
     const areaSize = useSharedValue({ width: 0, height: 0 });
@@ -55,12 +58,12 @@ export function useCornerDrag(corner: TimerCorner, onCornerChange: (corner: Time
                 x.get() + (velocityX * FLING_PROJECTION_SEC) / getTravel().x,
                 y.get() + (velocityY * FLING_PROJECTION_SEC) / getTravel().y,
             );
-            springToCorner(x, y, nearestCorner);
+            springToCorner(x, y, nearestCorner, isTopOnly);
             scheduleOnRN(onCornerChange, nearestCorner);
         },
     });
 
-    useEffect(() => springToCorner(x, y, corner), [x, y, corner]);
+    useEffect(() => springToCorner(x, y, corner, isTopOnly), [x, y, corner, isTopOnly]);
 
     // Percentages keep the item in its corner when it or the area changes size.
     const positionStyle = useAnimatedStyle(() => ({
@@ -69,8 +72,12 @@ export function useCornerDrag(corner: TimerCorner, onCornerChange: (corner: Time
         transform: [{ translateX: `${x.get() * -100}%` }, { translateY: `${y.get() * -100}%` }],
     }));
 
+    // For a child of the area, which it keeps at least as high as the item.
+    const spacerStyle = useAnimatedStyle(() => ({ height: itemSize.get().height }));
+
     return {
         gesture,
+        spacerStyle,
         positionStyle,
         handleAreaLayout: ({ nativeEvent }: LayoutChangeEvent) => areaSize.set(nativeEvent.layout),
         handleItemLayout: ({ nativeEvent }: LayoutChangeEvent) => itemSize.set(nativeEvent.layout),

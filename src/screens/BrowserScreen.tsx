@@ -6,6 +6,7 @@ import { BrowserMenu } from '../components/browser/BrowserMenu';
 import { ExternalLinkDialog } from '../components/browser/ExternalLinkDialog';
 import { FindBar } from '../components/browser/FindBar';
 import { PageArea } from '../components/browser/PageArea';
+import { ScrollStopSheet } from '../components/browser/ScrollStopSheet';
 import { Toolbar } from '../components/browser/Toolbar';
 import { ScreenBackground } from '../components/ScreenBackground';
 import { Snackbar } from '../components/Snackbar';
@@ -17,10 +18,17 @@ import { layout } from '../theme/layout';
 type Panel = 'address' | 'menu' | 'find';
 
 export function BrowserScreen() {
-    const { browser, tabs, externalLinks, incomingLinks } = useServices();
+    const { browser, tabs, restrictions, externalLinks, incomingLinks } = useServices();
     const restriction = useRestrictionRoute();
     const [panel, setPanel] = useState<Panel | null>(null);
     const closePanel = useCallback(() => setPanel(null), []);
+    const isPanelCovering = panel === 'address' || panel === 'menu';
+    const isScrollStopVisible = restriction?.kind === 'scrollInterstitial' && !isPanelCovering;
+
+    function leaveFeed() {
+        closePanel();
+        restrictions.leaveRestrictedSite();
+    }
 
     useFocusEffect(
         useCallback(() => {
@@ -35,6 +43,10 @@ export function BrowserScreen() {
     useEffect(() => tabs.unmountAllPages, [tabs]);
     useEffect(() => incomingLinks.subscribeToOpenedLinks(closePanel), [incomingLinks, closePanel]);
     useSystemBack(() => {
+        if (isScrollStopVisible) {
+            leaveFeed();
+            return true;
+        }
         closePanel();
         return panel !== null || browser.goBack();
     });
@@ -45,10 +57,10 @@ export function BrowserScreen() {
             <ScreenBackground shouldAvoidKeyboard={Platform.OS === 'android' || panel !== null}>
                 <View style={layout.fill}>
                     {/* Not collapsable, or toggling aria-hidden would detach and reattach every web view. */}
-                    <View collapsable={false} aria-hidden={panel === 'address' || panel === 'menu'} style={layout.fill}>
+                    <View collapsable={false} aria-hidden={isPanelCovering || isScrollStopVisible} style={layout.fill}>
                         <View style={layout.fill}>
-                            <PageArea isRestricted={restriction !== null} />
-                            {panel !== 'menu' && <Snackbar />}
+                            <PageArea />
+                            {panel !== 'menu' && !isScrollStopVisible && <Snackbar />}
                         </View>
                         {panel === 'find' && <FindBar onClose={closePanel} />}
                         {(panel === null || panel === 'menu') && (
@@ -59,6 +71,7 @@ export function BrowserScreen() {
                 </View>
             </ScreenBackground>
             {panel === 'menu' && <BrowserMenu onClose={closePanel} onFind={() => setPanel('find')} />}
+            {isScrollStopVisible && <ScrollStopSheet onLeave={leaveFeed} />}
             <ExternalLinkDialog />
         </View>
     );

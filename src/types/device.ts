@@ -43,6 +43,11 @@ export interface Network {
     subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
+export interface ScreenReader {
+    isEnabled(): boolean;
+    subscribe(listener: () => void): Unsubscribe;
+}
+
 export interface Links {
     /** The link that launched the app, unvalidated. */
     getInitialUrl(): Promise<string | null>;
@@ -98,6 +103,7 @@ export interface Device {
     clock: Clock;
     lifecycle: Lifecycle;
     network: Network;
+    screenReader: ScreenReader;
     links: Links;
     notifications: Notifications;
     media: Media;

@@ -4,15 +4,15 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useSetting } from '../../hooks/usePreferences';
+import { useOverlayLayout } from '../../hooks/useOverlayHeights';
 import { useRuntimeState } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
+import { useWarningTitle } from '../../hooks/useWarningTitle';
 import { FLOATING_SHADOW, SPACING } from '../../theme/tokens';
-import type { Block } from '../../types/browser';
 import { getReminderText } from '../../utils/reminderText';
-import { formatPatternName } from '../../utils/sitePattern';
 import { ButtonPair } from '../ButtonPair';
 import { Card } from '../Card';
+import { Divider } from '../Divider';
 import { FadeInView } from '../FadeInView';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
@@ -23,7 +23,6 @@ interface BannerOverlayProps {
 }
 
 const MAX_WIDTH = 460;
-const TIMER_CLEARANCE = 88;
 
 function Reminder({ sessionMinutes, onOpenDashboard }: BannerOverlayProps & { sessionMinutes: number }) {
     const { runtime, rules, playback } = useServices();
@@ -51,24 +50,27 @@ function Reminder({ sessionMinutes, onOpenDashboard }: BannerOverlayProps & { se
     );
 }
 
-function BlockWarning({ block, isDismissible }: { block: Block; isDismissible: boolean }) {
+/** Beside a reminder it is one line, which the reminder's buttons also dismiss. */
+function BlockWarning({ title, hasReminder }: { title: string; hasReminder: boolean }) {
     const { runtime } = useServices();
-    const title = `1 minute left on ${formatPatternName(block.pattern)}`;
+    const rowProps = { icon: Hourglass, iconColor: 'warningText', title } as const;
     useAnnouncement(title);
+    if (hasReminder) {
+        return (
+            <>
+                <Row {...rowProps} />
+                <Divider />
+            </>
+        );
+    }
     return (
-        <RowWithActions
-            icon={Hourglass}
-            iconColor="warningText"
-            title={title}
-            description="Enough to finish what you’re doing.">
-            {isDismissible && (
-                <IconButton
-                    icon={X}
-                    label="Dismiss"
-                    variant="subtle"
-                    onPress={() => runtime.dispatch({ type: 'bannerDismissed' })}
-                />
-            )}
+        <RowWithActions {...rowProps} description="Time to finish what you’re doing.">
+            <IconButton
+                icon={X}
+                label="Dismiss"
+                variant="subtle"
+                onPress={() => runtime.dispatch({ type: 'bannerDismissed' })}
+            />
         </RowWithActions>
     );
 }
@@ -76,16 +78,21 @@ function BlockWarning({ block, isDismissible }: { block: Block; isDismissible: b
 /** The current banner, above whichever screen is open. */
 export function BannerOverlay({ onOpenDashboard }: BannerOverlayProps) {
     const insets = useSafeAreaInsets();
-    const { reminder, warning } = useRuntimeState(state => state.banners);
-    const isTimerAtTop = useSetting('timerCorner').startsWith('t');
-    const top = insets.top + (isTimerAtTop ? TIMER_CLEARANCE : SPACING.sm);
-    if (!reminder && !warning) {
+    const reminder = useRuntimeState(state => state.banners.reminder);
+    const warningTitle = useWarningTitle();
+    const isVisible = reminder !== null || warningTitle !== null;
+    const handleLayout = useOverlayLayout('banner', isVisible);
+    if (!isVisible) {
         return null;
     }
     return (
-        <FadeInView startOffset={-SPACING.lg} style={[styles.container, { top }]}>
+        <FadeInView
+            testID="banner"
+            startOffset={-SPACING.lg}
+            onLayout={handleLayout}
+            style={[styles.container, { top: insets.top + SPACING.sm }]}>
             <Card style={styles.card}>
-                {warning && <BlockWarning block={warning} isDismissible={!reminder} />}
+                {warningTitle !== null && <BlockWarning title={warningTitle} hasReminder={reminder !== null} />}
                 {reminder && <Reminder {...reminder} onOpenDashboard={onOpenDashboard} />}
             </Card>
         </FadeInView>

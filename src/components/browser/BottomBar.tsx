@@ -4,17 +4,22 @@ import { useColors } from '../../hooks/useColors';
 import { PAGE_MARGIN, SPACING } from '../../theme/tokens';
 
 /** The surface at the bottom of the Browser screen. */
-export function BottomBar({ style, ...viewProps }: ViewProps) {
+export function BottomBarSurface({ style, children }: ViewProps) {
     const colors = useColors();
+    return (
+        <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }, style]}>
+            {children}
+        </View>
+    );
+}
+
+/** Pads its content and keeps it above the bottom inset. */
+export function BottomBar({ style, ...viewProps }: ViewProps) {
     const insets = useSafeAreaInsets();
     return (
-        <View
-            style={[
-                styles.bar,
-                { paddingBottom: insets.bottom, backgroundColor: colors.surface, borderColor: colors.border },
-            ]}>
+        <BottomBarSurface style={{ paddingBottom: insets.bottom }}>
             <View {...viewProps} style={[styles.content, style]} />
-        </View>
+        </BottomBarSurface>
     );
 }
 

@@ -8,7 +8,8 @@ import { FadeInView } from '../FadeInView';
 import { Snackbar } from '../Snackbar';
 
 interface BottomSheetProps {
-    closeLabel: string;
+    /** Names the backdrop. Without it a tap there does nothing, and only a screen reader's escape calls `onClose`. */
+    closeLabel?: string;
     onClose(): void;
     children: ReactNode;
 }
@@ -26,7 +27,9 @@ export function BottomSheet({ closeLabel, onClose, children }: BottomSheetProps)
             aria-modal
             onAccessibilityEscape={onClose}
             style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}>
-            <Pressable role="button" aria-label={closeLabel} onPress={onClose} style={StyleSheet.absoluteFill} />
+            {closeLabel !== undefined && (
+                <Pressable role="button" aria-label={closeLabel} onPress={onClose} style={StyleSheet.absoluteFill} />
+            )}
             <View style={[styles.container, { paddingTop: insets.top }]}>
                 <View style={styles.snackbarAnchor}>
                     <Snackbar />

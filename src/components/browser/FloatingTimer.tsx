@@ -6,12 +6,14 @@ import {
     useLongPressGesture,
     useTapGesture,
 } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { CORNER_LABELS } from '../../constants/labels';
 import { useCornerDrag } from '../../hooks/useCornerDrag';
+import { useOverlayHeights } from '../../hooks/useOverlayHeights';
 import { useSetting } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
-import { SPACING } from '../../theme/tokens';
+import { useBrowserState } from '../../hooks/useTabs';
+import { MOTION_DURATION_MS, SPACING } from '../../theme/tokens';
 import type { TimerCorner } from '../../types/settings';
 import { listOptions } from '../../utils/lists';
 import { TimerReadout } from './TimerReadout';
@@ -23,9 +25,24 @@ const ACCESSIBILITY_ACTIONS = [
     ...CORNER_OPTIONS.map(({ value, label }) => ({ name: value, label: `Move to ${label.toLowerCase()}` })),
 ];
 
-export function FloatingTimer({ url }: { url: string }) {
+/** A site's own top and bottom bars are up to 56 pt high. */
+const SITE_BAR_CLEARANCE = 64;
+/** An overlay's distance from the edge of the page, plus a gap. */
+const OVERLAY_MARGIN = SPACING.xl;
+
+/** The space between the timer and the top or bottom edge of the page. */
+function useClearanceStyle(overlayHeight: number) {
+    const height = Math.max(SITE_BAR_CLEARANCE, overlayHeight + OVERLAY_MARGIN);
+    return useAnimatedStyle(() => ({ height: withTiming(height, { duration: MOTION_DURATION_MS }) }));
+}
+
+export function FloatingTimer() {
     const { device, preferences, runtime, snackbar } = useServices();
     const [isExpanded, setExpanded] = useState(false);
+    const isKeyboardOpen = useBrowserState(browser => browser.isKeyboardOpen);
+    const overlayHeights = useOverlayHeights();
+    const topClearanceStyle = useClearanceStyle(overlayHeights.banner);
+    const bottomClearanceStyle = useClearanceStyle(overlayHeights.snackbar);
 
     function moveTimer(timerCorner: TimerCorner) {
         device.haptics.playImpact();
@@ -55,28 +72,40 @@ export function FloatingTimer({ url }: { url: string }) {
         }
     }
 
-    const drag = useCornerDrag(useSetting('timerCorner'), moveTimer);
+    // Directly above the keyboard, the timer would cover the focused field and its buttons.
+    const drag = useCornerDrag(useSetting('timerCorner'), isKeyboardOpen, moveTimer);
     const longPress = useLongPressGesture({ testID: 'timerLongPress', runOnJS: true, onActivate: hideTimer });
     const tap = useTapGesture({ testID: 'timerTap', runOnJS: true, onActivate: toggleExpanded });
     const gesture = useCompetingGestures(drag.gesture, longPress, tap);
 
     return (
-        <View style={styles.area} onLayout={drag.handleAreaLayout}>
-            <Animated.View style={[styles.timer, drag.positionStyle]} onLayout={drag.handleItemLayout}>
-                <GestureDetector gesture={gesture}>
-                    <TimerReadout
-                        url={url}
-                        isExpanded={isExpanded}
-                        accessibilityActions={ACCESSIBILITY_ACTIONS}
-                        onAccessibilityAction={handleAccessibilityAction}
-                    />
-                </GestureDetector>
-            </Animated.View>
+        <View style={styles.container}>
+            <Animated.View testID="timerTopClearance" style={[styles.spacer, topClearanceStyle]} />
+            <View style={styles.area} onLayout={drag.handleAreaLayout}>
+                <Animated.View style={[styles.spacer, drag.spacerStyle]} />
+                <Animated.View
+                    testID="timerPosition"
+                    style={[styles.timer, drag.positionStyle]}
+                    onLayout={drag.handleItemLayout}>
+                    <GestureDetector gesture={gesture}>
+                        <TimerReadout
+                            isExpanded={isExpanded}
+                            accessibilityActions={ACCESSIBILITY_ACTIONS}
+                            onAccessibilityAction={handleAccessibilityAction}
+                        />
+                    </GestureDetector>
+                </Animated.View>
+            </View>
+            <Animated.View testID="timerBottomClearance" style={[styles.bottomClearance, bottomClearanceStyle]} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    area: { position: 'absolute', inset: SPACING.md, pointerEvents: 'box-none' },
+    container: { position: 'absolute', inset: 0, paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
+    spacer: { pointerEvents: 'none' },
+    // On a short screen this one shrinks, so that the timer stays below a banner.
+    bottomClearance: { flexShrink: 1, pointerEvents: 'none' },
+    area: { flexGrow: 1, pointerEvents: 'box-none' },
     timer: { position: 'absolute' },
 });

@@ -9,18 +9,19 @@ import { StartPage } from './StartPage';
 import { TabPage } from './TabPage';
 
 /** Every mounted page, with the start page, an error page or the timer for the active tab. */
-export function PageArea({ isRestricted }: { isRestricted: boolean }) {
+export function PageArea() {
     const tabIds = useBrowserState(state => state.tabs.map(tab => tab.id));
     const isTimerHidden = useRuntimeState(state => state.session.isTimerHidden);
-    const { activeTabId, url, error, isLoaded, isOnStartPage } = useActiveTab(tab => ({
+    const restrictionKind = useRuntimeState(state => state.restriction?.kind);
+    // The URL is selected only with an error, so that a navigation does not render this component.
+    const { activeTabId, error, failedUrl, isOnStartPage, isLoaded } = useActiveTab(tab => ({
         activeTabId: tab.id,
-        url: getDisplayUrl(tab),
         error: tab.error,
-        isLoaded: hasLoadedPage(tab),
+        failedUrl: tab.error && getDisplayUrl(tab),
         isOnStartPage: isStartPage(tab),
+        isLoaded: hasLoadedPage(tab),
     }));
-    const host = getHost(url);
-    const isPageVisible = !isOnStartPage && !error && !isRestricted;
+    const isPageVisible = !isOnStartPage && !error && (!restrictionKind || restrictionKind === 'scrollInterstitial');
 
     return (
         <View style={styles.area}>
@@ -28,8 +29,8 @@ export function PageArea({ isRestricted }: { isRestricted: boolean }) {
                 <TabPage key={tabId} tabId={tabId} isVisible={isPageVisible && tabId === activeTabId} />
             ))}
             {isOnStartPage && <StartPage />}
-            {!isOnStartPage && error && <ErrorPage error={error} host={host ?? url} />}
-            {isPageVisible && isLoaded && host !== null && !isTimerHidden && <FloatingTimer url={url} />}
+            {error && failedUrl ? <ErrorPage error={error} host={getHost(failedUrl) ?? failedUrl} /> : null}
+            {isLoaded && !restrictionKind && !isTimerHidden && <FloatingTimer />}
         </View>
     );
 }

@@ -1,118 +1,91 @@
-import Bell from 'lucide-react-native/icons/bell';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View, type AccessibilityProps, type ViewProps } from 'react-native';
+import { TimerReaderContext } from '../../context/TimerReaderContext';
 import { useColors } from '../../hooks/useColors';
-import { useTimerReading, type TimerReading } from '../../hooks/useTimerReading';
-import { layout } from '../../theme/layout';
-import { FLOATING_SHADOW, SPACING } from '../../theme/tokens';
+import { useTimerReading } from '../../hooks/useTimerReading';
+import { FLOATING_SHADOW, RADIUS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { LEVEL_FILL_COLORS, LEVEL_TEXT_COLORS } from '../../theme/usageColors';
-import { getUsageLevel, getUsedFraction } from '../../tracking/quota';
-import { formatQuotaStatus, formatQuotaUsage } from '../../utils/formatting';
-import { AppText } from '../AppText';
+import type { UsageLevel } from '../../tracking/quota';
+import { createTimerReader, type TimerReading } from '../../tracking/timerReading';
 import { Card } from '../Card';
-import { Divider } from '../Divider';
-import { Icon } from '../Icon';
-import { QuotaBar } from '../QuotaBar';
-import { Ring } from '../Ring';
+import { TimerDetails } from './TimerDetails';
+import { SessionRing, TimerQuotaBar, TimerText, TimerValue } from './TimerFigures';
 
 interface TimerReadoutProps extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
-    url: string;
     isExpanded: boolean;
 }
 
-// The timer covers the page, so it grows less with the system text size than other text.
-const MAX_FONT_SCALE = 1.4;
+function formatSpokenText(reading: TimerReading, isExpanded: boolean): string {
+    const { spokenClockText, sessionText, siteName, todayText, quota } = reading;
+    const summary = [
+        `Timer, ${spokenClockText}`,
+        sessionText,
+        `${siteName}, ${todayText} today`,
+        quota && `${quota.statusText} on ${quota.name}`,
+    ];
+    const details = [
+        `${reading.scrolledText} scrolled`,
+        reading.isAlwaysAllowed && 'Always allowed',
+        reading.windowText,
+    ];
+    return [...summary, ...(isExpanded ? details : [])].filter(Boolean).join('. ');
+}
 
-function SessionClock({ reading, isExpanded }: { reading: TimerReading; isExpanded: boolean }) {
-    const { level, sessionFraction, clockText, sessionText, todayText } = reading;
-    const arc = { start: 0, end: Math.min(1, sessionFraction), color: LEVEL_FILL_COLORS[level] };
+/** Separate from its `children`, which therefore do not render when the label changes. */
+function TimerButton({ isExpanded, ...viewProps }: TimerReadoutProps & ViewProps) {
+    const label = useTimerReading(reading => formatSpokenText(reading, isExpanded));
+    return <View {...viewProps} accessible role="button" aria-label={label} aria-expanded={isExpanded} />;
+}
+
+function TimerSummary({ level }: { level: UsageLevel }) {
     return (
-        <View style={[layout.row, !isExpanded && styles.compactRow]}>
-            <Ring size={isExpanded ? 38 : 27} strokeWidth={isExpanded ? 4 : 3.5} arcs={[arc]}>
-                {level === 'exceeded' && <Icon icon={Bell} size={isExpanded ? 16 : 11} color="danger" />}
-            </Ring>
-            <View style={layout.shrink}>
-                <AppText
-                    testID="sessionClock"
-                    variant={isExpanded ? 'title' : 'headline'}
-                    color={LEVEL_TEXT_COLORS[level]}
-                    isTabular
-                    maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                    {clockText}
-                </AppText>
-                <AppText
-                    variant={isExpanded ? 'caption' : 'footnote'}
-                    numberOfLines={isExpanded ? 2 : 1}
-                    color="textSecondary"
-                    maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                    {isExpanded ? sessionText : todayText}
-                </AppText>
+        <>
+            <View style={styles.summaryRow}>
+                <SessionRing size={18} strokeWidth={2.5} level={level} />
+                <TimerText testID="sessionClock" variant="body" weight="600" color={LEVEL_TEXT_COLORS[level]}>
+                    <TimerValue name="clockText" />
+                </TimerText>
+                <TimerText numberOfLines={1}>
+                    <TimerValue name="todayText" />
+                </TimerText>
             </View>
-        </View>
+            <TimerQuotaBar />
+        </>
     );
 }
 
-function SiteDetails({ reading: { domain, quota, todayText } }: { reading: TimerReading }) {
-    return (
-        <View style={[layout.tightStack, styles.expandedSection]}>
-            <AppText variant="caption" weight="500" numberOfLines={1}>
-                {domain}
-            </AppText>
-            {quota && <QuotaBar quota={quota} />}
-            <View style={layout.spreadRow}>
-                <AppText variant="caption" color="textSecondary">
-                    {quota ? formatQuotaUsage(quota) : todayText}
-                </AppText>
-                <AppText
-                    variant="caption"
-                    weight="600"
-                    color={quota ? LEVEL_TEXT_COLORS[getUsageLevel(getUsedFraction(quota))] : 'textSecondary'}>
-                    {quota ? formatQuotaStatus(quota) : 'No limit'}
-                </AppText>
-            </View>
-        </View>
-    );
-}
-
-/** The only component over a page that renders every second. */
-export function TimerReadout({ url, isExpanded, ...accessibilityProps }: TimerReadoutProps) {
+function TimerCard({ isExpanded }: { isExpanded: boolean }) {
     const colors = useColors();
-    const reading = useTimerReading(url);
-    const borderColor = reading.level === 'normal' ? colors.border : colors[LEVEL_FILL_COLORS[reading.level]];
+    const level = useTimerReading(reading => reading.sessionLevel);
+    const borderColor = level === 'normal' ? colors.border : colors[LEVEL_FILL_COLORS[level]];
     return (
-        <Card
-            {...accessibilityProps}
-            accessible
-            role="button"
-            aria-label={reading.spokenText}
-            aria-expanded={isExpanded}
-            style={[isExpanded ? styles.expanded : styles.collapsed, { borderColor }]}>
-            {isExpanded ? (
-                <>
-                    <View style={styles.expandedSection}>
-                        <SessionClock reading={reading} isExpanded />
-                    </View>
-                    <Divider />
-                    <SiteDetails reading={reading} />
-                </>
-            ) : (
-                <>
-                    <SessionClock reading={reading} isExpanded={false} />
-                    {reading.quota && <QuotaBar quota={reading.quota} />}
-                </>
-            )}
+        <Card style={[isExpanded ? styles.expanded : styles.compact, { borderColor }]}>
+            {isExpanded ? <TimerDetails /> : <TimerSummary level={level} />}
         </Card>
     );
 }
 
+export function TimerReadout(props: TimerReadoutProps) {
+    const [readTimer] = useState(createTimerReader);
+    return (
+        <TimerReaderContext value={readTimer}>
+            <TimerButton {...props}>
+                <TimerCard isExpanded={props.isExpanded} />
+            </TimerButton>
+        </TimerReaderContext>
+    );
+}
+
 const styles = StyleSheet.create({
-    collapsed: {
-        minWidth: 136,
-        gap: 6,
-        paddingHorizontal: SPACING.md,
-        paddingVertical: SPACING.sm,
+    compact: {
+        minHeight: TOUCH_TARGET_SIZE,
+        justifyContent: 'center',
+        gap: 4,
+        paddingHorizontal: 10,
+        paddingVertical: 6,
+        borderRadius: RADIUS.md,
         boxShadow: FLOATING_SHADOW,
     },
-    compactRow: { gap: SPACING.sm },
-    expanded: { width: 236, padding: 0, boxShadow: FLOATING_SHADOW },
-    expandedSection: { paddingHorizontal: 14, paddingVertical: SPACING.md },
+    summaryRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    expanded: { width: 256, padding: 0, boxShadow: FLOATING_SHADOW },
 });
