@@ -256,7 +256,7 @@ describe('interstitial', () => {
 
         await pressButtons('Not now', 'Dashboard');
 
-        expect(screen.getByText('“Not now” 1 time today')).toBeOnTheScreen();
+        expect(screen.getByLabelText('You left, 1 time')).toBeOnTheScreen();
     });
 
     it('shows the opens and the time left today in a new session', async () => {
