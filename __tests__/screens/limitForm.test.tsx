@@ -236,3 +236,9 @@ describe('a suggested limit in strict mode', () => {
         expect(screen.queryAllByLabelText(/^feed\.example, 0 of/)).toHaveLength(expectedCount);
     });
 });
+
+it('offers the main domain of an alias', async () => {
+    await typeNewSite('twitter.com');
+
+    expect(getControl('Use x.com')).toBeOnTheScreen();
+});

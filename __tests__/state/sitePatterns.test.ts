@@ -142,3 +142,11 @@ it('charges a quota once when it covers both a copy and its proxy', async () => 
 
     expect(app.getState().quotas[0].usedMs).toBe(60_000);
 });
+
+it.each(['accounts.youtube.com', 'facebook.com/login'])('refuses a limit on the sign-in address %s', async pattern => {
+    const app = await startServices();
+
+    expect(app.services.limits.addLimit(pattern, 5)).toEqual({
+        message: 'That’s a sign-in page, which always stays open',
+    });
+});

@@ -28,6 +28,7 @@ describe('parsePatternInput', () => {
         ['forum.', 'A site needs a dot, like example.com'],
         ['example..com', 'There’s an extra dot'],
         ['.com', 'There’s an extra dot'],
+        ['reddit.com/r/*/comments', 'Leave out the *. Everything under the address is covered.'],
         ['co.uk', 'That’s only an ending. Add the site’s name, like example.co.uk'],
         ['-bad-.com', 'A site’s name can’t start or end with a hyphen'],
         ['a.com,b.com', 'Use letters, numbers, dots and hyphens, like example.com'],

@@ -108,6 +108,7 @@ export const KNOWN_SITES: KnownSite[] = [
 ];
 
 export const POPULAR_SITES = KNOWN_SITES.filter(site => site.isPopular);
+export const SIGN_IN_PATTERNS = KNOWN_SITES.flatMap(site => site.signInPatterns ?? []);
 
 // A feed's container is hidden, because hiding only its items makes the page load more without end.
 export const YOUTUBE_RECOMMENDATIONS: HiddenElement[] = [

@@ -1,5 +1,6 @@
 // Whether a pattern may join a list. The messages are shown to the user.
 import { MAX_LIST_LENGTH } from '../constants/limits';
+import { SIGN_IN_PATTERNS } from '../constants/sites';
 import type { PatternListName, SitePattern } from '../types/rules';
 import type { Preferences } from '../types/settings';
 import { formatPatternName, getPatternKey, isPatternWithin, parsePatternKey } from '../utils/sitePattern';
@@ -73,6 +74,9 @@ export function findPatternRefusal(
     }
     if (replacedRow && getPatternKey(replacedRow) === pattern) {
         return null;
+    }
+    if (SIGN_IN_PATTERNS.some(signInPattern => isPatternWithin(pattern, signInPattern))) {
+        return 'That’s a sign-in page, which always stays open';
     }
     if (rows.some(row => getPatternKey(row) === pattern)) {
         return messages.duplicate;

@@ -1,6 +1,6 @@
 import { group } from 'd3-array';
 import { MAX_ADDRESS_LENGTH } from '../constants/limits';
-import { KNOWN_SITES } from '../constants/sites';
+import { KNOWN_SITES, SIGN_IN_PATTERNS } from '../constants/sites';
 import type { SitePattern } from '../types/rules';
 import type { Preferences } from '../types/settings';
 import type { Site } from '../types/usage';
@@ -18,7 +18,6 @@ import {
 import { getHost, getPath } from '../utils/url';
 
 const MAX_CACHED_URL_COUNT = 100;
-const SIGN_IN_PATTERNS = KNOWN_SITES.flatMap(site => site.signInPatterns ?? []);
 const KNOWN_SECTION_PATTERNS = KNOWN_SITES.flatMap(listSections).map(section => section.pattern);
 
 /** The rules that apply to one site. */

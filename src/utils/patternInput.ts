@@ -95,6 +95,9 @@ export function parsePatternInput(input: string, loadedHost?: string): PatternIn
     if (/[\\?#]/.test(text)) {
         return createError('Enter a site or a part of it, not a single page', suggestPatternsOfLink(text));
     }
+    if (text.includes('*')) {
+        return createError('Leave out the *. Everything under the address is covered.');
+    }
     const [domainText = '', ...segments] = text.split('/');
     const domain = getHost(`https://${domainText}`);
     const isLoaded = domain !== null && loadedHost !== undefined && listCoveringDomains(loadedHost).includes(domain);

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-import { getMobileParentDomain } from '../../utils/domain';
+import { getMobileParentDomain, resolveDomainAlias } from '../../utils/domain';
 import type { Option } from '../../utils/lists';
 import { parsePatternInput, type PatternInputError } from '../../utils/patternInput';
 import { formatPatternAddress, getPatternKey, parsePatternKey } from '../../utils/sitePattern';
@@ -16,15 +16,16 @@ interface DomainFieldProps extends Omit<FormFieldProps, 'label' | 'errorMessage'
     onChangeText(text: string): void;
 }
 
-function listMobileParentPatterns(pattern: string): string[] {
+/** A mobile host or an alias covers only itself, so its main domain is offered. */
+function listMainDomainPatterns(pattern: string): string[] {
     const { domain, pathPrefix } = parsePatternKey(pattern);
-    const parentDomain = getMobileParentDomain(domain);
-    return parentDomain ? [getPatternKey({ domain: parentDomain, pathPrefix })] : [];
+    const mainDomain = resolveDomainAlias(getMobileParentDomain(domain) ?? domain);
+    return mainDomain === domain ? [] : [getPatternKey({ domain: mainDomain, pathPrefix })];
 }
 
 export function DomainField({ error, options, ...fieldProps }: DomainFieldProps) {
     const { pattern = '' } = parsePatternInput(fieldProps.value);
-    const suggestions = error?.suggestions ?? listMobileParentPatterns(pattern);
+    const suggestions = error?.suggestions ?? listMainDomainPatterns(pattern);
     const fillField = (patternKey: string) => fieldProps.onChangeText(formatPatternAddress(patternKey));
     return (
         <View style={styles.field}>

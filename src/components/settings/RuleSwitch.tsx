@@ -7,7 +7,7 @@ import { useChangeTiming } from '../../hooks/useStrictMode';
 import { useTimingText } from '../../hooks/useTimingText';
 import { SPACING } from '../../theme/tokens';
 import type { RuleChange } from '../../types/rules';
-import { formatWeekdays, formatWorkWindow } from '../../utils/formatting';
+import { formatDeferredChange } from '../../utils/limitText';
 import { UNREAD_TEXT } from '../../utils/settingsText';
 import { SwitchRow } from '../SwitchRow';
 import { PendingChangeNotice } from './PendingChangeNotice';
@@ -18,16 +18,6 @@ interface RuleSwitchProps extends Omit<ComponentProps<typeof SwitchRow>, 'onChan
     change: RuleChange;
     /** Handles the press instead of requesting `change`. */
     onPress?(): void;
-}
-
-function formatPendingChange(change: RuleChange): string {
-    if ('schedule' in change && change.schedule.enabled) {
-        return `Changes to ${formatWorkWindow(change.schedule)} (${formatWeekdays(change.schedule.weekdays)})`;
-    }
-    if (change.rule === 'scrollThresholdScreenCount' && change.value !== null) {
-        return `Changes to ${change.value} screens`;
-    }
-    return change.rule === 'isStrictModeEnabled' ? 'Ends' : 'Switches off';
 }
 
 /** The switch of a rule that strict mode protects. It shows what is in force, above the rule's pending change. */
@@ -57,7 +47,7 @@ export function RuleSwitch({ change, onPress, description, ...switchProps }: Rul
             {pendingChange && (
                 <PendingChangeNotice
                     pendingChange={pendingChange}
-                    text={formatPendingChange(pendingChange.change)}
+                    text={formatDeferredChange(pendingChange.change)}
                     ruleName={switchProps.title}
                 />
             )}
