@@ -84,7 +84,7 @@ test.describe('after "Keep going", the page', () => {
         await preview.tapPage(PLAIN_PAGE.textField);
         await page.keyboard.type('otter');
         await preview.swipePage(90);
-        // The lower threshold makes the next short swipe stop the page at an offset of 50-105.
+        // The lower threshold makes the next short swipe stop the page at an offset of about 105.
         await preview.applySettings({ settings: { scrollThresholdScreenCount: 10 } });
         await preview.swipePage(45);
         await getControl(page, 'Keep going in 3').waitFor();
@@ -93,7 +93,7 @@ test.describe('after "Keep going", the page', () => {
     });
 
     test('has kept its scroll position', async ({ preview }) => {
-        await preview.tapPage({ ...PLAIN_PAGE.redirectLink, y: PLAIN_PAGE.redirectLink.y - 78 });
+        await preview.tapPage({ ...PLAIN_PAGE.redirectLink, y: PLAIN_PAGE.redirectLink.y - 105 });
 
         await expect(preview.pageArea).toHaveAttribute('data-loaded-url', 'https://example.org/redirected');
     });
