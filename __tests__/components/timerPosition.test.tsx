@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { setKeyboardOpen } from '../../test/pageInput';
 import { pressButtons, renderAppWithPage } from '../../test/userActions';
+import { postPageMessage } from '../../test/webView/engine';
 
 /** The style of the view `testId` once its animations have finished. */
 async function getFinalStyle(testId) {
@@ -52,6 +53,14 @@ it('moves to the top while the keyboard is open', async () => {
     await renderAppWithPage();
 
     await setKeyboardOpen(true);
+
+    expect(await getFinalStyle('timerPosition')).toMatchObject({ top: '0%', left: '100%' });
+});
+
+it('moves to the top while the page holds typed text', async () => {
+    await renderAppWithPage();
+
+    postPageMessage({ type: 'typedText', hasTypedText: true });
 
     expect(await getFinalStyle('timerPosition')).toMatchObject({ top: '0%', left: '100%' });
 });

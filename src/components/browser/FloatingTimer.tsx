@@ -16,6 +16,7 @@ import { useBrowserState } from '../../hooks/useTabs';
 import { MOTION_DURATION_MS, SPACING } from '../../theme/tokens';
 import type { TimerCorner } from '../../types/settings';
 import { listOptions } from '../../utils/lists';
+import { getActiveTab } from '../../utils/tabs';
 import { TimerReadout } from './TimerReadout';
 
 const CORNER_OPTIONS = listOptions(CORNER_LABELS);
@@ -39,7 +40,7 @@ function useClearanceStyle(overlayHeight: number) {
 export function FloatingTimer() {
     const { device, preferences, runtime, snackbar } = useServices();
     const [isExpanded, setExpanded] = useState(false);
-    const isKeyboardOpen = useBrowserState(browser => browser.isKeyboardOpen);
+    const isTyping = useBrowserState(browser => browser.isKeyboardOpen || getActiveTab(browser).hasTypedText);
     const overlayHeights = useOverlayHeights();
     const topClearanceStyle = useClearanceStyle(overlayHeights.banner);
     const bottomClearanceStyle = useClearanceStyle(overlayHeights.snackbar);
@@ -72,8 +73,8 @@ export function FloatingTimer() {
         }
     }
 
-    // Directly above the keyboard, the timer would cover the focused field and its buttons.
-    const drag = useCornerDrag(useSetting('timerCorner'), isKeyboardOpen, moveTimer);
+    // At the bottom, the timer could be under the keyboard, or cover a text field and its Send button.
+    const drag = useCornerDrag(useSetting('timerCorner'), isTyping, moveTimer);
     const longPress = useLongPressGesture({ testID: 'timerLongPress', runOnJS: true, onActivate: hideTimer });
     const tap = useTapGesture({ testID: 'timerTap', runOnJS: true, onActivate: toggleExpanded });
     const gesture = useCompetingGestures(drag.gesture, longPress, tap);
