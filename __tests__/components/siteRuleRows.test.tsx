@@ -52,6 +52,33 @@ describe('"Limit this site"', () => {
     });
 });
 
+describe('a limit form that is open when bedtime starts', () => {
+    async function startBedtimeBehindForm() {
+        const app = await openMenu({
+            time: '2027-03-10T22:59:00Z',
+            nightlyBlockSchedule: { enabled: true },
+            distractingDomains: ['example.com'],
+        });
+        await pressButtons('Limit this site');
+        await pressControl('1 h', 'radio');
+        app.advanceClock(120_000);
+    }
+
+    it('keeps its fields', async () => {
+        await startBedtimeBehindForm();
+
+        expect(getControl('1 h', 'radio')).toBeChecked();
+    });
+
+    it('is followed by Blocked', async () => {
+        await startBedtimeBehindForm();
+
+        await pressButtons('Save');
+
+        expect(screen.getByText('Available again at 07:00')).toBeOnTheScreen();
+    });
+});
+
 describe('the limit row of the menu', () => {
     it.each([
         [

@@ -2,6 +2,7 @@ import { useIsFocused, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { Restriction } from '../types/browser';
 import { useAppNavigation } from './useAppNavigation';
+import { useRuntimeState } from './useRuntime';
 import { useRestriction } from './useTabs';
 
 const RESTRICTION_ROUTES = {
@@ -17,10 +18,12 @@ export function useRestrictionRoute(): Restriction | null {
     const routeName = useRoute().name;
     const isFocused = useIsFocused();
     const restriction = useRestriction();
+    // Leaving the route would unmount an open form, with what the user has entered.
+    const isFormOpen = useRuntimeState(state => state.browser.isFormOpen);
     const expectedRouteName = restriction ? RESTRICTION_ROUTES[restriction.kind] : 'Browser';
 
     useEffect(() => {
-        if (!isFocused || routeName === expectedRouteName) {
+        if (!isFocused || isFormOpen || routeName === expectedRouteName) {
             return;
         }
         if (routeName === 'Browser') {
@@ -29,7 +32,7 @@ export function useRestrictionRoute(): Restriction | null {
             // Replaces the current route when the expected one is not in the stack.
             navigation.popTo(expectedRouteName);
         }
-    }, [navigation, isFocused, routeName, expectedRouteName]);
+    }, [navigation, isFocused, isFormOpen, routeName, expectedRouteName]);
 
     return restriction;
 }
