@@ -174,7 +174,7 @@ describe('8. background play on, screen locked', () => {
         await app.setForeground(true);
         postPageMessage({ type: 'playback', isAudible: true, playedMs: 120_000 });
 
-        expect(screen.getByText('2 min today')).toBeOnTheScreen();
+        expect(screen.getByText('2 min')).toBeOnTheScreen();
     });
 });
 
