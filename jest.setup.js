@@ -20,11 +20,21 @@ NativeModules.NativeDevice = {
     onMediaAction: listener => DeviceEventEmitter.addListener('onMediaAction', listener),
     openBrowsableUrl: jest.fn(() => Promise.resolve()),
     openInOtherBrowser: jest.fn(() => Promise.resolve()),
+    readTextFile: jest.fn(),
+    writeTemporaryFile: jest.fn(name => Promise.resolve(`file:///exports/${name}`)),
+    deleteTemporaryFiles: jest.fn(),
     configureWebView: jest.fn(),
     releaseWebView: jest.fn(),
     closePopup: jest.fn(),
     evaluateScript: jest.fn(),
     onWebViewEvent: listener => DeviceEventEmitter.addListener('onWebViewEvent', listener),
+};
+
+NativeModules.RNDocumentPicker = {
+    pick: jest.fn(),
+    saveDocument: jest.fn(),
+    writeDocuments: jest.fn(),
+    releaseSecureAccess: jest.fn(),
 };
 
 NativeModules.RNCWebViewModule = {

@@ -9,6 +9,7 @@ import { createFakeNotifications, type FakeNotifications } from './fakeNotificat
 import { createFakeScreenReader } from './fakeScreenReader';
 import { createPreviewAlerts } from './previewAlerts';
 import { createPreviewClock, saveClockState, type PreviewClock } from './previewClock';
+import { createPreviewFiles } from './previewFiles';
 import { createPreviewStore } from './previewStore';
 
 export interface DeviceConditions {
@@ -70,6 +71,7 @@ export function createPreviewDevice(logEvent: (text: string) => void): PreviewDe
         haptics: { playImpact() {} },
         links: createFakeLinks(null, call => logEvent(formatLinkCall(call))),
         screenReader: createFakeScreenReader(),
+        files: createPreviewFiles(),
         media: createFakeMedia(),
         setThemeMode() {},
         PageView: props => <RemotePageView {...props} client={client} />,

@@ -28,6 +28,13 @@ export interface Spec extends TurboModule {
     /** Android only. Rejects if no other browser is installed. */
     openInOtherBrowser(url: string): Promise<void>;
 
+    /** Decodes the document at `uri` as UTF-8. Resolves to no string if it is over `maxByteCount`. */
+    readTextFile(uri: string, maxByteCount: number): Promise<string | null>;
+    /** Writes `text` as UTF-8, and resolves to the file's URI. */
+    writeTemporaryFile(name: string, text: string, hasByteOrderMark: boolean): Promise<string>;
+    /** Deletes every file of `writeTemporaryFile`, including one that a killed process left. */
+    deleteTemporaryFiles(): void;
+
     /** May precede the view's mount. `popupScript` runs first in every frame of the view's popups. */
     configureWebView(
         viewId: string,

@@ -7,6 +7,7 @@ import { createFakeNotifications } from '../dev/fakeNotifications';
 import { createFakeScreenReader } from '../dev/fakeScreenReader';
 import { createFakeStore } from '../dev/fakeStore';
 import { createFakeAlerts } from './fakeAlerts';
+import { createFakeFiles } from './fakeFiles';
 
 /** A Wednesday, inside the default work hours. */
 const DEFAULT_TIME = '2027-03-10T10:00:00Z';
@@ -32,6 +33,7 @@ export function createFakeDevice({
         network: createFakeNetwork(),
         screenReader: createFakeScreenReader(),
         links: createFakeLinks(initialUrl),
+        files: createFakeFiles(),
         notifications: createFakeNotifications(),
         media: createFakeMedia(),
         haptics: { playImpact() {} },

@@ -1,3 +1,4 @@
+import { BACKUP_STATES } from './backupStates';
 import { BROWSER_STATES } from './browserStates';
 import { LIMIT_STATES } from './limitStates';
 import { PAGE_STATES } from './pageStates';
@@ -7,6 +8,7 @@ import { SETUP_STATES } from './setupStates';
 
 /** Each function brings a fresh preview into the state that it is named after. */
 export const SCREEN_STATES = {
+    ...BACKUP_STATES,
     ...BROWSER_STATES,
     ...LIMIT_STATES,
     ...PAGE_STATES,

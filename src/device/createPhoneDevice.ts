@@ -3,6 +3,7 @@ import NativeDevice from '../../specs/NativeDevice';
 import type { Device } from '../types/device';
 import { createPhoneAlerts } from './alerts';
 import { createPhoneClock } from './clock';
+import { createPhoneFiles } from './files';
 import { createPhoneLifecycle } from './lifecycle';
 import { createPhoneLinks } from './links';
 import { createPhoneNetwork } from './network';
@@ -21,6 +22,7 @@ export function createPhoneDevice(): Device {
         network: createPhoneNetwork(),
         screenReader: createPhoneScreenReader(),
         links: createPhoneLinks(),
+        files: createPhoneFiles(),
         notifications: createPhoneNotifications(),
         media: { setBackgroundPlayEnabled: isEnabled => NativeDevice.setBackgroundPlayEnabled(isEnabled) },
         PageView: PhonePageView,

@@ -11,8 +11,11 @@ import { Logo } from '../components/Logo';
 import { Row } from '../components/Row';
 import { RowGroup } from '../components/RowGroup';
 import { ScreenBackground } from '../components/ScreenBackground';
+import { BackupDialog } from '../components/settings/BackupDialog';
+import { RestoreButton } from '../components/settings/RestoreButton';
 import { useServices } from '../hooks/useServices';
 import { useIsNarrow } from '../hooks/useWindowShape';
+import { layout } from '../theme/layout';
 import { SPACING } from '../theme/tokens';
 import type { ScreenProps } from '../types/navigation';
 
@@ -30,7 +33,17 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             <DecisionLayout
                 contentStyle={styles.content}
                 primaryButton={<Button label="Choose my limits" onPress={() => navigation.navigate('Setup')} />}
-                secondaryButton={<Button label="Just browse" variant="plain" onPress={setup.skipSetup} />}>
+                secondaryButton={
+                    <View style={layout.wrapRow}>
+                        <Button
+                            label="Just browse"
+                            variant="plain"
+                            onPress={setup.skipSetup}
+                            style={styles.secondaryButton}
+                        />
+                        <RestoreButton style={styles.secondaryButton} />
+                    </View>
+                }>
                 <Columns gap={isNarrow ? SPACING.md : SPACING.xxl}>
                     <>
                         <View style={!isNarrow && styles.logo}>
@@ -53,11 +66,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
                     </View>
                 </Columns>
             </DecisionLayout>
+            <BackupDialog />
         </ScreenBackground>
     );
 }
 
 const styles = StyleSheet.create({
     content: { justifyContent: 'center', paddingTop: SPACING.lg },
+    secondaryButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
     logo: { marginBottom: SPACING.md },
 });

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { createStorage } from '../storage/createStorage';
 import type { Device, LifecycleState } from '../types/device';
 import { readTimeZone } from '../utils/dates';
+import { createBackupControls } from './backup/backupControls';
 import { createBookmarks } from './browser/bookmarks';
 import { createBrowserControls } from './browser/browserControls';
 import { createExternalLinks } from './browser/externalLinks';
@@ -140,6 +141,17 @@ export function createServices(device: Device) {
         incomingLinks: createIncomingLinks(device.links, tabs, firstScreenData),
         browser: createBrowserControls({ network, runtime, tabs, pages }),
         pageEvents: createPageEvents({ network, runtime, tabs, externalLinks }),
+        backup: createBackupControls({
+            files: device.files,
+            storage,
+            runtime,
+            reports,
+            retention,
+            bookmarkStore: bookmarks.store,
+            preferences,
+            notifications,
+            snackbar,
+        }),
         setup: createSetup(preferences, limits, rules),
         dataClearing: createDataClearing({ device, storage, runtime, reports, retention, visitedPages, snackbar }),
     };

@@ -25,7 +25,14 @@ import { applyPageEvent } from '../tracking/tabs/pageEvents';
 import { checkNavigation, continueToSite, leaveRestrictedSite } from '../tracking/tabs/restrictedNavigation';
 import { createBrowserState } from '../tracking/tabs/tabList';
 import { applyTemporaryBlockEvent } from '../tracking/temporaryBlocks';
-import { applyUsageEvent, INITIAL_USAGE, mergeCheckpoint, reclassifyDate } from '../tracking/usageState';
+import {
+    applyUsageEvent,
+    endRestore,
+    INITIAL_USAGE,
+    mergeCheckpoint,
+    reclassifyDate,
+    startRestore,
+} from '../tracking/usageState';
 import type { CancelTimeout, Device } from '../types/device';
 import type { PageEvent } from '../types/page';
 import type { Preferences } from '../types/settings';
@@ -136,6 +143,15 @@ function applyEvent(state: RuntimeState, event: RuntimeEvent): RuntimeState {
             return changePolicy(state, { usage: applyUsageEvent(usage, event) });
         case 'usageCleared':
             return changePolicy(state, { usage: applyUsageEvent(usage, event), banners: INITIAL_BANNERS });
+        case 'checkpointMergeRequested':
+            return { ...state, usage: mergeCheckpoint(usage) };
+        case 'restoreStarted':
+            return { ...state, usage: startRestore(usage) };
+        case 'restoreEnded':
+            return changePolicy(state, {
+                preferences: { ...preferences, ...event.preferences },
+                usage: endRestore(usage, event.days),
+            });
         default:
             return { ...state, browser: applyBrowserEvent(state, event) };
     }

@@ -1,11 +1,18 @@
 import { SECOND_MS } from '../constants/time';
 import type { CancelTimeout, Clock, Store } from '../types/device';
+import type { StoredEntries } from '../types/storage';
 import type { RunStoreOperation } from './storeQueue';
 
 export const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
 /** Called only when its batch is written, so a value that is replaced before then is never serialized. */
 type SerializeValue = () => string;
+
+export interface Transaction {
+    texts: StoredEntries;
+    /** Runs after `texts` have been written, and before any later store operation. */
+    onCommit(): void;
+}
 
 /** Writes that become due in the same task share one atomic `setMany`, and stay together until it succeeds. */
 export function createBatchWriter(
@@ -97,5 +104,25 @@ export function createBatchWriter(
         }
     }
 
-    return { queueWrite, queueDelayedWrite, flushDueWrites, flushPendingWrites, discardWrites };
+    /** One atomic write that follows the due ones and is never retried. On rejection none of it has been written. */
+    function writeTransaction(createTransaction: () => Transaction): Promise<void> {
+        return runOperation(async store => {
+            await writeBatch(store);
+            const { texts, onCommit } = createTransaction();
+            await store.setMany(texts);
+            // A write that was queued meanwhile derives from a value that has now been replaced.
+            discardWrites(key => key in texts);
+            onCommit();
+        });
+    }
+
+    return {
+        queueWrite,
+        queueDelayedWrite,
+        flushDueWrites,
+        flushPendingWrites,
+        discardWrites,
+        writeTransaction,
+        getDueText: (key: string) => dueWrites.get(key)?.(),
+    };
 }

@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import type { CancelTimeout, Clock, Store } from '../types/device';
+import type { StoredEntries } from '../types/storage';
 import { readTimeZone } from '../utils/dates';
 import { createBatchWriter, RETRY_INTERVAL_MS } from './batchWriter';
-import { decodeStoredText, type StorageEntry } from './entry';
+import { decodeStoredText, encodeStoredText, type StorageEntry } from './entry';
 import { getMalformedCopyKey } from './keys';
 import { createStoreQueue } from './storeQueue';
 
@@ -56,6 +57,15 @@ export function createStorage(deviceStore: Store, clock: Clock, onSaveFailure: (
         });
     }
 
+    /** The unvalidated text of each of `keys` that has one. A write that is due, or is failing, counts as made. */
+    function readTexts(keys: string[]): Promise<StoredEntries> {
+        return runOperation(async store => {
+            const storedTexts = await store.getMany(keys);
+            const rows = keys.map(key => [key, writer.getDueText(key) ?? storedTexts[key]]);
+            return Object.fromEntries(rows.filter(([, text]) => typeof text === 'string'));
+        });
+    }
+
     /** Runs `load` until it succeeds, every 30 s. Resolves after the first attempt, whatever its result. */
     async function loadWithRetry(load: () => Promise<void>): Promise<void> {
         try {
@@ -79,7 +89,7 @@ export function createStorage(deviceStore: Store, clock: Clock, onSaveFailure: (
 
     /** The caller must have read `entry` successfully, and must not mutate `value` afterwards. */
     function writeValue<Value>(entry: StorageEntry<Value>, value: Value, delayMs = 0) {
-        const serializeValue = () => JSON.stringify(entry.encodeValue(value));
+        const serializeValue = () => encodeStoredText(entry, value);
         if (delayMs === 0) {
             writer.queueWrite(entry.key, serializeValue);
         } else {
@@ -112,12 +122,14 @@ export function createStorage(deviceStore: Store, clock: Clock, onSaveFailure: (
         statusStore,
         readValue,
         readValues,
+        readTexts,
         loadWithRetry,
         retryFailedLoads,
         writeValue,
         saveValue,
         acknowledgeMalformedKeys: () => statusStore.setState({ malformedKeys: [] }),
         flushPendingWrites: writer.flushPendingWrites,
+        writeTransaction: writer.writeTransaction,
         listKeys,
         deleteKeys,
     };

@@ -80,6 +80,10 @@ export function createListEntry<Item>(key: string, itemSchema: ZodType<Item>): S
     return { key, defaultValue: [], decodeValue: json => decodeList(json, parseRows), encodeValue: items => items };
 }
 
+export function encodeStoredText<Value>(entry: StorageEntry<Value>, value: Value): string {
+    return JSON.stringify(entry.encodeValue(value));
+}
+
 export function decodeStoredText<Value>(entry: StorageEntry<Value>, text: string): DecodeResult<Value> {
     try {
         return entry.decodeValue(JSON.parse(text));

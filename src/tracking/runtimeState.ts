@@ -3,7 +3,7 @@ import type { LifecycleState } from '../types/device';
 import type { PageEvent } from '../types/page';
 import type { RuleChange } from '../types/rules';
 import type { Preferences } from '../types/settings';
-import type { SessionState } from '../types/usage';
+import type { DayUsage, SessionState } from '../types/usage';
 import type { AccessPolicy } from './accessPolicy';
 import type { Banners } from './banners';
 import type { CountingState } from './counting';
@@ -39,6 +39,10 @@ export type RuntimeEvent =
     | { type: 'timerVisibilityChanged'; isTimerHidden: boolean }
     | { type: 'reminderDismissed' }
     | { type: 'bannerDismissed' }
+    | { type: 'checkpointMergeRequested' }
+    | { type: 'restoreStarted' }
+    /** Has the values that the restore has written, which are none if it failed. `days` has only loaded dates. */
+    | { type: 'restoreEnded'; preferences: Partial<Preferences>; days: Record<string, DayUsage> }
     | TemporaryBlockEvent
     | UsageEvent
     | BrowserEvent;

@@ -21,6 +21,8 @@ export interface UsageState {
     /** The date whose totals were read at launch, ahead of its segments. */
     launchTotalsDate: string | null;
     isCheckpointLoaded: boolean;
+    /** During a restore new records stay in `checkpoint`, from which they are added to a day that it replaces. */
+    isMergePaused: boolean;
     unsavedMs: number;
     unmergedMs: number;
     /** The runtime writes `savedCheckpoint`, and each of `savedDays`, whenever its identity changes. */
@@ -42,6 +44,7 @@ export const INITIAL_USAGE: UsageState = {
     loadedDates: [],
     launchTotalsDate: null,
     isCheckpointLoaded: false,
+    isMergePaused: false,
     unsavedMs: 0,
     unmergedMs: 0,
     savedCheckpoint: EMPTY_CHECKPOINT,
@@ -70,6 +73,9 @@ export function saveCheckpoint(usage: UsageState): UsageState {
 }
 
 function mergeDay(usage: UsageState, date: string): UsageState {
+    if (usage.isMergePaused) {
+        return usage;
+    }
     return saveCheckpoint({
         ...usage,
         savedDays: { ...usage.savedDays, [date]: getDay(usage, date) },
@@ -127,6 +133,34 @@ function applyStoredDay(usage: UsageState, date: string, storedDay: DayUsage): U
     return setDay(usage, date, unmergedRecords.reduce(addRecord, storedDay));
 }
 
+function applyLoadedDay(usage: UsageState, date: string, storedDay: DayUsage): UsageState {
+    const day = rebuildMissingTotals(storedDay);
+    const loadedUsage = applyStoredDay(
+        { ...usage, loadedDates: [...new Set([...usage.loadedDates, date])] },
+        date,
+        day,
+    );
+    return day === storedDay ? loadedUsage : mergeDay(loadedUsage, date);
+}
+
+/** Empties the checkpoint, so that none of the earlier usage of a replaced day remains. */
+export function startRestore(usage: UsageState): UsageState {
+    return { ...mergeCheckpoint(usage), isMergePaused: true };
+}
+
+/** `restoredDays` are already in the store. */
+export function endRestore(usage: UsageState, restoredDays: Record<string, DayUsage>): UsageState {
+    const resumedUsage: UsageState = { ...usage, isMergePaused: false, savedDays: {} };
+    return Object.entries(restoredDays).reduce(
+        (result, [date, day]) => applyLoadedDay(result, date, day),
+        resumedUsage,
+    );
+}
+
+function selectDays(days: Record<string, DayUsage>, dates: string[]): Record<string, DayUsage> {
+    return Object.fromEntries(Object.entries(days).filter(([date]) => dates.includes(date)));
+}
+
 export function applyUsageEvent(usage: UsageState, event: UsageEvent): UsageState {
     switch (event.type) {
         case 'checkpointLoaded': {
@@ -140,20 +174,14 @@ export function applyUsageEvent(usage: UsageState, event: UsageEvent): UsageStat
                       totals: event.totals,
                       segments: [],
                   });
-        case 'dayLoaded': {
-            const { date } = event;
-            const day = rebuildMissingTotals(event.day);
-            const loadedUsage = applyStoredDay({ ...usage, loadedDates: [...usage.loadedDates, date] }, date, day);
-            return day === event.day ? loadedUsage : mergeDay(loadedUsage, date);
-        }
+        case 'dayLoaded':
+            return applyLoadedDay(usage, event.date, event.day);
         case 'usageCleared':
             return saveCheckpoint({
                 ...usage,
-                days: Object.fromEntries(
-                    Object.entries(usage.days).filter(([date]) => event.retainedDates.includes(date)),
-                ),
+                days: selectDays(usage.days, event.retainedDates),
                 checkpoint: usage.checkpoint.filter(({ date }) => event.retainedDates.includes(date)),
-                savedDays: {},
+                savedDays: selectDays(usage.savedDays, event.retainedDates),
             });
     }
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Files } from './files';
 import type { PageViewProps } from './page';
 import type { ReminderSound, ThemeMode } from './settings';
 
@@ -105,6 +106,7 @@ export interface Device {
     network: Network;
     screenReader: ScreenReader;
     links: Links;
+    files: Files;
     notifications: Notifications;
     media: Media;
     PageView: ComponentType<PageViewProps>;

@@ -34,7 +34,7 @@ function createRecordArbitrary(keys, createFieldArbitrary) {
 }
 
 /** Copies of `value` in which about one part in ten is replaced, repeated or missing. */
-function createMutations(value) {
+export function createMutations(value) {
     if (Array.isArray(value)) {
         return createRareChange(
             fc.tuple(...value.map(createMutations)),

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useIsPreferenceLoaded, usePreference } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/tokens';
+import { UNREAD_TEXT } from '../../utils/settingsText';
 import { Button } from '../Button';
 import { SwitchRow } from '../SwitchRow';
 
@@ -21,6 +22,7 @@ export function NotificationsSwitch() {
     const settings = usePreference('settings');
     const isLoaded = useIsPreferenceLoaded('settings');
     const isDenied = useStore(notifications.store).isPermissionDenied && settings.notificationsOn;
+    const appearance = isDenied ? DENIED_APPEARANCE : NORMAL_APPEARANCE;
 
     function handleChange(notificationsOn: boolean) {
         preferences.updateSettings({ notificationsOn });
@@ -32,8 +34,9 @@ export function NotificationsSwitch() {
     return (
         <>
             <SwitchRow
-                {...(isDenied ? DENIED_APPEARANCE : NORMAL_APPEARANCE)}
+                {...appearance}
                 title="Notifications"
+                description={isLoaded ? appearance.description : UNREAD_TEXT}
                 isOn={settings.notificationsOn}
                 isDisabled={!isLoaded}
                 onChange={handleChange}

@@ -35,7 +35,8 @@ export function createPreferencePersistence(storage: Storage) {
         if (state.preferences === previous.preferences) {
             return;
         }
-        const stored = { ...previous.preferences, ...(event.type === 'preferencesLoaded' && event.preferences) };
+        const hasStoredValues = event.type === 'preferencesLoaded' || event.type === 'restoreEnded';
+        const stored = { ...previous.preferences, ...(hasStoredValues && event.preferences) };
         for (const name of PREFERENCE_NAMES) {
             if (state.preferences[name] !== stored[name]) {
                 writePreference(name, state.preferences[name], EDIT_EVENT_TYPES.includes(event.type));

@@ -100,8 +100,12 @@ export function createUsagePersistence(storage: Storage) {
     }
 
     function writeChanges(change: StateChange) {
-        const { previous, state } = change;
+        const { event, previous, state } = change;
         const { usage } = state;
+        for (const date of event.type === 'restoreEnded' ? Object.keys(event.days) : []) {
+            storedEarlierSegments.delete(date);
+            storedAllowances.delete(date);
+        }
         writeAllowances(change);
         for (const [date, day] of Object.entries(usage.savedDays)) {
             if (day !== previous.usage.savedDays[date]) {
