@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { createDocumentAttribution } from '../../src/device/webView/documentAttribution';
-import { createCommandScript, createPageScript } from '../../src/device/webView/pageScript';
-import { parsePageMessage } from '../../src/device/webView/parsePageMessage';
+import { createMessageParser } from '../../src/device/webView/messageParser';
+import { createArticleScript, createCommandScript, createPageScript } from '../../src/device/webView/pageScript';
 import type { PageEvent, PageViewProps } from '../../src/types/page';
 import type { BrowserClient, PageConnection } from '../browserClient';
 import type { PageAction, PageOutput } from '../protocol.mts';
@@ -27,6 +27,7 @@ export function RemotePageView({
     const [committedUrl, setCommittedUrl] = useState<string>();
     const [unavailableReason, setUnavailableReason] = useState<string>();
     const [attributeDocument] = useState(createDocumentAttribution);
+    const [messageParser] = useState(createMessageParser);
     const script = createPageScript(initialConfig);
 
     const sendAction = useCallback((action: PageAction) => connectionRef.current?.sendAction(action), []);
@@ -61,9 +62,9 @@ export function RemotePageView({
                 handleEvent(output.event);
                 break;
             case 'postMessage': {
-                const message = parsePageMessage(output.data);
-                if (message) {
-                    onEvent({ type: 'message', message });
+                const event = messageParser.parseData(output.data);
+                if (event) {
+                    onEvent(event);
                 }
                 break;
             }
@@ -108,10 +109,14 @@ export function RemotePageView({
             reloadPage: () => sendAction({ type: 'reload' }),
             stopLoading: () => sendAction({ type: 'stop' }),
             sendCommand: command => sendAction({ type: 'runScript', script: createCommandScript(command) }),
+            requestArticle() {
+                messageParser.expectArticle();
+                sendAction({ type: 'runScript', script: createArticleScript() });
+            },
             // The preview opens a tab for `window.open`, so it never has a popup.
             closePopup: () => {},
         }),
-        [sendAction],
+        [sendAction, messageParser],
     );
 
     if (unavailableReason) {

@@ -1,6 +1,7 @@
 import type { LifecycleState } from './device';
 import type { PageError, PageRequest } from './page';
 import type { PageConfig } from './pageScript';
+import type { ReaderState } from './reader';
 import type { BlockReason } from './rules';
 import type { TabHistory } from './tabHistory';
 
@@ -53,6 +54,8 @@ export interface OpenTab extends Tab {
     isFullscreen: boolean;
     isDesktopSite: boolean;
     findResult: { matchCount: number; matchIndex: number } | null;
+    /** Null unless the reader view covers the page. */
+    reader: ReaderState | null;
     lastCrashAt: number | null;
     /** Where the link that opened this tab was, and so where Back leads from its first page. */
     opener: 'tab' | 'app' | null;

@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import type { PageCommand, PageConfig, PageMessage } from './pageScript';
+import type { ArticleMessage } from './reader';
 
 export interface PageError {
     kind: 'offline' | 'dns' | 'connection' | 'timeout' | 'certificate' | 'crash' | 'unknown';
@@ -19,6 +20,8 @@ export type PageEvent =
     /** `isPageReplaced` means that the engine's error document is now the current history entry. */
     | { type: 'error'; url: string; error: PageError; isPageReplaced: boolean }
     | { type: 'message'; message: PageMessage }
+    /** At most one for each `requestArticle`. */
+    | ArticleMessage
     /** A link of any scheme that targets a new window, or a download or refused navigation of a popup. */
     | { type: 'openWindow'; url: string }
     /** A `window.open` sheet opened or closed. The page view draws it and handles system Back. Not sent at unmount. */
@@ -41,6 +44,8 @@ export interface PageHandle {
     stopLoading(): void;
     /** Takes effect even while the app is in the background. */
     sendCommand(command: PageCommand): void;
+    /** Answered by an `article` event, unless the page is unresponsive. */
+    requestArticle(): void;
     /** A new request, `goBack`, `goForward`, `reloadPage` and an unmount also close the popup. */
     closePopup(): void;
 }

@@ -28,3 +28,19 @@ export interface ReaderAppearance {
     textSize: number;
     isGrayscale: boolean;
 }
+
+/** A tab's reader view. `url` is that of its page, without a fragment. */
+export type ReaderState = { url: string } & (
+    | { status: 'loading'; requestedAt: number }
+    | { status: 'timedOut' | 'noArticle' }
+    | { status: 'ready'; article: Article }
+);
+
+export interface ReaderViewProps {
+    /** From `createReaderDocument`. A change keeps the scroll position as a fraction of the document's height. */
+    html: string;
+    /** The `url` that `html` was created with. */
+    url: string;
+    /** A tapped link of any scheme that leads out of the document. The view itself never follows one. */
+    onOpenLink(url: string): void;
+}

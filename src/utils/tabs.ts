@@ -29,6 +29,11 @@ export function hasLoadedPage(tab: OpenTab): boolean {
     return tab.isCommitted && !tab.error && tab.url !== BLANK_URL;
 }
 
+/** Whether `tab` has a loaded page and no pending navigation. */
+export function hasStablePage(tab: OpenTab): boolean {
+    return hasLoadedPage(tab) && tab.pendingUrl === null;
+}
+
 export function canTabGoForward(tab: OpenTab): boolean {
     return tab.history.index < tab.history.entries.length - 1 || (hasLoadedPage(tab) && tab.canGoForward);
 }

@@ -3,11 +3,11 @@ import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import NativeDevice from '../../../specs/NativeDevice';
 import type { PageEvent, PageViewProps } from '../../types/page';
-import type { PageCommand } from '../../types/pageScript';
 import { createAndroidCallbacks } from './androidCallbacks';
 import { createIosCallbacks } from './iosCallbacks';
+import { createLongPressGuard } from './longPressGuard';
 import { createNavigationState, setPendingUrl } from './navigationState';
-import { createCommandScript, createPageScript } from './pageScript';
+import { createArticleScript, createCommandScript, createPageScript } from './pageScript';
 import { isSameUrl } from './pageUrls';
 import { PopupHeader } from './PopupHeader';
 import { useAutoplayPermission } from './useAutoplayPermission';
@@ -20,16 +20,12 @@ const IS_ANDROID = Platform.OS === 'android';
 const getSettings = IS_ANDROID ? getAndroidSettings : getIosSettings;
 const createCallbacks = IS_ANDROID ? createAndroidCallbacks : createIosCallbacks;
 
-/** Replaces the library's spinner and error view, which would cover the page. */
-function renderEmptyOverlay() {
-    return <></>;
-}
-
 export function PhonePageView({ ref, ...props }: PageViewProps) {
     const { tabId, request, initialConfig, isDesktopSite, shouldAllowNavigation, shouldPreventAppLink, onEvent } =
         props;
     const webViewRef = useRef<WebView>(null);
     const previousPropsRef = useRef({ requestId: request.id, isDesktopSite });
+    const [longPressGuard] = useState(createLongPressGuard);
     const [state] = useState(() => createNavigationState(request.url));
     const { source, loadUrl } = useWebViewSource(request);
     const autoplay = useAutoplayPermission(state, initialConfig.isBackgroundPlayEnabled);
@@ -38,6 +34,9 @@ export function PhonePageView({ ref, ...props }: PageViewProps) {
     const pageScript = createPageScript(initialConfig);
 
     function handleEvent(event: PageEvent) {
+        if (!longPressGuard.acceptEvent(event)) {
+            return;
+        }
         autoplay.updatePermission(event);
         onEvent(event);
         if (event.type === 'commit') {
@@ -45,10 +44,15 @@ export function PhonePageView({ ref, ...props }: PageViewProps) {
         }
     }
 
+    function resetLoopGuards() {
+        resetDialogCount();
+        longPressGuard.resetCount();
+    }
+
     /** Precedes each navigation that the app starts. One that the page starts could be part of a dialog loop. */
     function prepareNavigation() {
         popup.closePopup();
-        resetDialogCount();
+        resetLoopGuards();
     }
 
     function goBack() {
@@ -73,8 +77,7 @@ export function PhonePageView({ ref, ...props }: PageViewProps) {
         onEvent({ type: 'loadEnd' });
     }
 
-    function sendCommand(command: PageCommand) {
-        const script = createCommandScript(command);
+    function evaluateScript(script: string) {
         if (IS_ANDROID) {
             // injectJavaScript is a view command, which Android defers while the activity is paused.
             NativeDevice.evaluateScript(tabId, script);
@@ -83,12 +86,18 @@ export function PhonePageView({ ref, ...props }: PageViewProps) {
         }
     }
 
+    function requestArticle() {
+        state.messageParser.expectArticle();
+        evaluateScript(createArticleScript());
+    }
+
     useImperativeHandle(ref, () => ({
         goBack,
         goForward,
         reloadPage,
         stopLoading,
-        sendCommand,
+        sendCommand: command => evaluateScript(createCommandScript(command)),
+        requestArticle,
         closePopup: popup.closePopup,
     }));
 
@@ -117,9 +126,7 @@ export function PhonePageView({ ref, ...props }: PageViewProps) {
                 injectedJavaScriptBeforeContentLoaded={pageScript}
                 injectedJavaScript={pageScript}
                 mediaPlaybackRequiresUserAction={!autoplay.isAllowed}
-                renderLoading={renderEmptyOverlay}
-                renderError={renderEmptyOverlay}
-                onTouchStart={resetDialogCount}
+                onTouchStart={resetLoopGuards}
                 {...getSettings(isDesktopSite)}
                 {...createCallbacks({
                     state,

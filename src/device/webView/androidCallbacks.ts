@@ -79,9 +79,9 @@ export function createAndroidCallbacks(context: CallbackContext) {
         },
 
         onMessage({ nativeEvent }) {
-            const message = parseMainFrameMessage(state, nativeEvent);
-            if (message) {
-                onEvent({ type: 'message', message });
+            const event = parseMainFrameMessage(state, nativeEvent);
+            if (event) {
+                onEvent(event);
             }
         },
 

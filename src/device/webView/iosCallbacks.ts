@@ -65,14 +65,15 @@ export function createIosCallbacks(context: CallbackContext) {
         },
 
         onMessage({ nativeEvent }) {
-            const message = parseMainFrameMessage(state, nativeEvent);
-            if (!message) {
+            const event = parseMainFrameMessage(state, nativeEvent);
+            if (!event) {
                 return;
             }
-            if (message.type === 'documentStart' && isPendingUrl(state, nativeEvent.url)) {
+            const isDocumentStart = event.type === 'message' && event.message.type === 'documentStart';
+            if (isDocumentStart && isPendingUrl(state, nativeEvent.url)) {
                 reportCommit(context, { ...nativeEvent, title: '' });
             }
-            onEvent({ type: 'message', message });
+            onEvent(event);
         },
 
         onOpenWindow({ nativeEvent }) {

@@ -1,11 +1,10 @@
 import type { WebViewMessage } from 'react-native-webview/lib/WebViewTypes';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import type { PageError, PageViewProps } from '../../types/page';
-import type { PageMessage } from '../../types/pageScript';
 import { BLANK_URL } from '../../utils/url';
+import type { PostedEvent } from './messageParser';
 import { isPendingUrl, setPendingUrl, type NavigationState, type Page } from './navigationState';
 import { isHttpUrl, isPlaceholderTitle, isSameOrigin } from './pageUrls';
-import { parsePageMessage } from './parsePageMessage';
 
 /** What a platform's web view callbacks need to emit PageEvents. */
 export interface CallbackContext extends Pick<
@@ -98,7 +97,7 @@ export function reportError({ state, onEvent }: CallbackContext, url: string, er
 }
 
 /** Returns null for invalid `data`, and for a sender `url` whose origin can only be an iframe's. */
-export function parseMainFrameMessage(state: NavigationState, { url, data }: WebViewMessage): PageMessage | null {
+export function parseMainFrameMessage(state: NavigationState, { url, data }: WebViewMessage): PostedEvent | null {
     const isMainFrameOrigin = isSameOrigin(url, state.page?.url ?? null) || isSameOrigin(url, state.pendingUrl);
-    return isMainFrameOrigin ? parsePageMessage(data) : null;
+    return isMainFrameOrigin ? state.messageParser.parseData(data) : null;
 }

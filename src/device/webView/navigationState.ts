@@ -1,5 +1,6 @@
 import type { WebViewNativeEvent } from 'react-native-webview/lib/WebViewTypes';
 import { createDocumentAttribution, type AttributeDocument } from './documentAttribution';
+import { createMessageParser, type MessageParser } from './messageParser';
 import { isSameUrlIgnoringFragment } from './pageUrls';
 
 export type Page = Pick<WebViewNativeEvent, 'url' | 'title' | 'canGoBack' | 'canGoForward'>;
@@ -18,6 +19,7 @@ export interface NavigationState {
     /** Android only: the failed URL, from onError until the engine commits its error document. */
     pendingErrorDocumentUrl: string | null;
     attributeDocument: AttributeDocument;
+    messageParser: MessageParser;
 }
 
 export function createNavigationState(initialUrl: string): NavigationState {
@@ -29,6 +31,7 @@ export function createNavigationState(initialUrl: string): NavigationState {
         isErrorDocumentCurrent: false,
         pendingErrorDocumentUrl: null,
         attributeDocument: createDocumentAttribution(),
+        messageParser: createMessageParser(),
     };
 }
 

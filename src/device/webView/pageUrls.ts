@@ -40,3 +40,8 @@ export function isSameHostname(url: string, otherUrl: string | null): boolean {
 export function isPlaceholderTitle(title: string, url: string): boolean {
     return abbreviateUrl(title) === abbreviateUrl(url);
 }
+
+/** Whether following `url` only scrolls the document at `documentUrl`. */
+export function isFragmentLink(url: string, documentUrl: string): boolean {
+    return url.includes('#') && isSameUrlIgnoringFragment(url, documentUrl);
+}

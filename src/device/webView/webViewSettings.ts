@@ -1,3 +1,4 @@
+import { createElement, Fragment } from 'react';
 import { Platform } from 'react-native';
 import type { WebViewProps } from 'react-native-webview';
 import { APP_VERSION } from '../../constants/labels';
@@ -8,15 +9,32 @@ const ANDROID_DESKTOP_USER_AGENT =
 const MACOS_USER_AGENT_PREFIX =
     'Mozilla/5.0 (Macintosh; Intel Mac OS X 10_15_7) AppleWebKit/605.1.15 (KHTML, like Gecko)';
 
-const SHARED_SETTINGS: WebViewProps = {
+const BASE_SETTINGS: WebViewProps = {
     // The library opens a URL outside this list in another app, without onShouldStartLoadWithRequest.
     originWhitelist: ['*'],
+    // The library's spinner and error view would cover the document.
+    renderLoading: () => createElement(Fragment),
+    renderError: () => createElement(Fragment),
+};
+
+const IOS_BASE_SETTINGS: WebViewProps = {
+    ...BASE_SETTINGS,
+    // A link preview displays content outside the reach of the timer and the quota.
+    allowsLinkPreview: false,
+    // The library would restore the status bar style from mount time, undoing a theme change.
+    autoManageStatusBarEnabled: false,
+    dataDetectorTypes: ['none'],
+    decelerationRate: 'normal',
+};
+
+const PAGE_SCRIPT_SETTINGS: WebViewProps = {
     injectedJavaScriptForMainFrameOnly: false,
     injectedJavaScriptBeforeContentLoadedForMainFrameOnly: false,
 };
 
 const ANDROID_SETTINGS: WebViewProps = {
-    ...SHARED_SETTINGS,
+    ...BASE_SETTINGS,
+    ...PAGE_SCRIPT_SETTINGS,
     allowsFullscreenVideo: true,
     // Appended to the default user agent, from which PageWebViewManager.kt removes the `wv` token.
     applicationNameForUserAgent: `Awhile/${APP_VERSION}`,
@@ -25,17 +43,18 @@ const ANDROID_SETTINGS: WebViewProps = {
 };
 
 const IOS_SETTINGS: WebViewProps = {
-    ...SHARED_SETTINGS,
+    ...IOS_BASE_SETTINGS,
+    ...PAGE_SCRIPT_SETTINGS,
     allowsBackForwardNavigationGestures: true,
     allowsInlineMediaPlayback: true,
-    // Link previews and picture-in-picture display content outside the reach of the timer and the quota.
-    allowsLinkPreview: false,
+    // Picture-in-picture displays content outside the reach of the timer and the quota.
     allowsPictureInPictureMediaPlayback: false,
-    // The library would restore the status bar style from mount time, undoing a theme change.
-    autoManageStatusBarEnabled: false,
-    dataDetectorTypes: ['none'],
-    decelerationRate: 'normal',
     pullToRefreshEnabled: true,
+};
+
+export const READER_SETTINGS: WebViewProps = {
+    ...(Platform.OS === 'ios' ? IOS_BASE_SETTINGS : BASE_SETTINGS),
+    javaScriptEnabled: false,
 };
 
 export function getAndroidSettings(isDesktopSite: boolean): WebViewProps {

@@ -42,13 +42,24 @@ export function createBrowserControls({ network, runtime: { getState, dispatch }
         }
     }
 
+    function openReader() {
+        dispatch({ type: 'readerOpened' });
+        pages.getHandle(tabs.getActiveTab().id)?.requestArticle();
+    }
+
+    function closeReader() {
+        dispatch({ type: 'readerClosed' });
+    }
+
     /** Returns false if system Back should leave the app: on the start page, and from another app's link. */
     function goBack(): boolean {
         const tab = tabs.getActiveTab();
         if (isStartPage(tab)) {
             return false;
         }
-        if (tab.isPopupOpen) {
+        if (tab.reader) {
+            closeReader();
+        } else if (tab.isPopupOpen) {
             pages.getHandle(tab.id)?.closePopup();
         } else if (tab.isFullscreen) {
             sendCommand({ type: 'exitFullscreen' });
@@ -100,6 +111,8 @@ export function createBrowserControls({ network, runtime: { getState, dispatch }
         goForward: () => traverseHistory(1),
         reloadPage,
         stopLoading,
+        openReader,
+        closeReader,
         setDesktopSite: (isDesktopSite: boolean) => dispatch({ type: 'desktopSiteChanged', isDesktopSite }),
         dismissPageKeyboard: () => sendCommand({ type: 'dismissKeyboard' }),
         findInPage: (query: string, matchIndex: number) => sendCommand({ type: 'find', query, matchIndex }),

@@ -45,22 +45,34 @@ export function createPageEvents({ network, runtime: { getState, dispatch }, tab
         return tab !== undefined && isPopupUrlAllowed(url, tab, getState());
     }
 
-    function handleOpenWindow(url: string) {
+    /** For a link of any scheme that the page view does not follow itself. */
+    function openLink(tabId: string, url: string, openWebUrl: (url: string) => void) {
+        if (!isOnScreen(tabId)) {
+            return;
+        }
         if (getHost(url)) {
-            tabs.openUrlInNewTab(url);
+            openWebUrl(url);
         } else if (getScheme(url) && !IN_PAGE_SCHEMES.includes(getScheme(url))) {
             externalLinks.requestAppLink(url);
         }
     }
 
+    function openReaderLink(tabId: string, url: string) {
+        // The reader view runs no script, so only a tap can have opened `url`.
+        handleEvent(tabId, { type: 'message', message: { type: 'tap' } });
+        openLink(tabId, url, () => dispatch({ type: 'urlOpened', url }));
+    }
+
     function handleEvent(tabId: string, event: PageEvent): void {
+        const tab = getTab(tabId);
+        const isScrollUnderReader = tab?.reader && event.type === 'message' && event.message.type === 'scroll';
         // Android delays an unmount while paused, so a discarded view can still send events.
-        if (!getTab(tabId)?.request) {
+        if (!tab?.request || isScrollUnderReader) {
             return;
         }
         switch (event.type) {
             case 'openWindow':
-                return isOnScreen(tabId) ? handleOpenWindow(event.url) : undefined;
+                return openLink(tabId, event.url, tabs.openUrlInNewTab);
             case 'download':
                 return isOnScreen(tabId) ? externalLinks.requestDownload(event.url) : undefined;
             case 'error': {
@@ -78,5 +90,6 @@ export function createPageEvents({ network, runtime: { getState, dispatch }, tab
         shouldAllowPopupUrl,
         shouldPreventAppLink: (url: string) => shouldRefuseSiteApp(url, getState()),
         handleEvent,
+        openReaderLink,
     };
 }

@@ -2,7 +2,7 @@ import { findBlock } from '../../tracking/accessPolicy';
 import { extendQuota } from '../../tracking/limitEdits';
 import { findExtendableQuota } from '../../tracking/restrictions';
 import { createLimitChange } from '../../tracking/ruleChanges';
-import { getActiveTab } from '../../utils/tabs';
+import { findTab, getActiveTab, isStartPage } from '../../utils/tabs';
 import type { Runtime } from '../runtime';
 
 /** The buttons of Blocked, the interstitial and a scroll stop. */
@@ -29,8 +29,16 @@ export function createRestrictionControls({ getState, dispatch }: Runtime) {
         dispatch({ type: 'urlOpened', url });
     }
 
+    /** `shouldExitApp` is for system Back: another app's link opened the tab, and no page of it is left. */
+    function leaveRestrictedSite() {
+        const { id, opener } = getActiveTab(getState().browser);
+        dispatch({ type: 'restrictedSiteLeft' });
+        const tab = findTab(getState().browser, id);
+        return { shouldExitApp: opener === 'app' && (!tab || isStartPage(tab)) };
+    }
+
     return {
-        leaveRestrictedSite: () => dispatch({ type: 'restrictedSiteLeft' }),
+        leaveRestrictedSite,
         continueToSite,
         extendBlockingQuota,
         openUnblockedUrl,

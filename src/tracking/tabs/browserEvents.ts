@@ -4,6 +4,7 @@ import { getActiveTab, isStartPage } from '../../utils/tabs';
 import { getLoadableUrl } from '../../utils/url';
 import { findUrlRestriction } from '../restrictions';
 import type { RuntimeState } from '../runtimeState';
+import { openReader } from './reader';
 import {
     AFTER_USER_ACTION,
     refuseNavigation,
@@ -35,6 +36,8 @@ export type BrowserEvent =
     | { type: 'loadStopped' }
     | { type: 'desktopSiteChanged'; isDesktopSite: boolean }
     | { type: 'fullscreenExited' }
+    | { type: 'readerOpened' }
+    | { type: 'readerClosed' }
     | { type: 'browserFocusChanged'; isBrowserFocused: boolean }
     | { type: 'formVisibilityChanged'; isFormOpen: boolean }
     | { type: 'keyboardChanged'; isKeyboardOpen: boolean }
@@ -113,6 +116,10 @@ export function applyBrowserEvent(state: RuntimeState, event: BrowserEvent): Bro
             return mapActiveTab(browser, tab => ({ ...tab, isDesktopSite: event.isDesktopSite }));
         case 'fullscreenExited':
             return mapActiveTab(browser, tab => ({ ...tab, isFullscreen: false }));
+        case 'readerOpened':
+            return mapActiveTab(browser, tab => openReader(tab, time));
+        case 'readerClosed':
+            return mapActiveTab(browser, tab => ({ ...tab, reader: null }));
         case 'browserFocusChanged':
             return { ...browser, isBrowserFocused: event.isBrowserFocused };
         case 'formVisibilityChanged':

@@ -13,6 +13,7 @@ import { findTabRestriction } from '../restrictions';
 import type { RuntimeState } from '../runtimeState';
 import { isSessionLimitExceeded, SESSION_TIMEOUT_MS } from '../session';
 import type { SiteMatch } from '../siteRules';
+import { updateReader } from './reader';
 import { redirectShort } from './shortsRedirect';
 import { requestUrl } from './tab';
 import { unmountExcessPageViews } from './tabList';
@@ -66,6 +67,13 @@ function applyRestriction(tab: OpenTab, state: RuntimeState): OpenTab {
     return shouldLoad && getHost(url) ? redirectShort(requestUrl(tab, url), state) : tab;
 }
 
+function enforceTabPolicy(previousTab: OpenTab, state: RuntimeState): OpenTab {
+    let tab = redirectShort(previousTab, state);
+    tab = applyRestriction(tab, state);
+    tab = updateReader(tab, state.time);
+    return updatePageConfig(tab, state);
+}
+
 /** `playbackTabId` outlasts pauses and track changes, because Android cannot restart its service in the background. */
 function updatePlaybackTab(browser: BrowserState, time: number): BrowserState {
     const tab = findTab(browser, browser.playbackTabId);
@@ -88,9 +96,7 @@ export function enforcePolicy(state: RuntimeState): BrowserState {
     const browser = updatePlaybackTab(state.browser, state.time);
     const context = { ...state, browser };
     const tabs = browser.tabs.map(tab =>
-        tab.request || tab.id === browser.activeTabId
-            ? updatePageConfig(applyRestriction(redirectShort(tab, context), context), context)
-            : tab,
+        tab.request || tab.id === browser.activeTabId ? enforceTabPolicy(tab, context) : tab,
     );
     const isChanged = tabs.some((tab, index) => tab !== browser.tabs[index]);
     return unmountExcessPageViews(isChanged ? updatePlaybackTab({ ...browser, tabs }, state.time) : browser);

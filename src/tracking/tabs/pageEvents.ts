@@ -8,6 +8,7 @@ import type { TabHistory } from '../../types/tabHistory';
 import { findTab, getDisplayUrl } from '../../utils/tabs';
 import { getHost } from '../../utils/url';
 import { recordCommit, recordFailure, recordLoadStart, recordReport } from './history';
+import { applyArticle } from './reader';
 import { AFTER_USER_ACTION, clearAttemptedNavigation, NEW_DOCUMENT, unmountPageView } from './tab';
 import { mapTab } from './tabList';
 
@@ -106,6 +107,8 @@ function applyEventToTab(tab: OpenTab, event: PageEvent, time: number): OpenTab 
             return applyError(tab, event);
         case 'message':
             return applyMessage(tab, event.message);
+        case 'article':
+            return applyArticle(tab, event.article);
         case 'popup':
             return { ...tab, isPopupOpen: event.isOpen };
         case 'crash':

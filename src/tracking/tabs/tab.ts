@@ -11,6 +11,7 @@ export const NEW_DOCUMENT = {
     isPromptSuppressed: false,
     isFullscreen: false,
     findResult: null,
+    reader: null,
 } satisfies Partial<OpenTab>;
 
 /** A tap or a navigation by the user resets the guards against a page's loops. */
