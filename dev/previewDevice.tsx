@@ -1,5 +1,6 @@
 import type { Device } from '../src/types/device';
 import { createBrowserClient } from './browserClient';
+import { PreviewReaderView } from './components/PreviewReaderView';
 import { RemotePageView } from './components/RemotePageView';
 import { createFakeLifecycle, type FakeLifecycle } from './fakeLifecycle';
 import { createFakeLinks, type FakeLinks, type LinkCall } from './fakeLinks';
@@ -75,6 +76,7 @@ export function createPreviewDevice(logEvent: (text: string) => void): PreviewDe
         media: createFakeMedia(),
         setThemeMode() {},
         PageView: props => <RemotePageView {...props} client={client} />,
+        ReaderView: PreviewReaderView,
         clearBrowsingData: async () => client.sendMessage({ type: 'clearBrowsingData' }),
         setConditions(conditions) {
             store.setWritesFailing(conditions.isStorageFailing);

@@ -2,6 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../App';
 import { applySettings } from '../dev/applySettings';
 import { PhonePageView } from '../src/device/webView/PhonePageView';
+import { PhoneReaderView } from '../src/device/webView/PhoneReaderView';
 import { createServices } from '../src/state/createServices';
 import { createFakeDevice, flushPromises, getRestartOptions } from './fakeDevice';
 import { setViewCommandsHeld } from './webView/engine';
@@ -22,7 +23,12 @@ export function flushUpdates() {
 }
 
 function createTestServices({ deviceOverrides = {}, ...deviceOptions }) {
-    return createServices({ ...createFakeDevice(deviceOptions), PageView: PhonePageView, ...deviceOverrides });
+    return createServices({
+        ...createFakeDevice(deviceOptions),
+        PageView: PhonePageView,
+        ReaderView: PhoneReaderView,
+        ...deviceOverrides,
+    });
 }
 
 export async function renderServices(services) {

@@ -11,6 +11,7 @@ import { createPhoneNotifications } from './notifications/createPhoneNotificatio
 import { createPhoneScreenReader } from './screenReader';
 import { createPhoneStore } from './store';
 import { PhonePageView } from './webView/PhonePageView';
+import { PhoneReaderView } from './webView/PhoneReaderView';
 
 export function createPhoneDevice(): Device {
     return {
@@ -26,6 +27,7 @@ export function createPhoneDevice(): Device {
         notifications: createPhoneNotifications(),
         media: { setBackgroundPlayEnabled: isEnabled => NativeDevice.setBackgroundPlayEnabled(isEnabled) },
         PageView: PhonePageView,
+        ReaderView: PhoneReaderView,
         setThemeMode: themeMode => Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode),
         clearBrowsingData: () => NativeDevice.clearBrowsingData(),
     };

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Files } from './files';
 import type { PageViewProps } from './page';
+import type { ReaderViewProps } from './reader';
 import type { ReminderSound, ThemeMode } from './settings';
 
 export type Unsubscribe = () => void;
@@ -110,6 +111,8 @@ export interface Device {
     notifications: Notifications;
     media: Media;
     PageView: ComponentType<PageViewProps>;
+    /** Shows a document with JavaScript off. */
+    ReaderView: ComponentType<ReaderViewProps>;
     /** Applies the app's theme to pages and system dialogs. */
     setThemeMode(themeMode: ThemeMode): void;
     /** Deletes cookies, cache and site storage. */
