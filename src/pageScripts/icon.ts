@@ -2,6 +2,7 @@ import { MAX_PAGE_MESSAGE_LENGTH } from '../constants/limits';
 import type { PageMessage } from '../types/pageScript';
 import { nativeDocument } from './dom/nativeMembers';
 import { Image, JSON, Math, Number, Promise, setTimeout } from './globals';
+import { drawOpaqueIcon } from './iconCanvas';
 import { postPageMessage } from './postPageMessage';
 
 const ICON_SIZE_PX = 64;
@@ -19,7 +20,7 @@ export async function reportIcon(): Promise<void> {
             postPageMessage(isTooLong ? createIconMessage(image, FALLBACK_ICON_SIZE_PX) : message);
             return;
         } catch {
-            // The icon is missing, or CORS or the Content Security Policy forbids reading it. Try the next URL.
+            // The icon is missing or blank, or CORS or the Content Security Policy forbids reading it.
         }
     }
 }
@@ -50,14 +51,5 @@ function loadImage(url: string): Promise<HTMLImageElement> {
 }
 
 function createIconMessage(image: HTMLImageElement, sizePx: number): PageMessage {
-    const canvas = nativeDocument.createElement('canvas');
-    canvas.width = canvas.height = sizePx;
-    // An SVG image may have no dimensions.
-    const aspectRatio = image.width / image.height || 1;
-    const width = sizePx * Math.min(aspectRatio, 1);
-    const height = width / aspectRatio;
-    const context = canvas.getContext('2d') as CanvasRenderingContext2D;
-    context.imageSmoothingQuality = 'high';
-    context.drawImage(image, (sizePx - width) / 2, (sizePx - height) / 2, width, height);
-    return { type: 'icon', dataUrl: canvas.toDataURL() };
+    return { type: 'icon', dataUrl: drawOpaqueIcon(image, sizePx).toDataURL() };
 }
