@@ -11,9 +11,17 @@ const COLLISIONS = {
 };
 
 test('refers to no global that a page can replace', () => {
-    const names = findGlobalNames('src/pageScripts/main.ts', ['../find/findInPage', '../title']);
+    const names = findGlobalNames('src/pageScripts/main.ts');
 
     expect(names).toEqual(['Infinity', 'document', 'location', 'window']);
+});
+
+test("finds text despite the page's own globals", async ({ tab }) => {
+    await tab.openDocument(`<p>larch, larch</p>${GLOBAL_DECLARATIONS}`);
+
+    await tab.sendCommand({ type: 'find', query: 'larch', matchIndex: 0 });
+
+    await expect.poll(() => tab.getMessages('findResult')).toMatchObject([{ matchCount: 2 }]);
 });
 
 for (const [name, addCollisions] of Object.entries(COLLISIONS)) {

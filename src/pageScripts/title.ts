@@ -1,6 +1,7 @@
 import { MAX_TITLE_LENGTH } from '../constants/limits';
-import { getDocumentProperty } from './dom/builtIns';
 import { addGlobalListener } from './dom/listeners';
+import { nativeDocument } from './dom/nativeMembers';
+import { MutationObserver } from './globals';
 import { postPageMessage } from './postPageMessage';
 
 const observer = new MutationObserver(updateTitle);
@@ -19,7 +20,7 @@ export function resetTitleReport(): void {
 
 function updateTitle(): void {
     observeTitleAncestors();
-    const title = getDocumentProperty(document, 'title').slice(0, MAX_TITLE_LENGTH);
+    const title = nativeDocument.title.slice(0, MAX_TITLE_LENGTH);
     if (title !== reportedTitle) {
         reportedTitle = title;
         postPageMessage({ type: 'title', title });
@@ -28,12 +29,12 @@ function updateTitle(): void {
 
 // Observing the whole document instead would add a cost to every mutation of the body.
 function observeTitleAncestors(): void {
-    const root = getDocumentProperty(document, 'documentElement');
+    const root = nativeDocument.documentElement;
     if (!root) {
         return;
     }
     observer.observe(root, { childList: true });
-    for (const element of [getDocumentProperty(document, 'head'), root.querySelector('title')]) {
+    for (const element of [nativeDocument.head, root.querySelector('title')]) {
         if (element) {
             observer.observe(element, { childList: true, characterData: true, subtree: true });
         }

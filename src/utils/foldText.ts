@@ -8,7 +8,8 @@ const FORMAT_CHARACTERS = /[\xad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g
 
 /** Letters without a Unicode decomposition. */
 const BASE_LETTERS: Record<string, string> = { æ: 'ae', đ: 'd', ı: 'i', ł: 'l', ø: 'o', œ: 'oe', ß: 'ss', ς: 'σ' };
-const VARIANT_LETTERS = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
+/** A literal, because this module also runs in web pages, which can replace `RegExp` and `Object`. */
+const VARIANT_LETTERS = /[æđıłøœßς]/g;
 
 /**
  * Removes the differences that a search ignores: case, accents, ligatures, invisible characters, and the styles of

@@ -2,11 +2,10 @@ import { buildSync } from 'esbuild';
 import { Linter } from 'eslint';
 import globals from 'globals';
 
-/** Returns the names that the bundle of `entryPath`, without `excludedImports`, resolves in the global scope. */
-export function findGlobalNames(entryPath: string, excludedImports: string[]): string[] {
+/** Returns the names that the bundle of `entryPath` resolves in the global scope. */
+export function findGlobalNames(entryPath: string): string[] {
     const { outputFiles } = buildSync({
         entryPoints: [entryPath],
-        external: excludedImports,
         bundle: true,
         format: 'esm',
         write: false,

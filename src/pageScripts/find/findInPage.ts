@@ -1,4 +1,5 @@
 import { foldText } from '../../utils/foldText';
+import { clearTimeout, Math, setTimeout } from '../globals';
 import { postPageMessage } from '../postPageMessage';
 import { findMatches, type Matches } from './findMatches';
 import { clearHighlights, detachHighlightSheets, highlightMatch } from './highlights';

@@ -1,4 +1,6 @@
 import { foldText } from '../../utils/foldText';
+import { nativeDocument } from '../dom/nativeMembers';
+import { Math, RegExp } from '../globals';
 import type { TextIndex, TextSegment } from './textIndex';
 
 export interface Matches {
@@ -23,7 +25,7 @@ export function findMatches({ text, segments }: TextIndex, foldedQuery: string):
         count: endIndexes.length,
         createRange(matchIndex) {
             pattern.lastIndex = endIndexes[matchIndex - 1] ?? 0;
-            const range = document.createRange();
+            const range = nativeDocument.createRange();
             range.setStart(...getBoundaryPoint(segments, pattern.exec(text)?.index ?? 0, false));
             range.setEnd(...getBoundaryPoint(segments, pattern.lastIndex, true));
             return range;

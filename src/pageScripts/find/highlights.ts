@@ -1,5 +1,5 @@
-import { CSS, Highlight } from '../dom/builtIns';
 import type { StyleRoot } from '../dom/styleSheet';
+import { CSS, CSSStyleSheet, Highlight, Map } from '../globals';
 import { getWindow } from './renderedTree';
 
 const MATCH_HIGHLIGHT_NAME = 'awhile-match';
@@ -52,7 +52,7 @@ export function detachHighlightSheets(): void {
 /** `root` can adopt only a sheet that its own `frame` constructed. */
 function attachSheet(root: StyleRoot, frame: typeof window): void {
     if (!sheetsByRoot.has(root)) {
-        const sheet = new frame.CSSStyleSheet();
+        const sheet = frame === window ? new CSSStyleSheet() : new frame.CSSStyleSheet();
         sheet.replaceSync(HIGHLIGHT_CSS);
         root.adoptedStyleSheets.push(sheet);
         sheetsByRoot.set(root, sheet);

@@ -1,3 +1,6 @@
+import { getNativeMember } from '../dom/nativeMembers';
+import { MutationObserver } from '../globals';
+
 /** These events accompany changes of the visible text that involve no DOM mutation. */
 const EVENT_TYPES = ['click', 'load', 'transitionend'];
 
@@ -11,9 +14,9 @@ export function hasPageChanged(): boolean {
 
 export function observePageChanges(root: Node): void {
     isChanged = false;
-    window.addEventListener('resize', markPageChanged);
+    getNativeMember(window, 'addEventListener')('resize', markPageChanged);
     observer.observe(root, { attributes: true, characterData: true, childList: true, subtree: true });
-    EVENT_TYPES.forEach(type => root.addEventListener(type, markPageChanged, true));
+    EVENT_TYPES.forEach(type => getNativeMember(root, 'addEventListener')(type, markPageChanged, true));
 }
 
 /** Also ends the observation, so that later mutations cost nothing. */

@@ -1,4 +1,4 @@
-import { getComputedStyle } from '../dom/builtIns';
+import { getComputedStyle, Math } from '../globals';
 import { getWindow } from './renderedTree';
 
 type Interval = [start: number, end: number];

@@ -1,6 +1,7 @@
 import { foldText } from '../../utils/foldText';
-import { getComputedStyle, getDocumentProperty } from '../dom/builtIns';
+import { getNativeMember } from '../dom/nativeMembers';
 import { getShadowRoot } from '../dom/shadowRoots';
+import { getComputedStyle } from '../globals';
 import { getContentArea, getDocumentArea, UNKNOWN_AREA, type Area } from './reachableArea';
 import { forEachRenderedChild, isCollapsedChild, isElement, isText } from './renderedTree';
 
@@ -35,7 +36,7 @@ export function createTextIndex(onVisitRoot: (root: Node) => void): TextIndex {
             return;
         }
         onVisitRoot(target);
-        const body = getDocumentProperty(target, 'body');
+        const body = getNativeMember(target, 'body');
         if (body) {
             visitChildren(body, getComputedStyle(body), getDocumentArea(body));
         }

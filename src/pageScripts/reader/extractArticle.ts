@@ -2,7 +2,8 @@ import { isProbablyReaderable, Readability } from '@mozilla/readability';
 import DOMPurify from 'dompurify';
 import { ARTICLE_ATTRIBUTES, ARTICLE_TAGS } from '../../constants/reader';
 import type { Article } from '../../types/reader';
-import { getComputedStyle, getDocumentProperty } from '../dom/builtIns';
+import { nativeDocument } from '../dom/nativeMembers';
+import { getComputedStyle } from '../globals';
 
 /** Readability's default of 140 characters rejects articles with short paragraphs, and many in Chinese or Japanese. */
 const MIN_PARAGRAPH_LENGTH = 80;
@@ -22,9 +23,9 @@ export function extractArticle(): Article | null {
         return null;
     }
     sanitizeElement(result.content);
-    const direction = result.dir ?? getComputedStyle(getDocumentProperty(document, 'body')).direction;
+    const direction = result.dir ?? getComputedStyle(nativeDocument.body).direction;
     return {
-        title: result.title || getDocumentProperty(document, 'title'),
+        title: result.title || nativeDocument.title,
         siteName: result.siteName || location.hostname.replace(/^www\./, ''),
         byline: result.byline ?? '',
         language: result.lang ?? '',
