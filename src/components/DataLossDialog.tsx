@@ -18,6 +18,7 @@ const DATA_LABELS: Record<string, string> = {
     temporaryBlocks: 'focus time',
     pendingChanges: 'waiting changes',
     tabs: 'tabs',
+    tabHistories: 'tabs',
     bookmarks: 'bookmarks',
     visitedPages: 'visited pages',
     checkpoint: 'usage history',
