@@ -1,5 +1,8 @@
+import { useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
 import { TOP_DOMAIN_COUNT } from '../constants/reports';
 import { useColors } from '../hooks/useColors';
+import { useSiteIcon } from '../hooks/useSiteIcon';
 import { getRankColor, getTint } from '../theme/colors';
 import { getRegistrableDomain } from '../utils/domain';
 import { AppText } from './AppText';
@@ -8,16 +11,39 @@ import { RoundedBox } from './RoundedBox';
 interface SiteAvatarProps {
     host: string;
     size?: number;
-    /** The site's rank in a chart, whose series color replaces the site's own. */
+    /** The site's rank in a chart, whose series color replaces that of the site's initial. */
     rank?: number;
 }
+
+const ICON_RADIUS_RATIO = 0.28;
 
 function getTextHash(text: string): number {
     return [...text].reduce((hash, character) => (hash * 127 + character.charCodeAt(0)) % 2 ** 32, 0);
 }
 
+/** The site's icon, or its initial if there is none that can be decoded. */
 export function SiteAvatar({ host, size = 32, rank }: SiteAvatarProps) {
     const colors = useColors();
+    const dataUrl = useSiteIcon(host);
+    const [failedDataUrl, setFailedDataUrl] = useState<string>();
+
+    if (dataUrl && dataUrl !== failedDataUrl) {
+        const shape = { width: size, height: size, borderRadius: size * ICON_RADIUS_RATIO };
+        return (
+            <View aria-hidden>
+                <Image
+                    testID="siteIcon"
+                    source={{ uri: dataUrl }}
+                    fadeDuration={0}
+                    accessibilityIgnoresInvertColors
+                    onError={() => setFailedDataUrl(dataUrl)}
+                    style={shape}
+                />
+                <View style={[styles.outline, shape, { borderColor: getTint(colors.text) }]} />
+            </View>
+        );
+    }
+
     const domain = getRegistrableDomain(host);
     const color = getRankColor(colors.seriesText, rank ?? getTextHash(domain) % TOP_DOMAIN_COUNT);
     return (
@@ -31,3 +57,8 @@ export function SiteAvatar({ host, size = 32, rank }: SiteAvatarProps) {
         </RoundedBox>
     );
 }
+
+const styles = StyleSheet.create({
+    // Separates a white icon from a light surface, and a black one from a dark surface.
+    outline: { position: 'absolute', borderWidth: StyleSheet.hairlineWidth },
+});

@@ -12,11 +12,13 @@ import { createPageHandles } from './browser/pageHandles';
 import { createPageMessages } from './browser/pageMessages';
 import { createPlaybackControls } from './browser/playbackControls';
 import { createRestrictionControls } from './browser/restrictionControls';
+import { createSiteIcons } from './browser/siteIcons';
 import { createTabControls } from './browser/tabs';
 import { createVisitedPages } from './browser/visitedPages';
 import { createDataClearing } from './dataClearing';
 import { createBannerEffect } from './effects/banners';
 import { createCoveredPageEffect } from './effects/coveredPage';
+import { createIconRequests } from './effects/iconRequests';
 import { createPageConfigEffect, createTapRequestEffect } from './effects/pageConfig';
 import { createBackgroundPlayEffect, createPlaybackTimeoutEffect } from './effects/playback';
 import { createLimitControls } from './limits';
@@ -45,6 +47,8 @@ export function createServices(device: Device) {
     const pageMessages = createPageMessages();
     const bookmarks = createBookmarks(storage, snackbar);
     const visitedPages = createVisitedPages(storage, snackbar);
+    const siteIcons = createSiteIcons(storage);
+    const iconRequests = createIconRequests(siteIcons, pages);
     const notifications = createNotificationService(device.notifications);
     const retention = createRetention(storage);
     const preferencePersistence = createPreferencePersistence(storage);
@@ -61,6 +65,7 @@ export function createServices(device: Device) {
         createBannerEffect(device.alerts, notifications, pages),
         pageMessages.emitMessage,
         visitedPages.recordVisit,
+        iconRequests.handlePageEvent,
         preferencePersistence.writeChanges,
         tabPersistence.writeChanges,
         sessionPersistence.writeChanges,
@@ -101,6 +106,8 @@ export function createServices(device: Device) {
             retention.store.loadValue(),
             refreshNotificationPermission(),
         ]);
+        await siteIcons.loadIcons();
+        iconRequests.requestMissingIcons(getState());
         await retention.deleteExpiredUsage(getState());
     }
 
@@ -132,6 +139,7 @@ export function createServices(device: Device) {
         pageMessages,
         bookmarks,
         visitedPages,
+        siteIcons,
         externalLinks,
         notifications,
         playback,

@@ -13,7 +13,7 @@ const DAY_KEYS = [
 ] as const;
 const RETENTION_DAYS = new Map<string, number>(DAY_KEYS);
 const USAGE_KEY_NAMES = [...RETENTION_DAYS.keys(), 'checkpoint'];
-const BROWSING_KEY_NAMES = ['tabs', 'tabHistories', 'visitedPages'];
+const BROWSING_KEY_NAMES = ['tabs', 'tabHistories', 'visitedPages', 'siteIcon'];
 
 export function getDayKey(name: (typeof DAY_KEYS)[number][0], date: string): string {
     return `${name}:${date}`;
@@ -29,7 +29,10 @@ export function getMalformedCopyKey(key: string): string {
     return `malformed:${key}`;
 }
 
-/** A key is `[prefix:]name[:date]`. The prefix is ignored, so a copy is deleted together with its original. */
+/**
+ * A key is `[prefix:]name[:date]`, where a site icon has its host instead of a date.
+ * The prefix is ignored, so a copy is deleted together with its original.
+ */
 export function parseKey(key: string): { name: string; date?: string } {
     const [, name = '', date] = KEY_PATTERN.exec(key) ?? [];
     return { name, date };
