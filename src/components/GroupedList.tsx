@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { Card } from './Card';
+import { JoinedCard } from './JoinedCard';
 import { ScreenList, type ScreenListProps } from './ScreenList';
 
 /** A ScreenList whose rows look like one RowGroup. */
@@ -9,16 +8,10 @@ export function GroupedList<Item>({ renderRow, ...listProps }: ScreenListProps<I
         <ScreenList
             {...listProps}
             renderRow={(item, index) => (
-                <Card style={[styles.row, index > 0 && styles.joinedAbove, index < lastIndex && styles.joinedBelow]}>
+                <JoinedCard isFirst={index === 0} isLast={index === lastIndex}>
                     {renderRow(item, index)}
-                </Card>
+                </JoinedCard>
             )}
         />
     );
 }
-
-const styles = StyleSheet.create({
-    row: { padding: 0 },
-    joinedAbove: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-    joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-});

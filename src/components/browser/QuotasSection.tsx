@@ -1,23 +1,19 @@
 import Layers from 'lucide-react-native/icons/layers';
-import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useArePreferencesLoaded, useIsTodayUnread } from '../../hooks/useLoadState';
 import { useQuotas, useRuntimeState } from '../../hooks/useRuntime';
-import { layout } from '../../theme/layout';
-import { ROW_HEIGHT, SPACING } from '../../theme/tokens';
 import { isQuotaClosed } from '../../tracking/blockWindowStatus';
 import type { Quota } from '../../types/usage';
 import { formatQuotaStatus } from '../../utils/formatting';
 import { AGGREGATE_LIMIT_NAME } from '../../utils/limitText';
 import { formatPatternName, parsePatternKey } from '../../utils/sitePattern';
-import { AppText } from '../AppText';
 import { IconBox } from '../IconBox';
 import { QuotaBar } from '../QuotaBar';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
 import { SetupSection } from '../SetupSection';
 import { SiteAvatar } from '../SiteAvatar';
-import { Touchable } from '../Touchable';
+import { UsageRow } from '../UsageRow';
 import { UnreadSection } from './UnreadSection';
 
 const MAX_QUOTA_COUNT = 12;
@@ -29,23 +25,13 @@ function QuotaRow({ quota }: { quota: Quota }) {
     const title = quota.pattern ? formatPatternName(quota.pattern) : AGGREGATE_LIMIT_NAME;
     const status = isClosed && quota.remainingMs > 0 ? 'Closed now' : formatQuotaStatus(quota);
     return (
-        <Touchable
-            aria-label={`${title}, ${status}`}
+        <UsageRow
+            avatar={domain ? <SiteAvatar host={domain} /> : <IconBox icon={Layers} color="accent" />}
+            title={title}
+            value={status}
+            bar={<QuotaBar quota={quota} />}
             onPress={() => (domain ? navigation.navigate('Domain', { domain }) : navigation.navigate('DomainLimits'))}
-            style={[layout.row, styles.row]}>
-            {domain ? <SiteAvatar host={domain} /> : <IconBox icon={Layers} color="accent" />}
-            <View style={styles.content}>
-                <View style={layout.spreadRow}>
-                    <AppText weight="500" numberOfLines={1} ellipsizeMode="head" style={styles.title}>
-                        {title}
-                    </AppText>
-                    <AppText variant="caption" weight="600" isTabular>
-                        {status}
-                    </AppText>
-                </View>
-                <QuotaBar quota={quota} />
-            </View>
-        </Touchable>
+        />
     );
 }
 
@@ -82,9 +68,3 @@ export function QuotasSection() {
         </Section>
     );
 }
-
-const styles = StyleSheet.create({
-    row: { minHeight: ROW_HEIGHT, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-    content: { flex: 1, gap: 6 },
-    title: { maxWidth: '100%' },
-});

@@ -1,11 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
 import { getHost } from '../../utils/url';
 import { formatVisit, formatVisitDate, getSiteLabel, type DatedPage } from '../../utils/visitedPages';
-import { Card } from '../Card';
 import { IconButton } from '../IconButton';
+import { JoinedCard } from '../JoinedCard';
 import { RowWithActions } from '../RowWithActions';
 import { Section } from '../Section';
 
@@ -24,7 +23,7 @@ export function VisitedPageRow({ page, isFirstOfDay, isLastOfDay, onPress }: Vis
     return (
         <>
             {isFirstOfDay && <Section title={formatVisitDate(page.date, today.date)} />}
-            <Card style={[styles.card, !isLastOfDay && styles.squareBottom, !isFirstOfDay && styles.openTop]}>
+            <JoinedCard isFirst={isFirstOfDay} isLast={isLastOfDay}>
                 <RowWithActions
                     host={getHost(page.url) ?? ''}
                     title={title}
@@ -37,13 +36,7 @@ export function VisitedPageRow({ page, isFirstOfDay, isLastOfDay, onPress }: Vis
                         onPress={() => visitedPages.removePage(page.url)}
                     />
                 </RowWithActions>
-            </Card>
+            </JoinedCard>
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    card: { padding: 0 },
-    squareBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-    openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-});

@@ -3,8 +3,10 @@ import { getRankColor } from '../../theme/colors';
 import { getColorIndex, type ColorIndexes } from '../../tracking/reports/colorAssignment';
 import { rankSections, type DomainUsage } from '../../tracking/reports/domainRanking';
 import { formatDuration } from '../../utils/formatting';
-import { SiteUsageRow } from '../SiteUsageRow';
+import { getUnicodeDomain } from '../../utils/url';
+import { SiteAvatar } from '../SiteAvatar';
 import { UsageBar } from '../UsageBar';
+import { UsageRow } from '../UsageRow';
 import { formatSectionName } from './reportText';
 
 interface RankedDomainRowProps {
@@ -29,10 +31,10 @@ export function RankedDomainRow({ report, usage, rank, ...rowProps }: RankedDoma
             value: formatDuration(section.seconds),
         }));
     return (
-        <SiteUsageRow
+        <UsageRow
             {...rowProps}
-            domain={domain}
-            rank={colorIndex}
+            avatar={<SiteAvatar host={domain} rank={colorIndex} />}
+            title={getUnicodeDomain(domain)}
             value={formatDuration(seconds)}
             bar={<UsageBar fraction={seconds / (report?.domains[0]?.seconds ?? seconds)} color={color} />}
             details={details}

@@ -2,34 +2,31 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../theme/layout';
 import { ROW_HEIGHT, SPACING } from '../theme/tokens';
-import { getUnicodeDomain } from '../utils/url';
 import { AppText } from './AppText';
-import { SiteAvatar } from './SiteAvatar';
 import { Touchable } from './Touchable';
 
-interface SiteUsageRowProps {
-    domain: string;
+interface UsageRowProps {
+    avatar: ReactNode;
+    title: string;
     value: string;
     bar: ReactNode;
     onPress(): void;
-    rank?: number;
     share?: string;
     note?: string;
     /** Lines below the bar, such as the site's sections. */
     details?: { label: string; value: string }[];
 }
 
-export function SiteUsageRow({ domain, value, bar, onPress, rank, share, note, details = [] }: SiteUsageRowProps) {
-    const name = getUnicodeDomain(domain);
+export function UsageRow({ avatar, title, value, bar, onPress, share, note, details = [] }: UsageRowProps) {
     const detailTexts = details.map(detail => `${detail.label} ${detail.value}`);
-    const label = [name, value, share, ...detailTexts, note].filter(Boolean).join(', ');
+    const label = [title, value, share, ...detailTexts, note].filter(Boolean).join(', ');
     return (
         <Touchable aria-label={label} onPress={onPress} style={[layout.row, styles.row]}>
-            <SiteAvatar host={domain} rank={rank} />
+            {avatar}
             <View style={styles.content}>
                 <View style={layout.spreadRow}>
-                    <AppText weight="500" numberOfLines={1} style={styles.domain}>
-                        {name}
+                    <AppText weight="500" numberOfLines={1} ellipsizeMode="head" style={styles.truncatedText}>
+                        {title}
                     </AppText>
                     <View style={styles.figures}>
                         <AppText variant="caption" weight="600" isTabular>
@@ -45,7 +42,7 @@ export function SiteUsageRow({ domain, value, bar, onPress, rank, share, note, d
                 {bar}
                 {details.map(detail => (
                     <View key={detail.label} style={layout.spreadRow}>
-                        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.domain}>
+                        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.truncatedText}>
                             {detail.label}
                         </AppText>
                         <AppText variant="caption" color="textSecondary" isTabular>
@@ -66,7 +63,7 @@ export function SiteUsageRow({ domain, value, bar, onPress, rank, share, note, d
 const styles = StyleSheet.create({
     row: { minHeight: ROW_HEIGHT, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
     content: { flex: 1, gap: 6 },
-    domain: { maxWidth: '100%' },
+    truncatedText: { maxWidth: '100%' },
     figures: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
     share: { minWidth: 34, textAlign: 'right' },
 });
