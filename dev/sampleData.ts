@@ -1,13 +1,16 @@
 import { TOTALS_RETENTION_DAYS } from '../src/constants/limits';
 import { DEFAULT_SCROLL_THRESHOLD } from '../src/constants/presets';
+import { MINUTE_MS } from '../src/constants/time';
 import { bookmarksEntry, tabsEntry, visitedPagesEntry } from '../src/storage/browserEntries';
 import { FORMAT_VERSION_KEY } from '../src/storage/keys';
 import { FORMAT_VERSION } from '../src/storage/migrations';
 import { DEFAULT_PREFERENCES, PREFERENCE_ENTRIES } from '../src/storage/settingsEntries';
+import { createSiteIconEntry } from '../src/storage/siteIconEntries';
 import { getDay } from '../src/tracking/usageState';
 import { domainLimitSchema, type DomainLimit, type ListedPattern } from '../src/types/rules';
 import { addDaysToDate, getDayOfDate, getLocalDay, listDates } from '../src/utils/dates';
 import { getPatternKey } from '../src/utils/sitePattern';
+import iconDataUrlsByHost from './sampleIcons.json';
 import { simulateSampleDay } from './sampleUsage';
 import { createSeededRandom } from './seededRandom';
 import { encodeDay, encodeEntry, type StoreEntry } from './storeEntries';
@@ -34,6 +37,22 @@ const PAGES = [
     { url: 'https://github.com/', name: 'GitHub', title: 'GitHub' },
     { url: 'https://www.bbc.com/weather', name: 'BBC', title: 'BBC Weather' },
 ];
+const VISITS = [
+    { ageMinutes: 9, url: 'https://fieldnotes.example/', title: 'Nine days on the high route' },
+    { ageMinutes: 21, url: 'https://en.wikipedia.org/wiki/Haute_Route', title: 'Haute Route' },
+    { ageMinutes: 216, url: 'https://github.com/pulls', title: 'Pull requests' },
+    { ageMinutes: 391, url: 'https://m.youtube.com/watch?v=lecture7', title: 'Linear algebra, lecture 7' },
+    { ageMinutes: 1317, url: 'https://www.bbc.com/weather', title: 'Weather for the weekend' },
+    { ageMinutes: 1363, url: 'https://www.reddit.com/r/books/', title: 'What are you reading this week?' },
+    { ageMinutes: 1870, url: 'https://en.wikipedia.org/wiki/Attention_economy', title: 'Attention economy' },
+];
+
+/** buildSampleIcons.mjs draws the icons. */
+function encodeIcons(savedAt: number): StoreEntry[] {
+    return Object.entries(iconDataUrlsByHost).map(([host, dataUrl]) =>
+        encodeEntry(createSiteIconEntry(host), { dataUrl, savedAt }),
+    );
+}
 
 function encodeUsage(now: number, timeZone: string, distractingDomains: ListedPattern[]): StoreEntry[] {
     const today = getLocalDay(now, timeZone).date;
@@ -71,11 +90,14 @@ function encodeUsage(now: number, timeZone: string, distractingDomains: ListedPa
 /** The stored data of someone who has used the app for six months up to `now`, and uses it less and less. */
 export function createSampleEntries(now: number, timeZone: string): Record<string, string> {
     const timestamp = new Date(now).toISOString();
-    const visitedPages = PAGES.map(({ url, title }) => ({ url, title }));
+    const visitedPages = VISITS.map(({ ageMinutes, ...page }) => ({
+        ...page,
+        visitedAt: now - ageMinutes * MINUTE_MS,
+    }));
     const bookmarks = PAGES.map(({ url, name }) => ({ url, title: name }));
     const distractingDomains = DISTRACTING_DOMAINS.map(domain => ({ domain, pathPrefix: null, addedAt: timestamp }));
-    const tabs = [...visitedPages.slice(0, 3), { url: '', title: '' }].map((page, index) => {
-        return { ...page, id: `sample${index}`, createdAt: timestamp, lastActiveAt: timestamp, isActive: !page.url };
+    const tabs = [...PAGES.slice(0, 3), { url: '', title: '' }].map(({ url, title }, index) => {
+        return { url, title, id: `sample${index}`, createdAt: timestamp, lastActiveAt: timestamp, isActive: !url };
     });
     return Object.fromEntries([
         [FORMAT_VERSION_KEY, String(FORMAT_VERSION)],
@@ -90,6 +112,7 @@ export function createSampleEntries(now: number, timeZone: string): Record<strin
         encodeEntry(bookmarksEntry, bookmarks),
         encodeEntry(visitedPagesEntry, visitedPages),
         encodeEntry(tabsEntry, tabs),
+        ...encodeIcons(now),
         ...encodeUsage(now, timeZone, distractingDomains),
     ]);
 }
