@@ -9,6 +9,7 @@ const VALUES = { 'siteIcon:example.com': STORED_ICON };
 const getIcons = services => services.siteIcons.store.getState().icons;
 const findIcon = (app, host) => findIconDataUrl(getIcons(app.services), host);
 const countRequests = app => app.getPageCommands().filter(({ type }) => type === 'requestIcon').length;
+const waitForFirstBatch = services => new Promise(resolve => services.siteIcons.store.subscribe(resolve));
 const postMessage = (app, message) => app.emitPageEvent({ type: 'message', message });
 
 function postIcon(app, fields = {}) {
@@ -64,6 +65,28 @@ describe('an icon request', () => {
         loadDocuments(app, ['example.com/1', 'example.com/2', 'example.com/3', 'example.com/4']);
 
         expect(countRequests(app)).toBe(3);
+    });
+
+    it('is sent to a page that finished loading before the stored icons', async () => {
+        const { services } = await startLaunch(createStoredIcons(100));
+        await waitForFirstBatch(services);
+        const url = 'https://example.com/';
+        const tabId = services.tabs.getActiveTab().id;
+        const sendCommand = jest.fn();
+        services.browser.openUrl(url);
+        services.pageEvents.handleEvent(tabId, {
+            type: 'commit',
+            url,
+            title: '',
+            canGoBack: false,
+            canGoForward: false,
+        });
+        services.pageEvents.handleEvent(tabId, { type: 'loadEnd' });
+        services.pages.setHandle(tabId, { sendCommand });
+
+        await services.loadPromise;
+
+        expect(sendCommand).toHaveBeenCalledWith({ type: 'requestIcon' });
     });
 });
 
@@ -176,5 +199,25 @@ describe('stored icons', () => {
         const app = await launchWithStoredValues(VALUES, { failingReads: /siteIcon/ });
 
         expect(app.getStorageStatus().isReadFailing).toBe(false);
+    });
+});
+
+describe('Clear browsing data', () => {
+    it('removes icons from disk and memory', async () => {
+        const app = await launchWithStoredValues(VALUES);
+
+        await app.services.dataClearing.clearBrowsingData();
+
+        expect([app.listStoredKeys(/siteIcon/), getIcons(app.services)]).toEqual([[], []]);
+    });
+
+    it.each([false, true])('ends a load of icons (writes failing: %s)', async areWritesFailing => {
+        const { store, services } = await startLaunch(createStoredIcons(100));
+        await waitForFirstBatch(services);
+        store.setWritesFailing(areWritesFailing);
+
+        await Promise.all([services.dataClearing.clearBrowsingData(), services.loadPromise]);
+
+        expect(getIcons(services)).toEqual([]);
     });
 });

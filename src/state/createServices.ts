@@ -161,6 +161,15 @@ export function createServices(device: Device) {
             snackbar,
         }),
         setup: createSetup(preferences, limits, rules),
-        dataClearing: createDataClearing({ device, storage, runtime, reports, retention, visitedPages, snackbar }),
+        dataClearing: createDataClearing({
+            device,
+            storage,
+            runtime,
+            reports,
+            retention,
+            visitedPages,
+            siteIcons,
+            snackbar,
+        }),
     };
 }

@@ -4,6 +4,7 @@ import { checkpointEntry } from '../storage/usageEntries';
 import { listUnfinishedDates } from '../tracking/retention';
 import { isStrictModeInForce } from '../tracking/strictMode';
 import type { Device } from '../types/device';
+import type { SiteIcons } from './browser/siteIcons';
 import type { VisitedPages } from './browser/visitedPages';
 import type { Reports } from './reports';
 import type { Retention } from './retention';
@@ -17,6 +18,7 @@ interface Dependencies {
     reports: Reports;
     retention: Retention;
     visitedPages: VisitedPages;
+    siteIcons: SiteIcons;
     snackbar: SnackbarService;
 }
 
@@ -27,6 +29,7 @@ export function createDataClearing({
     reports,
     retention,
     visitedPages,
+    siteIcons,
     snackbar,
 }: Dependencies) {
     /** Clearing any of these dates would reset a quota, if only after a change of time zone. */
@@ -60,6 +63,7 @@ export function createDataClearing({
         // Pages close first, so that none writes a cookie after the engine has been cleared.
         runtime.dispatch({ type: 'allTabsClosed' });
         visitedPages.store.setValue([]);
+        siteIcons.clearIcons();
         await storage.flushPendingWrites();
         const [engineClearing] = await Promise.allSettled([device.clearBrowsingData()]);
         const isCleared = deletion.status === 'fulfilled' && engineClearing.status === 'fulfilled';
