@@ -173,17 +173,39 @@ describe('in any sequence of actions and faults', () => {
     it('every rule survives a restart while storage works', async () => {
         await expectNoStep(
             step =>
-                step.isRestart && isStorageWorking(step) && !dequal(step.before.preferences, step.after.preferences),
+                step.isRestart &&
+                step.action.type !== 'restoreDaysAndRestart' &&
+                isStorageWorking(step) &&
+                !dequal(step.before.preferences, step.after.preferences),
         );
     });
 
     it('usage on disk survives any failure', async () => {
         await expectNoStep(
             ({ action, before, after }) =>
-                action.type !== 'clearUsageAndRestart' &&
+                !['clearUsageAndRestart', 'restoreDaysAndRestart'].includes(action.type) &&
                 Object.entries(before.storedUsage).some(
                     ([row, durationMs]) => (after.storedUsage[row] ?? 0) < durationMs,
                 ),
+        );
+    });
+
+    it('a restore is on disk whole or not at all', async () => {
+        await expectNoStep(({ before, after }) => {
+            const { hasStoredDay, hasStoredBookmark, hasStoredSettings, isStrictModeStored } = after;
+            const shouldHaveSettings = hasStoredBookmark && !isStrictModeStored;
+            const isPartial = hasStoredDay !== hasStoredBookmark || hasStoredSettings !== shouldHaveSettings;
+            // After the first restore, other actions can delete its day or end strict mode.
+            return !before.hasStoredBookmark && isPartial;
+        });
+    });
+
+    it('a restore is in memory exactly when it is on disk', async () => {
+        await expectNoStep(
+            ({ after }) =>
+                !after.isReadFailing &&
+                (after.hasLiveBookmark !== after.hasStoredBookmark ||
+                    after.hasLiveSettings !== after.hasStoredSettings),
         );
     });
 
@@ -233,6 +255,10 @@ describe('the generated scenarios', () => {
         ['a change deferred by strict mode', 50, step => listNewPendingChanges(step).length > 0],
         ['a date change', 50, ({ before, after }) => getDate(before) !== getDate(after)],
         ['a delayed migration', 10, ({ before, after }) => before.storedFormatVersion < after.storedFormatVersion],
+        ['a restore', 25, ({ after }) => after.hasStoredSettings],
+        ['a restore in strict mode', 25, ({ after }) => after.hasStoredDay && !after.hasStoredSettings],
+        ['a restore in flight', 10, ({ after }) => after.backupStatus.kind === 'restoring'],
+        ['a failed restore', 10, ({ after }) => after.backupStatus.reason === 'storeWriteFailure'],
         ['a failed read', 50, ({ after }) => after.isReadFailing],
         ['a failed write', 25, ({ after }) => after.isWriteFailing],
         ['a recovered read', 50, ({ before, after }) => before.isReadFailing && !after.isReadFailing],

@@ -1,6 +1,7 @@
 import { launchWithStoredValues } from '../storage/storageDriver';
 import { ADDRESSES_BY_URL, getRemainingMs } from './accessOracle';
 import { getLocalDate } from './calendarOracle';
+import { findRestoredParts } from './scenarioBackup';
 import { readStoredRows, readStoredUsage, sumDurationsBy, sumNumbers } from './usageOracle';
 
 const MAX_TIMEOUT_COUNT = 5000;
@@ -163,6 +164,7 @@ export function observeApp(app) {
         ...app.monitor,
         ...app.getStorageStatus(),
         ...snapshot,
+        ...findRestoredParts(app),
         restriction,
         unreadPreferences,
         storedUsage,
@@ -171,6 +173,7 @@ export function observeApp(app) {
         accessibleBlockedCount: app.monitor.accessibleBlockedCount + listAccessibleBlockedAddresses(snapshot).length,
         soundCount: app.device.alerts.calls.sounds.length,
         lifecycleState: app.device.lifecycle.getState(),
+        backupStatus: app.services.backup.store.getState(),
         storedFormatVersion: app.getStoredValue('formatVersion'),
     };
 }

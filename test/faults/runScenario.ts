@@ -2,6 +2,7 @@ import { flushPromises } from '../fakeDevice';
 import { createInitialValues } from './initialValues';
 import { launchMonitoredApp, observeApp } from './monitoredApp';
 import { SCENARIO_ACTIONS } from './scenarioActions';
+import { RECENT_DAYS, startRestore } from './scenarioBackup';
 
 /** Store calls that are still in flight are lost, as when the process is killed. */
 function restartApp({ store, device: { clock } }, { failingReads, areWritesFailing }) {
@@ -16,8 +17,14 @@ async function clearUsageAndRestart(app) {
     return restartApp(app, {});
 }
 
+/** A new run also follows a restore that can replace counted days. */
+async function restoreDaysAndRestart(app, action) {
+    await startRestore(app, action, RECENT_DAYS);
+    return restartApp(app, {});
+}
+
 /** Each returns the next run of the app. */
-const RESTART_ACTIONS = { restartApp, clearUsageAndRestart };
+const RESTART_ACTIONS = { restartApp, clearUsageAndRestart, restoreDaysAndRestart };
 
 /** Each action of `scenario` with the observations around it. */
 export async function runScenario(scenario) {

@@ -2,6 +2,7 @@ import { flushPromises } from '../fakeDevice';
 import { isDistracting, isMarked, UNRESTRICTED_URL } from './accessOracle';
 import { UNEDITED_DOMAIN } from './initialValues';
 import { takeSnapshot } from './monitoredApp';
+import { startRestore } from './scenarioBackup';
 
 // Just under the gap that the tracker discards, so that a few updates cover a minute.
 const LATE_TICK_MS = 14_000;
@@ -166,6 +167,7 @@ const deviceActions = {
 };
 
 const storageActions = {
+    restoreBackup: startRestore,
     setStorageFailures(app, { failingReads, areWritesFailing }) {
         app.monitor.isStorageWorking = false;
         app.store.setFailingReads(failingReads);

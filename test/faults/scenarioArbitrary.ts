@@ -54,6 +54,7 @@ const failingReads = fc.constantFrom(
     /^(?!formatVersion)/,
     /./,
 );
+const writeFault = fc.constantFrom(null, null, 'failure', 'pause');
 
 function defineAction(weight, type, fields = {}) {
     return { weight, arbitrary: createRecord({ type: fc.constant(type), ...fields }) };
@@ -99,7 +100,7 @@ const action = fc.oneof(
     defineAction(1, 'startFocus', { minutes: fc.constantFrom(25, 120) }),
     defineAction(1, 'startBreak'),
     defineAction(1, 'endTemporaryBlock', { source: fc.constantFrom('manualBlock', 'reminderBlock') }),
-    defineAction(3, 'extendQuota'),
+    defineAction(4, 'extendQuota'),
     defineAction(2, 'editSessionLimit', { successiveMinutes: fc.constantFrom([1], [2], [3, 1]) }),
     defineAction(1, 'setBackgroundPlay', { backgroundPlay: fc.boolean() }),
     defineAction(2, 'continueToSite'),
@@ -122,6 +123,8 @@ const action = fc.oneof(
     defineAction(2, 'restartApp'),
     defineAction(1, 'restartApp', { failingReads, areWritesFailing: isRarelyTrue }),
     defineAction(1, 'clearUsageAndRestart'),
+    defineAction(2, 'restoreBackup', { writeFault }),
+    defineAction(1, 'restoreDaysAndRestart', { writeFault }),
 );
 
 /** A launch on stored data, a first page load, and a sequence of actions. */
