@@ -38,3 +38,15 @@ describe('limits that have lost their last character', () => {
         expect(screen.queryByText('Some saved data was damaged')).toBeNull();
     });
 });
+
+describe('while the settings cannot be read', () => {
+    it('the Notifications switch says so', async () => {
+        const store = createFakeStore([['formatVersion', '2']]);
+        store.setFailingReads(/^settings$/);
+        await renderApp({ store });
+
+        await pressButtons('Settings');
+
+        expect(screen.getByLabelText('Notifications, Couldn’t be read')).toBeOnTheScreen();
+    });
+});

@@ -153,3 +153,16 @@ describe('the checkpoint', () => {
         expect(await getSecondsAfterCrash(app)).toBe(15);
     });
 });
+
+describe('a merge that becomes due as history is cleared in strict mode', () => {
+    it('still writes today', async () => {
+        const app = await launchWithStoredValues({ settings: { ...STORED_SETTINGS, isStrictModeEnabled: true } });
+        app.loadPage('example.com');
+        await app.advanceAndFlush(299_000);
+        app.device.clock.skipTime(1000);
+
+        await app.services.dataClearing.clearUsageHistory();
+
+        expect(await getSecondsAfterCrash(app)).toBe(300);
+    });
+});

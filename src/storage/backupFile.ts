@@ -1,6 +1,6 @@
 // A backup file is a header and `entries`, which holds each storage key with its stored JSON.
-import { z } from 'zod';
-import { MAX_LIST_LENGTH } from '../constants/limits';
+import { validate, z } from 'zod';
+import { MAX_ADDRESS_LENGTH, MAX_LIST_LENGTH, MAX_TITLE_LENGTH } from '../constants/limits';
 import type { Bookmark } from '../types/browser';
 import type { PreferenceName, Preferences } from '../types/settings';
 import type { StoredEntries } from '../types/storage';
@@ -17,9 +17,11 @@ const APP_NAME = 'awhile';
 const APP_FIELD_PATTERN = new RegExp(`"app"\\s*:\\s*"${APP_NAME}"`);
 
 // The only fields that a later version must keep.
-const headerSchema = z.object({ app: z.literal(APP_NAME), formatVersion: z.int().min(1) });
+const appSchema = z.object({ app: z.literal(APP_NAME) });
+const newerVersionSchema = z.object({ formatVersion: z.int().gt(FORMAT_VERSION) });
 
 const contentSchema = z.object({
+    formatVersion: z.int().min(1),
     savedDate: z.iso.date(),
     // Every version has these keys. Any other takes its default when it is absent.
     entries: z.looseObject({
@@ -92,9 +94,11 @@ function decodePreferences(entries: JsonEntries): Preferences {
     return preferences;
 }
 
-/** Only an edited file has a bookmark that is not http(s). */
+/** Applies the limits of adding a bookmark, which only an edited file exceeds. */
 function decodeBookmarks(entries: JsonEntries): Bookmark[] {
-    return decodeIntactValue(entries, bookmarksEntry).filter(({ url }) => getHost(url) !== null);
+    return decodeIntactValue(entries, bookmarksEntry)
+        .filter(({ url }) => url.length <= MAX_ADDRESS_LENGTH && getHost(url) !== null)
+        .map(({ url, title }) => ({ url, title: title.slice(0, MAX_TITLE_LENGTH) }));
 }
 
 function decodeDay(entries: JsonEntries, date: string) {
@@ -114,18 +118,17 @@ function decodeDay(entries: JsonEntries, date: string) {
  */
 export function parseBackup(fileText: string, timeZone: string) {
     const json = parseJson(fileText);
-    const header = headerSchema.safeParse(json).data;
-    if (!header) {
+    if (!validate(appSchema, json)) {
         throw new BackupError('foreignFile');
     }
-    if (header.formatVersion > FORMAT_VERSION) {
+    if (validate(newerVersionSchema, json)) {
         throw new BackupError('newerFile');
     }
     const content = contentSchema.safeParse(json).data;
     if (!content) {
         throw new BackupError('malformedFile');
     }
-    const entries = migrateJsonEntries(content.entries, header.formatVersion, timeZone);
+    const entries = migrateJsonEntries(content.entries, content.formatVersion, timeZone);
     return {
         savedDate: content.savedDate,
         preferences: decodePreferences(entries),

@@ -46,6 +46,7 @@ describe('opening a backup', () => {
         ['JSON null', 'foreignFile', 'null'],
         ['a newer version of any shape', 'newerFile', '{"app":"awhile","formatVersion":3}'],
         ['a file over 20 MB', 'oversizedFile', TEXT.padEnd(20_000_001)],
+        ['a version that is text', 'malformedFile', createBackupText({}, { formatVersion: '2' })],
         ['a file without limits', 'malformedFile', createBackupText({ domainLimits: undefined })],
         ['an invalid limit', 'malformedFile', createBackupText({ domainLimits: [createStoredLimit('a.example', 0)] })],
         ['an invalid setting', 'malformedFile', createBackupText({ settings: { grayscale: 'yes' } })],

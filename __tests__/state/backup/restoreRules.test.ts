@@ -116,6 +116,14 @@ describe('restored bookmarks', () => {
         expect(getBookmarks(app)).toEqual([...localBookmarks, createBookmark('a.example')]);
     });
 
+    it('have titles of at most 300 characters', async () => {
+        const app = await startServices();
+
+        await restoreBackup(app, createBackupText({ bookmarks: [createBookmark('a.example', 'x'.repeat(301))] }));
+
+        expect(getBookmarks(app)[0].title).toHaveLength(300);
+    });
+
     it('leave out an address that is not http(s)', async () => {
         const app = await startServices();
         const bookmarks = [{ url: 'javascript:void(0)', title: 'Script' }, createBookmark('a.example')];

@@ -11,7 +11,8 @@ const LINE_BREAK = '\r\n';
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 function formatRows(rows: (string | number)[][]): string {
-    return Papa.unparse(rows, { newline: LINE_BREAK, escapeFormulae: FORMULA_PATTERN }) + LINE_BREAK;
+    // Unlike `+`, `join` copies the text, so that the thousands of strings that papaparse concatenated are not retained.
+    return [Papa.unparse(rows, { newline: LINE_BREAK, escapeFormulae: FORMULA_PATTERN }), LINE_BREAK].join('');
 }
 
 /** One line for each site of `totals`, grouped and ordered as in the reports; empty if none has time. */
