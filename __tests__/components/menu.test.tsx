@@ -17,6 +17,7 @@ import {
     getPendingUrl,
     getReceivedCommands,
     postPageMessage,
+    tapHashLink,
     tapLink,
 } from '../../test/webView/engine';
 
@@ -53,7 +54,11 @@ describe('menu', () => {
 
         await pressButtons('Menu');
 
-        expect(screen.queryAllByText(/^(Bookmark|Share|Find in page|Limit this site|Desktop site)$/)).toHaveLength(0);
+        expect(
+            screen.queryAllByText(
+                /^(Bookmark|Share|Find in page|Reader view|Open in another browser|Limit this site|Desktop site)$/,
+            ),
+        ).toHaveLength(0);
     });
 
     it('shares the URL of the page', async () => {
@@ -62,6 +67,39 @@ describe('menu', () => {
         await pressButtons('Share');
 
         expect(app.device.links.calls).toEqual([{ type: 'shareUrl', url: 'https://example.com/' }]);
+    });
+
+    it('opens the page in another browser', async () => {
+        const app = await openMenu();
+
+        await pressButtons('Open in another browser');
+
+        expect(app.device.links.calls).toEqual([{ type: 'openInOtherBrowser', url: 'https://example.com/' }]);
+    });
+
+    it('offers no other browser for a limited site', async () => {
+        await openMenu({ domainLimits: [{ domain: 'example.com', dailyMinutes: 5 }] });
+
+        expect(queryControl('Open in another browser')).not.toBeOnTheScreen();
+    });
+
+    it('withdraws the other browser when the site is marked as distracting', async () => {
+        await openMenu();
+
+        await pressControl('Distracting', 'switch');
+
+        expect(queryControl('Open in another browser')).not.toBeOnTheScreen();
+    });
+
+    it.each([
+        ['blocks a distracting page', 'example.com', 'Go back'],
+        ['returns to any other page', 'example.org', 'Reload'],
+    ])('starts focus, which %s', async (_, distractingDomain, expectedButtonName) => {
+        await openMenu({ distractingDomains: [distractingDomain] });
+
+        await pressButtons('Focus now', 'Start');
+
+        expect(getControl(expectedButtonName)).toBeOnTheScreen();
     });
 
     it('reloads with a desktop user agent', async () => {
@@ -186,6 +224,15 @@ describe('bookmarks', () => {
         await pressButtons('Menu', 'Remove bookmark', 'Back');
 
         expect(queryControl('Example')).not.toBeOnTheScreen();
+    });
+
+    it('are recognized at another fragment of the page', async () => {
+        await addBookmark();
+        tapHashLink('https://example.com/#notes');
+
+        await pressButtons('Menu');
+
+        expect(getControl('Remove bookmark')).toBeOnTheScreen();
     });
 
     it('are restored by Undo after removal from the list', async () => {

@@ -10,7 +10,7 @@ import {
     queryControl,
     renderAppWithPage,
 } from '../../test/userActions';
-import { getPendingUrl, tapLink } from '../../test/webView/engine';
+import { getPendingUrl, longPressLink, tapLink } from '../../test/webView/engine';
 
 const exitSpy = jest.spyOn(BackHandler, 'exitApp');
 
@@ -37,10 +37,21 @@ describe('system Back', () => {
         ['the address editor', ['Search or enter address']],
         ['the menu', ['Menu']],
         ['the find bar', ['Menu', 'Find in page']],
+        ['the reader view', ['Menu', 'Reader view']],
         ['the Dashboard', ['Dashboard']],
     ])('closes %s and keeps the page', async (_, buttonNames) => {
         await renderAppWithPage();
         await pressButtons(...buttonNames);
+
+        await pressSystemBack();
+
+        expect(getControl('Reload')).toBeOnTheScreen();
+        expect(exitSpy).not.toHaveBeenCalled();
+    });
+
+    it('closes the link sheet and keeps the page', async () => {
+        await renderAppWithPage();
+        longPressLink('https://example.org/');
 
         await pressSystemBack();
 
@@ -94,6 +105,53 @@ describe('system Back', () => {
         await pressSystemBack();
 
         expect(getHeading('Awhile')).toBeOnTheScreen();
+        expect(exitSpy).not.toHaveBeenCalled();
+    });
+});
+
+describe('system Back on Blocked', () => {
+    const BLOCKED_URL = 'https://feed.example/';
+    const BEDTIME = {
+        time: '2027-03-10T23:30:00Z',
+        nightlyBlockSchedule: { enabled: true },
+        distractingDomains: ['feed.example'],
+    };
+
+    it('returns to the app whose link launched Awhile', async () => {
+        await renderApp({ ...BEDTIME, initialUrl: BLOCKED_URL });
+
+        await pressSystemBack();
+
+        expect(exitSpy).toHaveBeenCalledTimes(1);
+        expect(getHeading('Awhile')).toBeOnTheScreen();
+    });
+
+    it('returns to the app whose link opened a second tab, and closes that tab', async () => {
+        const app = await renderAppWithPage(BEDTIME);
+        await app.emitIncomingLink(BLOCKED_URL);
+
+        await pressSystemBack();
+
+        expect(exitSpy).toHaveBeenCalledTimes(1);
+        expect(getControl('Tabs, 1 open')).toBeOnTheScreen();
+    });
+
+    it('stays in Awhile when a page that another app opened is underneath', async () => {
+        await renderAppWithPage(BEDTIME);
+        tapLink(BLOCKED_URL);
+
+        await pressSystemBack();
+
+        expect(exitSpy).not.toHaveBeenCalled();
+    });
+
+    it('stays in Awhile when a page opened the tab', async () => {
+        await renderAppWithPage(BEDTIME);
+        longPressLink(BLOCKED_URL);
+        await pressButtons('Open in new tab');
+
+        await pressSystemBack();
+
         expect(exitSpy).not.toHaveBeenCalled();
     });
 });

@@ -2,6 +2,11 @@ import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { isFragmentLink } from '../../src/device/webView/pageUrls';
 import type { ReaderViewProps } from '../../src/types/reader';
 
+// Created in the preview's own document, because the reader document may load no font.
+const FONT_FACES = Object.entries({ 400: 'Regular', 600: 'SemiBold', 700: 'Bold' }).map(([weight, name]) => {
+    const fontUrl = new URL(`../../assets/fonts/Inter-${name}.ttf`, import.meta.url);
+    return new FontFace('Inter', `url("${fontUrl}")`, { weight });
+});
 const FRAME_STYLE = { flex: 1, minHeight: 0, border: 0 };
 
 /** The sandbox runs no script. `allow-same-origin` lets this component write the document and intercept its links. */
@@ -31,6 +36,7 @@ export function PreviewReaderView({ html, url, onOpenLink }: ReaderViewProps) {
         // With `srcDoc`, links could not be intercepted until every image has loaded.
         frameDocument.write(html);
         frameDocument.close();
+        FONT_FACES.forEach(face => frameDocument.fonts.add(face));
         const root = frameDocument.documentElement;
         root.scrollTop = scrollFractionRef.current * root.scrollHeight;
         frameDocument.addEventListener('click', event => handleClick(event));

@@ -1,5 +1,8 @@
+import { SOCKET_PATH } from '../../dev/protocol.mts';
 import { getTimer, pressButtons } from '../controls';
-import { EMPTY, MINUTE_MS, SAMPLE } from './stateInputs';
+import { getReaderFrame, openLinkSheet } from '../pageOverlays';
+import { PLAIN_PAGE } from '../preview';
+import { EMPTY, LONG_DOMAIN, MINUTE_MS, SAMPLE } from './stateInputs';
 import { openArticle } from './stateActions';
 
 const BEDTIME = { time: '2027-01-08T22:39:00Z', nightlyBlockSchedule: { enabled: true } };
@@ -9,6 +12,26 @@ async function openFeed(preview, browsingMs, options = {}) {
     await preview.openApp({ ...EMPTY, distractingDomains: ['feed.example'], aggregateLimit, ...options });
     await preview.loadPage('https://feed.example/');
     await preview.advanceClock(browsingMs);
+}
+
+async function openReader(page, preview, options = {}) {
+    await openArticle(preview, 504_000, options);
+    await pressButtons(page, 'Menu', 'Reader view');
+    await getReaderFrame(page).getByRole('main').waitFor();
+}
+
+async function openReaderWithoutAnswer(page, preview) {
+    await page.routeWebSocket(`**${SOCKET_PATH}`, socket => {
+        const server = socket.connectToServer();
+        socket.onMessage(message => message.includes('postArticle') || server.send(message));
+    });
+    await openArticle(preview, MINUTE_MS);
+    await pressButtons(page, 'Menu', 'Reader view');
+}
+
+async function openPlainPage(preview, host = 'example.com') {
+    await preview.openApp(EMPTY);
+    await preview.loadPage(`https://${host}/`);
 }
 
 export const PAGE_STATES = {
@@ -50,6 +73,49 @@ export const PAGE_STATES = {
     menu: async (page, preview) => {
         await openArticle(preview, MINUTE_MS);
         await pressButtons(page, 'Menu');
+    },
+    'menu-unlimited-site-timer-hidden': async (page, preview) => {
+        await openPlainPage(preview);
+        await getTimer(page).click({ delay: 1000 });
+        await pressButtons(page, 'Menu');
+    },
+    'menu-limited-section': async (page, preview) => {
+        await openFeed(preview, MINUTE_MS, {
+            distractingDomains: ['feed.example/explore'],
+            domainLimits: [{ domain: 'feed.example', dailyMinutes: 25 }],
+            settings: { grayscale: true },
+        });
+        await preview.loadPage('https://feed.example/explore');
+        await pressButtons(page, 'Menu', 'Bookmark', 'Menu');
+    },
+    'menu-in-reader': async (page, preview) => {
+        await openReader(page, preview);
+        await pressButtons(page, 'Search or enter address', 'Menu');
+    },
+    'menu-focus-now': async (page, preview) => {
+        await openFeed(preview, MINUTE_MS);
+        await pressButtons(page, 'Menu', 'Focus now');
+    },
+    'link-sheet': async (page, preview) => {
+        await openPlainPage(preview);
+        await openLinkSheet(page, preview, PLAIN_PAGE.newWindowLink);
+    },
+    'link-sheet-long-address': async (page, preview) => {
+        await openPlainPage(preview, LONG_DOMAIN);
+        await openLinkSheet(page, preview, PLAIN_PAGE.redirectLink);
+    },
+    reader: (page, preview) => openReader(page, preview),
+    'reader-largest-text-grayscale': (page, preview) =>
+        openReader(page, preview, { settings: { readerTextSize: 36, grayscale: true } }),
+    'reader-loading': openReaderWithoutAnswer,
+    'reader-timeout': async (page, preview) => {
+        await openReaderWithoutAnswer(page, preview);
+        await preview.advanceClock(10_000);
+    },
+    'reader-no-article': async (page, preview) => {
+        await openPlainPage(preview);
+        await pressButtons(page, 'Menu', 'Reader view');
+        await page.getByText('No article on this page').waitFor();
     },
     'menu-start-page': async (page, preview) => {
         await preview.openApp(SAMPLE);

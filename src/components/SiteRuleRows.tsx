@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useIsPreferenceLoaded, usePreference } from '../hooks/usePreferences';
 import { useRuntimeState, useSiteRules } from '../hooks/useRuntime';
 import { findEffectiveQuota } from '../tracking/quota';
@@ -17,6 +17,8 @@ interface SiteRuleRowsProps {
     domain: string;
     /** The page on screen, whose section may have rules of its own. */
     url?: string;
+    /** Further rows. */
+    children?: ReactNode;
 }
 
 /** The pattern key of the domain limit in force for `match`, or else of one that is switched off. */
@@ -27,7 +29,7 @@ function findLimitedPattern(quotas: Quota[], match: SiteMatch): string | undefin
 }
 
 /** The limit and the distracting mark that apply to `url`, or without it to `domain`. */
-export function SiteRuleRows({ domain, url }: SiteRuleRowsProps) {
+export function SiteRuleRows({ domain, url, children }: SiteRuleRowsProps) {
     const siteRules = useSiteRules();
     const limits = usePreference('domainLimits');
     const isLimitListLoaded = useIsPreferenceLoaded('domainLimits');
@@ -69,6 +71,7 @@ export function SiteRuleRows({ domain, url }: SiteRuleRowsProps) {
                 ) : (
                     <UnreadRuleRow title="Distracting" />
                 )}
+                {children}
             </RowGroup>
             {formPattern !== null && (
                 <LimitDialog

@@ -20,7 +20,7 @@ export function isMediaAllowed(tab: OpenTab, state: RuntimeState): boolean {
     const { browser, preferences } = state;
     const canPlayOffScreen = preferences.settings.backgroundPlay && tab.id === browser.playbackTabId;
     const canPlay = (isTabOnScreen(tab.id, browser) && !tab.error) || canPlayOffScreen;
-    return canPlay && !findTabRestriction(tab, state) && !findUrlRestriction(tab.url, state);
+    return canPlay && !tab.reader && !findTabRestriction(tab, state) && !findUrlRestriction(tab.url, state);
 }
 
 /** The tab whose loaded page the user sees. */

@@ -1,11 +1,12 @@
 import { act } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
+import { createArticleScript } from '../../src/device/webView/pageScript';
 import type { PageCommand, PageConfig, PageMessage } from '../../src/types/pageScript';
 import type { LoadFailure } from './loadFailures';
 
 export interface NativeWebViewProps {
     nativeID: string;
-    newSource: { uri: string };
+    newSource: { uri?: string; html?: string; baseUrl: string };
     injectedJavaScriptBeforeContentLoaded: string;
     [name: string]: unknown;
 }
@@ -51,6 +52,7 @@ function getNavigationKind({ type, historyIndex }: Navigation) {
 export abstract class FakeWebView {
     props: NativeWebViewProps;
     loadCount = 0;
+    articleRequestCount = 0;
     readonly receivedCommands: PageCommand[] = [];
     /** Null while the current document has no page script. */
     pageConfig: PageConfig | null = null;
@@ -108,7 +110,7 @@ export abstract class FakeWebView {
         const shouldLoad = serializedSource !== this.serializedSource && source.uri !== visibleUrl;
         this.serializedSource = serializedSource;
         if (shouldLoad) {
-            this.startNavigation({ url: source.uri, type: 'other' });
+            this.startNavigation({ url: source.uri ?? source.baseUrl, type: 'other' });
         }
     }
 
@@ -144,6 +146,10 @@ export abstract class FakeWebView {
     }
 
     evaluateScript(script: string): void {
+        if (script === createArticleScript()) {
+            this.articleRequestCount += 1;
+            return;
+        }
         if (!this.pageConfig) {
             return;
         }

@@ -9,8 +9,9 @@ import type { LoadFailure } from './loadFailures';
 import type { FakeWebView, NativeWebViewProps, ReportTiming } from './FakeWebView';
 import { findMountedView, flushOperations, HOST_COMPONENT_NAME, setQueueHeld } from './nativeComponent';
 
+/** The page views. A reader view has no `nativeID`. */
 function findHostElements() {
-    return screen.UNSAFE_root.findAll(element => (element.type as string) === HOST_COMPONENT_NAME);
+    return screen.UNSAFE_root.findAll(({ type, props }) => (type as string) === HOST_COMPONENT_NAME && props.nativeID);
 }
 
 /** The web view that is not hidden from accessibility, or else the only one. */
@@ -24,7 +25,7 @@ export function getDefaultTabId(): string {
     return element.props.nativeID;
 }
 
-function getView(tabId?: string): FakeWebView {
+export function getView(tabId?: string): FakeWebView {
     flushOperations();
     const nativeId = tabId ?? getDefaultTabId();
     const view = findMountedView(nativeId);
@@ -145,6 +146,11 @@ export function openWindow(url: string): void {
 /** The sender is the main frame unless `senderUrl` is given. */
 export function postPageMessage(message: PageMessage, { senderUrl }: { senderUrl?: string } = {}): void {
     updateView(view => view.emitMessage(JSON.stringify(message), senderUrl ?? view.currentEntry.url));
+}
+
+export function longPressLink(url: string, text = ''): void {
+    emitNativeEvent('onTouchStart', {});
+    postPageMessage({ type: 'linkLongPress', url, text });
 }
 
 export function crashRenderer(): void {

@@ -31,6 +31,10 @@ export function findMountedView(nativeId: string): FakeWebView | undefined {
     return [...mountedViews].find(view => view.props.nativeID === nativeId);
 }
 
+export function findReaderView(): FakeWebView | undefined {
+    return [...mountedViews].find(view => view.props.newSource.html);
+}
+
 function registerView(view: FakeWebView): void {
     mountedViews.add(view);
     mockWindowMethods();

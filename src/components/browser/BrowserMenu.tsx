@@ -1,50 +1,69 @@
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import ChartArea from 'lucide-react-native/icons/chart-area';
+import Contrast from 'lucide-react-native/icons/contrast';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import Library from 'lucide-react-native/icons/library';
-import Monitor from 'lucide-react-native/icons/monitor';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings from 'lucide-react-native/icons/settings';
-import Share from 'lucide-react-native/icons/share';
-import TextSearch from 'lucide-react-native/icons/text-search';
-import Timer from 'lucide-react-native/icons/timer';
+import Target from 'lucide-react-native/icons/target';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { MAX_TAB_COUNT } from '../../constants/limits';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsPreferenceLoaded, usePreference, useSetting } from '../../hooks/usePreferences';
 import { useDomainGrouping } from '../../hooks/useReports';
 import { useRuntimeState } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
 import { useActiveTab, useBrowserState } from '../../hooks/useTabs';
 import { layout } from '../../theme/layout';
+import { SPACING } from '../../theme/tokens';
 import { hasLoadedPage } from '../../utils/tabs';
 import { getHost } from '../../utils/url';
-import { AppText } from '../AppText';
 import { Columns } from '../Columns';
 import { Row } from '../Row';
-import { RowGroup } from '../RowGroup';
-import { SettingSwitch } from '../settings/SettingSwitch';
+import { Section } from '../Section';
 import { SiteRuleRows } from '../SiteRuleRows';
-import { SwitchRow } from '../SwitchRow';
 import { BottomSheet } from './BottomSheet';
-import { MenuTile } from './MenuTile';
+import { MenuPageTiles } from './MenuPageTiles';
+import { MenuTile, MenuTileGroup } from './MenuTile';
 
 interface BrowserMenuProps {
     onClose(): void;
-    onFind(): void;
+    onOpenPanel(panel: 'find' | 'focus'): void;
 }
 
-export function BrowserMenu({ onClose, onFind }: BrowserMenuProps) {
-    const { browser, tabs, bookmarks, externalLinks, runtime } = useServices();
+const DESTINATIONS = [
+    { icon: Library, label: 'Bookmarks', route: 'Bookmarks' },
+    { icon: RotateCcwClock, label: 'Visited pages', route: 'VisitedPages' },
+    { icon: ChartArea, label: 'Time report', route: 'History' },
+    { icon: Settings, label: 'Settings', route: 'Settings' },
+] as const;
+
+function GrayscaleTile() {
+    const { preferences } = useServices();
+    const isGrayscale = useSetting('grayscale');
+    const isLoaded = useIsPreferenceLoaded('settings');
+    return (
+        <MenuTile
+            isSwitch
+            icon={Contrast}
+            label="Grayscale"
+            isActive={isGrayscale}
+            isDisabled={!isLoaded}
+            onPress={() => preferences.updateSettings({ grayscale: !isGrayscale })}
+        />
+    );
+}
+
+export function BrowserMenu({ onClose, onOpenPanel }: BrowserMenuProps) {
+    const { tabs, externalLinks, runtime } = useServices();
     const navigation = useAppNavigation();
     const { getReportDomain } = useDomainGrouping();
-    const { url, title, isDesktopSite } = useActiveTab(tab => tab);
-    const host = getHost(url) ?? '';
-    const hasPage = useActiveTab(hasLoadedPage);
+    const url = useActiveTab(tab => (hasLoadedPage(tab) ? tab.url : ''));
+    const host = getHost(url);
     const canOpenTab = useBrowserState(state => state.tabs.length < MAX_TAB_COUNT);
-    const isBookmarked = useStore(bookmarks.store, state => state.value.some(bookmark => bookmark.url === url));
+    const canOpenInOtherBrowser = useRuntimeState(() => externalLinks.canOpenInOtherBrowser(url));
     const isTimerHidden = useRuntimeState(state => state.session.isTimerHidden);
+    const isFocusActive = Boolean(usePreference('temporaryBlocks').manualBlock);
 
     function createClosingHandler(action: () => void) {
         return () => {
@@ -53,96 +72,63 @@ export function BrowserMenu({ onClose, onFind }: BrowserMenuProps) {
         };
     }
 
-    function toggleBookmark() {
-        if (isBookmarked) {
-            bookmarks.removeBookmark(url);
-        } else {
-            bookmarks.addBookmark({ url, title });
-        }
-    }
+    const showTimer = createClosingHandler(() =>
+        runtime.dispatch({ type: 'timerVisibilityChanged', isTimerHidden: false }),
+    );
 
     return (
         <BottomSheet closeLabel="Close" onClose={onClose}>
-            {hasPage && (
-                <AppText role="heading" variant="caption" weight="600" numberOfLines={1} style={layout.centeredText}>
-                    {host}
-                </AppText>
-            )}
-            <Columns>
-                {hasPage && (
-                    <>
-                        <View style={layout.wrapRow}>
+            <Section
+                isFirst
+                title={host ?? 'Menu'}
+                action={isTimerHidden ? { label: 'Show timer', onPress: showTimer } : undefined}>
+                <Columns gap={SPACING.sm}>
+                    {host !== null && (
+                        <SiteRuleRows domain={getReportDomain(host)} url={url}>
+                            {canOpenInOtherBrowser && (
+                                <Row
+                                    icon={ExternalLink}
+                                    title="Open in another browser"
+                                    trailing={null}
+                                    onPress={createClosingHandler(() => externalLinks.openInOtherBrowser(url))}
+                                />
+                            )}
+                        </SiteRuleRows>
+                    )}
+                    <View style={layout.tightStack}>
+                        <MenuTileGroup>
+                            {host !== null && (
+                                <MenuPageTiles
+                                    createClosingHandler={createClosingHandler}
+                                    onFind={() => onOpenPanel('find')}
+                                />
+                            )}
+                            <GrayscaleTile />
                             <MenuTile
-                                icon={isBookmarked ? BookmarkCheck : Bookmark}
-                                label={isBookmarked ? 'Bookmarked' : 'Bookmark'}
-                                accessibilityLabel={isBookmarked ? 'Remove bookmark' : 'Bookmark'}
-                                isActive={isBookmarked}
-                                onPress={createClosingHandler(toggleBookmark)}
+                                icon={Target}
+                                label="Focus now"
+                                isActive={isFocusActive}
+                                onPress={() => onOpenPanel('focus')}
                             />
                             <MenuTile
-                                icon={Share}
-                                label="Share"
-                                onPress={createClosingHandler(() => externalLinks.shareUrl(url))}
+                                icon={Plus}
+                                label="New tab"
+                                isDisabled={!canOpenTab}
+                                onPress={createClosingHandler(tabs.openTab)}
                             />
-                            <MenuTile icon={TextSearch} label="Find in page" onPress={onFind} />
-                        </View>
-                        <SiteRuleRows domain={getReportDomain(host)} url={url} />
-                    </>
-                )}
-                <>
-                    <RowGroup>
-                        {hasPage && (
-                            <SwitchRow
-                                icon={Monitor}
-                                title="Desktop site"
-                                isOn={isDesktopSite}
-                                onChange={createClosingHandler(() => browser.setDesktopSite(!isDesktopSite))}
-                            />
-                        )}
-                        <SettingSwitch name="grayscale" />
-                        {isTimerHidden && (
-                            <Row
-                                icon={Timer}
-                                title="Show timer"
-                                trailing={null}
-                                onPress={createClosingHandler(() =>
-                                    runtime.dispatch({ type: 'timerVisibilityChanged', isTimerHidden: false }),
-                                )}
-                            />
-                        )}
-                    </RowGroup>
-                    <View style={layout.wrapRow}>
-                        <MenuTile
-                            icon={Plus}
-                            label="New tab"
-                            isDisabled={!canOpenTab}
-                            onPress={createClosingHandler(tabs.openTab)}
-                        />
-                        <MenuTile
-                            icon={Library}
-                            label="Bookmarks"
-                            onPress={createClosingHandler(() => navigation.navigate('Bookmarks'))}
-                        />
-                        <MenuTile
-                            icon={RotateCcwClock}
-                            label="Visited pages"
-                            onPress={createClosingHandler(() => navigation.navigate('VisitedPages'))}
-                        />
+                        </MenuTileGroup>
+                        <MenuTileGroup>
+                            {DESTINATIONS.map(({ route, ...tile }) => (
+                                <MenuTile
+                                    key={route}
+                                    {...tile}
+                                    onPress={createClosingHandler(() => navigation.navigate(route))}
+                                />
+                            ))}
+                        </MenuTileGroup>
                     </View>
-                    <View style={layout.wrapRow}>
-                        <MenuTile
-                            icon={ChartArea}
-                            label="Time report"
-                            onPress={createClosingHandler(() => navigation.navigate('History'))}
-                        />
-                        <MenuTile
-                            icon={Settings}
-                            label="Settings"
-                            onPress={createClosingHandler(() => navigation.navigate('Settings'))}
-                        />
-                    </View>
-                </>
-            </Columns>
+                </Columns>
+            </Section>
         </BottomSheet>
     );
 }

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useIsLandscape, useIsNarrow } from '../../hooks/useWindowShape';
 import { useServices } from '../../hooks/useServices';
 import { useSystemBack } from '../../hooks/useSystemBack';
@@ -33,7 +33,10 @@ export function RestrictionLayout({ illustration, children, metrics, details, ..
         browser.dismissPageKeyboard();
     }, [browser]);
     useSystemBack(() => {
-        restrictions.leaveRestrictedSite();
+        // Returning false would not exit, because the navigator would pop this screen instead.
+        if (restrictions.leaveRestrictedSite().shouldExitApp) {
+            BackHandler.exitApp();
+        }
         return true;
     });
 

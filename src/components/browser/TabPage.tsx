@@ -1,14 +1,29 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRuntimeState } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
 import { useBrowserState } from '../../hooks/useTabs';
 import { isTabOnScreen } from '../../tracking/activity';
 import type { PageEvent, PageHandle } from '../../types/page';
+import { Reader } from './Reader';
 
 interface TabPageProps {
     tabId: string;
     isVisible: boolean;
+}
+
+/** Hides a page under the reader view at its last height, which the collapsing toolbar would change. */
+function PageFrame({ isCovered, children }: { isCovered: boolean; children: ReactNode }) {
+    const [height, setHeight] = useState<number>();
+    return (
+        <View
+            collapsable={false}
+            aria-hidden={isCovered}
+            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+            style={[StyleSheet.absoluteFill, isCovered && [styles.hidden, { height }]]}>
+            {children}
+        </View>
+    );
 }
 
 export const TabPage = memo(function TabPage({ tabId, isVisible }: TabPageProps) {
@@ -21,6 +36,7 @@ export const TabPage = memo(function TabPage({ tabId, isVisible }: TabPageProps)
                 viewKey: tab.viewKey,
                 config: tab.pageConfig,
                 isDesktopSite: tab.isDesktopSite,
+                reader: tab.reader,
                 isPlaybackTab: tabId === state.playbackTabId,
             }
         );
@@ -41,20 +57,23 @@ export const TabPage = memo(function TabPage({ tabId, isVisible }: TabPageProps)
             collapsable={false}
             aria-hidden={!isVisible}
             style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}>
-            <device.PageView
-                key={page.viewKey}
-                ref={setHandle}
-                tabId={tabId}
-                request={page.request}
-                initialConfig={page.config}
-                isDesktopSite={page.isDesktopSite}
-                isInteractive={isVisible && isUncovered}
-                shouldKeepVisible={page.isPlaybackTab}
-                shouldAllowNavigation={shouldAllowNavigation}
-                shouldPreventAppLink={pageEvents.shouldPreventAppLink}
-                shouldAllowPopupUrl={url => pageEvents.shouldAllowPopupUrl(tabId, url)}
-                onEvent={handleEvent}
-            />
+            <PageFrame isCovered={page.reader !== null}>
+                <device.PageView
+                    key={page.viewKey}
+                    ref={setHandle}
+                    tabId={tabId}
+                    request={page.request}
+                    initialConfig={page.config}
+                    isDesktopSite={page.isDesktopSite}
+                    isInteractive={isVisible && isUncovered && !page.reader}
+                    shouldKeepVisible={page.isPlaybackTab}
+                    shouldAllowNavigation={shouldAllowNavigation}
+                    shouldPreventAppLink={pageEvents.shouldPreventAppLink}
+                    shouldAllowPopupUrl={url => pageEvents.shouldAllowPopupUrl(tabId, url)}
+                    onEvent={handleEvent}
+                />
+            </PageFrame>
+            {page.reader && <Reader tabId={tabId} state={page.reader} isGrayscale={page.config.isGrayscale} />}
         </View>
     );
 });

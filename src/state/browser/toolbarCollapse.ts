@@ -71,7 +71,8 @@ export function createToolbarCollapse(
     }
 
     /** Unsubscribing expands the toolbar. */
-    function observePage(): Unsubscribe {
+    function observePage(isInitiallyCollapsed: boolean): Unsubscribe {
+        store.setState(isInitiallyCollapsed);
         const unsubscribe = pageMessages.subscribe(handleMessage);
         return () => {
             unsubscribe();
