@@ -28,7 +28,7 @@ li, li > p, li > ul, li > ol { margin: 0.3rem 0; }
 dt, summary, b, strong, th { font-weight: 600; }
 dd { margin-inline-start: 1em; }
 sub, sup { line-height: 0; }
-a[href] { color: ${colors.accent}; text-decoration-thickness: 1px; text-underline-offset: 0.18em; }
+a[href] { color: ${colors.accent}; text-decoration-thickness: 1px; text-underline-offset: 0.18em; -webkit-touch-callout: none; }
 mark { background: ${colors.border}; color: inherit; }
 hr { margin: 1.5rem 0; border: 0; border-top: 1px solid ${colors.border}; }
 blockquote {
