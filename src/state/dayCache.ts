@@ -1,5 +1,5 @@
 // Small enough that validating one read never delays an answer to the web view.
-const DATES_PER_READ = 10;
+const DATES_PER_READ = 4;
 
 /** The stored value of each date, read on demand. `getLiveValue` returns one that the runtime holds instead. */
 export function createDayCache<Value>(

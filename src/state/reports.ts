@@ -8,15 +8,16 @@ import { assignColors, type ColorIndexes } from '../tracking/reports/colorAssign
 import type { ReportPeriod } from '../tracking/reports/dailyAverage';
 import { createDomainGrouping, type DomainGrouping } from '../tracking/reports/domainGrouping';
 import {
-    createRankingBuilder,
-    joinRankings,
+    createSumsBuilder,
+    joinSums,
     rankDomains,
+    rankSums,
+    type DomainSums,
     type DomainUsage,
-    type Ranking,
 } from '../tracking/reports/domainRanking';
 import { createDomainFilter, getDomainReport } from '../tracking/reports/domainReport';
 import { listCandidateDomains } from '../tracking/reports/limitSuggestions';
-import { getRangeReport, type PeriodRanking } from '../tracking/reports/rangeReport';
+import { getRangeReport, type PeriodRanking, type PeriodSums } from '../tracking/reports/rangeReport';
 import { findReviewSuggestion } from '../tracking/reports/reviewSuggestion';
 import { getDailyScreenCount, getScrollCounts } from '../tracking/reports/scrollReport';
 import { getNeutralSeconds, summarizeUsage } from '../tracking/reports/summary';
@@ -48,7 +49,10 @@ export function createReports(runtime: Runtime, storage: Storage) {
     const createGrouping = memoizeLastCall((limits: DomainLimit[], distractingDomains: ListedPattern[]) =>
         createDomainGrouping([...limits, ...distractingDomains]),
     );
-    const pastRankings = new Map<string, { days: DailyDomainTotal[][]; grouping: DomainGrouping; ranking: Ranking }>();
+    const pastSumsByRange = new Map<
+        string,
+        { days: DailyDomainTotal[][]; grouping: DomainGrouping; sums: DomainSums }
+    >();
     let colorIndexes: ColorIndexes = new Map();
 
     function getGrouping() {
@@ -61,39 +65,37 @@ export function createReports(runtime: Runtime, storage: Storage) {
         return colorIndexes;
     }
 
-    function createDistractingFilter(): RowFilter {
-        const { canMatchRule } = getGrouping();
-        const { matchSite } = getState().rules;
-        return total => canMatchRule(total) && matchSite(total).isDistracting;
-    }
-
-    async function rankDates(dates: string[], isIncluded?: RowFilter) {
+    async function sumDates(dates: string[], isIncluded?: RowFilter) {
         const grouping = getGrouping();
-        const { addDay, buildRanking } = createRankingBuilder(grouping);
+        const { addDay, buildSums } = createSumsBuilder(grouping);
         const days = await totals.loadDays(dates, rows => addDay(isIncluded ? rows.filter(isIncluded) : rows));
-        return { days, grouping, ranking: buildRanking() };
+        return { days, grouping, sums: buildSums() };
     }
 
-    /** Reuses the ranking of the days before today for as long as they and the grouping are unchanged. */
-    async function loadPastRanking({ dates, today }: ReportPeriod): Promise<Ranking> {
+    /** Reuses the sums of the days before today for as long as they and the grouping are unchanged. */
+    async function loadPastSums({ dates, today }: ReportPeriod): Promise<DomainSums> {
         const pastDates = dates.filter(date => date < today);
         const key = `${countDaysBetween(pastDates[0] ?? today, today)} ${pastDates.length}`;
-        const cached = pastRankings.get(key);
+        const cached = pastSumsByRange.get(key);
         const isCurrent =
             cached?.grouping === getGrouping() &&
             (await totals.loadDays(pastDates)).every((rows, index) => rows === cached.days[index]);
-        const result = isCurrent ? cached : await rankDates(pastDates);
-        pastRankings.set(key, result);
-        return result.ranking;
+        const result = isCurrent ? cached : await sumDates(pastDates);
+        pastSumsByRange.set(key, result);
+        return result.sums;
+    }
+
+    async function loadSums(period: ReportPeriod, isIncluded?: RowFilter): Promise<PeriodSums> {
+        if (isIncluded) {
+            return { ...(await sumDates(period.dates, isIncluded)).sums, period };
+        }
+        const pastSums = await loadPastSums(period);
+        const { days, sums } = await sumDates(period.dates.filter(date => date >= period.today));
+        return { ...(days.length > 0 ? joinSums(pastSums, sums) : pastSums), period };
     }
 
     async function loadRanking(period: ReportPeriod, isIncluded?: RowFilter): Promise<PeriodRanking> {
-        if (isIncluded) {
-            return { ...(await rankDates(period.dates, isIncluded)).ranking, period };
-        }
-        const pastRanking = await loadPastRanking(period);
-        const { days, ranking } = await rankDates(period.dates.filter(date => date >= period.today));
-        return { ...(days.length > 0 ? joinRankings(pastRanking, ranking) : pastRanking), period };
+        return rankSums(await loadSums(period, isIncluded));
     }
 
     const createTodayReport = memoizeLastCall((usage: DayUsage, day: LocalDay, grouping: DomainGrouping) => {
@@ -126,11 +128,11 @@ export function createReports(runtime: Runtime, storage: Storage) {
         const dayCount = RANGE_DAY_COUNTS[range];
         const period = await loadRecentPeriod(dayCount);
         const previousPeriod = getPreviousPeriod(period, Math.min(dayCount, TOTALS_RETENTION_DAYS - dayCount));
-        const isDistracting = createDistractingFilter();
+        const { isDistractingSite } = getState().rules;
         // A row with `distractionSeconds` was marked on its day, even if its site no longer is.
-        const wasDistracting: RowFilter = total => total.distractionSeconds > 0 || isDistracting(total);
+        const wasDistracting: RowFilter = total => total.distractionSeconds > 0 || isDistractingSite(total);
         const isIncluded = isDistractingOnly ? wasDistracting : undefined;
-        const previous = await loadRanking(previousPeriod, isIncluded);
+        const previous = await loadSums(previousPeriod, isIncluded);
         const report = getRangeReport(await loadRanking(period, isIncluded), previous);
         return { ...report, colorIndexes: updateColorIndexes(report.domains) };
     }
@@ -162,19 +164,19 @@ export function createReports(runtime: Runtime, storage: Storage) {
         const period = await loadRecentPeriod(DAYS_PER_WEEK);
         const days = await totals.loadDays(period.dates);
         const { scrollStopCount, exitCount } = getScrollCounts(days.flat());
-        const dailyDistractingScreenCount = getDailyScreenCount(days, period, createDistractingFilter());
+        const dailyDistractingScreenCount = getDailyScreenCount(days, period, getState().rules.isDistractingSite);
         return { dailyDistractingScreenCount, scrollStopCount, exitCount };
     }
 
     async function loadWeeklyReview() {
         const period = await loadPeriod(listReviewDates(getState().calendar.date));
-        const previous = await loadRanking(getPreviousPeriod(period, DAYS_PER_WEEK));
+        const previous = await loadSums(getPreviousPeriod(period, DAYS_PER_WEEK));
         const ranking = await loadRanking(period);
         const days = await totals.loadDays(period.dates);
         const weekTimelines = await timelines.loadDays(period.dates);
-        const isDistracting = createDistractingFilter();
-        const distractingRanking = await loadRanking(period, isDistracting);
-        const dailyScreenCount = getDailyScreenCount(days, period, isDistracting) ?? 0;
+        const { isDistractingSite } = getState().rules;
+        const distractingRanking = await loadRanking(period, isDistractingSite);
+        const dailyScreenCount = getDailyScreenCount(days, period, isDistractingSite) ?? 0;
         const { preferences, unreadPreferences } = getState();
         const suggestion = findReviewSuggestion({
             ranking,
@@ -193,7 +195,7 @@ export function createReports(runtime: Runtime, storage: Storage) {
 
     function clearCache() {
         storedDays.clearCache();
-        pastRankings.clear();
+        pastSumsByRange.clear();
     }
 
     return {

@@ -1,12 +1,12 @@
 // The one access function: domain limits, the aggregate limit and block windows all pass through `getAccess`.
 import { DAY_MS } from '../constants/time';
 import type { Block } from '../types/browser';
-import type { BlockSource } from '../types/rules';
 import type { PreferenceName, Preferences } from '../types/settings';
 import type { Quota, UsageRecord } from '../types/usage';
 import { getCalendar, type Calendar } from './calendar';
+import { findClosingWindow } from './closingWindows';
 import { applyDueChanges } from './dueChanges';
-import { chargeQuotas, findEffectiveQuota, getQuotas, listEnabledQuotas } from './quota';
+import { chargeQuotas, findEffectiveQuota, getQuotas } from './quota';
 import { getSiteRules, type SiteMatch, type SiteRules } from './siteRules';
 import { getDay, recordUsage, type UsageState } from './usageState';
 
@@ -56,31 +56,10 @@ export function chargeUsage<Policy extends AccessPolicy>(policy: Policy, record:
     return { ...policy, quotas, usage: recordUsage(policy.usage, record) };
 }
 
-/** The broadest pattern of `match` that a window from `source` closes. */
-function findClosedPattern(match: SiteMatch, source: BlockSource, policy: AccessPolicy): string | undefined {
-    const closedPatterns = [match.markedPattern];
-    if (source === 'nightlyBlockSchedule') {
-        closedPatterns.push(...listEnabledQuotas(policy.quotas, match).map(quota => quota.pattern));
-    } else if (source === 'reminderBlock') {
-        closedPatterns.push(...(policy.preferences.temporaryBlocks.reminderBlock?.domains ?? []));
-    }
-    return match.patterns.filter(pattern => closedPatterns.includes(pattern)).at(-1);
-}
-
 /** The access that the block windows alone leave to the site of `match`. */
 export function getWindowAccess(match: SiteMatch | null, policy: AccessPolicy): Access {
-    if (!match || match.isAllowed) {
-        return UNLIMITED_ACCESS;
-    }
-    let access = UNLIMITED_ACCESS;
-    for (const { source, start, end } of policy.calendar.blockWindows) {
-        const remainingMs = end > policy.time ? Math.max(0, start - policy.time) : Infinity;
-        const pattern = remainingMs < access.remainingMs && findClosedPattern(match, source, policy);
-        if (pattern) {
-            access = { remainingMs, block: { reason: source, pattern, limitId: null } };
-        }
-    }
-    return access;
+    const window = match && findClosingWindow(match, policy.calendar, policy.preferences);
+    return window ? { remainingMs: Math.max(0, window.start - policy.time), block: window.block } : UNLIMITED_ACCESS;
 }
 
 /** The block of `url` that is in force, or else the next one. A block window takes precedence over a quota. */

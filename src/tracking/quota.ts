@@ -1,4 +1,3 @@
-import { least } from 'd3-array';
 import { MINUTE_MS, SECOND_MS } from '../constants/time';
 import type { Limit } from '../types/rules';
 import type { Preferences } from '../types/settings';
@@ -10,6 +9,8 @@ import { isInterval } from './segments';
 import { getSiteRules, type SiteMatch, type SiteRules } from './siteRules';
 
 export type UsageLevel = 'normal' | 'warning' | 'exceeded';
+
+export type QuotaUsage = Omit<Quota, 'limit' | 'pattern'>;
 
 const WARNING_FRACTION = 0.8;
 
@@ -41,7 +42,11 @@ export function getAllowedMs(limit: Limit, today: string): number {
 }
 
 /** Adds the time in `records` to the quotas that cover their sites. */
-export function chargeQuotas(quotas: Quota[], rules: SiteRules, records: (UsageRecord | DailyDomainTotal)[]): Quota[] {
+export function chargeQuotas<Row extends QuotaUsage>(
+    quotas: Row[],
+    rules: SiteRules,
+    records: (UsageRecord | DailyDomainTotal)[],
+): Row[] {
     const chargedQuotas = quotas.slice();
 
     function chargeQuota(index: number, durationMs: number, concurrentMs: number) {
@@ -53,7 +58,7 @@ export function chargeQuotas(quotas: Quota[], rules: SiteRules, records: (UsageR
         }
     }
 
-    for (const record of records) {
+    for (const record of records.filter(rules.canHaveLimit)) {
         const { limitIndexes } = rules.matchSite(record);
         if (isInterval(record)) {
             limitIndexes.forEach(index => chargeQuota(index, record.end - record.start, 0));
@@ -91,5 +96,8 @@ export function listEnabledQuotas(quotas: Quota[], match: SiteMatch | null): Quo
 
 /** Of the enabled quotas that cover the site of `match`, the one with the least `remainingMs`. */
 export function findEffectiveQuota(quotas: Quota[], match: SiteMatch | null): Quota | undefined {
-    return least(listEnabledQuotas(quotas, match), quota => quota.remainingMs);
+    return match?.limitIndexes.reduce<Quota | undefined>((least, index) => {
+        const quota = quotas[index];
+        return quota?.limit.enabled && quota.remainingMs < (least?.remainingMs ?? Infinity) ? quota : least;
+    }, undefined);
 }

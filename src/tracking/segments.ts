@@ -6,7 +6,7 @@ export function classifySegment(segment: Omit<UsageInterval, 'category'>, rules:
     if (!segment.inWorkHours) {
         return 'neutral';
     }
-    return !segment.isSearchPage && rules.matchSite(segment).isDistracting ? 'distraction' : 'focus';
+    return !segment.isSearchPage && rules.isDistractingSite(segment) ? 'distraction' : 'focus';
 }
 
 export function isInterval(record: UsageRecord): record is UsageInterval {

@@ -4,6 +4,7 @@ import { KNOWN_SITES, SIGN_IN_PATTERNS } from '../constants/sites';
 import type { SitePattern } from '../types/rules';
 import type { Preferences } from '../types/settings';
 import type { Site } from '../types/usage';
+import { canCoverHost } from '../utils/domain';
 import { memoizeByKey, memoizeLastCall } from '../utils/memoize';
 import { getOriginalUrl } from '../utils/proxiedUrl';
 import {
@@ -38,9 +39,16 @@ export interface SiteRules {
     matchSite(site: Site): SiteMatch;
     /** Null unless `url` is http(s). */
     matchUrl(url: string | null): SiteMatch | null;
+    /** False if no limit covers `site`. Rules out most stored rows at a fraction of the cost of `matchSite`. */
+    canHaveLimit(site: Site): boolean;
+    isDistractingSite(site: Site): boolean;
 }
 
-function compileRules(limits: SitePattern[], distractingDomains: SitePattern[], allowlist: SitePattern[]): SiteRules {
+export function compileRules(
+    limits: SitePattern[],
+    distractingDomains: SitePattern[],
+    allowlist: SitePattern[],
+): SiteRules {
     const limitPatterns = limits.map(getPatternKey);
     const limitIndexesByPattern = group(limitPatterns.keys(), index => limitPatterns[index]);
     const markedPatterns = new Set(distractingDomains.map(getPatternKey));
@@ -65,6 +73,12 @@ function compileRules(limits: SitePattern[], distractingDomains: SitePattern[], 
     });
     const matchSite = (site: Site) => matchSiteKey(getSiteKey(site));
 
+    // The aggregate limit covers the distracting domains.
+    const limitedDomains = new Set([...limits, ...distractingDomains].map(({ domain }) => domain));
+    const canHostHaveLimit = memoizeByKey(host => canCoverHost(limitedDomains, host));
+    const canHaveLimit = (site: Site) => site.proxyPattern !== undefined || canHostHaveLimit(site.domain);
+    const isDistractingSite = (site: Site) => canHaveLimit(site) && matchSite(site).isDistracting;
+
     /** The host of `url`, with the longest prefix of its path that is in `recordedPatterns`. */
     function getRecordedPattern(url: string): SitePattern {
         const domain = getHost(url) ?? '';
@@ -88,7 +102,7 @@ function compileRules(limits: SitePattern[], distractingDomains: SitePattern[], 
         return url.length > MAX_ADDRESS_LENGTH ? matchUncachedUrl(url) : matchCachedUrl(url);
     }
 
-    return { matchSite, matchUrl };
+    return { matchSite, matchUrl, canHaveLimit, isDistractingSite };
 }
 
 const getCompiledRules = memoizeLastCall(compileRules);

@@ -1,8 +1,11 @@
 import { dequal } from 'dequal';
 
 /** Caches the result for each key. The cache is emptied whenever it reaches `maxSize`. */
-export function memoizeByKey<Value>(computeValue: (key: string) => Value, maxSize = Infinity): (key: string) => Value {
-    const cache = new Map<string, Value>();
+export function memoizeByKey<Value, Key = string>(
+    computeValue: (key: Key) => Value,
+    maxSize = Infinity,
+): (key: Key) => Value {
+    const cache = new Map<Key, Value>();
     return key => {
         const cachedValue = cache.get(key);
         if (cachedValue !== undefined) {

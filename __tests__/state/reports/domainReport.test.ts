@@ -1,3 +1,4 @@
+import { getSiteRules } from '../../../src/tracking/siteRules';
 import { createTotal } from '../../../test/factories';
 import { startBrowsing, startServices } from '../../../test/serviceDriver';
 import { createDailyVisits, createStoreWithDays, createStoreWithRecords } from '../../../test/storage/usageStore';
@@ -107,4 +108,14 @@ describe('the time of a site', () => {
 
         expect(await loadReport(app, 'nhs.uk')).toMatchObject({ seconds: 10 });
     });
+});
+
+it('keeps the compiled rules of the runtime when it reads the history of a limit', async () => {
+    const app = await startWithTotals([createTotal('example.com', 60)]);
+    app.services.limits.addLimit('example.com', 30);
+    const { rules } = app.getState();
+
+    await loadReport(app);
+
+    expect(getSiteRules(app.getState().preferences)).toBe(rules);
 });

@@ -25,8 +25,10 @@ export function createPageConfigEffect(pages: PageHandles): Effect {
         if (state.browser.tabs === previous.browser.tabs) {
             return;
         }
-        for (const { id, pageConfig } of state.browser.tabs) {
-            if (pageConfig !== findTab(previous.browser, id)?.pageConfig || id === getNewDocumentTabId(event)) {
+        const newDocumentTabId = getNewDocumentTabId(event);
+        const changedTabs = state.browser.tabs.filter(tab => !previous.browser.tabs.includes(tab));
+        for (const { id, pageConfig } of changedTabs) {
+            if (pageConfig !== findTab(previous.browser, id)?.pageConfig || id === newDocumentTabId) {
                 pages.sendCommand(id, { type: 'configure', config: pageConfig });
             }
         }

@@ -23,8 +23,26 @@ function getStoredUrl(tab: OpenTab): string {
     return url.length > MAX_ADDRESS_LENGTH ? `${parseHttpUrl(url)?.origin}/` : url;
 }
 
-function removeTitles(tabs: StoredTab[]): StoredTab[] {
-    return tabs.map(tab => ({ ...tab, title: '' }));
+/** Whether the stored forms of the two tabs are equal, apart from their titles. */
+function isSameStoredTab(tab: OpenTab, previousTab: OpenTab | undefined): boolean {
+    return (
+        tab === previousTab ||
+        (tab.id === previousTab?.id &&
+            tab.lastActiveAt === previousTab.lastActiveAt &&
+            getStoredUrl(tab) === getStoredUrl(previousTab))
+    );
+}
+
+/** Null if nothing that is stored has changed. */
+function getWriteDelayMs({ tabs, activeTabId }: BrowserState, previous: BrowserState): number | null {
+    const areTabsUnchanged =
+        activeTabId === previous.activeTabId &&
+        tabs.length === previous.tabs.length &&
+        tabs.every((tab, index) => isSameStoredTab(tab, previous.tabs[index]));
+    if (!areTabsUnchanged) {
+        return WRITE_DELAY_MS;
+    }
+    return tabs.every((tab, index) => tab.title === previous.tabs[index]?.title) ? null : TITLE_WRITE_DELAY_MS;
 }
 
 function getStoredTabs({ tabs, activeTabId }: BrowserState): StoredTab[] {
@@ -76,11 +94,9 @@ export function createTabPersistence(storage: Storage) {
                 storage.writeValue(tabsEntry, getStoredTabs(state.browser));
             }
         } else if (isLoaded && state.browser !== previous.browser) {
-            const tabs = getStoredTabs(state.browser);
-            const previousTabs = getStoredTabs(previous.browser);
-            if (!dequal(tabs, previousTabs)) {
-                const isTitleChange = dequal(removeTitles(tabs), removeTitles(previousTabs));
-                storage.writeValue(tabsEntry, tabs, isTitleChange ? TITLE_WRITE_DELAY_MS : WRITE_DELAY_MS);
+            const delayMs = getWriteDelayMs(state.browser, previous.browser);
+            if (delayMs !== null) {
+                storage.writeValue(tabsEntry, getStoredTabs(state.browser), delayMs);
             }
         }
     }

@@ -1,27 +1,33 @@
 // Six months can hold 70,000 rows. Without a JIT, the loops over them are fastest when indexed and on integers.
-import { rollup, sum, zip } from 'd3-array';
+import { zip } from 'd3-array';
 import { SECOND_MS } from '../../constants/time';
 import type { DailyDomainTotal } from '../../types/usage';
 import { memoizeByKey } from '../../utils/memoize';
 import { getTotalMs } from '../dayUsage';
 import type { DomainGrouping } from './domainGrouping';
-import { summarizeUsage, type UsageSummary } from './summary';
+import type { UsageSummary } from './summary';
+
+/** By path prefix. */
+type SectionMs = Map<string, number>;
 
 export interface DomainUsage extends UsageSummary {
     domain: string;
     totalMs: number;
-    /** By path prefix; null if all of the time is outside sections. */
-    sectionMs: Map<string, number> | null;
+    /** Null if all of the time is outside sections. */
+    sectionMs: SectionMs | null;
 }
 
-export interface Ranking {
+export interface DomainSums {
     usageByDomain: ReadonlyMap<string, DomainUsage>;
-    /** Largest first, without those under a second. */
-    domains: DomainUsage[];
     /** The total of each day. */
     dailySeconds: number[];
     /** For each of `domains`, its seconds on each day. */
     listDailySeconds(domains: DomainUsage[]): number[][];
+}
+
+export interface Ranking extends DomainSums {
+    /** Largest first, without those under a second. */
+    domains: DomainUsage[];
 }
 
 export interface SectionUsage {
@@ -29,14 +35,8 @@ export interface SectionUsage {
     seconds: number;
 }
 
-function sortUsages(usageByDomain: Ranking['usageByDomain']): DomainUsage[] {
-    return [...usageByDomain.values()]
-        .filter(usage => usage.seconds >= 1)
-        .sort((first, second) => second.totalMs - first.totalMs);
-}
-
-/** Ranks days that are added in order, so that a long range can be spread over several tasks. */
-export function createRankingBuilder({ getReportDomain }: DomainGrouping) {
+/** Sums days that are added in order, so that a long range can be spread over several tasks. */
+export function createSumsBuilder({ getReportDomain }: DomainGrouping) {
     const usageByDomain = new Map<string, DomainUsage>();
     const usageByHost = new Map<string, DomainUsage>();
     const days: DailyDomainTotal[][] = [];
@@ -97,42 +97,54 @@ export function createRankingBuilder({ getReportDomain }: DomainGrouping) {
         return [...valuesByDomain.values()];
     }
 
-    function buildRanking(): Ranking {
+    function buildSums(): DomainSums {
         const getSeries = memoizeByKey(domainsJson => sumByDay(JSON.parse(domainsJson) as string[]));
         usageByDomain.forEach(usage => (usage.seconds = usage.totalMs / SECOND_MS));
         return {
             usageByDomain,
-            domains: sortUsages(usageByDomain),
             dailySeconds,
             listDailySeconds: domains => getSeries(JSON.stringify(domains.map(({ domain }) => domain))),
         };
     }
 
-    return { addDay, buildRanking };
+    return { addDay, buildSums };
+}
+
+export function rankSums<Sums extends DomainSums>(sums: Sums): Sums & Ranking {
+    const domains = [...sums.usageByDomain.values()]
+        .filter(usage => usage.seconds >= 1)
+        .sort((first, second) => second.totalMs - first.totalMs);
+    return { ...sums, domains };
 }
 
 export function rankDomains(days: DailyDomainTotal[][], grouping: DomainGrouping): Ranking {
-    const { addDay, buildRanking } = createRankingBuilder(grouping);
+    const { addDay, buildSums } = createSumsBuilder(grouping);
     days.forEach(addDay);
-    return buildRanking();
+    return rankSums(buildSums());
+}
+
+function addSections(first: SectionMs | null, second: SectionMs | null): SectionMs | null {
+    if (!first || !second) {
+        return first ?? second;
+    }
+    const sums = new Map(first);
+    second.forEach((totalMs, pathPrefix) => sums.set(pathPrefix, (sums.get(pathPrefix) ?? 0) + totalMs));
+    return sums;
 }
 
 function addUsages(first: DomainUsage, second: DomainUsage): DomainUsage {
-    const sections = [...(first.sectionMs ?? []), ...(second.sectionMs ?? [])];
     return {
-        ...summarizeUsage([first, second]),
         domain: first.domain,
         totalMs: first.totalMs + second.totalMs,
-        sectionMs: rollup(
-            sections,
-            entries => sum(entries, ([, totalMs]) => totalMs),
-            ([pathPrefix]) => pathPrefix,
-        ),
+        seconds: first.seconds + second.seconds,
+        focusSeconds: first.focusSeconds + second.focusSeconds,
+        distractionSeconds: first.distractionSeconds + second.distractionSeconds,
+        sectionMs: addSections(first.sectionMs, second.sectionMs),
     };
 }
 
-/** The ranking of the days of `earlier` followed by those of `later`. */
-export function joinRankings(earlier: Ranking, later: Ranking): Ranking {
+/** The sums of the days of `earlier` followed by those of `later`. */
+export function joinSums(earlier: DomainSums, later: DomainSums): DomainSums {
     const usageByDomain = new Map(earlier.usageByDomain);
     later.usageByDomain.forEach((usage, domain) => {
         const earlierUsage = usageByDomain.get(domain);
@@ -140,7 +152,6 @@ export function joinRankings(earlier: Ranking, later: Ranking): Ranking {
     });
     return {
         usageByDomain,
-        domains: sortUsages(usageByDomain),
         dailySeconds: [...earlier.dailySeconds, ...later.dailySeconds],
         listDailySeconds: domains =>
             zip(earlier.listDailySeconds(domains), later.listDailySeconds(domains)).map(parts => parts.flat()),

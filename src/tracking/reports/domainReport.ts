@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 import { SECOND_MS } from '../../constants/time';
 import type { DailyDomainTotal } from '../../types/usage';
+import { canCoverHost } from '../../utils/domain';
 import { memoizeByKey } from '../../utils/memoize';
 import { isPatternWithin } from '../../utils/sitePattern';
 import type { AccessPolicy } from '../accessPolicy';
@@ -22,9 +23,11 @@ export interface DomainReport extends LimitHistory, ScrollCounts {
 }
 
 /** Selects the rows that `getDomainReport` needs: those reported under `domain`, or that a limit on it can cover. */
-export function createDomainFilter(domain: string, { getReportDomain, canMatchRule }: DomainGrouping) {
+export function createDomainFilter(domain: string, { getReportDomain }: DomainGrouping) {
+    const domains = new Set([domain]);
     const isHostIncluded = memoizeByKey(
-        host => getReportDomain(host) === domain || (canMatchRule({ domain: host }) && isPatternWithin(host, domain)),
+        (host: string) =>
+            getReportDomain(host) === domain || (canCoverHost(domains, host) && isPatternWithin(host, domain)),
     );
     return (total: DailyDomainTotal) => total.proxyPattern !== undefined || isHostIncluded(total.domain);
 }

@@ -3,8 +3,10 @@ import type { DomainLimit, ListedPattern } from '../../types/rules';
 import type { Preferences } from '../../types/settings';
 import type { DailyDomainTotal, DayAllowances } from '../../types/usage';
 import { getLocalDay } from '../../utils/dates';
+import { memoizeByKey } from '../../utils/memoize';
 import { getPatternKey, parsePatternKey } from '../../utils/sitePattern';
-import { getAllowedMs, getQuotas, getRegularMinutes } from '../quota';
+import { chargeQuotas, getAllowedMs, getRegularMinutes, type QuotaUsage } from '../quota';
+import { compileRules } from '../siteRules';
 
 export interface RecordedDay {
     date: string;
@@ -22,16 +24,7 @@ export interface LimitHistory {
     atLimitDayCount: number | null;
 }
 
-// The usage that a limit covers depends only on its pattern.
-const LIMIT_TEMPLATE = {
-    id: '',
-    dailyMinutes: 1,
-    enabled: true,
-    createdAt: '',
-    weekendMinutes: null,
-    override: null,
-    quotaExtension: null,
-};
+const UNUSED_QUOTA: QuotaUsage = { allowedMs: 0, usedMs: 0, concurrentMs: 0, remainingMs: 0 };
 
 export function getDayAllowances(limits: DomainLimit[], allowlist: ListedPattern[], today: string): DayAllowances {
     return {
@@ -40,12 +33,17 @@ export function getDayAllowances(limits: DomainLimit[], allowlist: ListedPattern
     };
 }
 
-/** The time that a limit on `pattern` was charged on `day`. Format 1 had no allowlist. */
-function getUsedMs(pattern: string, day: RecordedDay, preferences: Preferences): number {
-    const domainLimits = [{ ...LIMIT_TEMPLATE, ...parsePatternKey(pattern) }];
-    const allowlist = (day.allowances?.allowlist ?? []).map(key => ({ ...parsePatternKey(key), addedAt: '' }));
-    const dayPreferences = { ...preferences, domainLimits, allowlist, distractingDomains: [] };
-    return getQuotas(dayPreferences, day.totals, day.date)[0]?.usedMs ?? 0;
+/** Returns a function that gives the time that a limit on `pattern` was charged on a day. */
+function createUsageReader(pattern: string): (day: RecordedDay) => number {
+    const getRules = memoizeByKey(allowlistJson => {
+        const allowlist: string[] = JSON.parse(allowlistJson);
+        return compileRules([parsePatternKey(pattern)], [], allowlist.map(parsePatternKey));
+    });
+    return ({ totals, allowances }) => {
+        // Format 1 had no allowlist.
+        const rules = getRules(JSON.stringify(allowances?.allowlist ?? []));
+        return chargeQuotas([UNUSED_QUOTA], rules, totals)[0]?.usedMs ?? 0;
+    };
 }
 
 /** What the limit on `pattern` enforced. A day of format 1 uses the current limit, from its `createdAt`. */
@@ -64,7 +62,8 @@ export function getLimitHistory(
         }
         return limit && totals.length > 0 && date >= creationDate ? getRegularMinutes(limit, date) * MINUTE_MS : null;
     });
-    const dailyUsedMs = days.map((day, index) => (dailyAllowedMs[index] ? getUsedMs(pattern, day, preferences) : null));
+    const getUsedMs = createUsageReader(pattern);
+    const dailyUsedMs = days.map((day, index) => (dailyAllowedMs[index] ? getUsedMs(day) : null));
     const atLimitDayCount = dailyAllowedMs.filter(
         (allowedMs, index) => allowedMs && (dailyUsedMs[index] ?? 0) >= allowedMs,
     ).length;

@@ -1,7 +1,7 @@
 import { cumsum, sum } from 'd3-array';
 import { TOP_DOMAIN_COUNT } from '../../constants/reports';
 import { canComparePeriods, getDailyAverage, type ReportPeriod } from './dailyAverage';
-import type { DomainUsage, Ranking } from './domainRanking';
+import type { DomainSums, DomainUsage, Ranking } from './domainRanking';
 import { getPercentChange, summarizeUsage, type UsageSummary } from './summary';
 
 export interface UsageSeries {
@@ -11,9 +11,11 @@ export interface UsageSeries {
     values: number[];
 }
 
-export interface PeriodRanking extends Ranking {
+export interface PeriodSums extends DomainSums {
     period: ReportPeriod;
 }
+
+export type PeriodRanking = PeriodSums & Ranking;
 
 export interface RangeReport {
     period: ReportPeriod;
@@ -36,7 +38,7 @@ function getSeries({ domains, dailySeconds, listDailySeconds }: Ranking): UsageS
     return domains.length > TOP_DOMAIN_COUNT ? [...topSeries, { domain: null, values: otherValues }] : topSeries;
 }
 
-export function getRangeReport(ranking: PeriodRanking, previous: PeriodRanking): RangeReport {
+export function getRangeReport(ranking: PeriodRanking, previous: PeriodSums): RangeReport {
     const { period, domains, dailySeconds } = ranking;
     const averageSeconds = getDailyAverage(dailySeconds, period);
     return {

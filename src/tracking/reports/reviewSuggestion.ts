@@ -44,9 +44,10 @@ function suggestBedtime({ preferences, timelines, distractingRanking }: Suggesti
 
 function suggestDomainLimit({ preferences, ranking }: SuggestionInput): ReviewSuggestion | null {
     const coveredPatterns = new Set([...preferences.domainLimits, ...preferences.allowlist].map(getPatternKey));
-    const domains = listUncoveredDomains(ranking.domains, coveredPatterns);
-    const [limit] = suggestLimits(domains, listAveragedDayIndexes(ranking.period).length);
-    return limit && limit.dailySeconds >= MIN_DOMAIN_DAILY_SECONDS ? { rule: 'domainLimits', ...limit } : null;
+    const dayCount = listAveragedDayIndexes(ranking.period).length;
+    const heavilyUsedDomains = ranking.domains.filter(({ seconds }) => seconds >= MIN_DOMAIN_DAILY_SECONDS * dayCount);
+    const [limit] = suggestLimits(listUncoveredDomains(heavilyUsedDomains, coveredPatterns), dayCount);
+    return limit ? { rule: 'domainLimits', ...limit } : null;
 }
 
 function suggestAggregateLimit({ preferences, distractingRanking }: SuggestionInput): ReviewSuggestion | null {

@@ -60,7 +60,7 @@ export function createTimeline(segments: UsageSegment[], day: LocalDay, rules: S
     if (segments.length === 0) {
         return null;
     }
-    const distractingSegments = segments.filter(segment => rules.matchSite(segment).isDistracting);
+    const distractingSegments = segments.filter(rules.isDistractingSite);
     return {
         secondsByMinute: distributeSeconds(segments, listMinuteStarts(day)).map(Math.round),
         distractingSecondsByHour: distributeSeconds(distractingSegments, listHourStarts(day)).map(Math.round),

@@ -3,7 +3,7 @@ import { DAYS_PER_WEEK, MIN_COMPARED_DAY_COUNT } from '../../constants/reports';
 import type { DayTimeline } from '../../types/usage';
 import { addDaysToDate, getWeekday, listDates } from '../../utils/dates';
 import { canComparePeriods, getDailyAverage, listAveragedDayIndexes } from './dailyAverage';
-import type { PeriodRanking } from './rangeReport';
+import type { PeriodSums } from './rangeReport';
 import type { ScrollCounts } from './scrollReport';
 import { getSecondsByHour } from './timeline';
 
@@ -35,17 +35,20 @@ export function listReviewDates(today: string): string[] {
     return listDates(addDaysToDate(today, -(getWeekday(today) || DAYS_PER_WEEK)), DAYS_PER_WEEK);
 }
 
-function listBiggestChanges(ranking: PeriodRanking, previous: PeriodRanking): DomainChange[] {
-    const dayCount = listAveragedDayIndexes(ranking.period).length;
+/** A domain under `MIN_CHANGE_SECONDS` a day in both weeks cannot have changed by that much. */
+function listChangeCandidates({ usageByDomain }: PeriodSums, dayCount: number): string[] {
+    return [...usageByDomain.values()]
+        .filter(usage => usage.seconds >= MIN_CHANGE_SECONDS * dayCount)
+        .sort((first, second) => second.seconds - first.seconds)
+        .map(usage => usage.domain);
+}
+
+function listBiggestChanges(week: PeriodSums, previous: PeriodSums): DomainChange[] {
+    const dayCount = listAveragedDayIndexes(week.period).length;
     const previousDayCount = listAveragedDayIndexes(previous.period).length;
-    // A domain under MIN_CHANGE_SECONDS a day in both weeks cannot have changed by that much.
-    const candidates = [
-        ...ranking.domains.filter(usage => usage.seconds >= MIN_CHANGE_SECONDS * dayCount),
-        ...previous.domains.filter(usage => usage.seconds >= MIN_CHANGE_SECONDS * previousDayCount),
-    ];
-    return [...new Set(candidates.map(usage => usage.domain))]
+    return [...new Set([...listChangeCandidates(week, dayCount), ...listChangeCandidates(previous, previousDayCount)])]
         .map(domain => {
-            const averageSeconds = (ranking.usageByDomain.get(domain)?.seconds ?? 0) / dayCount;
+            const averageSeconds = (week.usageByDomain.get(domain)?.seconds ?? 0) / dayCount;
             const previousSeconds = (previous.usageByDomain.get(domain)?.seconds ?? 0) / previousDayCount;
             return { domain, averageSeconds, changeSeconds: averageSeconds - previousSeconds };
         })
@@ -55,15 +58,15 @@ function listBiggestChanges(ranking: PeriodRanking, previous: PeriodRanking): Do
 }
 
 export function getWeeklyReview(
-    ranking: PeriodRanking,
-    previous: PeriodRanking,
+    week: PeriodSums,
+    previous: PeriodSums,
     timelines: (DayTimeline | null)[],
 ): Omit<WeeklyReview, keyof ScrollCounts> {
-    const averageSeconds = getDailyAverage(ranking.dailySeconds, ranking.period);
-    const canCompare = canComparePeriods(ranking.period, previous.period) && previous.domains.length > 0;
+    const averageSeconds = getDailyAverage(week.dailySeconds, week.period);
+    const canCompare = canComparePeriods(week.period, previous.period) && sum(previous.dailySeconds) >= 1;
     const heatmap = timelines.map(getSecondsByHour);
     return {
-        hasEnoughData: ranking.dailySeconds.filter(seconds => seconds > 0).length >= MIN_COMPARED_DAY_COUNT,
+        hasEnoughData: week.dailySeconds.filter(seconds => seconds > 0).length >= MIN_COMPARED_DAY_COUNT,
         averageSeconds,
         changeSeconds: canCompare ? averageSeconds - getDailyAverage(previous.dailySeconds, previous.period) : null,
         heatmap,
@@ -71,6 +74,6 @@ export function getWeeklyReview(
             heatmap,
             hours => sum(hours.slice(0, LATE_NIGHT_END_HOUR)) + sum(hours.slice(LATE_NIGHT_START_HOUR)),
         ),
-        changes: canCompare ? listBiggestChanges(ranking, previous) : [],
+        changes: canCompare ? listBiggestChanges(week, previous) : [],
     };
 }
