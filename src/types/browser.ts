@@ -27,6 +27,8 @@ export interface OpenTab extends Tab {
     pageConfig: PageConfig;
     /** A navigation that has started and has not committed. */
     pendingUrl: string | null;
+    /** Whether the app, and not the page, started the navigation to `pendingUrl`. Ignored while that is null. */
+    isAppInitiated: boolean;
     /** A navigation that was refused or has failed. */
     attemptedUrl: string | null;
     history: TabHistory;

@@ -18,10 +18,11 @@ type EventOfType<Type> = Extract<PageEvent, { type: Type }>;
 
 function applyCommit(tab: OpenTab, { url, title, canGoBack, canGoForward }: EventOfType<'commit'>): OpenTab {
     const isNewHost = getHost(url) !== getHost(tab.url);
+    const isAppInitiated = tab.pendingUrl !== null && tab.isAppInitiated;
     const hasLeftVideo = url !== tab.url && !url.includes(tab.redirectedVideoId ?? '');
     return {
         // A history change by the page under Blocked or an error page must not dismiss that screen.
-        ...(isNewHost || !tab.isCommitted ? clearAttemptedNavigation(tab) : tab),
+        ...(isNewHost || isAppInitiated || !tab.isCommitted ? clearAttemptedNavigation(tab) : tab),
         ...(isNewHost && NEW_DOCUMENT),
         ...(hasLeftVideo && { redirectedVideoId: null }),
         history: recordCommit(tab.history, { url, canGoBack, canGoForward }, tab.pendingUrl !== null),
@@ -93,9 +94,11 @@ function applyMessage(tab: OpenTab, message: PageMessage): OpenTab {
 function applyEventToTab(tab: OpenTab, event: PageEvent, time: number): OpenTab {
     switch (event.type) {
         case 'loadStart': {
+            const loadingTab = { ...tab, pendingUrl: event.url, isLoading: true, progress: 0 };
             // While a navigation is pending, this event announces it or its redirect.
-            const history = tab.pendingUrl === null ? recordLoadStart(tab.history, event.url) : tab.history;
-            return { ...tab, history, pendingUrl: event.url, isLoading: true, progress: 0 };
+            return tab.pendingUrl === null
+                ? { ...loadingTab, history: recordLoadStart(tab.history, event.url), isAppInitiated: false }
+                : loadingTab;
         }
         case 'progress':
             return { ...tab, progress: event.progress, isLoading: event.progress < 1 && !tab.error };

@@ -21,6 +21,7 @@ const UNMOUNTED_VIEW = {
     ...NEW_DOCUMENT,
     request: null,
     pendingUrl: null,
+    isAppInitiated: false,
     isCommitted: false,
     isLoading: false,
     progress: 0,
@@ -98,6 +99,7 @@ export function requestUrl(tab: OpenTab, url: string): OpenTab {
         request: { url, id: (baseTab.request?.id ?? 0) + 1 },
         history: { ...history, entries: detachEntries(history.entries, index + 1) },
         pendingUrl: url,
+        isAppInitiated: true,
         isLoading: true,
         progress: 0,
     };

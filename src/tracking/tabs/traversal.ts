@@ -64,7 +64,8 @@ export function traverseHistory(tab: OpenTab, offset: HistoryOffset, state: Runt
     const target = tab.history.entries[targetIndex];
     if (canViewTraverse(tab, offset, state)) {
         const url = target?.url ?? tab.url;
-        return { ...setTargetIndex(clearAttemptedNavigation(tab), targetIndex), pendingUrl: getHost(url) ? url : null };
+        const pendingUrl = getHost(url) ? url : null;
+        return { ...setTargetIndex(clearAttemptedNavigation(tab), targetIndex), pendingUrl, isAppInitiated: true };
     }
     if (!target) {
         return tab;
