@@ -191,6 +191,16 @@ describe('"Edit limit"', () => {
         expect(getControl('Today only', 'radio')).toBeChecked();
     });
 
+    it('states the allowance that includes "5 more minutes"', async () => {
+        const app = await exhaustQuota(REDDIT_URL, REDDIT_LIMIT);
+        await pressButtons('5 more minutes');
+        app.advanceClock(300_000);
+
+        await pressButtons('Edit limit');
+
+        expect(screen.getByText(/closes after 6 minutes today, then 1 minute a day/)).toBeOnTheScreen();
+    });
+
     it('raises the shared limit and returns to the page', async () => {
         await exhaustQuota(REDDIT_URL, AGGREGATE_LIMIT);
 

@@ -3,7 +3,12 @@ import type { Limit, RuleChange, Schedule } from '../types/rules';
 import { formatCount, formatMinutes, formatWeekdays, formatWorkWindow } from './formatting';
 import { findKnownSite, formatPatternName, getPatternKey, parsePatternKey } from './sitePattern';
 
-type LimitMinutes = Pick<Limit, 'dailyMinutes' | 'weekendMinutes' | 'override'>;
+type LimitMinutes = Pick<Limit, 'dailyMinutes' | 'weekendMinutes'>;
+
+export interface Allowance extends LimitMinutes {
+    /** Today's minutes after a "Today only" raise or a quota extension. Null without either. */
+    raisedMinutes: number | null;
+}
 
 export const AGGREGATE_LIMIT_NAME = 'All distracting sites';
 export const SUBDOMAIN_NOTE = 'Its subdomains are covered too.';
@@ -37,21 +42,21 @@ function formatMinutesInWords(totalMinutes: number): string {
     return parts.filter(Boolean).join(' ');
 }
 
-function formatAllowance({ dailyMinutes, weekendMinutes, override }: LimitMinutes): string {
+function formatAllowance({ dailyMinutes, weekendMinutes, raisedMinutes }: Allowance): string {
     const dailyText = formatMinutesInWords(dailyMinutes);
     const regularText =
         weekendMinutes === null
             ? `${dailyText} a day`
             : `${dailyText} on weekdays and ${formatMinutesInWords(weekendMinutes)} on weekends`;
-    return override ? `${formatMinutesInWords(override.dailyMinutes)} today, then ${regularText}` : regularText;
+    return raisedMinutes === null ? regularText : `${formatMinutesInWords(raisedMinutes)} today, then ${regularText}`;
 }
 
-export function formatAggregateLimitEffect(limit: LimitMinutes): string {
+export function formatAggregateLimitEffect(limit: Allowance): string {
     return `Your distracting sites close together after a total of ${formatAllowance(limit)}.`;
 }
 
 /** `pattern` is undefined while the site field holds no valid pattern. */
-export function formatDomainLimitEffect(limit: LimitMinutes, pattern: string | undefined): string {
+export function formatDomainLimitEffect(limit: Allowance, pattern: string | undefined): string {
     const { domain, pathPrefix } = parsePatternKey(pattern ?? '');
     const section = findKnownSite(domain)?.feedSections?.find(candidate => candidate.pattern === pattern);
     const subject = section?.name ?? (pattern ? formatPatternName(pattern) : 'The site');

@@ -21,6 +21,7 @@ import { Dialog } from '../Dialog';
 import { IconButton } from '../IconButton';
 import { RowGroup } from '../RowGroup';
 import { SwitchRow } from '../SwitchRow';
+import { findRaisedMinutes } from './allowedMinutes';
 import { DomainField } from './DomainField';
 import { LimitEffectText } from './LimitEffectText';
 import { LimitMinutesFields } from './LimitMinutesFields';
@@ -65,6 +66,8 @@ export function LimitDialog(props: LimitDialogProps) {
     useFormVisibilityReport();
 
     const edit = { ...(limit ? getLimitEdit(limit, today.date) : NEW_LIMIT_EDIT), ...changes };
+    const editedLimit = limit && applyLimitEdit(limit, edit, today, isLocked);
+    const raisedMinutes = editedLimit ? findRaisedMinutes(editedLimit, today.date) : null;
     const { pattern } = parsePatternInput(fieldProps.value, loadedHost);
     const changeFields = (fields: Partial<LimitEdit>) => setChanges({ ...changes, ...fields });
 
@@ -153,7 +156,7 @@ export function LimitDialog(props: LimitDialogProps) {
                         onChange={changeFields}
                     />
                     <LimitEffectText
-                        limit={limit ? applyLimitEdit(limit, edit, today, isLocked) : { ...edit, override: null }}
+                        limit={{ ...(editedLimit ?? edit), raisedMinutes }}
                         isAggregate={isAggregate}
                         isNew={!limit}
                         pattern={pattern}

@@ -4,12 +4,17 @@ import { useEffectiveTimeText } from '../../hooks/useStrictMode';
 import { isUnrecordedSection } from '../../tracking/patternValidation';
 import { isStrictModeInForce } from '../../tracking/strictMode';
 import type { Limit } from '../../types/rules';
-import { formatAggregateLimitEffect, formatDomainLimitEffect, NEW_SECTION_NOTE } from '../../utils/limitText';
+import {
+    formatAggregateLimitEffect,
+    formatDomainLimitEffect,
+    NEW_SECTION_NOTE,
+    type Allowance,
+} from '../../utils/limitText';
 import { AppText } from '../AppText';
 
 interface LimitEffectTextProps {
     /** The limit as the form would save it. */
-    limit: Pick<Limit, 'enabled' | 'dailyMinutes' | 'weekendMinutes' | 'override'>;
+    limit: Allowance & Pick<Limit, 'enabled'>;
     isAggregate: boolean;
     isNew: boolean;
     /** Undefined while the site field holds no valid pattern. */

@@ -1,15 +1,14 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { MINUTE_MS } from '../../constants/time';
 import { usePendingChange, usePreference } from '../../hooks/usePreferences';
 import { useToday } from '../../hooks/useRuntime';
 import { useEffectiveTimeText } from '../../hooks/useStrictMode';
-import { getAllowedMs, getRegularMinutes } from '../../tracking/quota';
 import type { SiteMatch } from '../../tracking/siteRules';
 import type { DomainLimit, Limit } from '../../types/rules';
 import { formatMinutes } from '../../utils/formatting';
 import { formatRegularMinutes, formatRuleScope } from '../../utils/limitText';
 import { getPatternKey } from '../../utils/sitePattern';
 import { Row } from '../Row';
+import { findRaisedMinutes, getAllowedMinutes } from './allowedMinutes';
 
 interface SiteLimitRowProps {
     domain: string;
@@ -19,18 +18,14 @@ interface SiteLimitRowProps {
     onPress(): void;
 }
 
-function getAllowedMinutes(limit: Limit, today: string): number {
-    return Math.floor(getAllowedMs(limit, today) / MINUTE_MS);
-}
-
 function formatMinutesInForce(limit: Limit, today: string): string {
     if (!limit.enabled) {
         return 'Switched off';
     }
-    const allowedMinutes = getAllowedMinutes(limit, today);
-    return allowedMinutes === getRegularMinutes(limit, today)
+    const raisedMinutes = findRaisedMinutes(limit, today);
+    return raisedMinutes === null
         ? formatRegularMinutes(limit)
-        : `${formatMinutes(allowedMinutes)} today, then ${formatRegularMinutes(limit)}`;
+        : `${formatMinutes(raisedMinutes)} today, then ${formatRegularMinutes(limit)}`;
 }
 
 export function SiteLimitRow({ domain, match, limit, onPress }: SiteLimitRowProps) {
