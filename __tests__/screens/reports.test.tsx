@@ -232,6 +232,15 @@ describe('History', () => {
         expect(getControl('docs.example')).toBeOnTheScreen();
     });
 
+    it('keeps "Per day" when the range changes', async () => {
+        await openHistory();
+        await pressControl('Per day', 'radio');
+
+        await pressControl('30 days', 'radio');
+
+        expect(getControl('Per day', 'radio')).toBeChecked();
+    });
+
     it.each([
         ['Cumulative', 150, 'In total by 7 Mar', '12 min'],
         ['Per day', 300, 'Wednesday, 10 March', '44 min'],

@@ -32,6 +32,7 @@ function getFocusMetrics(summary: UsageSummary) {
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
     const [range, setRange] = useState<ReportRange>('week');
     const [isDistractingOnly, setDistractingOnly] = useState(false);
+    const [isCumulative, setCumulative] = useState(true);
     const { date } = useToday();
     const dayCount = RANGE_DAY_COUNTS[range];
     const { report, loadStatus } = useRangeReport(range, isDistractingOnly);
@@ -50,6 +51,8 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
                         title={isDistractingOnly ? 'Distracting' : 'Total'}
                         dayCount={dayCount}
                         report={report}
+                        isCumulative={isCumulative}
+                        onModeChange={setCumulative}
                     />
                     {hasFocusMetrics && <MetricTiles metrics={getFocusMetrics(report.summary)} />}
                 </>

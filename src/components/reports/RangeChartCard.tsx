@@ -24,6 +24,9 @@ interface RangeChartCardProps {
     title: string;
     dayCount: number;
     report: RangeReport & { colorIndexes: ColorIndexes };
+    /** The parent holds it, because this card unmounts while another `report` loads. */
+    isCumulative: boolean;
+    onModeChange(isCumulative: boolean): void;
 }
 
 const MODE_OPTIONS = [
@@ -51,9 +54,8 @@ function getDailyChart({ period, series }: RangeReport) {
     };
 }
 
-export function RangeChartCard({ title, dayCount, report }: RangeChartCardProps) {
+export function RangeChartCard({ title, dayCount, report, isCumulative, onModeChange }: RangeChartCardProps) {
     const colors = useColors();
-    const [isCumulative, setCumulative] = useState(true);
     const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
     const { dates, series, getCaption } = useMemo(
         () => (isCumulative ? getCumulativeChart(report) : getDailyChart(report)),
@@ -76,7 +78,7 @@ export function RangeChartCard({ title, dayCount, report }: RangeChartCardProps)
     }
 
     function changeMode(isNewModeCumulative: boolean) {
-        setCumulative(isNewModeCumulative);
+        onModeChange(isNewModeCumulative);
         setSelectedIndex(null);
     }
 
