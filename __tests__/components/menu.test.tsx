@@ -31,7 +31,8 @@ describe('menu', () => {
     it.each([
         ['New tab', 'Awhile'],
         ['Bookmarks', 'No bookmarks yet'],
-        ['Time report', 'History'],
+        ['Visited pages', 'Visited pages'],
+        ['Usage history', 'History'],
         ['Settings', 'Settings'],
     ])('leads from "%s" to the heading "%s"', async (entryName, expectedHeading) => {
         await openMenu();

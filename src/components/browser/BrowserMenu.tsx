@@ -34,7 +34,7 @@ interface BrowserMenuProps {
 const DESTINATIONS = [
     { icon: Library, label: 'Bookmarks', route: 'Bookmarks' },
     { icon: RotateCcwClock, label: 'Visited pages', route: 'VisitedPages' },
-    { icon: ChartArea, label: 'Time report', route: 'History' },
+    { icon: ChartArea, label: 'Usage history', route: 'History' },
     { icon: Settings, label: 'Settings', route: 'Settings' },
 ] as const;
 
