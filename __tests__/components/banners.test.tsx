@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getHeading, pressButtons, queryControl, renderAppWithPage } from '../../test/userActions';
 import { getReceivedCommands, postPageMessage } from '../../test/webView/engine';
@@ -52,6 +52,15 @@ describe('reminder banner', () => {
 
         expect(queryControl('Go back')).toBeOnTheScreen();
         expect(queryControl('Take a break')).toBeOnTheScreen();
+    });
+
+    it('moves the content of Blocked below its height', async () => {
+        const app = await renderAppWithPage({ ...FIVE_MINUTE_LIMIT, sessionLimit: { minutes: 5 } });
+        app.advanceClock(300_000);
+
+        fireEvent(screen.getByTestId('banner'), 'layout', { nativeEvent: { layout: { height: 130 } } });
+
+        expect(screen.getByTestId('restrictionHeader')).toHaveStyle({ minHeight: 146 });
     });
 
     it('closes when another screen opens', async () => {

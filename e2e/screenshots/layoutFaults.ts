@@ -1,4 +1,4 @@
-/** Runs in the page. Lists visible text that crosses a side edge, and controls that are unnamed or too small. */
+/** Runs in the page. Lists text that crosses a side edge, unnamed or small controls, and a wrapped compact timer. */
 export function listLayoutFaults() {
     const MIN_TARGET_SIZE = 44;
     const isVisible = element => element.checkVisibility() && !element.closest('[aria-hidden="true"]');
@@ -13,7 +13,11 @@ export function listLayoutFaults() {
     const smallControls = controls.filter(
         control => Math.min(control.offsetWidth, control.offsetHeight) < MIN_TARGET_SIZE,
     );
+    const wrappedTimers = findElements('[aria-label^="Timer, "][aria-expanded="false"]').filter(
+        timer => timer.offsetHeight > MIN_TARGET_SIZE,
+    );
     return [
+        ...wrappedTimers.map(timer => `Compact timer is ${timer.offsetHeight} pt high`),
         ...overflowingTexts.map(element => `Crosses the screen edge: ${getName(element)}`),
         ...smallControls.map(control => `Smaller than ${MIN_TARGET_SIZE} pt: ${getName(control)}`),
         ...controls.filter(control => !getName(control)).map(control => `Unnamed: ${control.outerHTML}`),

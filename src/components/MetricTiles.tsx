@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useIsNarrow } from '../hooks/useWindowShape';
+import { useIsLargeText, useIsNarrow } from '../hooks/useWindowShape';
 import { layout } from '../theme/layout';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -17,9 +17,11 @@ const MAX_LARGE_ROW_LENGTHS = { narrow: 16, regular: 22 };
 export function MetricTiles({ metrics }: { metrics: Metric[] }) {
     const { fontScale } = useWindowDimensions();
     const isNarrow = useIsNarrow();
+    // Large text wraps the tiles into rows of one or two.
+    const isWrapped = useIsLargeText();
     const longestValueLength = Math.max(...metrics.map(({ value }) => value.length));
     const isCompact = longestValueLength * metrics.length > MAX_LARGE_ROW_LENGTHS[isNarrow ? 'narrow' : 'regular'];
-    const isCramped = isNarrow && (isCompact || metrics.length > 2);
+    const isCramped = isNarrow && !isWrapped && (isCompact || metrics.length > 2);
     return (
         <View style={layout.wrapRow}>
             {metrics.map(({ label, value }) => (

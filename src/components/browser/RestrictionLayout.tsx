@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useIsLandscape, useIsNarrow } from '../../hooks/useWindowShape';
+import { useOverlayHeights } from '../../hooks/useOverlayHeights';
 import { useServices } from '../../hooks/useServices';
 import { useSystemBack } from '../../hooks/useSystemBack';
 import { layout } from '../../theme/layout';
@@ -27,6 +28,7 @@ export function RestrictionLayout({ illustration, children, metrics, details, ..
     const { browser, restrictions } = useServices();
     const isLandscape = useIsLandscape();
     const gap = useIsNarrow() ? SPACING.md : SPACING.xxl;
+    const bannerHeight = useOverlayHeights().banner;
 
     useEffect(() => {
         Keyboard.dismiss();
@@ -42,7 +44,7 @@ export function RestrictionLayout({ illustration, children, metrics, details, ..
 
     return (
         <ScreenBackground>
-            <View style={styles.header}>
+            <View testID="restrictionHeader" style={[styles.header, { minHeight: bannerHeight + SPACING.lg }]}>
                 <TabCountButton />
             </View>
             <DecisionLayout

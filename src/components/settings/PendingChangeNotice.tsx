@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useEffectiveTimeText } from '../../hooks/useStrictMode';
+import { useIsLargeText } from '../../hooks/useWindowShape';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import type { PendingChange } from '../../types/rules';
@@ -21,10 +22,11 @@ interface PendingChangeNoticeProps {
 export function PendingChangeNotice({ pendingChange, text, ruleName }: PendingChangeNoticeProps) {
     const { rules } = useServices();
     const timeText = useEffectiveTimeText(pendingChange.effectiveAt);
+    const isLargeText = useIsLargeText();
     return (
-        <View style={styles.notice}>
-            <Icon icon={CalendarClock} size={16} color="warningText" />
-            <AppText variant="caption" color="warningText" style={layout.fill}>
+        <View testID="pendingChange" style={[styles.notice, isLargeText && styles.stacked]}>
+            {!isLargeText && <Icon icon={CalendarClock} size={16} color="warningText" />}
+            <AppText variant="caption" color="warningText" style={!isLargeText && layout.fill}>
                 {`${text} ${timeText}`}
             </AppText>
             <Chip
@@ -44,4 +46,5 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.lg,
         paddingVertical: SPACING.xs,
     },
+    stacked: { flexDirection: 'column', alignItems: 'flex-start', paddingVertical: SPACING.sm },
 });
