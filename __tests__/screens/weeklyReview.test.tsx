@@ -52,11 +52,11 @@ describe('the weekly review', () => {
     it('shows the late-night time, screens and exits of the week', async () => {
         await openReview([
             ...LATE_NIGHTS,
-            { date: SUNDAY, domain: 'feed.example', scrolledScreenCount: 980, exitCount: 12 },
+            { date: SUNDAY, domain: 'feed.example', scrolledScreenCount: 1980, exitCount: 12 },
         ]);
 
         expect(screen.getByLabelText('Late night, 5 h')).toBeOnTheScreen();
-        expect(screen.getByLabelText('Screens, 980')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Screens, 1,980')).toBeOnTheScreen();
         expect(screen.getByLabelText('You left, 12 times')).toBeOnTheScreen();
     });
 
@@ -128,6 +128,23 @@ describe('the suggestion', () => {
         await pressButtons(buttonName);
 
         expect(screen.queryByText('One thing to try')).not.toBeOnTheScreen();
+    });
+
+    it.each(['Set bedtime', 'Not now'])('stays absent after "%s" and a restart', async buttonName => {
+        const app = await renderAppWithUsage(LATE_NIGHTS);
+        await pressButtons('Dashboard', 'Your week', buttonName);
+        await app.restartApp();
+
+        await pressButtons('Dashboard', 'Your week');
+
+        expect(screen.getByLabelText('Late night, 5 h')).toBeOnTheScreen();
+        expect(screen.queryByText('One thing to try')).not.toBeOnTheScreen();
+    });
+
+    it('is offered although the previous week’s was answered', async () => {
+        await openReview(LATE_NIGHTS, { settings: { answeredWeekStartDate: '2027-02-22' } });
+
+        expect(getControl('Set bedtime')).toBeOnTheScreen();
     });
 
     it('asks before it applies in strict mode', async () => {

@@ -72,6 +72,9 @@ describe('numbers', () => {
         [0, '0 sites'],
         [1, '1 site'],
         [2, '2 sites'],
+        [999, '999 sites'],
+        [12_829, '12,829 sites'],
+        [1_000_000, '1,000,000 sites'],
     ])('formats a count of %d as %s', (count, expectedText) => {
         expect(formatting.formatCount(count, 'site')).toBe(expectedText);
     });

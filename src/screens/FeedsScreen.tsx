@@ -20,7 +20,7 @@ import { useServices } from '../hooks/useServices';
 import { useEffectiveTimeText } from '../hooks/useStrictMode';
 import { SPACING } from '../theme/tokens';
 import type { Settings } from '../types/settings';
-import { formatCount } from '../utils/formatting';
+import { formatCount, formatInteger } from '../utils/formatting';
 
 const RULE = 'scrollThresholdScreenCount';
 const THRESHOLD_OPTIONS = SCROLL_THRESHOLDS.map(value => ({ value, label: formatCount(value, 'screen') }));
@@ -85,7 +85,7 @@ export function FeedsScreen() {
     const hasSites = usePreference('distractingDomains').length > 0;
     const isLoaded = useArePreferencesLoaded('settings', 'pendingChanges');
     const metrics = [
-        { label: 'Stops', value: report ? String(report.scrollStopCount) : '—' },
+        { label: 'Stops', value: report ? formatInteger(report.scrollStopCount) : '—' },
         { label: 'You left', value: report ? formatCount(report.exitCount, 'time') : '—' },
     ];
     return (

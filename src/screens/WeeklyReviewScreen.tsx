@@ -19,13 +19,14 @@ import { useToday } from '../hooks/useRuntime';
 import { useServices } from '../hooks/useServices';
 import { layout } from '../theme/layout';
 import { listReviewDates, type DomainChange, type WeeklyReview } from '../tracking/reports/weeklyReview';
-import { formatCompactDuration, formatDateRange, formatDuration } from '../utils/formatting';
+import { formatCompactDuration, formatDateRange, formatDuration, formatInteger } from '../utils/formatting';
 import { getUnicodeDomain } from '../utils/url';
 
 function getMetrics(review: WeeklyReview) {
+    const { scrolledScreenCount } = review;
     return [
         { label: 'Late night', value: formatCompactDuration(review.lateNightSeconds) },
-        { label: 'Screens', value: String(review.scrolledScreenCount ?? NO_FIGURE) },
+        { label: 'Screens', value: scrolledScreenCount === null ? NO_FIGURE : formatInteger(scrolledScreenCount) },
         getExitMetric(review),
     ];
 }
@@ -84,7 +85,7 @@ export function WeeklyReviewScreen() {
                     <MetricTiles metrics={getMetrics(report)} />
                 </View>
                 {report.changes.length > 0 && <ChangesSection changes={report.changes} />}
-                <SuggestionSection suggestion={report.suggestion} />
+                <SuggestionSection suggestion={report.suggestion} weekStartDate={weekStartDate} />
             </>
         );
     }

@@ -33,6 +33,8 @@ export const settingsSchema = z.object({
     readerTextSize: z.int().min(12).max(40).default(DEFAULT_READER_TEXT_SIZE),
     /** The first date of the latest week whose review has been opened. */
     reviewedWeekStartDate: z.iso.date().nullable().default(null),
+    /** The first date of the latest week whose suggestion has been accepted or declined. */
+    answeredWeekStartDate: z.iso.date().nullable().default(null),
     lastBackupDate: z.iso.date().nullable().default(null),
 });
 

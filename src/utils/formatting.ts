@@ -57,8 +57,13 @@ export function formatRatio(percentage: number | null): string {
     return percentage === null ? '—' : `${percentage}%`;
 }
 
+/** "12,829". The timer calls it on every tick, where `toLocaleString` would construct an Intl.NumberFormat. */
+export function formatInteger(value: number): string {
+    return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 export function formatCount(count: number, noun: string): string {
-    return `${count} ${noun}${count === 1 ? '' : 's'}`;
+    return `${formatInteger(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function formatTimeOfDay(minuteOfDay: number): string {

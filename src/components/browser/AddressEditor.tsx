@@ -8,6 +8,7 @@ import { useSelectingAutoFocus } from '../../hooks/useSelectingAutoFocus';
 import { useServices } from '../../hooks/useServices';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
+import { formatInteger } from '../../utils/formatting';
 import { getDisplayUrl } from '../../utils/tabs';
 import { trimInput } from '../../utils/url';
 import { AppTextInput } from '../AppTextInput';
@@ -18,7 +19,7 @@ import { IconButton } from '../IconButton';
 import { AddressSuggestions } from './AddressSuggestions';
 import { BottomBar } from './BottomBar';
 
-const TOO_LONG_MESSAGE = `That’s too long. An address can have up to ${MAX_ADDRESS_LENGTH.toLocaleString('en-US')} characters.`;
+const TOO_LONG_MESSAGE = `That’s too long. An address can have up to ${formatInteger(MAX_ADDRESS_LENGTH)} characters.`;
 
 export function AddressEditor({ onClose }: { onClose(): void }) {
     const { browser, tabs } = useServices();

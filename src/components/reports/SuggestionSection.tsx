@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { DEFAULT_SCROLL_THRESHOLD } from '../../constants/presets';
 import { useApplySuggestion } from '../../hooks/useApplySuggestion';
+import { useSetting } from '../../hooks/usePreferences';
 import { useRuntimeState } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
 import { layout } from '../../theme/layout';
@@ -20,6 +21,11 @@ import { Card } from '../Card';
 import { Dialog } from '../Dialog';
 import { IconBox } from '../IconBox';
 import { Section } from '../Section';
+
+interface SuggestionSectionProps {
+    suggestion: ReviewSuggestion | null;
+    weekStartDate: string | null;
+}
 
 function describeSuggestion(suggestion: ReviewSuggestion) {
     switch (suggestion.rule) {
@@ -58,27 +64,30 @@ function describeSuggestion(suggestion: ReviewSuggestion) {
     }
 }
 
-/** Once the user has answered, no further suggestion takes the place of the first. */
-export function SuggestionSection({ suggestion }: { suggestion: ReviewSuggestion | null }) {
-    const { rules, snackbar } = useServices();
+/** Renders nothing once a suggestion for the week of `weekStartDate` has been answered. */
+export function SuggestionSection({ suggestion, weekStartDate }: SuggestionSectionProps) {
+    const { preferences, rules, snackbar } = useServices();
     const applySuggestion = useApplySuggestion();
     const isStrict = useRuntimeState(isStrictModeInForce);
-    const [status, setStatus] = useState<'offered' | 'confirming' | 'answered'>('offered');
-    if (!suggestion || status === 'answered') {
+    const answeredWeekStartDate = useSetting('answeredWeekStartDate');
+    const [isConfirming, setConfirming] = useState(false);
+    if (!suggestion || answeredWeekStartDate === weekStartDate) {
         return null;
     }
     const { icon, title, reason, buttonLabel, resultMessage } = describeSuggestion(suggestion);
 
+    const recordAnswer = () => preferences.updateSettings({ answeredWeekStartDate: weekStartDate });
     const acceptSuggestion = () => {
         const result = applySuggestion(suggestion);
-        setStatus('answered');
+        setConfirming(false);
+        recordAnswer();
         if (result.errorMessage !== undefined) {
             snackbar.showMessage(result.errorMessage);
             return;
         }
         const undoSuggestion = () => {
             rules.requestChange(result.undoChange);
-            setStatus('offered');
+            preferences.updateSettings({ answeredWeekStartDate });
         };
         snackbar.showMessage(resultMessage, isStrict ? undefined : undoSuggestion);
     };
@@ -96,21 +105,21 @@ export function SuggestionSection({ suggestion }: { suggestion: ReviewSuggestion
                     </View>
                 </View>
                 <ButtonPair
-                    secondary={{ label: 'Not now', onPress: () => setStatus('answered') }}
+                    secondary={{ label: 'Not now', onPress: recordAnswer }}
                     primary={{
                         label: buttonLabel,
-                        onPress: isStrict ? () => setStatus('confirming') : acceptSuggestion,
+                        onPress: isStrict ? () => setConfirming(true) : acceptSuggestion,
                     }}
                 />
             </Card>
-            {status === 'confirming' && (
+            {isConfirming && (
                 <Dialog
                     icon={icon}
                     title={`${title}?`}
                     message="Strict mode is on, so undoing this would wait until tomorrow."
                     confirmLabel="Confirm"
                     onConfirm={acceptSuggestion}
-                    onCancel={() => setStatus('offered')}
+                    onCancel={() => setConfirming(false)}
                 />
             )}
         </Section>
