@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../hooks/useColors';
 import { layout } from '../../theme/layout';
 import { PAGE_MARGIN, SPACING } from '../../theme/tokens';
+import { guardLastTap } from '../doubleTapGuard';
 import { FadeInView } from '../FadeInView';
 import { Snackbar } from '../Snackbar';
 
@@ -22,6 +23,13 @@ const SNACKBAR_AREA_HEIGHT = 64;
 export function BottomSheet({ closeLabel, onClose, children }: BottomSheetProps) {
     const colors = useColors();
     const insets = useSafeAreaInsets();
+
+    // The second tap of a double tap must reach neither the sheet as it opens, nor the page once it has closed.
+    useLayoutEffect(() => {
+        guardLastTap();
+        return guardLastTap;
+    }, []);
+
     return (
         <View
             aria-modal

@@ -31,9 +31,10 @@ interface BrowserMenuProps {
     onOpenPanel(panel: 'find' | 'focus'): void;
 }
 
+// Side by side, the two long labels would touch at 320 pt.
 const DESTINATIONS = [
-    { icon: Library, label: 'Bookmarks', route: 'Bookmarks' },
     { icon: RotateCcwClock, label: 'Visited pages', route: 'VisitedPages' },
+    { icon: Library, label: 'Bookmarks', route: 'Bookmarks' },
     { icon: ChartArea, label: 'Usage history', route: 'History' },
     { icon: Settings, label: 'Settings', route: 'Settings' },
 ] as const;
