@@ -1,6 +1,6 @@
 import type { Media } from '../src/types/device';
 
-export interface FakeMedia extends Media {
+interface FakeMedia extends Media {
     isBackgroundPlayEnabled(): boolean;
 }
 

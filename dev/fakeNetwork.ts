@@ -1,7 +1,7 @@
 import type { Network } from '../src/types/device';
 import { createEmitter } from '../src/utils/emitter';
 
-export interface FakeNetwork extends Network {
+interface FakeNetwork extends Network {
     setOnline(isOnline: boolean): void;
 }
 

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { MediaAction, MediaNotification, Notifications, ReminderNotification } from '../src/types/device';
 import { createEmitter } from '../src/utils/emitter';
 
-export interface NotificationRecords {
+interface NotificationRecords {
     /** The reminders shown, oldest first. As on a phone, none is shown without permission. */
     reminders: ReminderNotification[];
     mediaNotification: MediaNotification | null;

@@ -1,6 +1,6 @@
 import type { Store } from '../src/types/device';
 
-export interface FakeStore extends Store {
+interface FakeStore extends Store {
     /** What is on "disk". Pass it to another fake store to simulate a restart. */
     entries: Map<string, string>;
     setWritesFailing(isFailing: boolean): void;

@@ -1,4 +1,4 @@
-import { listAudibleHosts } from '../src/utils/tabs';
+import { getHost } from '../src/utils/url';
 import { applySettings, type SettingsInput } from './applySettings';
 import type { PreviewState } from './previewState';
 import { createSampleEntries } from './sampleData';
@@ -68,6 +68,9 @@ export function createPreviewApi({ store, updateConditions, restartApp }: Previe
         applySettings: input => applySettings(store.getState().services, input),
         openLink: url => getDevice().links.emitUrl(url),
         getEventLog: () => store.getState().eventLog,
-        listAudibleHosts: () => listAudibleHosts(store.getState().services.runtime.getState().browser),
+        listAudibleHosts() {
+            const { tabs } = store.getState().services.runtime.getState().browser;
+            return tabs.flatMap(tab => (tab.isAudible && getHost(tab.url)) || []);
+        },
     };
 }

@@ -1,6 +1,6 @@
 import { createFakeClock, type FakeClock } from './fakeClock';
 
-export interface ClockState {
+interface ClockState {
     /** Null while the clock follows real time. */
     heldTime: number | null;
     offsetMs: number;

@@ -1,6 +1,6 @@
 import type { Store } from '../src/types/device';
 
-export interface PreviewStore extends Store {
+interface PreviewStore extends Store {
     setWritesFailing(isFailing: boolean): void;
 }
 

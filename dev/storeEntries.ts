@@ -1,5 +1,5 @@
 import { SEGMENTS_RETENTION_DAYS } from '../src/constants/limits';
-import type { StorageEntry } from '../src/storage/entry';
+import { encodeStoredText, type StorageEntry } from '../src/storage/entry';
 import { createAllowancesEntry, createTimelineEntry } from '../src/storage/reportEntries';
 import {
     createEarlierSegmentsEntry,
@@ -16,7 +16,7 @@ import { countDaysBetween } from '../src/utils/dates';
 export type StoreEntry = [key: string, text: string];
 
 export function encodeEntry<Value>(entry: StorageEntry<Value>, value: Value): StoreEntry {
-    return [entry.key, JSON.stringify(entry.encodeValue(value))];
+    return [entry.key, encodeStoredText(entry, value)];
 }
 
 /** The keys that the app holds on `today` for the day of `policy`. */

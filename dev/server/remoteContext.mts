@@ -2,7 +2,7 @@ import type { Browser } from 'playwright-core';
 import type { ClientMessage, ServerMessage } from '../protocol.mts';
 import { createRemotePage, type RemotePage } from './remotePage.mts';
 
-export interface RemoteContext {
+interface RemoteContext {
     handleMessage(message: ClientMessage): Promise<void>;
     closeContext(): Promise<void>;
 }

@@ -3,13 +3,14 @@ import { Platform } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import NativeDevice from '../../../specs/NativeDevice';
 import type { MediaAction, MediaNotification, Notifications } from '../../types/device';
+import { createEmitter } from '../../utils/emitter';
 import { displayMediaNotification, getMediaAction, parseMediaAction } from './mediaNotification';
 
 type MediaService = Pick<Notifications, 'setMediaNotification' | 'subscribeToMediaActions'>;
 
 /** Controls Android's media playback foreground service and media session, and registers notifee's handlers. */
 export function createMediaService(): MediaService {
-    const listeners = new Set<(action: MediaAction) => void>();
+    const actionEmitter = createEmitter<MediaAction>();
     const taskResolvers: (() => void)[] = [];
     let isStarted = false;
     let displayedNotification: MediaNotification | null = null;
@@ -51,7 +52,7 @@ export function createMediaService(): MediaService {
 
     function emitAction(action: MediaAction | undefined): void {
         if (action) {
-            listeners.forEach(listener => listener(action));
+            actionEmitter.emitValue(action);
         }
     }
 
@@ -72,9 +73,6 @@ export function createMediaService(): MediaService {
                 updateQueue = updateQueue.then(() => updateService(notification));
             }
         },
-        subscribeToMediaActions(listener) {
-            listeners.add(listener);
-            return () => listeners.delete(listener);
-        },
+        subscribeToMediaActions: actionEmitter.subscribe,
     };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { MAX_ARTICLE_MESSAGE_LENGTH } from '../../constants/reader';
 import type { ArticleMessage } from '../../types/reader';
+import { parsePostedJson } from './parsePostedJson';
 
 const metadataSchema = z.string().transform(text => text.trim().slice(0, MAX_TITLE_LENGTH));
 
@@ -20,14 +21,6 @@ const articleMessageSchema: z.ZodType<ArticleMessage> = z.object({
         .nullable(),
 });
 
-/** Returns null unless `data` is the JSON text of a valid article message. Any page can post any data. */
 export function parseArticleMessage(data: unknown): ArticleMessage | null {
-    if (typeof data !== 'string' || data.length > MAX_ARTICLE_MESSAGE_LENGTH) {
-        return null;
-    }
-    try {
-        return articleMessageSchema.parse(JSON.parse(data));
-    } catch {
-        return null;
-    }
+    return parsePostedJson(data, articleMessageSchema, MAX_ARTICLE_MESSAGE_LENGTH);
 }

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { MAX_ADDRESS_LENGTH, MAX_PAGE_MESSAGE_LENGTH, MAX_TITLE_LENGTH } from '../../constants/limits';
 import type { PageMessage } from '../../types/pageScript';
+import { parsePostedJson } from './parsePostedJson';
 
 /** Hermes has this global, but React Native's types omit it. */
-declare function atob(base64Text: string): string;
+declare const atob: (base64Text: string) => string;
 
 /** Far more than a user scrolls between two messages. */
 const MAX_SCREEN_COUNT = 50;
@@ -65,14 +66,6 @@ const pageMessageSchema: z.ZodType<PageMessage> = z.discriminatedUnion('type', [
     z.object({ type: z.literal('icon'), dataUrl: z.string().refine(isIconDataUrl) }),
 ]);
 
-/** Returns null unless `data` is the JSON text of a valid message. Any page can post any data. */
 export function parsePageMessage(data: unknown): PageMessage | null {
-    if (typeof data !== 'string' || data.length > MAX_PAGE_MESSAGE_LENGTH) {
-        return null;
-    }
-    try {
-        return pageMessageSchema.parse(JSON.parse(data));
-    } catch {
-        return null;
-    }
+    return parsePostedJson(data, pageMessageSchema, MAX_PAGE_MESSAGE_LENGTH);
 }

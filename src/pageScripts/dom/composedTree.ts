@@ -3,7 +3,7 @@ import { Element, HTMLElement, ShadowRoot } from '../globals';
 import { getNativeMember, nativeDocument } from './nativeMembers';
 import { getShadowRoot } from './shadowRoots';
 
-export interface ClientPoint {
+interface ClientPoint {
     clientX: number;
     clientY: number;
 }

@@ -3,7 +3,7 @@ import { Map, Math, performance } from '../globals';
 /** Sources that fall silent within this time stopped together, such as a video and the AudioContext that it feeds. */
 const MAX_STOP_GAP_MS = 2000;
 
-export interface LastAudibleTracker<T> {
+interface LastAudibleTracker<T> {
     /** `sources` are the players or frames that are audible now. */
     recordAudible(sources: T[]): void;
     getLastAudible(): T[];
