@@ -2,6 +2,7 @@ import { DEFAULT_PREFERENCES } from '../src/storage/settingsEntries';
 import { derivePolicy } from '../src/tracking/accessPolicy';
 import { getQuotas } from '../src/tracking/quota';
 import { INITIAL_USAGE } from '../src/tracking/usageState';
+import { assertKnownFields } from './options';
 
 const DEFAULT_DATE = '2027-03-10';
 
@@ -35,6 +36,7 @@ export function createTotals(secondsByDomain) {
 
 /** A policy without usage. `preferences` replaces fields of the defaults. */
 export function createPolicy(preferences = {}, { time = Date.parse(DEFAULT_DATE), timeZone = 'UTC' } = {}) {
+    assertKnownFields('preferences', preferences, DEFAULT_PREFERENCES);
     return derivePolicy(
         { time, preferences: { ...DEFAULT_PREFERENCES, ...preferences }, unreadPreferences: [], usage: INITIAL_USAGE },
         timeZone,

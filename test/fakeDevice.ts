@@ -8,6 +8,7 @@ import { createFakeScreenReader } from '../dev/fakeScreenReader';
 import { createFakeStore } from '../dev/fakeStore';
 import { createFakeAlerts } from './fakeAlerts';
 import { createFakeFiles } from './fakeFiles';
+import { assertKnownFields } from './options';
 
 /** A Wednesday, inside the default work hours. */
 const DEFAULT_TIME = '2027-03-10T10:00:00Z';
@@ -20,9 +21,7 @@ export function createFakeDevice({
     initialUrl = null,
     ...unknownOptions
 } = {}) {
-    if (Object.keys(unknownOptions).length > 0) {
-        throw new RangeError(`Unknown device options: ${Object.keys(unknownOptions)}`);
-    }
+    assertKnownFields('the device options', unknownOptions);
     const calls = { clearBrowsingDataCount: 0 };
     return {
         calls,

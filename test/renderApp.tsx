@@ -5,6 +5,7 @@ import { PhonePageView } from '../src/device/webView/PhonePageView';
 import { PhoneReaderView } from '../src/device/webView/PhoneReaderView';
 import { createServices } from '../src/state/createServices';
 import { createFakeDevice, flushPromises, getRestartOptions } from './fakeDevice';
+import { assertKnownFields, assertKnownSettings, splitOptions } from './options';
 import { setViewCommandsHeld } from './webView/engine';
 
 // The app's timeouts run on the device's clock. Jest's timers hold only animation frames,
@@ -23,12 +24,9 @@ export function flushUpdates() {
 }
 
 function createTestServices({ deviceOverrides = {}, ...deviceOptions }) {
-    return createServices({
-        ...createFakeDevice(deviceOptions),
-        PageView: PhonePageView,
-        ReaderView: PhoneReaderView,
-        ...deviceOverrides,
-    });
+    const device = { ...createFakeDevice(deviceOptions), PageView: PhonePageView, ReaderView: PhoneReaderView };
+    assertKnownFields('deviceOverrides', deviceOverrides, device);
+    return createServices({ ...device, ...deviceOverrides });
 }
 
 export async function renderServices(services) {
@@ -41,7 +39,10 @@ export async function renderServices(services) {
         services,
         device,
         advanceClock: durationMs => act(() => device.clock.advanceTime(durationMs)),
-        applySettings: input => act(() => applySettings(services, input)),
+        applySettings(input) {
+            assertKnownSettings(input);
+            return act(() => applySettings(services, input));
+        },
         /** Delivers `url` as a link from another app. */
         emitIncomingLink(url) {
             device.links.emitUrl(url);
@@ -69,8 +70,9 @@ export function launchApp(options = {}) {
 }
 
 /** Like `launchApp`, but past Welcome and with `settings`, as `applySettings` takes them. */
-export async function renderApp({ time, timeZone, store, initialUrl, deviceOverrides, ...settings } = {}) {
-    const services = createTestServices({ time, timeZone, store, initialUrl, deviceOverrides });
+export async function renderApp({ deviceOverrides, ...options } = {}) {
+    const { deviceOptions, settings } = splitOptions(options);
+    const services = createTestServices({ ...deviceOptions, deviceOverrides });
     await services.loadPromise;
     applySettings(services, settings);
     return renderServices(services);

@@ -6,6 +6,7 @@ import { EMPTY_DAY } from '../src/tracking/dayUsage';
 import { listDates } from '../src/utils/dates';
 import { findTab } from '../src/utils/tabs';
 import { createFakeDevice, flushPromises, getRestartOptions } from './fakeDevice';
+import { splitOptions } from './options';
 
 const REPORT_INTERVAL_MS = 5000;
 
@@ -162,8 +163,9 @@ export async function launchServices(deviceOptions = {}) {
 }
 
 /** `options` holds those of `createFakeDevice`, and the settings to apply as `applySettings` takes them. */
-export async function startServices({ time, timeZone, store, initialUrl, ...settings } = {}) {
-    const driver = await launchServices({ time, timeZone, store, initialUrl });
+export async function startServices(options = {}) {
+    const { deviceOptions, settings } = splitOptions(options);
+    const driver = await launchServices(deviceOptions);
     applySettings(driver.services, settings);
     await flushPromises();
     return driver;

@@ -61,7 +61,10 @@ export function loadPage(address, title = '') {
     completeLoad({ title });
 }
 
-/** Like `renderApp`, with example.com loaded under the title "Example". */
+/**
+ * Like `renderApp`, with `options.initialUrl`, by default example.com, loaded under the title "Example".
+ * That is a link from another app, so the tab's `opener` is 'app'.
+ */
 export async function renderAppWithPage(options = {}) {
     const app = await renderApp({ initialUrl: 'https://example.com/', ...options });
     completeLoad({ title: 'Example' });
