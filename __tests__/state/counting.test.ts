@@ -104,23 +104,38 @@ describe('what is counted', () => {
 });
 
 describe('the clock', () => {
-    it('excludes a 2 h lock and starts a new session after it', async () => {
+    /** 60 s before the lock and 30 s after it. */
+    async function browseAroundTwoHourLock() {
         const app = await startBrowsing('example.com', 60_000);
         app.setForeground(false);
         app.device.clock.skipTime(2 * HOUR_MS);
-
         app.setForeground(true);
         app.advanceClock(30_000);
+        return app;
+    }
+
+    it('excludes a 2 h lock', async () => {
+        const app = await browseAroundTwoHourLock();
 
         expect(app.getUsage().seconds).toBe(90);
+    });
+
+    it('starts a new session after a 2 h lock', async () => {
+        const app = await browseAroundTwoHourLock();
+
         expect(app.getSession().activeSec).toBe(30);
     });
 
-    it('splits usage at midnight while the session continues', async () => {
+    it('splits usage at midnight', async () => {
         const app = await startBrowsing('example.com', 300_000, { time: '2027-03-10T23:58Z' });
 
         expect(app.getUsage('2027-03-10').seconds).toBe(120);
         expect(app.getUsage('2027-03-11').seconds).toBe(180);
+    });
+
+    it('continues the session through midnight', async () => {
+        const app = await startBrowsing('example.com', 300_000, { time: '2027-03-10T23:58Z' });
+
         expect(app.getSession().activeSec).toBe(300);
     });
 

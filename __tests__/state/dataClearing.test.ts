@@ -78,13 +78,20 @@ describe('clearing usage history', () => {
 });
 
 describe('clearing browsing data', () => {
-    it('keeps usage and bookmarks', async () => {
+    it('keeps usage', async () => {
         const app = await startBrowsing('example.com', 10_000);
-        app.services.bookmarks.addBookmark({ url: 'https://example.com/', title: 'Example' });
 
         await app.services.dataClearing.clearBrowsingData();
 
         expect(app.getUsage().seconds).toBe(10);
+    });
+
+    it('keeps bookmarks', async () => {
+        const app = await startServices();
+        app.services.bookmarks.addBookmark({ url: 'https://example.com/', title: 'Example' });
+
+        await app.services.dataClearing.clearBrowsingData();
+
         expect(app.services.bookmarks.store.getValue()).toHaveLength(1);
     });
 });

@@ -6,12 +6,19 @@ const ONE_MINUTE_LIMIT = { time: '2027-03-10T23:50Z', domainLimits: [{ domain: '
 const getAllowedMinutes = app => app.getState().quotas[0].allowedMs / 60_000;
 
 describe('the list of limits', () => {
-    it('refuses a duplicate after normalization and saves nothing', async () => {
+    it('refuses a duplicate after normalization', async () => {
         const app = await startServices(ONE_MINUTE_LIMIT);
 
         const error = app.services.limits.addLimit(' WWW.Reddit.com ', 30);
 
         expect(error).toEqual({ message: 'Limit already exists' });
+    });
+
+    it('is unchanged by a refused duplicate', async () => {
+        const app = await startServices(ONE_MINUTE_LIMIT);
+
+        app.services.limits.addLimit('reddit.com', 30);
+
         expect(app.getLimits()).toMatchObject([{ dailyMinutes: 1 }]);
     });
 

@@ -10,11 +10,16 @@ describe('the quota warning', () => {
         expect(app.shownBanners).toEqual([]);
     });
 
-    it('appears without sound or vibration when one minute is left', async () => {
+    it('appears when one minute is left', async () => {
         const app = await startBrowsing('news.example.com', 60_000, TWO_MINUTE_LIMIT);
 
-        expect(app.device.alerts.calls).toEqual({ sounds: [], vibrationCount: 0 });
         expect(app.shownBanners).toEqual([WARNING]);
+    });
+
+    it('has neither sound nor vibration', async () => {
+        const app = await startBrowsing('example.com', 60_000, TWO_MINUTE_LIMIT);
+
+        expect(app.device.alerts.calls).toEqual({ sounds: [], vibrationCount: 0 });
     });
 
     it('appears at once for a limit of one minute', async () => {

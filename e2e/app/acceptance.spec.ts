@@ -11,21 +11,35 @@ async function browseExampleSite(preview, durationMs, options = {}) {
     await preview.advanceClock(durationMs);
 }
 
-test('1. a fresh install has empty reports', async ({ page }) => {
-    await page.goto('/');
+test.describe('1. a fresh install', () => {
+    test.beforeEach(async ({ page }) => {
+        await page.goto('/');
+        await pressButtons(page, 'Just browse', 'Dashboard');
+    });
 
-    await pressButtons(page, 'Just browse', 'Dashboard');
-    await expect(page.getByText('Browse to start tracking.')).toBeVisible();
+    test('has an empty Dashboard', async ({ page }) => {
+        await expect(page.getByText('Browse to start tracking.')).toBeVisible();
+    });
 
-    await pressButtons(page, 'History');
-    await expect(page.getByText('Nothing in this range')).toBeVisible();
+    test('has an empty History', async ({ page }) => {
+        await pressButtons(page, 'History');
+
+        await expect(page.getByText('Nothing in this range')).toBeVisible();
+    });
 });
 
-test('2. passing the session limit turns the timer red and plays the sound once', async ({ page, preview }) => {
-    await browseExampleSite(preview, 61_000, { sessionLimit: { minutes: 1, sound: 'bell' } });
+test.describe('2. passing the session limit', () => {
+    test.beforeEach(({ preview }) =>
+        browseExampleSite(preview, 61_000, { sessionLimit: { minutes: 1, sound: 'bell' } }),
+    );
 
-    await expect(page.getByText('01:01')).toHaveCSS('color', 'rgb(194, 42, 49)');
-    expect((await preview.getEventLog()).filter(event => event.includes('bell'))).toHaveLength(1);
+    test('turns the timer red', async ({ page }) => {
+        await expect(page.getByText('01:01')).toHaveCSS('color', 'rgb(194, 42, 49)');
+    });
+
+    test('plays the sound once', async ({ preview }) => {
+        expect((await preview.getEventLog()).filter(event => event.includes('bell'))).toHaveLength(1);
+    });
 });
 
 test('3. an exhausted quota shows Blocked', async ({ page, preview }) => {
@@ -97,37 +111,60 @@ test('9. without background play, locking stops the session time', async ({ page
     await expect(page.getByTestId('sessionClock')).toHaveText('00:00');
 });
 
-test('10. a second limit for a domain is refused', async ({ page, preview }) => {
-    await preview.openApp(TWO_MINUTE_LIMIT);
-    await pressButtons(page, 'Limits', 'Add a limit');
+test.describe('10. a second limit for a domain', () => {
+    test.beforeEach(async ({ page, preview }) => {
+        await preview.openApp(TWO_MINUTE_LIMIT);
+        await pressButtons(page, 'Limits', 'Add a limit');
+        await getControl(page, 'Site', 'textbox').fill(' WWW.Example.com ');
+        await pressButtons(page, 'Save');
+    });
 
-    await getControl(page, 'Site', 'textbox').fill(' WWW.Example.com ');
-    await pressButtons(page, 'Save');
-    await expect(page.getByText('Limit already exists')).toBeVisible();
+    test('is refused', async ({ page }) => {
+        await expect(page.getByText('Limit already exists')).toBeVisible();
+    });
 
-    await pressButtons(page, 'Cancel');
-    await expect(getControl(page, 'example.com')).toHaveAccessibleName(/0 of 2 min/);
+    test('leaves the first unchanged', async ({ page }) => {
+        await pressButtons(page, 'Cancel');
+
+        await expect(getControl(page, 'example.com')).toHaveAccessibleName(/0 of 2 min/);
+    });
 });
 
-test('11. in airplane mode "No connection" shows and the timer does not advance', async ({ page, preview }) => {
-    await browseExampleSite(preview, 10_000);
-    await preview.setOnline(false);
+test.describe('11. a navigation in airplane mode', () => {
+    test.beforeEach(async ({ preview }) => {
+        await browseExampleSite(preview, 10_000);
+        await preview.setOnline(false);
+        await preview.submitAddress('example.org');
+    });
 
-    await preview.submitAddress('example.org');
-    await expect(page.getByText('No connection')).toBeVisible();
+    test('shows "No connection"', async ({ page }) => {
+        await expect(page.getByText('No connection')).toBeVisible();
+    });
 
-    await preview.advanceClock(60_000);
-    await preview.setOnline(true);
-    await expect(page.getByTestId('sessionClock')).toHaveText('00:10');
+    test('stops the timer', async ({ page, preview }) => {
+        await page.getByText('No connection').waitFor();
+
+        await preview.advanceClock(60_000);
+        await preview.setOnline(true);
+
+        await expect(page.getByTestId('sessionClock')).toHaveText('00:10');
+    });
 });
 
-test('12. clearing usage history empties the reports', async ({ page, preview }) => {
-    await preview.openApp({ hasSampleData: true });
+test.describe('12. clearing usage history', () => {
+    test.beforeEach(async ({ page, preview }) => {
+        await preview.openApp({ hasSampleData: true });
+        await pressButtons(page, 'Settings', 'Clear usage history', 'Clear', 'Back', 'Dashboard');
+    });
 
-    await pressButtons(page, 'Settings', 'Clear usage history', 'Clear', 'Back', 'Dashboard');
-    await expect(page.getByText('Browse to start tracking.')).toBeVisible();
+    test('empties the Dashboard', async ({ page }) => {
+        await expect(page.getByText('Browse to start tracking.')).toBeVisible();
+    });
 
-    await pressButtons(page, 'History');
-    await getControl(page, '6 months', 'radio').click();
-    await expect(page.getByText('Nothing in this range')).toBeVisible();
+    test('empties History', async ({ page }) => {
+        await pressButtons(page, 'History');
+        await getControl(page, '6 months', 'radio').click();
+
+        await expect(page.getByText('Nothing in this range')).toBeVisible();
+    });
 });

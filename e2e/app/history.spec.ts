@@ -2,6 +2,14 @@ import { expect } from '@playwright/test';
 import { pressButtons } from '../controls';
 import { PLAIN_PAGE, test } from '../preview';
 
+/** The app must have one tab. */
+async function loadPagesInNewTabs(page, preview, newTabCount) {
+    for (let tabCount = 1; tabCount <= newTabCount; tabCount += 1) {
+        await pressButtons(page, `Tabs, ${tabCount} open`, 'New tab');
+        await preview.loadPage(`https://example.org/${tabCount}`);
+    }
+}
+
 test.beforeEach(({ preview }) => preview.openApp());
 
 test('Back and Forward pass through an error page and the start page', async ({ page, preview }) => {
@@ -38,10 +46,7 @@ test('typed text survives four more tabs', async ({ page, preview }) => {
     await preview.loadPage('https://example.com/');
     await preview.tapPage(PLAIN_PAGE.textField);
     await page.keyboard.type('draft');
-    for (const tabCount of [1, 2, 3, 4]) {
-        await pressButtons(page, `Tabs, ${tabCount} open`, 'New tab');
-        await preview.loadPage(`https://example.org/${tabCount}`);
-    }
+    await loadPagesInNewTabs(page, preview, 4);
     await pressButtons(page, 'Tabs, 5 open', 'Example page on example.com');
 
     await preview.tapPage(PLAIN_PAGE.textField);
