@@ -166,3 +166,49 @@ describe('a merge that becomes due as history is cleared in strict mode', () => 
         expect(await getSecondsAfterCrash(app)).toBe(300);
     });
 });
+
+describe('a checkpoint of two sites', () => {
+    async function browseTwoSites() {
+        const app = await browseForDuration(10_000);
+        app.loadPage('example.org');
+        await app.advanceAndFlush(5000);
+        return app;
+    }
+
+    it('is written again without the records of the first site', async () => {
+        const app = await browseTwoSites();
+
+        await app.advanceAndFlush(5000);
+
+        expect(app.listBatches().at(-1)).toEqual(['checkpoint', 'session']);
+    });
+
+    it('keeps the time of both after a crash', async () => {
+        expect(await getSecondsAfterCrash(await browseTwoSites())).toBe(15);
+    });
+
+    it('counts once when it is merged after a restart', async () => {
+        const app = await (await browseTwoSites()).restartServices();
+
+        app.setForeground(false);
+
+        expect(await getSecondsAfterCrash(app)).toBe(15);
+    });
+
+    it('keeps the time of both when the history is cleared in strict mode', async () => {
+        const app = await browseTwoSites();
+        app.services.rules.requestChange({ rule: 'isStrictModeEnabled', value: true });
+
+        await app.services.dataClearing.clearUsageHistory();
+
+        expect(await getSecondsAfterCrash(app)).toBe(15);
+    });
+
+    it('loses the time of both when the history is cleared', async () => {
+        const app = await browseTwoSites();
+
+        await app.services.dataClearing.clearUsageHistory();
+
+        expect(await getSecondsAfterCrash(app)).toBe(0);
+    });
+});

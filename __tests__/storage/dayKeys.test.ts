@@ -50,6 +50,16 @@ describe('the keys of a day', () => {
         ).toEqual(['segments:2027-03-10']);
     });
 
+    it('give the usual time after a crash that follows a periodic merge', async () => {
+        const app = await mergeLongDay();
+        app.setForeground(true);
+        await app.advanceAndFlush(300_000);
+
+        const restartedApp = await app.restartServices({ time: '2027-03-11T12:00Z' });
+
+        expect(await restartedApp.services.reports.loadUsualSeconds()).toBe(560);
+    });
+
     it('give the usual time without a read of the segments', async () => {
         const app = await (await mergeLongDay()).restartServices({ time: '2027-03-11T12:00Z' });
         app.device.store.setFailingReads(/segments:2027-03-10/i);

@@ -115,6 +115,15 @@ describe('a list with a malformed row', () => {
         ['missing columns', ['example.org', 5]],
         ['more seconds than a date can hold', ['example.org', 1e308, 0, 0, 0]],
         ['a remainder of over a second', ['example.org', 5, 0, 0, 1e308]],
+        ['no domain', [null, 5, 0, 0, 0]],
+        ['fractional seconds', ['example.org', 5.5, 0, 0, 0]],
+        ['negative focus seconds', ['example.org', 5, -1, 0, 0]],
+        ['negative distraction seconds', ['example.org', 5, 0, -1, 0]],
+        ['a negative remainder', ['example.org', 5, 0, 0, -1]],
+        ['a screen count as text', ['example.org', 5, 0, 0, 0, '1']],
+        ['a negative screen count', ['example.org', 5, 0, 0, 0, -1]],
+        ['an unknown detail', ['example.org', 5, 0, 0, 0, 0, { seconds: 9 }]],
+        ['an extra column', ['example.org', 5, 0, 0, 0, 0, {}, 0]],
     ])('keeps only the valid total after a row with %s', async (_name, row) => {
         const app = await launchWithStoredValues({ 'totals:2027-03-10': [row, createTotalRow('example.com', 60)] });
 

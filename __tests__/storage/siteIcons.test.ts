@@ -1,6 +1,6 @@
 import { findIconDataUrl } from '../../src/state/browser/siteIcons';
 import { createServices } from '../../src/state/createServices';
-import { createFakeDevice, flushPromises } from '../../test/fakeDevice';
+import { createFakeDevice } from '../../test/fakeDevice';
 import { ICON_DATA_URL, OTHER_ICON_DATA_URL, STORED_ICON } from '../../test/siteIcons';
 import { launchWithStoredValues } from '../../test/storage/storageDriver';
 
@@ -14,7 +14,7 @@ const postMessage = (app, message) => app.emitPageEvent({ type: 'message', messa
 
 function postIcon(app, fields = {}) {
     postMessage(app, { type: 'icon', dataUrl: ICON_DATA_URL, ...fields });
-    return flushPromises();
+    return app.advanceAndFlush(5000);
 }
 
 function loadDocuments(app, urls) {
@@ -177,7 +177,15 @@ describe('stored icons', () => {
 
         await postIcon(app);
 
-        expect(app.listStoredKeys(/site(0|1|300)\./)).toEqual(['siteIcon:site0.example', 'siteIcon:site300.example']);
+        expect(app.listKeysContaining('null').filter(key => key.startsWith('siteIcon'))).toEqual([
+            'siteIcon:site1.example',
+        ]);
+    });
+
+    it('are deleted at launch once evicted', async () => {
+        const app = await launchWithStoredValues({ 'siteIcon:example.com': null });
+
+        expect(app.listStoredKeys(/siteIcon/)).toEqual([]);
     });
 
     it('are reduced to 300 at launch', async () => {

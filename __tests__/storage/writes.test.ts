@@ -22,6 +22,17 @@ describe('writing', () => {
         expect(app.listBatches()).toEqual([['domainLimits', 'sessionLimit']]);
     });
 
+    it('adds a delayed write to the checkpoint that precedes its deadline', async () => {
+        const app = await launchWithStoredValues();
+        app.loadPage('example.com');
+        await app.advanceAndFlush(7000);
+        app.followLink('https://example.com/next');
+
+        await app.advanceAndFlush(3000);
+
+        expect(app.listBatches().at(-1)).toEqual(['checkpoint', 'session', 'tabs']);
+    });
+
     it('writes nothing while nothing changes', async () => {
         const app = await launchWithStoredValues();
 

@@ -1,6 +1,6 @@
 import type { Storage } from '../storage/createStorage';
 import { isBrowsingKey, isUsageKey, parseKey } from '../storage/keys';
-import { checkpointEntry } from '../storage/usageEntries';
+import { checkpointEntry, earlierCheckpointEntry } from '../storage/usageEntries';
 import { listUnfinishedDates } from '../tracking/retention';
 import { isStrictModeInForce } from '../tracking/strictMode';
 import type { Device } from '../types/device';
@@ -10,6 +10,8 @@ import type { Reports } from './reports';
 import type { Retention } from './retention';
 import type { Runtime } from './runtime';
 import type { SnackbarService } from './snackbar';
+
+const CHECKPOINT_KEYS = [earlierCheckpointEntry.key, checkpointEntry.key];
 
 interface Dependencies {
     device: Device;
@@ -47,7 +49,7 @@ export function createDataClearing({
         try {
             const retainedDates = isStrict ? listQuotaDates() : [];
             const isRetainedKey = (key: string) =>
-                (isStrict && key === checkpointEntry.key) || retainedDates.includes(parseKey(key).date ?? '');
+                (isStrict && CHECKPOINT_KEYS.includes(key)) || retainedDates.includes(parseKey(key).date ?? '');
             await storage.deleteKeys(key => isUsageKey(key) && !isRetainedKey(key));
             reports.clearCache();
             runtime.dispatch({ type: 'usageCleared', retainedDates });

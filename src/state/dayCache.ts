@@ -28,12 +28,12 @@ export function createDayCache<Value>(
     }
 
     /** `onDay` receives each value in order, in the task that read it, which spreads its work over several tasks. */
-    async function loadDays(dates: string[], onDay?: (value: Value) => void): Promise<Value[]> {
+    async function loadDays(dates: string[], onDay?: (value: Value) => Promise<void>): Promise<Value[]> {
         const values: Value[] = [];
         for (let start = 0; start < dates.length; start += DATES_PER_READ) {
             for (const value of await loadBatch(dates.slice(start, start + DATES_PER_READ))) {
                 values.push(value);
-                onDay?.(value);
+                await onDay?.(value);
             }
         }
         return values;

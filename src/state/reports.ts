@@ -1,9 +1,8 @@
 import { sum } from 'd3-array';
 import { TOTALS_RETENTION_DAYS } from '../constants/limits';
 import { DAYS_PER_WEEK, RANGE_DAY_COUNTS } from '../constants/reports';
-import { SECOND_MS } from '../constants/time';
 import type { Storage } from '../storage/createStorage';
-import { getTotalMs } from '../tracking/dayUsage';
+import { sumSeconds } from '../tracking/dayUsage';
 import { assignColors, type ColorIndexes } from '../tracking/reports/colorAssignment';
 import type { ReportPeriod } from '../tracking/reports/dailyAverage';
 import { createDomainGrouping, type DomainGrouping } from '../tracking/reports/domainGrouping';
@@ -45,7 +44,7 @@ function getPreviousPeriod(period: ReportPeriod, dayCount: number): ReportPeriod
 export function createReports(runtime: Runtime, storage: Storage) {
     const { getState } = runtime;
     const storedDays = createStoredDays(runtime, storage);
-    const { totals, segments, timelines, allowances, loadPeriod, loadRecentPeriod } = storedDays;
+    const { totals, segments, timelines, allowances, scanTotals, loadPeriod, loadRecentPeriod } = storedDays;
     const createGrouping = memoizeLastCall((limits: DomainLimit[], distractingDomains: ListedPattern[]) =>
         createDomainGrouping([...limits, ...distractingDomains]),
     );
@@ -68,7 +67,7 @@ export function createReports(runtime: Runtime, storage: Storage) {
     async function sumDates(dates: string[], isIncluded?: RowFilter) {
         const grouping = getGrouping();
         const { addDay, buildSums } = createSumsBuilder(grouping);
-        const days = await totals.loadDays(dates, rows => addDay(isIncluded ? rows.filter(isIncluded) : rows));
+        const days = await scanTotals(dates, rows => addDay(isIncluded ? rows.filter(isIncluded) : rows));
         return { days, grouping, sums: buildSums() };
     }
 
@@ -96,6 +95,12 @@ export function createReports(runtime: Runtime, storage: Storage) {
 
     async function loadRanking(period: ReportPeriod, isIncluded?: RowFilter): Promise<PeriodRanking> {
         return rankSums(await loadSums(period, isIncluded));
+    }
+
+    async function loadDailySeconds(dates: string[], isIncluded?: RowFilter): Promise<number[]> {
+        const dailySeconds: number[] = [];
+        await scanTotals(dates, rows => dailySeconds.push(sumSeconds(isIncluded ? rows.filter(isIncluded) : rows)));
+        return dailySeconds;
     }
 
     const createTodayReport = memoizeLastCall((usage: DayUsage, day: LocalDay, grouping: DomainGrouping) => {
@@ -132,7 +137,10 @@ export function createReports(runtime: Runtime, storage: Storage) {
         // A row with `distractionSeconds` was marked on its day, even if its site no longer is.
         const wasDistracting: RowFilter = total => total.distractionSeconds > 0 || isDistractingSite(total);
         const isIncluded = isDistractingOnly ? wasDistracting : undefined;
-        const previous = await loadSums(previousPeriod, isIncluded);
+        const previous = {
+            period: previousPeriod,
+            dailySeconds: await loadDailySeconds(previousPeriod.dates, isIncluded),
+        };
         const report = getRangeReport(await loadRanking(period, isIncluded), previous);
         return { ...report, colorIndexes: updateColorIndexes(report.domains) };
     }
@@ -142,9 +150,9 @@ export function createReports(runtime: Runtime, storage: Storage) {
         const isIncluded = createDomainFilter(domain, getGrouping());
         const dailyTotals: DailyDomainTotal[][] = [];
         let allDomainsSeconds = 0;
-        await totals.loadDays(period.dates, rows => {
+        await scanTotals(period.dates, rows => {
             dailyTotals.push(rows.filter(isIncluded));
-            allDomainsSeconds += sum(rows, getTotalMs) / SECOND_MS;
+            allDomainsSeconds += sumSeconds(rows);
         });
         const dailyAllowances = await allowances.loadDays(period.dates);
         const days = period.dates.map((date, index) => ({

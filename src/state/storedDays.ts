@@ -7,7 +7,7 @@ import type { ReportPeriod } from '../tracking/reports/dailyAverage';
 import { getDayAllowances } from '../tracking/reports/limitHistory';
 import { createTimeline } from '../tracking/reports/timeline';
 import { areTotalsLoaded } from '../tracking/usageState';
-import type { DayTimeline } from '../types/usage';
+import type { DailyDomainTotal, DayTimeline } from '../types/usage';
 import { addDaysToDate, getDayOfDate, listDates } from '../utils/dates';
 import { createDayCache } from './dayCache';
 import { readSegments } from './persistence/usage';
@@ -15,6 +15,7 @@ import type { Runtime } from './runtime';
 
 // Time zones span 26 hours, so a move west can leave usage on two dates after today.
 const MAX_LATER_DATE_COUNT = 2;
+const MAX_ROWS_PER_TASK = 8000;
 
 /** The per-day data behind the reports: from the runtime where it has the day, and otherwise from storage. */
 export function createStoredDays({ getState, store }: Runtime, storage: Storage) {
@@ -62,6 +63,19 @@ export function createStoredDays({ getState, store }: Runtime, storage: Storage)
         );
     }
 
+    /** Passes the totals of each of `dates` to `onDay`, over several tasks even if all of them are cached. */
+    function scanTotals(dates: string[], onDay: (rows: DailyDomainTotal[]) => void) {
+        let rowCount = 0;
+        return totals.loadDays(dates, async rows => {
+            onDay(rows);
+            rowCount += rows.length;
+            if (rowCount >= MAX_ROWS_PER_TASK) {
+                rowCount = 0;
+                await storage.waitForLaterTask();
+            }
+        });
+    }
+
     async function loadFirstUsageDate(): Promise<string> {
         firstStoredDate ??= parseKey(min(await storage.listKeys(key => key.startsWith('totals:'))) ?? '').date;
         const { usage, calendar } = getState();
@@ -93,5 +107,5 @@ export function createStoredDays({ getState, store }: Runtime, storage: Storage)
         firstStoredDate = undefined;
     }
 
-    return { totals, segments, timelines, allowances, loadPeriod, loadRecentPeriod, clearCache };
+    return { totals, segments, timelines, allowances, scanTotals, loadPeriod, loadRecentPeriod, clearCache };
 }

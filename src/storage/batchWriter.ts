@@ -4,9 +4,17 @@ import type { StoredEntries } from '../types/storage';
 import type { RunStoreOperation } from './storeQueue';
 
 export const RETRY_INTERVAL_MS = 30 * SECOND_MS;
+// The interval of the checkpoints, so that while time is counted a delayed write needs no batch of its own.
+const MAX_EARLY_WRITE_MS = 5 * SECOND_MS;
 
 /** Called only when its batch is written, so a value that is replaced before then is never serialized. */
 type SerializeValue = () => string;
+
+interface DelayedWrite {
+    serializeValue: SerializeValue;
+    dueAt: number;
+    cancelTimeout: CancelTimeout;
+}
 
 export interface Transaction {
     texts: StoredEntries;
@@ -21,10 +29,7 @@ export function createBatchWriter(
     onWriteResult: (isFailing: boolean) => void,
 ) {
     const dueWrites = new Map<string, SerializeValue>();
-    const delayedWrites = new Map<
-        string,
-        { serializeValue: SerializeValue; delayMs: number; cancelTimeout: CancelTimeout }
-    >();
+    const delayedWrites = new Map<string, DelayedWrite>();
     let queuedFlush: Promise<void> | null = null;
     let cancelRetry: CancelTimeout | null = null;
 
@@ -71,21 +76,31 @@ export function createBatchWriter(
         dueWrites.set(key, serializeValue);
     }
 
+    function markDelayedWritesDue(latestDueAt: number) {
+        delayedWrites.forEach(({ serializeValue, dueAt }, key) => {
+            if (dueAt <= latestDueAt) {
+                markWriteDue(key, serializeValue);
+            }
+        });
+    }
+
     function queueWrite(key: string, serializeValue: SerializeValue) {
         markWriteDue(key, serializeValue);
+        markDelayedWritesDue(clock.getTime() + MAX_EARLY_WRITE_MS);
         if (!cancelRetry) {
             void flushDueWrites();
         }
     }
 
-    /** Replacing a delayed write keeps its deadline, unless the new `delayMs` is shorter. */
+    /** Replacing a delayed write keeps its deadline, unless the new one is earlier. */
     function queueDelayedWrite(key: string, serializeValue: SerializeValue, delayMs: number) {
-        if (delayMs < (delayedWrites.get(key)?.delayMs ?? 0)) {
+        const dueAt = clock.getTime() + delayMs;
+        if (dueAt < (delayedWrites.get(key)?.dueAt ?? dueAt)) {
             cancelDelayedWrite(key);
         }
         const write = delayedWrites.get(key) ?? {
             serializeValue,
-            delayMs,
+            dueAt,
             cancelTimeout: clock.scheduleTimeout((): void => queueWrite(key, write.serializeValue), delayMs),
         };
         write.serializeValue = serializeValue;
@@ -93,7 +108,7 @@ export function createBatchWriter(
     }
 
     function flushPendingWrites(): Promise<void> {
-        delayedWrites.forEach(({ serializeValue }, key) => markWriteDue(key, serializeValue));
+        markDelayedWritesDue(Infinity);
         return flushDueWrites();
     }
 

@@ -4,7 +4,7 @@ import type { StoredEntries } from '../types/storage';
 import { readTimeZone } from '../utils/dates';
 import { createBatchWriter, RETRY_INTERVAL_MS } from './batchWriter';
 import { decodeStoredText, encodeStoredText, type StorageEntry } from './entry';
-import { getMalformedCopyKey } from './keys';
+import { FORMAT_VERSION_KEY, getMalformedCopyKey } from './keys';
 import { createStoreQueue } from './storeQueue';
 
 export interface StorageStatus {
@@ -66,6 +66,11 @@ export function createStorage(deviceStore: Store, clock: Clock, onSaveFailure: (
         });
     }
 
+    /** Splits long work on cached values. A read completes in a later task, and unlike a timeout needs no clock. */
+    async function waitForLaterTask(): Promise<void> {
+        await Promise.allSettled([readTexts([FORMAT_VERSION_KEY])]);
+    }
+
     /** Runs `load` until it succeeds, every 30 s. Resolves after the first attempt, whatever its result. */
     async function loadWithRetry(load: () => Promise<void>): Promise<void> {
         try {
@@ -123,6 +128,7 @@ export function createStorage(deviceStore: Store, clock: Clock, onSaveFailure: (
         readValue,
         readValues,
         readTexts,
+        waitForLaterTask,
         loadWithRetry,
         retryFailedLoads,
         writeValue,

@@ -1,4 +1,4 @@
-import { validate, type ZodType } from 'zod';
+import type { ZodType } from 'zod';
 
 export interface DecodeResult<Value> {
     value: Value;
@@ -43,6 +43,7 @@ export function createNullableEntry<Value>(key: string, schema: ZodType<Value>):
 }
 
 interface RowCodec<Row, Item> {
+    isValidRow(row: unknown): row is Row;
     decodeRow(row: Row): Item;
     encodeRow(item: Item): Row;
 }
@@ -55,16 +56,12 @@ function decodeList<Item>(json: unknown, decodeRows: (rows: unknown[]) => Item[]
     return { value, isIntact: value.length === json.length };
 }
 
-/**
- * A list, stored as rows of another shape, from which each malformed row is left out.
- * Rows are validated without being copied, so `rowSchema` must not rely on defaults or on stripping fields.
- */
+/** A list, stored as rows of another shape, from which each malformed row is left out. */
 export function createEncodedListEntry<Row, Item>(
     key: string,
-    rowSchema: ZodType<Row, Row>,
-    { decodeRow, encodeRow }: RowCodec<NoInfer<Row>, Item>,
+    { isValidRow, decodeRow, encodeRow }: RowCodec<Row, Item>,
 ): StorageEntry<Item[]> {
-    const decodeRows = (rows: unknown[]) => rows.filter((row): row is Row => validate(rowSchema, row)).map(decodeRow);
+    const decodeRows = (rows: unknown[]) => rows.filter(isValidRow).map(decodeRow);
     return {
         key,
         defaultValue: [],

@@ -12,7 +12,7 @@ const DAY_KEYS = [
     ['timeline', SEGMENTS_RETENTION_DAYS],
 ] as const;
 const RETENTION_DAYS = new Map<string, number>(DAY_KEYS);
-const USAGE_KEY_NAMES = [...RETENTION_DAYS.keys(), 'checkpoint'];
+const USAGE_KEY_NAMES = [...RETENTION_DAYS.keys(), 'checkpoint', 'earlierCheckpoint'];
 const BROWSING_KEY_NAMES = ['tabs', 'tabHistories', 'visitedPages', 'siteIcon'];
 
 export function getDayKey(name: (typeof DAY_KEYS)[number][0], date: string): string {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { validate, z } from 'zod';
 import { DAY_MS, SECOND_MS } from '../constants/time';
 import { retentionSchema } from '../tracking/retention';
 import { isInterval } from '../tracking/segments';
@@ -8,20 +8,22 @@ import { createEncodedListEntry, createObjectEntry, type StorageEntry } from './
 import { getDayKey } from './keys';
 
 // Usage rows are stored as tuples, which take about a third of the bytes of objects. Fields that most rows lack
-// are in one trailing object. Segments and totals are read by the thousand, so their schemas are compiled, and
-// their rows are indexed: array destructuring runs the iterator protocol, which is slow without a JIT.
+// are in one trailing object. Segments and totals are read by the thousand, so their rows are validated without
+// being copied, and are indexed: array destructuring runs the iterator protocol, which is slow without a JIT.
 
 const countSchema = z.number().min(0).max(Number.MAX_SAFE_INTEGER);
 
-const detailsSchema = z
-    .strictObject({
-        pathPrefix: z.string().startsWith('/'),
-        proxyPattern: z.string(),
-        scrollStopCount: countSchema,
-        exitCount: countSchema,
-        concurrentPlaybackSeconds: z.record(z.string(), countSchema),
-    })
-    .partial();
+const detailsSchema = z.compile(
+    z
+        .strictObject({
+            pathPrefix: z.string().startsWith('/'),
+            proxyPattern: z.string(),
+            scrollStopCount: countSchema,
+            exitCount: countSchema,
+            concurrentPlaybackSeconds: z.record(z.string(), countSchema),
+        })
+        .partial(),
+);
 
 const wholeNumberSchema = z.int().nonnegative();
 
@@ -42,31 +44,42 @@ const checkpointRowSchema = z.union([
     z.tuple([z.iso.date(), z.string(), countSchema, detailsSchema.optional()]),
 ]);
 
-const totalRowSchema = z.compile(
-    z
-        .tuple([
-            z.string(),
-            wholeNumberSchema,
-            wholeNumberSchema,
-            wholeNumberSchema,
-            wholeNumberSchema.lt(SECOND_MS),
-            countSchema.optional(),
-            detailsSchema.optional(),
-        ])
-        .refine(row => row[2] + row[3] <= row[1], 'focusSeconds + distractionSeconds must be at most seconds'),
-);
-
 type Details = z.infer<typeof detailsSchema>;
 type IntervalRow = z.infer<typeof intervalRowSchema>;
 type SegmentRow = z.infer<typeof segmentRowSchema>;
 type CheckpointRow = z.infer<typeof checkpointRowSchema>;
-type TotalRow = z.infer<typeof totalRowSchema>;
+type TotalRow = [
+    domain: string,
+    seconds: number,
+    focusSeconds: number,
+    distractionSeconds: number,
+    remainderMs: number,
+    scrolledScreenCount?: number,
+    details?: Details,
+];
 
 const SEGMENT_BLOCK_LENGTH = 100;
 const MAX_INTERNED_HOST_COUNT = 10_000;
 
 // With one string per host, six months of totals take less memory and are faster to group.
 const internHost = memoizeByKey(host => host, MAX_INTERNED_HOST_COUNT);
+
+const { isSafeInteger, MAX_SAFE_INTEGER } = Number;
+
+/** Not a schema, which even compiled takes three times as long: six months can hold 70,000 of these rows. */
+function isTotalRow(row: unknown): row is TotalRow {
+    if (!Array.isArray(row) || typeof row[0] !== 'string' || row.length > 7) {
+        return false;
+    }
+    const areIntegers =
+        isSafeInteger(row[1]) && isSafeInteger(row[2]) && isSafeInteger(row[3]) && isSafeInteger(row[4]);
+    const areCategoriesValid = areIntegers && row[2] >= 0 && row[3] >= 0 && row[2] + row[3] <= row[1];
+    const isRemainderValid = areIntegers && row[4] >= 0 && row[4] < SECOND_MS;
+    const isScreenCountValid =
+        row.length < 6 || (typeof row[5] === 'number' && row[5] >= 0 && row[5] <= MAX_SAFE_INTEGER);
+    const areDetailsValid = row.length < 7 || validate(detailsSchema, row[6]);
+    return areCategoriesValid && isRemainderValid && isScreenCountValid && areDetailsValid;
+}
 
 function encodeDetails(row: SiteCounts): [Details] | [] {
     const { pathPrefix, proxyPattern, scrollStopCount, exitCount, concurrentPlaybackSeconds } = row;
@@ -103,19 +116,33 @@ function encodeTotal(total: DailyDomainTotal): TotalRow {
         : [domain, seconds, focusSeconds, distractionSeconds, remainderMs, scrolledScreenCount ?? 0, ...details];
 }
 
-export const checkpointEntry: StorageEntry<UsageRecord[]> = createEncodedListEntry('checkpoint', checkpointRowSchema, {
-    decodeRow: (row): UsageRecord =>
-        row.length === 2
-            ? decodeInterval(row[0], row[1])
-            : { date: row[0], domain: row[1], scrolledScreenCount: row[2], ...row[3] },
-    encodeRow: (record): CheckpointRow =>
-        isInterval(record)
-            ? [record.date, encodeInterval(record)]
-            : [record.date, record.domain, record.scrolledScreenCount ?? 0, ...encodeDetails(record)],
-});
+function createRecordListEntry(key: string): StorageEntry<UsageRecord[]> {
+    return createEncodedListEntry(key, {
+        isValidRow: (row): row is CheckpointRow => validate(checkpointRowSchema, row),
+        decodeRow: (row): UsageRecord =>
+            row.length === 2
+                ? decodeInterval(row[0], row[1])
+                : { date: row[0], domain: row[1], scrolledScreenCount: row[2], ...row[3] },
+        encodeRow: (record): CheckpointRow =>
+            isInterval(record)
+                ? [record.date, encodeInterval(record)]
+                : [record.date, record.domain, record.scrolledScreenCount ?? 0, ...encodeDetails(record)],
+    });
+}
+
+export const earlierCheckpointEntry = createRecordListEntry('earlierCheckpoint');
+/** The records that follow those of `earlierCheckpoint`. In format 1 it holds all of them. */
+export const checkpointEntry = createRecordListEntry('checkpoint');
+
+/** Splits off the records before the last interval, so that the write of every 5 s leaves them as stored. */
+export function splitCheckpoint(records: UsageRecord[]): [earlier: UsageRecord[], latest: UsageRecord[]] {
+    const earlierCount = Math.max(0, records.map(isInterval).lastIndexOf(true));
+    return [records.slice(0, earlierCount), records.slice(earlierCount)];
+}
 
 function createSegmentListEntry(key: string, date: string): StorageEntry<UsageSegment[]> {
-    return createEncodedListEntry(key, segmentRowSchema, {
+    return createEncodedListEntry(key, {
+        isValidRow: (row): row is SegmentRow => validate(segmentRowSchema, row),
         decodeRow(row) {
             const interval = decodeInterval(date, row[1]);
             return Object.assign(interval, { id: String(interval.start), durationSec: row[0] });
@@ -140,7 +167,8 @@ export function splitSegments(segments: UsageSegment[]): [earlier: UsageSegment[
 }
 
 export function createTotalsEntry(date: string): StorageEntry<DailyDomainTotal[]> {
-    return createEncodedListEntry(getDayKey('totals', date), totalRowSchema, {
+    return createEncodedListEntry(getDayKey('totals', date), {
+        isValidRow: isTotalRow,
         decodeRow(row): DailyDomainTotal {
             const total = {
                 date,
@@ -151,7 +179,7 @@ export function createTotalsEntry(date: string): StorageEntry<DailyDomainTotal[]
                 remainderMs: row[4],
                 scrolledScreenCount: row[5],
             };
-            return row[6] ? { ...total, ...row[6] } : total;
+            return row.length < 7 ? total : Object.assign(total, row[6]);
         },
         encodeRow: encodeTotal,
     });

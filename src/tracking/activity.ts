@@ -2,6 +2,7 @@ import { SECOND_MS } from '../constants/time';
 import type { BrowserState, OpenTab } from '../types/browser';
 import type { Activity, TimeInterval, UsageRecord } from '../types/usage';
 import { isInInterval } from '../utils/dates';
+import { memoizeLastCall } from '../utils/memoize';
 import { getSiteKey } from '../utils/sitePattern';
 import { getActiveTab, hasLoadedPage } from '../utils/tabs';
 import { isSearchPageUrl } from '../utils/url';
@@ -9,6 +10,9 @@ import { advancePolicy, chargeUsage, getAccess, type AccessPolicy } from './acce
 import { findTabRestriction, findUrlRestriction } from './restrictions';
 import type { RuntimeState } from './runtimeState';
 import { classifySegment, isInterval } from './segments';
+
+// Asked on every event, and parses a search engine's URL.
+const isSearchPage = memoizeLastCall(isSearchPageUrl);
 
 /** True also while iOS reports 'inactive', as under the notification shade. */
 export function isTabOnScreen(tabId: string, browser: BrowserState): boolean {
@@ -39,17 +43,20 @@ function listRecords(policy: AccessPolicy, { visibleUrl, playingUrl }: Activity,
     if (!site) {
         return [];
     }
+    // Written out, because adding fields to a spread is several times slower without a JIT.
     const segment = {
-        ...site,
+        domain: site.domain,
+        pathPrefix: site.pathPrefix,
+        proxyPattern: site.proxyPattern,
         date: calendar.date,
         start,
         end: getAllowedEnd(countedUrl),
         inWorkHours: calendar.workWindows.some(window => isInInterval(start, window)),
         background: visibleUrl === null,
-        isSearchPage: isSearchPageUrl(countedUrl),
+        isSearchPage: isSearchPage(countedUrl),
     };
     const records: UsageRecord[] =
-        segment.end > start ? [{ ...segment, category: classifySegment(segment, rules) }] : [];
+        segment.end > start ? [Object.assign(segment, { category: classifySegment(segment, rules) })] : [];
     const playingSite = visibleUrl && rules.matchUrl(playingUrl)?.site;
     if (playingUrl && playingSite) {
         const concurrentPlaybackSeconds = { [getSiteKey(site)]: (getAllowedEnd(playingUrl) - start) / SECOND_MS };

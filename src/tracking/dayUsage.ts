@@ -14,6 +14,10 @@ export function getTotalMs(total: DailyDomainTotal): number {
     return total.seconds * SECOND_MS + total.remainderMs;
 }
 
+export function sumSeconds(totals: DailyDomainTotal[]): number {
+    return totals.reduce((totalMs, total) => totalMs + getTotalMs(total), 0) / SECOND_MS;
+}
+
 /** The updated row moves to the front, where the next tick finds it at once. */
 function updateTotal(
     totals: DailyDomainTotal[],

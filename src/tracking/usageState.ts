@@ -1,4 +1,4 @@
-// Usage records are saved to one small checkpoint key. A merge moves them to their day's keys and
+// Usage records are saved to a small checkpoint. A merge moves them to their day's keys and
 // empties the checkpoint in one atomic write, so each record is on disk exactly once.
 import { MINUTE_MS, SECOND_MS } from '../constants/time';
 import type { DailyDomainTotal, DayUsage, UsageRecord } from '../types/usage';
@@ -93,7 +93,10 @@ function appendRecord(records: UsageRecord[], record: UsageRecord): UsageRecord[
     for (let index = records.length - 1; index >= 0; index -= 1) {
         const joinedRecord = joinRecords(records[index] as UsageRecord, record);
         if (joinedRecord) {
-            return replaceItem(records, index, joinedRecord);
+            // Counts have no order, and at the end they leave the earlier records unchanged.
+            return isInterval(record)
+                ? replaceItem(records, index, joinedRecord)
+                : records.filter((_, otherIndex) => otherIndex !== index).concat(joinedRecord);
         }
     }
     return [...records, record];

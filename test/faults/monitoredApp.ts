@@ -2,7 +2,7 @@ import { launchWithStoredValues } from '../storage/storageDriver';
 import { ADDRESSES_BY_URL, getRemainingMs } from './accessOracle';
 import { getLocalDate } from './calendarOracle';
 import { findRestoredParts } from './scenarioBackup';
-import { readStoredRows, readStoredUsage, sumDurationsBy, sumNumbers } from './usageOracle';
+import { CHECKPOINT_KEYS, readStoredRows, readStoredUsage, sumDurationsBy, sumNumbers } from './usageOracle';
 
 const MAX_TIMEOUT_COUNT = 5000;
 const MAX_COUNTED_GAP_MS = 15_000;
@@ -44,7 +44,7 @@ function listAccessibleBlockedAddresses(snapshot) {
 
 /** The milliseconds that this run has counted for each "date address background": all segments but the loaded ones. */
 function getCountedUsage({ days, loadedDates, isCheckpointLoaded }, launchEntries) {
-    const loadedKeys = loadedDates.map(date => `segments:${date}`).concat(isCheckpointLoaded ? 'checkpoint' : []);
+    const loadedKeys = loadedDates.map(date => `segments:${date}`).concat(isCheckpointLoaded ? CHECKPOINT_KEYS : []);
     const loadedRows = loadedKeys.flatMap(key => readStoredRows(launchEntries, key));
     const rows = Object.values(days)
         .flatMap(day => day.segments)

@@ -1,5 +1,7 @@
 // These functions restate the storage format, and so import nothing from src/.
 
+export const CHECKPOINT_KEYS = ['earlierCheckpoint', 'checkpoint'];
+
 export function sumNumbers(numbers) {
     return numbers.reduce((sum, number) => sum + number, 0);
 }
@@ -16,7 +18,7 @@ function decodeTotal(date, [domain, seconds, , , remainderMs, , details]) {
 export function readStoredRows(entries, key) {
     const [name, date] = key.split(':');
     const rows = JSON.parse(entries.get(key) ?? '[]');
-    if (name === 'checkpoint') {
+    if (CHECKPOINT_KEYS.includes(name)) {
         return rows.filter(row => Array.isArray(row[1])).map(row => decodeInterval(row[0], row[1]));
     }
     return rows.map(row => (name === 'totals' ? decodeTotal(date, row) : decodeInterval(date, row[1])));
@@ -33,7 +35,7 @@ export function sumDurationsBy(rows, getKey) {
 
 /** The milliseconds on disk for each "date address", over the totals and the checkpoint. */
 export function readStoredUsage(entries) {
-    const keys = [...entries.keys()].filter(key => /^(totals:|checkpoint)/.test(key));
+    const keys = [...entries.keys()].filter(key => key.startsWith('totals:') || CHECKPOINT_KEYS.includes(key));
     return sumDurationsBy(
         keys.flatMap(key => readStoredRows(entries, key)),
         ({ date, address }) => `${date} ${address}`,

@@ -20,6 +20,7 @@ export const LAUNCH_DATA_KEYS = [
     'session',
     'warningKeys',
     'retention',
+    'earlierCheckpoint',
     'checkpoint',
     'totals:2027-03-10',
     'segments:2027-03-10',

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { DAY_MS } from '../../constants/time';
+import { DAY_MS, SECOND_MS } from '../../constants/time';
 import type { Storage } from '../../storage/createStorage';
 import { getMalformedCopyKey, isBrowsingKey } from '../../storage/keys';
 import { createSiteIconEntry, getSiteIconKey, listIconHosts, type StoredSiteIcon } from '../../storage/siteIconEntries';
@@ -9,6 +9,8 @@ const MAX_ICON_COUNT = 300;
 /** At most 160 kB of JSON in one task. */
 const READ_BATCH_SIZE = 10;
 const REFRESH_INTERVAL_MS = 7 * DAY_MS;
+/** Lets the write join the next checkpoint. */
+const WRITE_DELAY_MS = 5 * SECOND_MS;
 
 interface SiteIcon extends StoredSiteIcon {
     host: string;
@@ -48,11 +50,16 @@ export function createSiteIcons(storage: Storage) {
         }
     }
 
-    /** Returns the `maxCount` most recently used of `icons`, and deletes the keys of the others. */
-    function evictIcons(icons: SiteIcon[], maxCount: number): SiteIcon[] {
+    /** Unlike a deletion, this shares a batch with other writes. The next launch deletes the keys. */
+    function emptyStoredIcons(hosts: string[]) {
+        hosts.forEach(host => storage.writeValue(createSiteIconEntry(host), null, WRITE_DELAY_MS));
+    }
+
+    /** Returns the `maxCount` most recently used of `icons`, and passes the hosts of the others to `discardIcons`. */
+    function evictIcons(icons: SiteIcon[], maxCount: number, discardIcons: (hosts: string[]) => void): SiteIcon[] {
         const getUseTime = ({ host, savedAt }: SiteIcon) => visitTimesByHost.get(host) ?? savedAt;
         const sortedIcons = [...icons].sort((first, second) => getUseTime(second) - getUseTime(first));
-        deleteStoredIcons(sortedIcons.slice(maxCount).map(icon => icon.host));
+        discardIcons(sortedIcons.slice(maxCount).map(icon => icon.host));
         return sortedIcons.slice(0, maxCount);
     }
 
@@ -66,7 +73,7 @@ export function createSiteIcons(storage: Storage) {
             return storedIcon ? createSiteIcon(host, storedIcon) : [];
         });
         deleteStoredIcons(hosts.filter((_, index) => storedIcons[index] === null));
-        store.setState({ icons: evictIcons([...getIcons(), ...icons], MAX_ICON_COUNT) });
+        store.setState({ icons: evictIcons([...getIcons(), ...icons], MAX_ICON_COUNT, deleteStoredIcons) });
     }
 
     async function readIcons() {
@@ -89,8 +96,9 @@ export function createSiteIcons(storage: Storage) {
 
     function saveIcon(host: string, storedIcon: StoredSiteIcon) {
         const otherIcons = getIcons().filter(icon => icon.host !== host);
-        store.setState({ icons: [createSiteIcon(host, storedIcon), ...evictIcons(otherIcons, MAX_ICON_COUNT - 1)] });
-        storage.writeValue(createSiteIconEntry(host), storedIcon);
+        const keptIcons = evictIcons(otherIcons, MAX_ICON_COUNT - 1, emptyStoredIcons);
+        store.setState({ icons: [createSiteIcon(host, storedIcon), ...keptIcons] });
+        storage.writeValue(createSiteIconEntry(host), storedIcon, WRITE_DELAY_MS);
     }
 
     /** Empties the memory, and ends a load that is in progress. The caller deletes the keys. */

@@ -1,25 +1,34 @@
 import { MAX_LIST_LENGTH } from '../../constants/limits';
-import { MINUTE_MS } from '../../constants/time';
+import { HOUR_MS } from '../../constants/time';
 import { MAX_HISTORY_URL_LENGTH, visitedPagesEntry } from '../../storage/browserEntries';
 import type { Storage } from '../../storage/createStorage';
 import { getMalformedCopyKey } from '../../storage/keys';
 import type { StateChange } from '../../tracking/runtimeState';
 import { MAX_HISTORY_LENGTH } from '../../tracking/tabs/historyList';
 import type { OpenTab, VisitedPage } from '../../types/browser';
-import { insertItem, removeDuplicateUrls } from '../../utils/lists';
+import { insertItem, removeDuplicateUrls, replaceItem } from '../../utils/lists';
 import { findTab } from '../../utils/tabs';
 import { getHost, removeFragment } from '../../utils/url';
 import { createPersistedStore } from '../persistedStore';
 import type { SnackbarService } from '../snackbar';
 
-// The list is large, so visits are mostly saved when the app goes to the background.
-const WRITE_DELAY_MS = 20 * MINUTE_MS;
+// The list is large, so visits are saved when the app goes to the background, unless it stays open this long.
+const WRITE_DELAY_MS = 2 * HOUR_MS;
 const VISIT_EVENT_TYPES = ['commit', 'title', 'documentStart', 'historyChange'];
 
 export type VisitedPages = ReturnType<typeof createVisitedPages>;
 
 function addVisits(earlierPages: VisitedPage[], laterPages: VisitedPage[]): VisitedPage[] {
     return removeDuplicateUrls([...laterPages, ...earlierPages]).slice(0, MAX_LIST_LENGTH);
+}
+
+function removeUrl(pages: VisitedPage[], url: string): VisitedPage[] {
+    return pages.filter(page => page.url !== url);
+}
+
+function updateTitle(pages: VisitedPage[], url: string, title: string): VisitedPage[] {
+    const index = pages.findIndex(page => page.url === url);
+    return pages[index] ? replaceItem(pages, index, { ...pages[index], title }) : pages;
 }
 
 /** The URLs on the host of `tab` that the page has replaced in its history since `previousTab`. */
@@ -58,14 +67,14 @@ export function createVisitedPages(storage: Storage, snackbar: SnackbarService) 
             return;
         }
         const replacedUrls = listReplacedUrls(previousTab, tab);
-        const pages = store.getValue().filter(page => !replacedUrls.includes(page.url));
+        const pages = replacedUrls.reduce(removeUrl, store.getValue());
         if (type === 'commit') {
             // Some pages change their fragment on every scroll, which would fill the list.
             const isSameDocument = removeFragment(pages[0]?.url ?? '') === removeFragment(url);
             store.setValue(addVisits(isSameDocument ? pages.slice(1) : pages, [{ url, title, visitedAt: state.time }]));
         } else {
             // A message is no visit, so an open page that changes its title does not undo its removal.
-            store.setValue(pages.map(page => (page.url === url ? { ...page, title } : page)));
+            store.setValue(updateTitle(pages, url, title));
         }
     }
 

@@ -1,4 +1,5 @@
 import type { Storage } from '../../storage/createStorage';
+import type { StorageEntry } from '../../storage/entry';
 import { PREFERENCE_ENTRIES, PREFERENCE_NAMES } from '../../storage/settingsEntries';
 import type { RuntimeEvent, StateChange } from '../../tracking/runtimeState';
 import type { PreferenceName, Preferences } from '../../types/settings';
@@ -20,15 +21,18 @@ export function createPreferencePersistence(storage: Storage) {
         writeValue(PREFERENCE_ENTRIES[name], value);
     }
 
-    async function readPreference<Name extends PreferenceName>(name: Name, dispatch: Dispatch) {
-        dispatch({
-            type: 'preferencesLoaded',
-            preferences: { [name]: await storage.readValue(PREFERENCE_ENTRIES[name]) },
-        });
+    async function readPreferences(names: PreferenceName[], dispatch: Dispatch) {
+        const values = await storage.readValues(names.map((name): StorageEntry<unknown> => PREFERENCE_ENTRIES[name]));
+        const preferences = Object.fromEntries(names.map((name, index) => [name, values[index]]));
+        dispatch({ type: 'preferencesLoaded', preferences });
     }
 
+    /** One read and one event. If that read fails, each key is read by itself, so that only the failing ones stay unread. */
     function loadPreferences(dispatch: Dispatch): Promise<unknown> {
-        return Promise.all(PREFERENCE_NAMES.map(name => storage.loadWithRetry(() => readPreference(name, dispatch))));
+        const loadPreference = (name: PreferenceName) => storage.loadWithRetry(() => readPreferences([name], dispatch));
+        return readPreferences(PREFERENCE_NAMES, dispatch).catch(() =>
+            Promise.all(PREFERENCE_NAMES.map(loadPreference)),
+        );
     }
 
     function writeChanges({ event, previous, state }: StateChange) {

@@ -6,13 +6,15 @@ import {
     createEarlierSegmentsEntry,
     createSegmentsEntry,
     createTotalsEntry,
+    earlierCheckpointEntry,
+    splitCheckpoint,
     splitSegments,
 } from '../../storage/usageEntries';
 import { getDayAllowances } from '../../tracking/reports/limitHistory';
 import { createTimeline } from '../../tracking/reports/timeline';
 import type { RuntimeState, StateChange } from '../../tracking/runtimeState';
 import { getDay } from '../../tracking/usageState';
-import type { DayAllowances, DayUsage, UsageSegment } from '../../types/usage';
+import type { DayAllowances, DayUsage, UsageRecord, UsageSegment } from '../../types/usage';
 import { getDayOfDate } from '../../utils/dates';
 import { memoizeLastCall } from '../../utils/memoize';
 import type { Dispatch } from '../runtime';
@@ -27,13 +29,21 @@ export function createUsagePersistence(storage: Storage) {
     const storedEarlierSegments = new Map<string, UsageSegment[]>();
     const storedAllowances = new Map<string, DayAllowances | null>();
     const getAllowances = memoizeLastCall(getDayAllowances);
+    let storedEarlierRecords: UsageRecord[] = [];
 
-    /** Quotas need only these two keys, so launch does not wait for the far more numerous segments. */
+    async function readCheckpoint(dispatch: Dispatch) {
+        const [earlierRecords = [], latestRecords = []] = await storage.readValues([
+            earlierCheckpointEntry,
+            checkpointEntry,
+        ]);
+        storedEarlierRecords = earlierRecords;
+        dispatch({ type: 'checkpointLoaded', checkpoint: earlierRecords.concat(latestRecords) });
+    }
+
+    /** Quotas need only these keys, so launch does not wait for the far more numerous segments. */
     function loadQuotaUsage(date: string, dispatch: Dispatch): Promise<unknown> {
         return Promise.all([
-            storage.loadWithRetry(async () => {
-                dispatch({ type: 'checkpointLoaded', checkpoint: await storage.readValue(checkpointEntry) });
-            }),
+            storage.loadWithRetry(() => readCheckpoint(dispatch)),
             storage.loadWithRetry(async () => {
                 const totals = await storage.readValue(createTotalsEntry(date));
                 dispatch({ type: 'totalsLoaded', date, totals });
@@ -69,7 +79,7 @@ export function createUsagePersistence(storage: Storage) {
         [state.calendar.date, ...Object.keys(state.usage.days)].forEach(date => void loadDay(date, dispatch));
     }
 
-    function writeDay(date: string, { totals, segments }: DayUsage, { calendar, rules }: RuntimeState) {
+    function writeDay(date: string, { totals, segments }: DayUsage, { calendar, rules, counting }: RuntimeState) {
         const [earlierSegments, latestSegments] = splitSegments(segments);
         if (!dequal(earlierSegments, storedEarlierSegments.get(date))) {
             storedEarlierSegments.set(date, earlierSegments);
@@ -77,8 +87,19 @@ export function createUsagePersistence(storage: Storage) {
         }
         storage.writeValue(createSegmentsEntry(date), latestSegments);
         storage.writeValue(createTotalsEntry(date), totals);
-        const timeline = createTimeline(segments, getDayOfDate(date, calendar.timeZone), rules);
+        // Only a past day's timeline is read, and a null one is derived from the segments. Backgrounding merges again.
+        const isBrowsing = date === calendar.date && counting.activity?.visibleUrl;
+        const timeline = isBrowsing ? null : createTimeline(segments, getDayOfDate(date, calendar.timeZone), rules);
         storage.writeValue(createTimelineEntry(date), timeline);
+    }
+
+    function writeCheckpoint(records: UsageRecord[]) {
+        const [earlierRecords, latestRecords] = splitCheckpoint(records);
+        if (!dequal(earlierRecords, storedEarlierRecords)) {
+            storedEarlierRecords = earlierRecords;
+            storage.writeValue(earlierCheckpointEntry, earlierRecords);
+        }
+        storage.writeValue(checkpointEntry, latestRecords);
     }
 
     /** Records today's allowances when counting starts, and when a rule changes on a day that has usage. */
@@ -113,7 +134,7 @@ export function createUsagePersistence(storage: Storage) {
             }
         }
         if (usage.savedCheckpoint !== previous.usage.savedCheckpoint) {
-            storage.writeValue(checkpointEntry, usage.savedCheckpoint);
+            writeCheckpoint(usage.savedCheckpoint);
         }
     }
 

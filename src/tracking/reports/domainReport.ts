@@ -1,11 +1,10 @@
 import { sum } from 'd3-array';
-import { SECOND_MS } from '../../constants/time';
 import type { DailyDomainTotal } from '../../types/usage';
 import { canCoverHost } from '../../utils/domain';
 import { memoizeByKey } from '../../utils/memoize';
 import { isPatternWithin } from '../../utils/sitePattern';
 import type { AccessPolicy } from '../accessPolicy';
-import { getTotalMs } from '../dayUsage';
+import { sumSeconds } from '../dayUsage';
 import { getDailyAverage, type ReportPeriod } from './dailyAverage';
 import type { DomainGrouping } from './domainGrouping';
 import { rankDomains, rankSections, type SectionUsage } from './domainRanking';
@@ -46,7 +45,7 @@ export function getDomainReport(
     return {
         period,
         dailySeconds,
-        seconds: sum(ownTotals, getTotalMs) / SECOND_MS,
+        seconds: sumSeconds(ownTotals),
         averageSeconds: getDailyAverage(dailySeconds, period),
         sections: domains
             .flatMap(rankSections)

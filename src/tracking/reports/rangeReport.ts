@@ -38,7 +38,10 @@ function getSeries({ domains, dailySeconds, listDailySeconds }: Ranking): UsageS
     return domains.length > TOP_DOMAIN_COUNT ? [...topSeries, { domain: null, values: otherValues }] : topSeries;
 }
 
-export function getRangeReport(ranking: PeriodRanking, previous: PeriodSums): RangeReport {
+export function getRangeReport(
+    ranking: PeriodRanking,
+    previous: Pick<PeriodSums, 'period' | 'dailySeconds'>,
+): RangeReport {
     const { period, domains, dailySeconds } = ranking;
     const averageSeconds = getDailyAverage(dailySeconds, period);
     return {

@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import { SECOND_MS } from '../../constants/time';
 
 export interface UsageSummary {
@@ -9,11 +8,15 @@ export interface UsageSummary {
 
 /** The rows' `remainderMs` add up to further `seconds`, which have no category. */
 export function summarizeUsage(rows: readonly (UsageSummary & { remainderMs?: number })[]): UsageSummary {
-    return {
-        seconds: sum(rows, row => row.seconds) + Math.floor(sum(rows, row => row.remainderMs) / SECOND_MS),
-        focusSeconds: sum(rows, row => row.focusSeconds),
-        distractionSeconds: sum(rows, row => row.distractionSeconds),
-    };
+    const summary = { seconds: 0, focusSeconds: 0, distractionSeconds: 0 };
+    let remainderMs = 0;
+    rows.forEach(row => {
+        summary.seconds += row.seconds;
+        summary.focusSeconds += row.focusSeconds;
+        summary.distractionSeconds += row.distractionSeconds;
+        remainderMs += row.remainderMs ?? 0;
+    });
+    return { ...summary, seconds: summary.seconds + Math.floor(remainderMs / SECOND_MS) };
 }
 
 export function getWorkSeconds(summary: UsageSummary): number {
