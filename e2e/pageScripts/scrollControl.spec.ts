@@ -77,6 +77,21 @@ test.describe('stopScrolling', () => {
         });
     }
 
+    test('keeps a touch that is still down from dragging the page', async ({ page, tab, touch }) => {
+        await tab.openDocument(DOCUMENT_FEED);
+        await touch.moveTouch([
+            [180, 590],
+            [180, 400],
+        ]);
+        await touch.waitUntilIdle();
+        await tab.sendCommand({ type: 'stopScrolling' });
+        const stopOffsetPx = await page.evaluate('scrollY');
+
+        await touch.continueTouch([180, 400], 50);
+
+        expect((await page.evaluate('scrollY')) - stopOffsetPx).toBeLessThan(100);
+    });
+
     test('leaves the page scrollable', async ({ page, tab, touch }) => {
         await tab.openDocument(DOCUMENT_FEED);
         await touch.sendDrag([180, 500], [180, 185]);

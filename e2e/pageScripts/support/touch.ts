@@ -57,6 +57,15 @@ function createTouchscreen(page: Page, session: CDPSession) {
 
     return {
         sendSwipe,
+        /** Leaves the touch down at the last point. */
+        moveTouch,
+        /** Moves the touch that is down from `startY` up to `endY`, by 5 px for each painted frame. */
+        async continueTouch([x, startY]: Point, endY: number) {
+            for (let y = startY; y >= endY; y -= 5) {
+                await waitForPaint();
+                await sendTouchEvent('touchMove', [[x, y]]);
+            }
+        },
         waitUntilIdle,
         /** Releases at rest, so no momentum follows. */
         async sendDrag(...points: Point[]) {

@@ -5,7 +5,7 @@ import { getElementPath } from '../dom/composedTree';
 import { getNativeMember } from '../dom/nativeMembers';
 import { isTopFrame, Math, performance, requestAnimationFrame, Set } from '../globals';
 import { findLargeVideo } from './largeVideo';
-import { cancelMomentum, getRootScroller, readScrollDeltaPx } from './scrollers';
+import { cancelMomentum, extendScrollLock, getRootScroller, readScrollDeltaPx } from './scrollers';
 import { recordScroll } from './scrollReport';
 
 const IDLE_TIMEOUT_MS = 150;
@@ -28,6 +28,8 @@ interface Gesture {
 }
 
 let gesture: Gesture | null = null;
+/** The scroller that `stopScrolling` halted, until the next gesture starts. */
+let stoppedScroller: Element | null = null;
 let inputTimestampMs = 0;
 let idleMs = 0;
 let isSampling = false;
@@ -38,6 +40,7 @@ export function isGestureMoving(): boolean {
 
 /** `leadPx` is how far the compositor may have scrolled down before it dispatched the first event. */
 export function startGesture(eventPath: Element[], leadPx: number): void {
+    stoppedScroller = null;
     if (isSampling) {
         sampleScrollers();
         countPagerSwipe();
@@ -57,6 +60,10 @@ export function startGesture(eventPath: Element[], leadPx: number): void {
 
 /** `deltaPx` is a deliberate vertical movement of the input, positive for scrolling down, or else 0. */
 export function moveGesture(deltaPx: number): void {
+    // A touch that began before `stopScrolling` still reaches the page, under the app's sheet.
+    if (stoppedScroller && !extendScrollLock()) {
+        cancelMomentum(stoppedScroller);
+    }
     if (gesture && deltaPx !== 0) {
         gesture.swipePx += deltaPx;
         gesture.direction = deltaPx > 0 ? 'down' : 'up';
@@ -79,7 +86,8 @@ export function cancelGesture(): void {
 
 export function stopScrolling(): void {
     if (gesture?.movedScroller) {
-        cancelMomentum(gesture.movedScroller);
+        stoppedScroller = gesture.movedScroller;
+        cancelMomentum(stoppedScroller);
     }
     cancelGesture();
 }

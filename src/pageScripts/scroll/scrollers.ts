@@ -1,10 +1,11 @@
 import { getNativeMember, nativeDocument } from '../dom/nativeMembers';
-import { getComputedStyle, Math, requestAnimationFrame, setTimeout, WeakMap } from '../globals';
+import { clearTimeout, getComputedStyle, Math, requestAnimationFrame, setTimeout, WeakMap } from '../globals';
 
 /** Long enough for the compositor to find that the momentum moves nothing, and to cancel it. */
 const SCROLL_LOCK_MS = 200;
 
 const metricsByScroller = new WeakMap<Element, { offset: number; contentHeight: number; height: number }>();
+let scrollLock: { restoreOverflow(): void; timeoutId?: number } | null = null;
 
 /** Returns the element whose scroll offset and client size are the viewport's. */
 export function getRootScroller(): Element {
@@ -35,9 +36,24 @@ export function cancelMomentum(scroller: Element): void {
     const originalValue = style.overflowY;
     const originalPriority = style.getPropertyPriority('overflow-y');
     style.setProperty('overflow-y', 'hidden', 'important');
-    requestAnimationFrame(() =>
-        setTimeout(() => style.setProperty('overflow-y', originalValue, originalPriority), SCROLL_LOCK_MS),
-    );
+    scrollLock?.restoreOverflow();
+    scrollLock = {
+        ...scrollLock,
+        restoreOverflow: () => style.setProperty('overflow-y', originalValue, originalPriority),
+    };
+    requestAnimationFrame(extendScrollLock);
+}
+
+/** Restarts the SCROLL_LOCK_MS of `cancelMomentum`. Returns false if they have already passed. */
+export function extendScrollLock(): boolean {
+    if (scrollLock) {
+        clearTimeout(scrollLock.timeoutId);
+        scrollLock.timeoutId = setTimeout(() => {
+            scrollLock?.restoreOverflow();
+            scrollLock = null;
+        }, SCROLL_LOCK_MS);
+    }
+    return scrollLock !== null;
 }
 
 /** The viewport takes the body's `overflow` unless the root has one. Adding one to the root could clip the body. */
