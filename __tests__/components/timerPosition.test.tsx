@@ -65,6 +65,14 @@ it('moves to the top while the page holds typed text', async () => {
     expect(await getFinalStyle('timerPosition')).toMatchObject({ top: '0%', left: '100%' });
 });
 
+it('moves to the top while the page has a text field at the bottom', async () => {
+    await renderAppWithPage();
+
+    postPageMessage({ type: 'bottomTextField', hasBottomTextField: true });
+
+    expect(await getFinalStyle('timerPosition')).toMatchObject({ top: '0%', left: '100%' });
+});
+
 it('returns to its corner when the keyboard closes', async () => {
     await renderAppWithPage();
     await setKeyboardOpen(true);

@@ -46,6 +46,7 @@ export interface OpenTab extends Tab {
     /** Whether the current document has been audible. */
     hasPlayed: boolean;
     hasTypedText: boolean;
+    hasBottomTextField: boolean;
     isPopupOpen: boolean;
     /** The user declined to leave the app, so this document may not ask again before the next tap. */
     isPromptSuppressed: boolean;

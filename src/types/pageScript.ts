@@ -66,6 +66,8 @@ export type PageMessage =
     | { type: 'scroll'; screenCount: number; videoScreenCount: number; direction: ScrollDirection }
     /** Whether any frame holds text that the user typed. Sent on each change. */
     | { type: 'typedText'; hasTypedText: boolean }
+    /** Whether a text field lies at the height of the timer's bottom corners. Sent on each change. */
+    | { type: 'bottomTextField'; hasBottomTextField: boolean }
     | { type: 'tap' }
     /** `url` is an http(s) URL. */
     | { type: 'linkLongPress'; url: string; text: string }

@@ -14,6 +14,7 @@ import { useSetting } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { useBrowserState } from '../../hooks/useTabs';
 import { MOTION_DURATION_MS, SPACING } from '../../theme/tokens';
+import type { BrowserState } from '../../types/browser';
 import type { TimerCorner } from '../../types/settings';
 import { listOptions } from '../../utils/lists';
 import { getActiveTab } from '../../utils/tabs';
@@ -37,10 +38,16 @@ function useClearanceStyle(overlayHeight: number) {
     return useAnimatedStyle(() => ({ height: withTiming(height, { duration: MOTION_DURATION_MS }) }));
 }
 
+/** At the bottom, the timer could be under the keyboard, or cover a text field and its Send button. */
+function shouldAvoidBottom(browser: BrowserState): boolean {
+    const { hasTypedText, hasBottomTextField } = getActiveTab(browser);
+    return browser.isKeyboardOpen || hasTypedText || hasBottomTextField;
+}
+
 export function FloatingTimer() {
     const { device, preferences, runtime, snackbar } = useServices();
     const [isExpanded, setExpanded] = useState(false);
-    const isTyping = useBrowserState(browser => browser.isKeyboardOpen || getActiveTab(browser).hasTypedText);
+    const isTopOnly = useBrowserState(shouldAvoidBottom);
     const overlayHeights = useOverlayHeights();
     const topClearanceStyle = useClearanceStyle(overlayHeights.banner);
     const bottomClearanceStyle = useClearanceStyle(overlayHeights.snackbar);
@@ -73,8 +80,7 @@ export function FloatingTimer() {
         }
     }
 
-    // At the bottom, the timer could be under the keyboard, or cover a text field and its Send button.
-    const drag = useCornerDrag(useSetting('timerCorner'), isTyping, moveTimer);
+    const drag = useCornerDrag(useSetting('timerCorner'), isTopOnly, moveTimer);
     const longPress = useLongPressGesture({ testID: 'timerLongPress', runOnJS: true, onActivate: hideTimer });
     const tap = useTapGesture({ testID: 'timerTap', runOnJS: true, onActivate: toggleExpanded });
     const gesture = useCompetingGestures(drag.gesture, longPress, tap);

@@ -54,6 +54,7 @@ const pageMessageSchema: z.ZodType<PageMessage> = z.discriminatedUnion('type', [
         })
         .refine(({ screenCount, videoScreenCount }) => videoScreenCount <= screenCount),
     z.object({ type: z.literal('typedText'), hasTypedText: z.boolean() }),
+    z.object({ type: z.literal('bottomTextField'), hasBottomTextField: z.boolean() }),
     z.object({ type: z.literal('tap') }),
     z.object({
         type: z.literal('linkLongPress'),

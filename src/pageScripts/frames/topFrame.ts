@@ -1,4 +1,5 @@
 import type { NavigationKind, PageCommand, PageConfig, PlaybackTimeouts } from '../../types/pageScript';
+import { observeBottomTextField, resetBottomTextFieldReport } from '../bottomTextField';
 import { addGlobalListener } from '../dom/listeners';
 import { findInPage } from '../find/findInPage';
 import { Number } from '../globals';
@@ -35,6 +36,7 @@ export function startTopFrame(initialConfig: PageConfig): void {
     installTopLayerFilter();
     observeTitle();
     observeHistory();
+    observeBottomTextField();
     startLocalFrame(message => handleFrameMessage(message, window));
     addFrameMessageListener(handleFrameMessage);
     addGlobalListener(window, 'pagehide', clearAllFrameStates);
@@ -80,6 +82,7 @@ function startDocument(navigationKind: NavigationKind | null): void {
     resetTabState();
     applyConfig();
     resetTitleReport();
+    resetBottomTextFieldReport();
 }
 
 function restartPlaybackTimeouts(timeouts: PlaybackTimeouts): void {

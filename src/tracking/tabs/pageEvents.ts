@@ -73,6 +73,8 @@ function applyMessage(tab: OpenTab, message: PageMessage): OpenTab {
             return { ...tab, history: recordReport(tab.history, message) };
         case 'typedText':
             return { ...tab, hasTypedText: message.hasTypedText };
+        case 'bottomTextField':
+            return { ...tab, hasBottomTextField: message.hasBottomTextField };
         case 'tap':
             return { ...tab, ...AFTER_USER_ACTION };
         case 'title':

@@ -8,6 +8,7 @@ export const NEW_DOCUMENT = {
     isAudible: false,
     hasPlayed: false,
     hasTypedText: false,
+    hasBottomTextField: false,
     isPromptSuppressed: false,
     isFullscreen: false,
     findResult: null,
