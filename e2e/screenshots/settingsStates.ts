@@ -67,6 +67,12 @@ export const SETTINGS_STATES = {
         await openUnreadApp(page, preview);
         await pressButtons(page, 'Settings');
     },
+    'damaged-data': async (page, preview) => {
+        await preview.openApp(EMPTY);
+        await page.evaluate(() => localStorage.setItem('awhile/domainLimits', '[{"id":"1"}'));
+        await page.reload();
+        await page.getByText('Some saved data was damaged').waitFor();
+    },
     'session-limit': createSettingsState(SAMPLE, 'Session limit'),
     'strict-mode-dialog': async (page, preview) => {
         await openSettings(page, preview);

@@ -20,6 +20,7 @@ import { ScrollArea } from './ScrollArea';
 interface DialogProps {
     icon: LucideIcon;
     title: string;
+    subtitle?: string;
     message?: string;
     confirmLabel: string;
     isDestructive?: boolean;
@@ -91,9 +92,16 @@ export function Dialog(props: DialogProps) {
                         <ScrollArea contentContainerStyle={styles.content}>
                             <View style={layout.row}>
                                 <IconBox icon={icon} size={40} color={isDestructive ? 'danger' : 'accent'} />
-                                <AppText role="heading" variant="headline" style={layout.fill}>
-                                    {title}
-                                </AppText>
+                                <View style={layout.fill}>
+                                    <AppText role="heading" variant="headline">
+                                        {title}
+                                    </AppText>
+                                    {props.subtitle !== undefined && (
+                                        <AppText variant="caption" color="textSecondary">
+                                            {props.subtitle}
+                                        </AppText>
+                                    )}
+                                </View>
                                 {headerAction}
                             </View>
                             {message !== undefined && <AppText color="textSecondary">{message}</AppText>}

@@ -114,7 +114,7 @@ export function VisitedPagesScreen({ navigation }: ScreenProps<'VisitedPages'>) 
                 <Dialog
                     icon={Trash}
                     title="Clear visited pages?"
-                    message="This empties the whole list. Your tabs, bookmarks and time reports stay."
+                    message="This empties the whole list. Your tabs, bookmarks and usage history stay."
                     confirmLabel="Clear"
                     isDestructive
                     onConfirm={clearPages}

@@ -1,5 +1,5 @@
 import { useLayoutEffect, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../hooks/useColors';
 import { layout } from '../../theme/layout';
@@ -23,6 +23,7 @@ const SNACKBAR_AREA_HEIGHT = 64;
 export function BottomSheet({ closeLabel, onClose, children }: BottomSheetProps) {
     const colors = useColors();
     const insets = useSafeAreaInsets();
+    const { fontScale } = useWindowDimensions();
 
     // The second tap of a double tap must reach neither the sheet as it opens, nor the page once it has closed.
     useLayoutEffect(() => {
@@ -39,7 +40,7 @@ export function BottomSheet({ closeLabel, onClose, children }: BottomSheetProps)
                 <Pressable role="button" aria-label={closeLabel} onPress={onClose} style={StyleSheet.absoluteFill} />
             )}
             <View style={[styles.container, { paddingTop: insets.top }]}>
-                <View style={styles.snackbarAnchor}>
+                <View style={[styles.snackbarAnchor, { height: SNACKBAR_AREA_HEIGHT * fontScale }]}>
                     <Snackbar />
                 </View>
                 <FadeInView
@@ -68,7 +69,7 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
         pointerEvents: 'box-none',
     },
-    snackbarAnchor: { width: '100%', height: SNACKBAR_AREA_HEIGHT, pointerEvents: 'box-none' },
+    snackbarAnchor: { width: '100%', pointerEvents: 'box-none' },
     sheet: {
         width: '100%',
         maxWidth: MAX_WIDTH,

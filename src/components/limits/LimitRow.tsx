@@ -63,7 +63,7 @@ export function LimitRow({ quota, onPress }: LimitRowProps) {
                     {!isNarrow && avatar}
                     <View style={[layout.fill, layout.spreadRow, styles.summary]}>
                         <View style={[styles.texts, isLargeText && styles.fullWidth]}>
-                            <AppText weight="500" numberOfLines={1} ellipsizeMode="head">
+                            <AppText weight="500" numberOfLines={quota.pattern === null ? 2 : 1} ellipsizeMode="head">
                                 {name}
                             </AppText>
                             <AppText variant="caption" color="textSecondary">

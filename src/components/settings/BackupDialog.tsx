@@ -36,7 +36,7 @@ export function BackupDialog() {
                 <Dialog
                     icon={Upload}
                     title="Restore this backup?"
-                    message={formatSavedDate(status.backup.savedDate)}
+                    subtitle={formatSavedDate(status.backup.savedDate)}
                     headerAction={isRestoring && <ActivityIndicator color={accent} />}
                     confirmLabel={isRestoring ? 'Restoring…' : 'Restore'}
                     onConfirm={confirmRestore}
