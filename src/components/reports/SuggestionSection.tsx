@@ -2,7 +2,6 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Layers from 'lucide-react-native/icons/layers';
 import Moon from 'lucide-react-native/icons/moon';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { DEFAULT_SCROLL_THRESHOLD } from '../../constants/presets';
 import { useApplySuggestion } from '../../hooks/useApplySuggestion';
@@ -18,8 +17,8 @@ import { getUnicodeDomain } from '../../utils/url';
 import { AppText } from '../AppText';
 import { ButtonPair } from '../ButtonPair';
 import { Card } from '../Card';
-import { Dialog } from '../Dialog';
 import { IconBox } from '../IconBox';
+import { useStrictConfirmation } from '../limits/useStrictConfirmation';
 import { Section } from '../Section';
 
 interface SuggestionSectionProps {
@@ -70,7 +69,7 @@ export function SuggestionSection({ suggestion, weekStartDate }: SuggestionSecti
     const applySuggestion = useApplySuggestion();
     const isStrict = useRuntimeState(isStrictModeInForce);
     const answeredWeekStartDate = useSetting('answeredWeekStartDate');
-    const [isConfirming, setConfirming] = useState(false);
+    const { confirmIfStrict, confirmationDialog } = useStrictConfirmation();
     if (!suggestion || answeredWeekStartDate === weekStartDate) {
         return null;
     }
@@ -79,7 +78,6 @@ export function SuggestionSection({ suggestion, weekStartDate }: SuggestionSecti
     const recordAnswer = () => preferences.updateSettings({ answeredWeekStartDate: weekStartDate });
     const acceptSuggestion = () => {
         const result = applySuggestion(suggestion);
-        setConfirming(false);
         recordAnswer();
         if (result.errorMessage !== undefined) {
             snackbar.showMessage(result.errorMessage);
@@ -108,20 +106,16 @@ export function SuggestionSection({ suggestion, weekStartDate }: SuggestionSecti
                     secondary={{ label: 'Not now', onPress: recordAnswer }}
                     primary={{
                         label: buttonLabel,
-                        onPress: isStrict ? () => setConfirming(true) : acceptSuggestion,
+                        onPress: () =>
+                            confirmIfStrict({
+                                title: `${title}?`,
+                                confirmLabel: 'Confirm',
+                                onConfirm: acceptSuggestion,
+                            }),
                     }}
                 />
             </Card>
-            {isConfirming && (
-                <Dialog
-                    icon={icon}
-                    title={`${title}?`}
-                    message="Strict mode is on, so undoing this would wait until tomorrow."
-                    confirmLabel="Confirm"
-                    onConfirm={acceptSuggestion}
-                    onCancel={() => setConfirming(false)}
-                />
-            )}
+            {confirmationDialog}
         </Section>
     );
 }
