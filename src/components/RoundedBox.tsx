@@ -7,7 +7,7 @@ interface RoundedBoxProps {
     children: ReactNode;
 }
 
-const RADIUS_RATIO = 0.28;
+export const RADIUS_RATIO = 0.28;
 
 export function RoundedBox({ size, backgroundColor, children }: RoundedBoxProps) {
     return (

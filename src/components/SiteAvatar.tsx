@@ -6,7 +6,7 @@ import { useSiteIcon } from '../hooks/useSiteIcon';
 import { getRankColor, getTint } from '../theme/colors';
 import { getRegistrableDomain } from '../utils/domain';
 import { AppText } from './AppText';
-import { RoundedBox } from './RoundedBox';
+import { RADIUS_RATIO, RoundedBox } from './RoundedBox';
 
 interface SiteAvatarProps {
     host: string;
@@ -14,8 +14,6 @@ interface SiteAvatarProps {
     /** The site's rank in a chart, whose series color replaces that of the site's initial. */
     rank?: number;
 }
-
-const ICON_RADIUS_RATIO = 0.28;
 
 function getTextHash(text: string): number {
     return [...text].reduce((hash, character) => (hash * 127 + character.charCodeAt(0)) % 2 ** 32, 0);
@@ -28,7 +26,7 @@ export function SiteAvatar({ host, size = 32, rank }: SiteAvatarProps) {
     const [failedDataUrl, setFailedDataUrl] = useState<string>();
 
     if (dataUrl && dataUrl !== failedDataUrl) {
-        const shape = { width: size, height: size, borderRadius: size * ICON_RADIUS_RATIO };
+        const shape = { width: size, height: size, borderRadius: size * RADIUS_RATIO };
         return (
             <View aria-hidden>
                 <Image

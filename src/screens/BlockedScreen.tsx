@@ -8,6 +8,7 @@ import { BlockEndText } from '../components/limits/BlockEndText';
 import { BlockIllustration } from '../components/limits/BlockIllustration';
 import type { Metric } from '../components/MetricTiles';
 import { ScreenBackground } from '../components/ScreenBackground';
+import { TEMPORARY_BLOCK_DETAILS } from '../components/TemporaryBlockDialog';
 import { MINUTE_MS, SECOND_MS } from '../constants/time';
 import { useRestrictionRoute } from '../hooks/useRestrictionRoute';
 import { useQuotas, useRuntimeState, useSiteRules, useToday } from '../hooks/useRuntime';
@@ -110,7 +111,7 @@ export function BlockedScreen({ navigation }: ScreenProps<'Blocked'>) {
                 );
             case 'manualBlock':
             case 'reminderBlock': {
-                const label = reason === 'manualBlock' ? 'End focus' : 'End break';
+                const label = TEMPORARY_BLOCK_DETAILS[reason].endLabel;
                 return (
                     !isStrict && <Button label={label} variant="secondary" onPress={() => endTemporaryBlock(reason)} />
                 );
