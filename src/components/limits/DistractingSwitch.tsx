@@ -8,7 +8,7 @@ import { formatRuleScope } from '../../utils/limitText';
 import { formatPatternName } from '../../utils/sitePattern';
 import { SwitchRow } from '../SwitchRow';
 import { useDistractingMark } from './useDistractingMark';
-import { PendingRuleNotice } from './PendingRuleNotice';
+import { PendingChangeNotice } from '../settings/PendingChangeNotice';
 
 interface DistractingSwitchProps {
     domain: string;
@@ -41,7 +41,7 @@ export function DistractingSwitch({ domain, markedPattern }: DistractingSwitchPr
                 }
             />
             {pendingChange && (
-                <PendingRuleNotice
+                <PendingChangeNotice
                     pendingChange={pendingChange}
 
                     ruleName={formatPatternName(pattern)}

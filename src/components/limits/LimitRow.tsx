@@ -21,7 +21,7 @@ import { IconBox } from '../IconBox';
 import { QuotaBar } from '../QuotaBar';
 import { SiteAvatar } from '../SiteAvatar';
 import { Touchable } from '../Touchable';
-import { PendingRuleNotice } from './PendingRuleNotice';
+import { PendingChangeNotice } from '../settings/PendingChangeNotice';
 
 interface LimitRowProps {
     quota: Quota;
@@ -88,7 +88,7 @@ export function LimitRow({ quota, onPress }: LimitRowProps) {
                 )}
             </Touchable>
             {pendingChange && (
-                <PendingRuleNotice
+                <PendingChangeNotice
                     pendingChange={pendingChange}
 
                     ruleName={name}

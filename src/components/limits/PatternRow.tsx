@@ -4,7 +4,7 @@ import type { PatternListName } from '../../types/rules';
 import { formatPatternAddress, formatPatternName, parsePatternKey } from '../../utils/sitePattern';
 import { IconButton } from '../IconButton';
 import { RowWithActions } from '../RowWithActions';
-import { PendingRuleNotice } from './PendingRuleNotice';
+import { PendingChangeNotice } from '../settings/PendingChangeNotice';
 
 interface PatternRowProps {
     listName: PatternListName;
@@ -26,7 +26,7 @@ export function PatternRow({ listName, pattern, onRemove }: PatternRowProps) {
                 {!pendingChange && <IconButton icon={X} label={`Remove ${name}`} variant="subtle" onPress={onRemove} />}
             </RowWithActions>
             {pendingChange && (
-                <PendingRuleNotice
+                <PendingChangeNotice
                     pendingChange={pendingChange}
 
                     ruleName={name}

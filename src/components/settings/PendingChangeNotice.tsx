@@ -6,14 +6,15 @@ import { useIsLargeText } from '../../hooks/useWindowShape';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import type { PendingChange } from '../../types/rules';
+import { formatDeferredChange } from '../../utils/limitText';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { Icon } from '../Icon';
 
 interface PendingChangeNoticeProps {
     pendingChange: PendingChange;
-    /** What will happen, to be followed by its time: "Switches off". */
-    text: string;
+    /** What will happen, to be followed by its time. Defaults to `formatDeferredChange`: "Switches off". */
+    text?: string;
     /** Names the rule for a screen reader. */
     ruleName: string;
 }
@@ -27,7 +28,7 @@ export function PendingChangeNotice({ pendingChange, text, ruleName }: PendingCh
         <View testID="pendingChange" style={[styles.notice, isLargeText && styles.stacked]}>
             {!isLargeText && <Icon icon={CalendarClock} size={16} color="warningText" />}
             <AppText variant="caption" color="warningText" style={!isLargeText && layout.fill}>
-                {`${text} ${timeText}`}
+                {`${text ?? formatDeferredChange(pendingChange.change)} ${timeText}`}
             </AppText>
             <Chip
                 label="Cancel"

@@ -7,7 +7,6 @@ import { useChangeTiming } from '../../hooks/useStrictMode';
 import { useTimingText } from '../../hooks/useTimingText';
 import { SPACING } from '../../theme/tokens';
 import type { RuleChange } from '../../types/rules';
-import { formatDeferredChange } from '../../utils/limitText';
 import { UNREAD_TEXT } from '../../utils/settingsText';
 import { SwitchRow } from '../SwitchRow';
 import { PendingChangeNotice } from './PendingChangeNotice';
@@ -47,7 +46,7 @@ export function RuleSwitch({ change, onPress, description, ...switchProps }: Rul
             {pendingChange && (
                 <PendingChangeNotice
                     pendingChange={pendingChange}
-                    text={formatDeferredChange(pendingChange.change)}
+
                     ruleName={switchProps.title}
                 />
             )}
