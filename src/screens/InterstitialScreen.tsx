@@ -9,28 +9,17 @@ import { useQuotas, useSiteRules, useTodayUsage } from '../hooks/useRuntime';
 import { useServices } from '../hooks/useServices';
 import { layout } from '../theme/layout';
 import { findEffectiveQuota } from '../tracking/quota';
-import { countOpens } from '../tracking/reports/todayReport';
-import type { UsageSegment } from '../types/usage';
-import { isHostInDomain } from '../utils/domain';
+import { countOpens } from '../tracking/reports/openCount';
 import { formatCount, formatRemainingTime } from '../utils/formatting';
-import { formatPatternName, getPatternKey, isPatternWithin, parsePatternKey } from '../utils/sitePattern';
+import { formatPatternName } from '../utils/sitePattern';
 
 const INTERSTITIAL_DELAY_SEC = 5;
-
-/** For a section, visits to the rest of its site are not opens. */
-function countPatternOpens(segments: UsageSegment[], pattern: string): number {
-    const { domain } = parsePatternKey(pattern);
-    const countedSegments = segments.filter(
-        segment => !isHostInDomain(segment.domain, domain) || isPatternWithin(getPatternKey(segment), pattern),
-    );
-    return countOpens(countedSegments, domain);
-}
 
 function Interstitial({ pattern, url }: { pattern: string; url: string }) {
     const { restrictions } = useServices();
     const remainingSec = useCountdown(INTERSTITIAL_DELAY_SEC);
     const quota = findEffectiveQuota(useQuotas(), useSiteRules().matchUrl(url));
-    const openCount = countPatternOpens(useTodayUsage().segments, pattern);
+    const openCount = countOpens(useTodayUsage().segments, pattern);
     return (
         <RestrictionLayout
             illustration={<CountdownRings progress={1 - remainingSec / INTERSTITIAL_DELAY_SEC} />}

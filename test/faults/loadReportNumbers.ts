@@ -1,7 +1,7 @@
 import { suggestLimits } from '../../src/tracking/reports/limitSuggestions';
 import { accumulateSeries } from '../../src/tracking/reports/rangeReport';
 import { getFocusRatio } from '../../src/tracking/reports/summary';
-import { countOpens } from '../../src/tracking/reports/todayReport';
+import { countOpens } from '../../src/tracking/reports/openCount';
 
 function listNumbers(value) {
     if (value !== null && typeof value === 'object') {

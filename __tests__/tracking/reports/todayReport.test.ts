@@ -1,6 +1,6 @@
 import { getFocusRatio } from '../../../src/tracking/reports/summary';
 import { createTimeline, getHourlySeconds, getUsualSeconds } from '../../../src/tracking/reports/timeline';
-import { countOpens } from '../../../src/tracking/reports/todayReport';
+import { countOpens } from '../../../src/tracking/reports/openCount';
 import { getDayOfDate, getLocalDay } from '../../../src/utils/dates';
 import { createPolicy, createSegment } from '../../../test/factories';
 
@@ -77,5 +77,14 @@ describe('the opens of a site', () => {
         expect(countOpens([createSegment('2027-03-10T10:00Z', 60), ...laterSegments], 'example.com')).toBe(
             expectedCount,
         );
+    });
+
+    it('exclude, for a section, a visit to the rest of its site', () => {
+        const segments = [
+            createSegment('2027-03-10T10:00Z', 60),
+            createSegment('2027-03-10T11:00Z', 60, { pathPrefix: '/feed' }),
+        ];
+
+        expect(countOpens(segments, 'example.com/feed')).toBe(1);
     });
 });
