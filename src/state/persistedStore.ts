@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Storage } from '../storage/createStorage';
 import type { StorageEntry } from '../storage/entry';
 
-export interface PersistedState<Value> {
+interface PersistedState<Value> {
     value: Value;
     /** False until the stored value has been read. Until then it is never overwritten. */
     isLoaded: boolean;
@@ -15,7 +15,6 @@ export interface PersistedStore<Value> extends StoreApi<PersistedState<Value>> {
     setValue(value: Value): void;
     /** Like `setValue`, but ignores `writeDelayMs`: for a change by the user. */
     saveValue(value: Value): void;
-    updateFields(fields: Partial<Value>): void;
 }
 
 interface PersistenceOptions<Value> {
@@ -62,6 +61,5 @@ export function createPersistedStore<Value>(
         getValue,
         setValue,
         saveValue: value => changeValue(value),
-        updateFields: fields => setValue({ ...getValue(), ...fields }),
     };
 }

@@ -1,6 +1,6 @@
 import type { ZodType } from 'zod';
 
-export interface DecodeResult<Value> {
+interface DecodeResult<Value> {
     value: Value;
     /** False when part of the stored value was malformed and has been left out. */
     isIntact: boolean;

@@ -25,7 +25,7 @@ export interface AccessPolicy {
 }
 
 /** `block` is in force when `remainingMs` is 0, and otherwise starts after that much continuous use. */
-export interface Access {
+interface Access {
     remainingMs: number;
     block: Block | null;
 }

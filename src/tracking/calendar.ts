@@ -5,7 +5,7 @@ import type { TimeInterval } from '../types/usage';
 import { addDaysToDate, getEpochTime, getLocalDay, getWeekday, listDates, type LocalDay } from '../utils/dates';
 import { listKeys } from '../utils/lists';
 
-export interface BlockWindow extends TimeInterval {
+interface BlockWindow extends TimeInterval {
     source: BlockSource;
 }
 

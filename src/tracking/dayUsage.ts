@@ -46,7 +46,7 @@ function addDuration(total: DailyDomainTotal, { start, end, category }: UsageInt
 }
 
 /** Adds `interval` to the day's segments and to its site's total, which therefore always agree. */
-export function addInterval({ totals, segments }: DayUsage, interval: UsageInterval): DayUsage {
+function addInterval({ totals, segments }: DayUsage, interval: UsageInterval): DayUsage {
     const remainderMs = totals.find(total => isSameRow(total, interval))?.remainderMs ?? 0;
     const durationSec = Math.floor((remainderMs + interval.end - interval.start) / SECOND_MS);
     const lastSegment = segments.at(-1);

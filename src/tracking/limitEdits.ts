@@ -4,7 +4,7 @@ import type { Quota } from '../types/usage';
 import type { LocalDay } from '../utils/dates';
 import { getMinutesField, getRegularMinutes } from './quota';
 
-export const QUOTA_EXTENSION_MS = 5 * MINUTE_MS;
+const QUOTA_EXTENSION_MS = 5 * MINUTE_MS;
 
 /** The fields of the limit form. */
 export interface LimitEdit extends Pick<Limit, 'dailyMinutes' | 'weekendMinutes' | 'enabled'> {

@@ -21,7 +21,7 @@ export interface Alerts {
     vibrateDevice(): void;
 }
 
-export interface Haptics {
+interface Haptics {
     playImpact(): void;
 }
 

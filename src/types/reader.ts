@@ -17,10 +17,7 @@ export interface ArticleMessage {
 }
 
 /** The theme's color roles that the reader document uses. */
-export type ReaderColors = Record<
-    'background' | 'surfaceVariant' | 'border' | 'text' | 'textSecondary' | 'accent',
-    string
->;
+type ReaderColors = Record<'background' | 'surfaceVariant' | 'border' | 'text' | 'textSecondary' | 'accent', string>;
 
 export interface ReaderAppearance {
     colors: ReaderColors;

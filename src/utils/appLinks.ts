@@ -16,7 +16,7 @@ export interface AppLink {
     wrappedUrl: string | null;
 }
 
-export type ClassifiedLink = AppLink | { kind: 'web'; url: string } | { kind: 'refused'; fallbackUrl: string | null };
+type ClassifiedLink = AppLink | { kind: 'web'; url: string } | { kind: 'refused'; fallbackUrl: string | null };
 
 interface Intent {
     dataUri: string;

@@ -21,8 +21,7 @@ export interface PatternInputError {
 }
 
 /** `pattern` is a pattern key. */
-export type PatternInputResult =
-    { pattern: string; error?: undefined } | { pattern?: undefined; error: PatternInputError };
+type PatternInputResult = { pattern: string; error?: undefined } | { pattern?: undefined; error: PatternInputError };
 
 // Also matches the mistyped https//, https:/ and https:.
 const SCHEME_PREFIX = /^([a-z][a-z\d+.-]*:\/+|https?[:;]?\/+|https?:|\/\/)/i;

@@ -7,7 +7,7 @@ export interface ScheduleDraft extends Pick<Schedule, 'enabled' | 'weekdays'> {
     end: TimeText;
 }
 
-export interface ScheduleError {
+interface ScheduleError {
     message: string | undefined;
     fields: (keyof ScheduleDraft)[];
 }

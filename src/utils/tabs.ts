@@ -1,5 +1,5 @@
 import type { BrowserState, OpenTab } from '../types/browser';
-import { BLANK_URL, getHost } from './url';
+import { BLANK_URL } from './url';
 
 export function findTab({ tabs }: BrowserState, tabId: string | null): OpenTab | undefined {
     return tabs.find(tab => tab.id === tabId);
@@ -36,8 +36,4 @@ export function hasStablePage(tab: OpenTab): boolean {
 
 export function canTabGoForward(tab: OpenTab): boolean {
     return tab.history.index < tab.history.entries.length - 1 || (hasLoadedPage(tab) && tab.canGoForward);
-}
-
-export function listAudibleHosts({ tabs }: BrowserState): string[] {
-    return tabs.flatMap(tab => (tab.isAudible && getHost(tab.url)) || []);
 }

@@ -8,7 +8,7 @@ export interface TimeText {
     minute: string;
 }
 
-export type TimeTextResult = { minuteOfDay: number; errorMessage?: undefined } | { errorMessage: string };
+type TimeTextResult = { minuteOfDay: number; errorMessage?: undefined } | { errorMessage: string };
 
 /** A whole time in the hour field, in order of precedence. Each pattern captures the hour and the minute. */
 const WHOLE_TIME_PATTERNS = [

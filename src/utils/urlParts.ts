@@ -2,7 +2,7 @@ import { MAX_ADDRESS_LENGTH } from '../constants/limits';
 import { normalizeHostname } from './hostname';
 
 /** Each part includes its delimiters, so that their concatenation is the URL. */
-export interface UrlParts {
+interface UrlParts {
     /** "http://" or "https://". */
     prefix: string;
     /** Ends in "@", or is empty. */
