@@ -15,6 +15,7 @@ const ES_MODULE_PACKAGES = [
 const PLATFORM_INDEPENDENT_TESTS = '/__tests__/(utils|tracking|storage|state|theme|faults)/';
 
 const ANDROID_ONLY_TESTS = '\\.android\\.test\\.';
+const IOS_ONLY_TESTS = '\\.ios\\.test\\.';
 
 function createProject(platform, testPathIgnorePatterns) {
     return {
@@ -37,7 +38,10 @@ function createProject(platform, testPathIgnorePatterns) {
 }
 
 module.exports = {
-    projects: [createProject('ios', [ANDROID_ONLY_TESTS]), createProject('android', [PLATFORM_INDEPENDENT_TESTS])],
+    projects: [
+        createProject('ios', [ANDROID_ONLY_TESTS]),
+        createProject('android', [PLATFORM_INDEPENDENT_TESTS, IOS_ONLY_TESTS]),
+    ],
     // With a cold cache each worker transforms the same modules, so more workers than cores only repeat that work.
     maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 60_000,

@@ -52,9 +52,4 @@ export class FakeAndroidWebView extends FakeWebView {
     emitCrash(): void {
         this.emitEvent('onRenderProcessGone', { didCrash: false });
     }
-
-    navigateIframe(url: string): boolean {
-        // PageWebViewClient.kt decides without asking JavaScript.
-        return /^(https?|about|data|blob):/.test(url);
-    }
 }

@@ -76,8 +76,6 @@ export abstract class FakeWebView {
     protected abstract emitDownload(url: string): void;
     abstract emitMessage(data: string, senderUrl: string): void;
     abstract emitCrash(): void;
-    /** Returns whether the iframe may load `url`. */
-    abstract navigateIframe(url: string): boolean;
 
     get currentEntry(): HistoryEntry {
         return this.history[this.historyIndex] ?? INITIAL_ENTRY;

@@ -6,6 +6,7 @@ import { isHiddenFromAccessibility, screen } from '@testing-library/react-native
 import { Platform } from 'react-native';
 import type { PageCommand, PageConfig, PageMessage } from '../../src/types/pageScript';
 import type { LoadFailure } from './loadFailures';
+import type { FakeIosWebView } from './FakeIosWebView';
 import type { FakeWebView, NativeWebViewProps, ReportTiming } from './FakeWebView';
 import { findMountedView, flushOperations, HOST_COMPONENT_NAME, setQueueHeld } from './nativeComponent';
 
@@ -134,9 +135,9 @@ export function getPendingNavigationType(): string | undefined {
     return getView().pendingNavigation?.type;
 }
 
-/** Returns whether the iframe was allowed to load `url`. */
+/** iOS only. Returns whether the iframe was allowed to load `url`. */
 export function navigateIframe(url: string): boolean {
-    return getView().navigateIframe(url);
+    return (getView() as FakeIosWebView).navigateIframe(url);
 }
 
 export function openWindow(url: string): void {
