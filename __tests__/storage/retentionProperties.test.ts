@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { addRecord, EMPTY_DAY } from '../../src/tracking/dayUsage';
+import { addUsageRecord, EMPTY_DAY } from '../../src/tracking/dayUsage';
 import { addDaysToDate, listDates } from '../../src/utils/dates';
 import { createDomains, createSegment } from '../../test/factories';
 import { launchServices } from '../../test/serviceDriver';
@@ -27,7 +27,7 @@ function createDay(date, visits) {
                 inWorkHours: category !== 'neutral',
             }),
         )
-        .reduce(addRecord, EMPTY_DAY);
+        .reduce(addUsageRecord, EMPTY_DAY);
 }
 
 describe('retention', () => {

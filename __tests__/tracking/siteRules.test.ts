@@ -12,10 +12,10 @@ describe('canHaveLimit', () => {
         ['example.com web.archive.org', 'archive.org', true],
         ['notexample.com', 'example.com', false],
         ['other.co.uk', 'example.co.uk', false],
-    ])('of the site %s under a limit on %s is %s', (siteKey, pattern, expected) => {
+    ])('of the site %s under a limit on %s is %s', (key, pattern, expected) => {
         const rules = compileRules([parsePatternKey(pattern)], [], []);
 
-        expect(rules.canHaveLimit(parseSiteKey(siteKey))).toBe(expected);
+        expect(rules.canHaveLimit(parseSiteKey(key))).toBe(expected);
     });
 
     it('is true for a distracting site, which the aggregate limit covers', () => {

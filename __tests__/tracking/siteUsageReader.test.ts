@@ -1,8 +1,8 @@
-import { addRecord, EMPTY_DAY } from '../../src/tracking/dayUsage';
+import { addUsageRecord, EMPTY_DAY } from '../../src/tracking/dayUsage';
 import { createSiteUsageReader } from '../../src/tracking/siteUsageReader';
 
 function addScreen(day, domain) {
-    return addRecord(day, { date: '2027-03-10', domain, scrolledScreenCount: 1 });
+    return addUsageRecord(day, { date: '2027-03-10', domain, scrolledScreenCount: 1 });
 }
 
 function createDay(...domains) {

@@ -94,7 +94,7 @@ describe('dates and schedules', () => {
     it('formats a work schedule', () => {
         const workHours = createWorkHours({ startMinute: 1325, endMinute: 360 });
 
-        expect(formatting.formatWorkSchedule(workHours)).toBe('Mon–Fri · 22:05–06:00');
+        expect(formatting.formatSchedule(workHours)).toBe('Mon–Fri · 22:05–06:00');
     });
 
     it('formats a full date', () => {

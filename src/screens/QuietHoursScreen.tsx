@@ -14,7 +14,7 @@ import { usePreference, useSetting } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import { layout } from '../theme/layout';
 import type { RuleChange } from '../types/rules';
-import { formatWorkSchedule } from '../utils/formatting';
+import { formatSchedule } from '../utils/formatting';
 
 function WorkHoursBlockSwitch() {
     const { rules } = useServices();
@@ -35,7 +35,7 @@ function WorkHoursBlockSwitch() {
             icon={Briefcase}
             iconColor="accent"
             title="During work hours"
-            description={formatWorkSchedule(workHours)}
+            description={formatSchedule(workHours)}
             isOn={isOn}
             change={isBlockEnabled && !isOn ? scheduleChange : blockChange}
             onPress={isOn ? undefined : enableBlock}

@@ -28,7 +28,7 @@ import { usePreference } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import { layout } from '../theme/layout';
 import type { ScreenProps } from '../types/navigation';
-import { formatMinutes, formatWorkSchedule, formatWorkWindow } from '../utils/formatting';
+import { formatMinutes, formatSchedule, formatScheduleWindow } from '../utils/formatting';
 import { AGGREGATE_LIMIT_NAME } from '../utils/limitText';
 import { toggleItem } from '../utils/lists';
 
@@ -95,7 +95,7 @@ export function SetupScreen({ navigation }: ScreenProps<'Setup'>) {
                         <SwitchRow
                             icon={Moon}
                             title="Bedtime"
-                            description={`Closed ${formatWorkWindow(bedtime)} every night`}
+                            description={`Closed ${formatScheduleWindow(bedtime)} every night`}
                             isOn={isBedtimeEnabled}
                             onChange={setBedtimeEnabled}
                         />
@@ -124,7 +124,7 @@ export function SetupScreen({ navigation }: ScreenProps<'Setup'>) {
                             icon={Briefcase}
                             title="Work hours"
                             description={
-                                workHours.enabled ? formatWorkSchedule(workHours) : 'See how much of them is focused'
+                                workHours.enabled ? formatSchedule(workHours) : 'See how much of them is focused'
                             }
                             onPress={() => navigation.navigate('WorkHours')}
                         />

@@ -10,12 +10,12 @@ import { useArePreferencesLoaded } from '../hooks/useLoadState';
 import { usePreference, useSetting } from '../hooks/usePreferences';
 import { getWindowMinutes } from '../tracking/calendar';
 import type { Schedule } from '../types/rules';
-import { formatCount, formatMinutes, formatWorkSchedule, formatWorkWindow } from '../utils/formatting';
+import { formatCount, formatMinutes, formatSchedule, formatScheduleWindow } from '../utils/formatting';
 
 function WorkDayBar({ workHours }: { workHours: Schedule }) {
     const span: DaySpan = { startMinute: workHours.startMinute, endMinute: workHours.endMinute, color: 'accent' };
     if (span.startMinute < span.endMinute) {
-        return <DayBar spans={[span]} label={formatWorkWindow(workHours)} caption={formatWorkSchedule(workHours)} />;
+        return <DayBar spans={[span]} label={formatScheduleWindow(workHours)} caption={formatSchedule(workHours)} />;
     }
     return (
         <DayBar
@@ -23,7 +23,7 @@ function WorkDayBar({ workHours }: { workHours: Schedule }) {
                 { ...span, startMinute: 0 },
                 { ...span, endMinute: MINUTES_PER_DAY },
             ]}
-            label={`${formatWorkWindow(workHours)}, overnight`}
+            label={`${formatScheduleWindow(workHours)}, overnight`}
             caption="Ends the next day. Choose the days on which it starts."
         />
     );

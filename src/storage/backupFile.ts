@@ -116,7 +116,7 @@ function decodeDay(entries: JsonEntries, date: string) {
  * Validates all but the days, which the caller passes to `decodeDay` in separate tasks.
  * Both throw a BackupError.
  */
-export function parseBackup(fileText: string, timeZone: string) {
+export function decodeBackupFile(fileText: string, timeZone: string) {
     const json = parseJson(fileText);
     if (!validate(appSchema, json)) {
         throw new BackupError('foreignFile');

@@ -1,7 +1,7 @@
 // How a restore combines a backup with the data of this phone.
 import { max, sum } from 'd3-array';
 import { MAX_LIST_LENGTH, TOTALS_RETENTION_DAYS } from '../constants/limits';
-import type { Backup, DaySummary } from '../types/backup';
+import type { Backup, DayStatistics } from '../types/backup';
 import type { Bookmark } from '../types/browser';
 import type { Preferences } from '../types/settings';
 import type { DailyDomainTotal } from '../types/usage';
@@ -19,12 +19,12 @@ export function filterReportableDates(dates: string[], today: string, time: numb
     return dates.filter(date => date >= firstDate && date <= lastDate);
 }
 
-export function summarizeDay(totals: DailyDomainTotal[]): DaySummary {
+export function getDayStatistics(totals: DailyDomainTotal[]): DayStatistics {
     return { rowCount: totals.length, totalMs: sum(totals, getTotalMs) };
 }
 
 /** A quota still reads an unfinished day, so replacing its time could give a site more. */
-export function shouldReplaceDay(local: DaySummary, restored: DaySummary, isFinished: boolean): boolean {
+export function shouldReplaceDay(local: DayStatistics, restored: DayStatistics, isFinished: boolean): boolean {
     const isLonger = restored.totalMs > local.totalMs;
     return local.rowCount === 0 || (isLonger && (isFinished || local.totalMs === 0));
 }

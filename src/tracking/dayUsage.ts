@@ -71,15 +71,15 @@ export function addCounts<Row extends SiteCounts>(row: Row, counts: SiteCounts):
     }
     if (counts.concurrentPlaybackSeconds) {
         const secondsBySite = new Map(Object.entries(row.concurrentPlaybackSeconds ?? {}));
-        for (const [siteKey, seconds] of Object.entries(counts.concurrentPlaybackSeconds)) {
-            secondsBySite.set(siteKey, addDecimals(secondsBySite.get(siteKey) ?? 0, seconds));
+        for (const [key, seconds] of Object.entries(counts.concurrentPlaybackSeconds)) {
+            secondsBySite.set(key, addDecimals(secondsBySite.get(key) ?? 0, seconds));
         }
         sums.concurrentPlaybackSeconds = Object.fromEntries(secondsBySite);
     }
     return { ...row, ...sums };
 }
 
-export function addRecord(day: DayUsage, record: UsageRecord): DayUsage {
+export function addUsageRecord(day: DayUsage, record: UsageRecord): DayUsage {
     return isInterval(record)
         ? addInterval(day, record)
         : { ...day, totals: updateTotal(day.totals, record, total => addCounts(total, record)) };
@@ -102,9 +102,9 @@ export function reclassifyDay(day: DayUsage, rules: SiteRules): DayUsage {
         if (category === segment.category) {
             return segment;
         }
-        const siteKey = getSiteKey(segment);
+        const key = getSiteKey(segment);
         const addedSec = category === 'distraction' ? segment.durationSec : -segment.durationSec;
-        addedDistractionSec.set(siteKey, (addedDistractionSec.get(siteKey) ?? 0) + addedSec);
+        addedDistractionSec.set(key, (addedDistractionSec.get(key) ?? 0) + addedSec);
         return { ...segment, category };
     });
     if (addedDistractionSec.size === 0) {

@@ -60,8 +60,8 @@ export function compileRules(
         ...KNOWN_SECTION_PATTERNS,
     ]);
 
-    const matchSiteKey = memoizeByKey((siteKey): SiteMatch => {
-        const site = parseSiteKey(siteKey);
+    const matchSiteKey = memoizeByKey((key): SiteMatch => {
+        const site = parseSiteKey(key);
         const patterns = listMatchingPatterns(site);
         const isAllowed = patterns.some(pattern => allowedPatterns.has(pattern));
         const markedPattern = patterns.filter(pattern => markedPatterns.has(pattern)).at(-1) ?? null;

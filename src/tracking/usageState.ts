@@ -3,7 +3,7 @@
 import { MINUTE_MS, SECOND_MS } from '../constants/time';
 import type { DailyDomainTotal, DayUsage, UsageRecord } from '../types/usage';
 import { replaceItem } from '../utils/lists';
-import { addCounts, addRecord, EMPTY_DAY, rebuildMissingTotals, reclassifyDay } from './dayUsage';
+import { addCounts, addUsageRecord, EMPTY_DAY, rebuildMissingTotals, reclassifyDay } from './dayUsage';
 import { isInterval, isSameRow, joinIntervals } from './segments';
 import type { SiteRules } from './siteRules';
 
@@ -110,7 +110,7 @@ function joinRecords(earlier: UsageRecord, later: UsageRecord): UsageRecord | nu
 }
 
 function addToCheckpoint(usage: UsageState, record: UsageRecord): UsageState {
-    const day = addRecord(getDay(usage, record.date), record);
+    const day = addUsageRecord(getDay(usage, record.date), record);
     return setDay({ ...usage, checkpoint: appendRecord(usage.checkpoint, record) }, record.date, day);
 }
 
@@ -133,7 +133,7 @@ export function reclassifyDate(usage: UsageState, date: string, rules: SiteRules
 
 function applyStoredDay(usage: UsageState, date: string, storedDay: DayUsage): UsageState {
     const unmergedRecords = usage.checkpoint.filter(record => record.date === date);
-    return setDay(usage, date, unmergedRecords.reduce(addRecord, storedDay));
+    return setDay(usage, date, unmergedRecords.reduce(addUsageRecord, storedDay));
 }
 
 function applyLoadedDay(usage: UsageState, date: string, storedDay: DayUsage): UsageState {

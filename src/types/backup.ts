@@ -3,7 +3,7 @@ import type { Preferences } from './settings';
 import type { StoredEntries } from './storage';
 
 /** What decides between two versions of a day. */
-export interface DaySummary {
+export interface DayStatistics {
     rowCount: number;
     totalMs: number;
 }
@@ -12,9 +12,9 @@ export interface BackupDay {
     date: string;
     /** Every key of `date`, with the default value for one that the file lacks. */
     texts: StoredEntries;
-    summary: DaySummary;
+    statistics: DayStatistics;
     /** That of the same date in this phone's store, when the file was opened. */
-    storedSummary: DaySummary;
+    storedStatistics: DayStatistics;
 }
 
 /** The validated content of a backup file. */

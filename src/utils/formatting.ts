@@ -70,7 +70,7 @@ export function formatTimeOfDay(minuteOfDay: number): string {
     return `${padTwoDigits(Math.floor(minuteOfDay / 60))}:${padTwoDigits(minuteOfDay % 60)}`;
 }
 
-export function formatWorkWindow({ startMinute, endMinute }: Schedule): string {
+export function formatScheduleWindow({ startMinute, endMinute }: Schedule): string {
     return `${formatTimeOfDay(startMinute)}–${formatTimeOfDay(endMinute)}`;
 }
 
@@ -85,8 +85,8 @@ export function formatWeekdays(weekdays: number[]): string {
     return isConsecutive && names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(', ');
 }
 
-export function formatWorkSchedule(workHours: Schedule): string {
-    return `${formatWeekdays(workHours.weekdays)} · ${formatWorkWindow(workHours)}`;
+export function formatSchedule(workHours: Schedule): string {
+    return `${formatWeekdays(workHours.weekdays)} · ${formatScheduleWindow(workHours)}`;
 }
 
 export function formatFullDate(date: string): string {

@@ -1,6 +1,6 @@
 // The wording of limits and of their pending changes.
 import type { Limit, RuleChange, Schedule } from '../types/rules';
-import { formatCount, formatMinutes, formatWeekdays, formatWorkWindow } from './formatting';
+import { formatCount, formatMinutes, formatWeekdays, formatScheduleWindow } from './formatting';
 import { findKnownSite, formatPatternName, getPatternKey, parsePatternKey } from './sitePattern';
 
 type LimitMinutes = Pick<Limit, 'dailyMinutes' | 'weekendMinutes'>;
@@ -74,7 +74,7 @@ function formatLimitChange(limit: Limit | null): string {
 
 function formatScheduleChange(schedule: Schedule): string {
     return schedule.enabled
-        ? `Changes to ${formatWorkWindow(schedule)} (${formatWeekdays(schedule.weekdays)})`
+        ? `Changes to ${formatScheduleWindow(schedule)} (${formatWeekdays(schedule.weekdays)})`
         : 'Switches off';
 }
 

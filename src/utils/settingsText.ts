@@ -1,7 +1,7 @@
 // The values that the rows of Settings show.
 import { ACCENT_LABELS, CORNER_LABELS, SOUND_LABELS, THEME_MODE_LABELS } from '../constants/labels';
 import type { Preferences } from '../types/settings';
-import { formatCount, formatMinutes, formatWorkSchedule, formatWorkWindow } from './formatting';
+import { formatCount, formatMinutes, formatSchedule, formatScheduleWindow } from './formatting';
 import { formatPatternName, getPatternKey } from './sitePattern';
 
 export const UNREAD_TEXT = 'Couldn’t be read';
@@ -26,7 +26,7 @@ export function formatLimits({ domainLimits, aggregateLimit }: Preferences): str
 }
 
 export function formatWorkHours({ workHours }: Preferences): string {
-    return workHours.enabled ? formatWorkSchedule(workHours) : 'Off';
+    return workHours.enabled ? formatSchedule(workHours) : 'Off';
 }
 
 export function formatDistractingCount({ distractingDomains }: Preferences): string {
@@ -45,7 +45,7 @@ export function formatDistractingNames({ distractingDomains }: Preferences): str
 export function formatQuietHours({ nightlyBlockSchedule, workHours, settings }: Preferences): string {
     const hasWorkHoursBlock = settings.isWorkHoursBlockEnabled && workHours.enabled;
     if (nightlyBlockSchedule.enabled) {
-        return joinParts(`Bedtime ${formatWorkWindow(nightlyBlockSchedule)}`, hasWorkHoursBlock && 'work hours');
+        return joinParts(`Bedtime ${formatScheduleWindow(nightlyBlockSchedule)}`, hasWorkHoursBlock && 'work hours');
     }
     return hasWorkHoursBlock ? 'During work hours' : 'Off';
 }

@@ -1,7 +1,7 @@
 import { createFakeStore } from '../../dev/fakeStore';
 import { encodeEntry } from '../../dev/storeEntries';
 import { createSegmentsEntry, createTotalsEntry } from '../../src/storage/usageEntries';
-import { addRecord, EMPTY_DAY } from '../../src/tracking/dayUsage';
+import { addUsageRecord, EMPTY_DAY } from '../../src/tracking/dayUsage';
 import { listDates } from '../../src/utils/dates';
 import { createSegment } from '../factories';
 
@@ -19,7 +19,10 @@ export function createStoreWithDays(days) {
 export function createStoreWithRecords(records) {
     const dates = [...new Set(records.map(record => record.date))];
     return createStoreWithDays(
-        dates.map(date => ({ date, ...records.filter(record => record.date === date).reduce(addRecord, EMPTY_DAY) })),
+        dates.map(date => ({
+            date,
+            ...records.filter(record => record.date === date).reduce(addUsageRecord, EMPTY_DAY),
+        })),
     );
 }
 

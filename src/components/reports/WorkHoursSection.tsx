@@ -6,7 +6,7 @@ import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { CATEGORY_COLORS } from '../../theme/usageColors';
 import { getFocusRatio, type UsageSummary } from '../../tracking/reports/summary';
-import { formatDuration, formatWorkWindow } from '../../utils/formatting';
+import { formatDuration, formatScheduleWindow } from '../../utils/formatting';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { RowGroup } from '../RowGroup';
@@ -35,7 +35,7 @@ export function WorkHoursSection({ summary, neutralSeconds }: { summary: UsageSu
     ];
     return (
         <Section
-            title={`Work hours · ${formatWorkWindow(workHours)}`}
+            title={`Work hours · ${formatScheduleWindow(workHours)}`}
             action={{
                 label: 'Edit',
                 accessibilityLabel: 'Edit work hours',

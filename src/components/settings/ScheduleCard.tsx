@@ -5,7 +5,7 @@ import { useTimingText } from '../../hooks/useTimingText';
 import { layout } from '../../theme/layout';
 import type { MarkColor } from '../../theme/markColors';
 import { SPACING } from '../../theme/tokens';
-import { formatWorkSchedule } from '../../utils/formatting';
+import { formatSchedule } from '../../utils/formatting';
 import { ButtonPair } from '../ButtonPair';
 import { Dialog } from '../Dialog';
 import { FieldError } from '../FieldError';
@@ -38,7 +38,7 @@ export function ScheduleCard({ rule, ...rowProps }: ScheduleCardProps) {
         ? { title: 'Discard this change?', message: `It can’t be saved. ${error.message}.`, confirmLabel: 'Discard' }
         : {
               title: 'Save this change?',
-              message: `${formatWorkSchedule(schedule)}\n\n${timingText ?? ''}`,
+              message: `${formatSchedule(schedule)}\n\n${timingText ?? ''}`,
               confirmLabel: 'Save change',
           };
 

@@ -1,4 +1,4 @@
-import { encodePreferences, parseBackup } from '../../storage/backupFile';
+import { encodePreferences, decodeBackupFile } from '../../storage/backupFile';
 import type { Transaction } from '../../storage/batchWriter';
 import { bookmarksEntry } from '../../storage/browserEntries';
 import { decodeDayUsage, decodeFromTexts } from '../../storage/dayEntries';
@@ -10,7 +10,7 @@ import {
     mergeBookmarks,
     mergePreferences,
     shouldReplaceDay,
-    summarizeDay,
+    getDayStatistics,
 } from '../../tracking/backupMerge';
 import { listUnfinishedDates } from '../../tracking/retention';
 import { isStrictModeInForce } from '../../tracking/strictMode';
@@ -21,20 +21,20 @@ import { assertFullyLoaded, mapStoredDays, type LocalData, type ProgressListener
 /** Validates `fileText`, and reads each key that restoring it could overwrite. Changes nothing. */
 export async function loadBackup(data: LocalData, fileText: string, onProgress: ProgressListener): Promise<Backup> {
     const { calendar, time } = data.runtime.getState();
-    const { dates: fileDates, decodeDay, ...content } = parseBackup(fileText, calendar.timeZone);
+    const { dates: fileDates, decodeDay, ...content } = decodeBackupFile(fileText, calendar.timeZone);
     const dates = filterReportableDates(fileDates, calendar.date, time);
     const days = await mapStoredDays(data.storage, dates, onProgress, (storedTexts, date): BackupDay => {
         const { totals, texts } = decodeDay(date);
         return {
             date,
             texts: Object.fromEntries(Object.entries(texts).filter(([key]) => !isExpiredKey(key, calendar.date))),
-            summary: summarizeDay(totals),
-            storedSummary: summarizeDay(decodeFromTexts(storedTexts, createTotalsEntry(date))),
+            statistics: getDayStatistics(totals),
+            storedStatistics: getDayStatistics(decodeFromTexts(storedTexts, createTotalsEntry(date))),
         };
     });
     return {
         ...content,
-        days: days.filter(({ summary }) => summary.rowCount > 0),
+        days: days.filter(({ statistics }) => statistics.rowCount > 0),
         omittedDayCount: fileDates.length - dates.length,
     };
 }
@@ -42,10 +42,10 @@ export async function loadBackup(data: LocalData, fileText: string, onProgress: 
 function selectRestoredDays({ runtime, retention }: LocalData, days: BackupDay[]): BackupDay[] {
     const { usage, calendar, time } = runtime.getState();
     const unfinishedDates = listUnfinishedDates(retention.store.getValue(), time);
-    return days.filter(({ date, summary, storedSummary }) => {
+    return days.filter(({ date, statistics, storedStatistics }) => {
         const liveTotals = usage.days[date]?.totals;
         const isFinished = date < calendar.date && !unfinishedDates.includes(date);
-        return shouldReplaceDay(liveTotals ? summarizeDay(liveTotals) : storedSummary, summary, isFinished);
+        return shouldReplaceDay(liveTotals ? getDayStatistics(liveTotals) : storedStatistics, statistics, isFinished);
     });
 }
 
