@@ -61,6 +61,15 @@ describe('Focus now', () => {
         expect(getControl('Focus now, Close distracting sites for a while')).toBeOnTheScreen();
     });
 
+    it('closes its dialog when the time is up', async () => {
+        const app = await startFocus();
+        await pressButtons('Focus now');
+
+        app.advanceClock(25 * 60_000);
+
+        expect(screen.queryByRole('heading', { name: 'Focus now' })).toBeNull();
+    });
+
     it('says before it starts that strict mode prevents an early end', async () => {
         await renderApp(STRICT);
 

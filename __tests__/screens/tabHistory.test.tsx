@@ -62,7 +62,7 @@ describe.each(['early', 'late'])('with %s reports from the page script', reportT
     it('records one visited page for any number of replaceState calls', async () => {
         const app = await renderTwoPages(reportTiming);
 
-        act(() => range(500).forEach(index => replaceState(`https://example.org/map/${index}`)));
+        replaceStateRepeatedly(500);
 
         expect(listVisitedUrls(app)).toEqual(['https://example.org/map/499', 'https://example.com/']);
     });
@@ -96,6 +96,10 @@ describe.each(['early', 'late', 'never'])('a swipe or history.back() that is rep
         expect(getHistory(app)).toMatchObject({ urls: { length: 3 }, index: 1 });
     });
 });
+
+function replaceStateRepeatedly(callCount) {
+    act(() => range(callCount).forEach(index => replaceState(`https://example.org/map/${index}`)));
+}
 
 describe('Back and Forward', () => {
     it('use the engine’s own list while it has the entry', async () => {
@@ -215,7 +219,7 @@ describe('a document without an http(s) URL', () => {
 it('keeps earlier visits when a page without the page script calls replaceState 500 times', async () => {
     const app = await renderTwoPages('never');
 
-    act(() => range(500).forEach(index => replaceState(`https://example.org/map/${index}`)));
+    replaceStateRepeatedly(500);
 
     expect(listVisitedUrls(app)).toContain('https://example.com/');
 });

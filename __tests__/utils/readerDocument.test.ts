@@ -15,7 +15,7 @@ describe('createReaderDocument', () => {
     it('escapes the URL', () => {
         const html = createReaderDocument({ ...OPTIONS, article: createArticle(), url: 'https://a.example/">' });
 
-        expect(html).toContain('<base href="https://a.example/&#34;&#62;">');
+        expect(html).toContain('<base href="https://a.example/&quot;&gt;">');
     });
 
     it('declares the language and direction of the article', () => {

@@ -1,8 +1,9 @@
-import { escapeDisallowedTags, escapeHtml } from '../../src/utils/readerHtml';
+import { escapeHtml } from '../../src/utils/escapeHtml';
+import { escapeDisallowedTags } from '../../src/utils/readerHtml';
 
 describe('escapeHtml', () => {
     it('escapes every character with a meaning in HTML', () => {
-        expect(escapeHtml(`<é>&"'`)).toBe('&#60;é&#62;&#38;&#34;&#39;');
+        expect(escapeHtml(`<é>&"'`)).toBe('&lt;é&gt;&amp;&quot;&#39;');
     });
 });
 

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { FOCUS_MINUTE_PRESETS } from '../constants/presets';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useFormVisibilityReport } from '../hooks/useFormVisibilityReport';
 import { useArePreferencesLoaded } from '../hooks/useLoadState';
 import { usePreference } from '../hooks/usePreferences';
 import { useRuntimeState } from '../hooks/useRuntime';
@@ -74,6 +75,20 @@ export function FocusDialog({ onClose }: FocusDialogProps) {
     const { manualBlock } = usePreference('temporaryBlocks');
     const hasSites = usePreference('distractingDomains').length > 0;
     const isLoaded = useArePreferencesLoaded('temporaryBlocks', 'distractingDomains');
+    const [wasFocusInForce] = useState(manualBlock !== null);
+    // iOS cannot replace one Modal with another, so the dialog closes instead of offering a new focus.
+    const hasFocusEnded = wasFocusInForce && !manualBlock;
+
+    useFormVisibilityReport();
+    useEffect(() => {
+        if (hasFocusEnded) {
+            onClose();
+        }
+    }, [hasFocusEnded, onClose]);
+
+    if (hasFocusEnded) {
+        return null;
+    }
     if (manualBlock) {
         return <TemporaryBlockDialog source="manualBlock" endsAt={manualBlock.endsAt} onClose={onClose} />;
     }

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useIsPreferenceLoaded, usePreference } from '../hooks/usePreferences';
+import { useArePreferencesLoaded } from '../hooks/useLoadState';
+import { usePreference } from '../hooks/usePreferences';
 import { useRuntimeState, useSiteRules } from '../hooks/useRuntime';
 import { findEffectiveQuota } from '../tracking/quota';
 import type { SiteMatch } from '../tracking/siteRules';
@@ -32,8 +33,8 @@ function findLimitedPattern(quotas: Quota[], match: SiteMatch): string | undefin
 export function SiteRuleRows({ domain, url, children }: SiteRuleRowsProps) {
     const siteRules = useSiteRules();
     const limits = usePreference('domainLimits');
-    const isLimitListLoaded = useIsPreferenceLoaded('domainLimits');
-    const isDistractingListLoaded = useIsPreferenceLoaded('distractingDomains');
+    const isLimitListLoaded = useArePreferencesLoaded('domainLimits');
+    const isDistractingListLoaded = useArePreferencesLoaded('distractingDomains');
     const [formPattern, setFormPattern] = useState<string | null>(null);
     const siteMatch = siteRules.matchSite({ domain });
     const match = siteRules.matchUrl(url ?? null) ?? siteMatch;

@@ -9,10 +9,6 @@ export function usePreference<Name extends PreferenceName>(name: Name): Preferen
     return useRuntimeState(state => state.preferences[name]);
 }
 
-export function useIsPreferenceLoaded(name: PreferenceName): boolean {
-    return useRuntimeState(state => !state.unreadPreferences.includes(name));
-}
-
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
     return useRuntimeState(state => state.preferences.settings[name]);
 }

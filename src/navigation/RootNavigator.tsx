@@ -6,7 +6,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { BannerOverlay } from '../components/browser/BannerOverlay';
 import { DataLossDialog } from '../components/DataLossDialog';
 import { useAppColorScheme, useColors } from '../hooks/useColors';
-import { useIsPreferenceLoaded, useSetting } from '../hooks/usePreferences';
+import { useArePreferencesLoaded } from '../hooks/useLoadState';
+import { useSetting } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AppearanceScreen } from '../screens/AppearanceScreen';
@@ -53,7 +54,7 @@ export function RootNavigator() {
     const baseTheme = useAppColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
     const animation = useReducedMotion() ? 'none' : 'default';
     const isWelcomeCompleted = useSetting('isWelcomeCompleted');
-    const isWelcomeDue = useIsPreferenceLoaded('settings') && !isWelcomeCompleted;
+    const isWelcomeDue = useArePreferencesLoaded('settings') && !isWelcomeCompleted;
 
     useEffect(() => {
         const showBrowser = () => navigationRef.navigate('Browser', undefined, { pop: true });

@@ -11,7 +11,8 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import { AccentPicker } from '../components/settings/AccentPicker';
 import { EditorFrame } from '../components/settings/EditorFrame';
 import { ACCENT_LABELS, CORNER_LABELS, THEME_MODE_LABELS } from '../constants/labels';
-import { useIsPreferenceLoaded, usePreference } from '../hooks/usePreferences';
+import { useArePreferencesLoaded } from '../hooks/useLoadState';
+import { usePreference } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import { listOptions } from '../utils/lists';
 
@@ -21,7 +22,10 @@ export function AppearanceScreen() {
     const { preferences } = useServices();
     const settings = usePreference('settings');
     return (
-        <EditorFrame isLoaded={useIsPreferenceLoaded('settings')} title="Appearance" subtitle="Theme, color and timer">
+        <EditorFrame
+            isLoaded={useArePreferencesLoaded('settings')}
+            title="Appearance"
+            subtitle="Theme, color and timer">
             <ScrollContent>
                 <Section title="Theme" isFirst>
                     <SegmentedControl

@@ -13,7 +13,8 @@ import { EditorFrame } from '../components/settings/EditorFrame';
 import { SiteChips } from '../components/settings/SiteChips';
 import { POPULAR_SITES } from '../constants/sites';
 import { useDomainField } from '../hooks/useDomainField';
-import { useDistractingDomains, useIsPreferenceLoaded } from '../hooks/usePreferences';
+import { useArePreferencesLoaded } from '../hooks/useLoadState';
+import { useDistractingDomains } from '../hooks/usePreferences';
 import { useWeekRanking } from '../hooks/useReports';
 import { useRuntimeState, useSiteRules } from '../hooks/useRuntime';
 import { useServices } from '../hooks/useServices';
@@ -85,8 +86,8 @@ function Suggestions({ markedDomains }: { markedDomains: ReadonlySet<string> }) 
 export function DistractingDomainsScreen() {
     const { rules } = useServices();
     const domains = useDistractingDomains();
-    const isListLoaded = useIsPreferenceLoaded('distractingDomains');
-    const isPendingListLoaded = useIsPreferenceLoaded('pendingChanges');
+    const isListLoaded = useArePreferencesLoaded('distractingDomains');
+    const isPendingListLoaded = useArePreferencesLoaded('pendingChanges');
 
     function renderRow(pattern: string) {
         const unmarkPattern = () => rules.setPatternListed('distractingDomains', pattern, false);

@@ -15,7 +15,8 @@ import { EditorFrame } from '../components/settings/EditorFrame';
 import { SiteChips } from '../components/settings/SiteChips';
 import { SuggestedLimits } from '../components/settings/SuggestedLimits';
 import { POPULAR_SITES } from '../constants/sites';
-import { useIsPreferenceLoaded, usePreference, useSetting } from '../hooks/usePreferences';
+import { useArePreferencesLoaded } from '../hooks/useLoadState';
+import { usePreference, useSetting } from '../hooks/usePreferences';
 import { useQuotas } from '../hooks/useRuntime';
 import { useServices } from '../hooks/useServices';
 import type { ScreenProps } from '../types/navigation';
@@ -35,9 +36,9 @@ export function DomainLimitsScreen({ navigation, route }: ScreenProps<'DomainLim
     const limits = usePreference('domainLimits');
     const allowlist = usePreference('allowlist');
     const quotas = useQuotas();
-    const isLimitListLoaded = useIsPreferenceLoaded('domainLimits');
-    const isPendingListLoaded = useIsPreferenceLoaded('pendingChanges');
-    const isAggregateLoaded = useIsPreferenceLoaded('aggregateLimit');
+    const isLimitListLoaded = useArePreferencesLoaded('domainLimits');
+    const isPendingListLoaded = useArePreferencesLoaded('pendingChanges');
+    const isAggregateLoaded = useArePreferencesLoaded('aggregateLimit');
     const isStrictModeEnabled = useSetting('isStrictModeEnabled');
     const [formTarget, setFormTarget] = useState<FormTarget | null>(
         blockingLimitId ? { limitId: blockingLimitId } : null,

@@ -14,7 +14,7 @@ import { Section } from '../components/Section';
 import { StorageNotice } from '../components/settings/StorageNotice';
 import { SiteRuleRows } from '../components/SiteRuleRows';
 import { RANGE_OPTIONS } from '../constants/reports';
-import { useIsPreferenceLoaded } from '../hooks/usePreferences';
+import { useArePreferencesLoaded } from '../hooks/useLoadState';
 import { useDomainReport } from '../hooks/useReports';
 import { layout } from '../theme/layout';
 import type { DomainReport } from '../tracking/reports/domainReport';
@@ -42,7 +42,7 @@ export function DomainScreen({ route: { params } }: ScreenProps<'Domain'>) {
     const { domain } = params;
     const [range, setRange] = useState(params.range ?? 'week');
     const { report, loadStatus } = useDomainReport(domain, range);
-    const areLimitsLoaded = useIsPreferenceLoaded('domainLimits');
+    const areLimitsLoaded = useArePreferencesLoaded('domainLimits');
 
     return (
         <ScreenFrame

@@ -6,7 +6,8 @@ import { RowGroup } from '../components/RowGroup';
 import { ScrollContent } from '../components/ScrollContent';
 import { EditorFrame } from '../components/settings/EditorFrame';
 import { GRAYSCALE_SCOPE_LABELS } from '../constants/labels';
-import { useIsPreferenceLoaded, useSetting } from '../hooks/usePreferences';
+import { useArePreferencesLoaded } from '../hooks/useLoadState';
+import { useSetting } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import { listOptions } from '../utils/lists';
 
@@ -21,7 +22,7 @@ export function GrayscaleScreen() {
     const scope = useSetting('grayscaleScope');
     return (
         <EditorFrame
-            isLoaded={useIsPreferenceLoaded('settings')}
+            isLoaded={useArePreferencesLoaded('settings')}
             title="Grayscale"
             subtitle="Where pages lose their color">
             <ScrollContent>

@@ -4,7 +4,8 @@ import { RowGroup } from '../components/RowGroup';
 import { ScrollContent } from '../components/ScrollContent';
 import { EditorFrame } from '../components/settings/EditorFrame';
 import { SEARCH_ENGINES } from '../constants/searchEngines';
-import { useIsPreferenceLoaded, useSetting } from '../hooks/usePreferences';
+import { useArePreferencesLoaded } from '../hooks/useLoadState';
+import { useSetting } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import { listKeys } from '../utils/lists';
 
@@ -13,7 +14,7 @@ export function SearchEngineScreen() {
     const selectedEngine = useSetting('searchEngine');
     return (
         <EditorFrame
-            isLoaded={useIsPreferenceLoaded('settings')}
+            isLoaded={useArePreferencesLoaded('settings')}
             title="Search engine"
             subtitle="For anything that isn’t an address">
             <ScrollContent>

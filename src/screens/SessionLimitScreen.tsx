@@ -12,7 +12,8 @@ import { MinutesControl } from '../components/settings/MinutesControl';
 import { SOUND_LABELS } from '../constants/labels';
 import { MAX_REPEAT_MINUTES, MAX_SESSION_MINUTES } from '../constants/limits';
 import { REPEAT_MINUTE_PRESETS, SESSION_MINUTE_PRESETS } from '../constants/presets';
-import { useIsPreferenceLoaded, usePreference } from '../hooks/usePreferences';
+import { useArePreferencesLoaded } from '../hooks/useLoadState';
+import { usePreference } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import type { ReminderSound } from '../types/settings';
 import { formatMinutes } from '../utils/formatting';
@@ -36,7 +37,7 @@ export function SessionLimitScreen() {
 
     return (
         <EditorFrame
-            isLoaded={useIsPreferenceLoaded('sessionLimit')}
+            isLoaded={useArePreferencesLoaded('sessionLimit')}
             title="Session limit"
             subtitle="When the reminder sounds">
             <ScrollContent>

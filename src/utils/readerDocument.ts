@@ -1,5 +1,6 @@
 import type { Article, ReaderAppearance } from '../types/reader';
-import { escapeDisallowedTags, escapeHtml } from './readerHtml';
+import { escapeHtml } from './escapeHtml';
+import { escapeDisallowedTags } from './readerHtml';
 import { createReaderStyles } from './readerStyles';
 
 const WORDS_PER_MINUTE = 230;

@@ -4,11 +4,6 @@ const TAG_NAME = `(?:${ARTICLE_TAGS.join('|')})`;
 const ATTRIBUTE = `(?: (?:${ARTICLE_ATTRIBUTES.join('|')})="[^"]*")`;
 const DISALLOWED_TAG_START = new RegExp(`<(?!/?${TAG_NAME}${ATTRIBUTE}{0,${ARTICLE_ATTRIBUTES.length}}>)`, 'g');
 
-/** Makes `text` safe as element content and as a quoted attribute value. */
-export function escapeHtml(text: string): string {
-    return text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
-}
-
 /**
  * Escapes each `<` that does not start an allowed tag, written exactly as a browser serializes it. The output of the
  * article script keeps all its markup, and any other markup in a forged `html` becomes text. DOMPurify cannot do

@@ -1,6 +1,10 @@
 import { range } from 'd3-array';
 import { startBrowsing } from '../../../test/serviceDriver';
 
+function followLinks(app, linkCount) {
+    range(linkCount).forEach(index => app.followLink(`https://example.com/${index}`));
+}
+
 it('keeps one visit for a page that changes only its fragment', async () => {
     const app = await startBrowsing('example.com', 0);
 
@@ -34,7 +38,7 @@ it('saves a removal at once', async () => {
 it('keeps the visits that a full tab history drops', async () => {
     const app = await startBrowsing('example.com', 0);
 
-    range(60).forEach(index => app.followLink(`https://example.com/${index}`));
+    followLinks(app, 60);
 
     expect(app.services.visitedPages.store.getValue()).toHaveLength(61);
 });

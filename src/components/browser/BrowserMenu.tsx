@@ -9,7 +9,8 @@ import Target from 'lucide-react-native/icons/target';
 import { View } from 'react-native';
 import { MAX_TAB_COUNT } from '../../constants/limits';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsPreferenceLoaded, usePreference, useSetting } from '../../hooks/usePreferences';
+import { useArePreferencesLoaded } from '../../hooks/useLoadState';
+import { usePreference, useSetting } from '../../hooks/usePreferences';
 import { useDomainGrouping } from '../../hooks/useReports';
 import { useRuntimeState } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
@@ -42,7 +43,7 @@ const DESTINATIONS = [
 function GrayscaleTile() {
     const { preferences } = useServices();
     const isGrayscale = useSetting('grayscale');
-    const isLoaded = useIsPreferenceLoaded('settings');
+    const isLoaded = useArePreferencesLoaded('settings');
     return (
         <MenuTile
             isSwitch

@@ -3,7 +3,8 @@ import AArrowUp from 'lucide-react-native/icons/a-arrow-up';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { READER_TEXT_SIZES } from '../../constants/reader';
-import { useIsPreferenceLoaded, useSetting } from '../../hooks/usePreferences';
+import { useArePreferencesLoaded } from '../../hooks/useLoadState';
+import { useSetting } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { useIsNarrow } from '../../hooks/useWindowShape';
 import { layout } from '../../theme/layout';
@@ -17,7 +18,7 @@ import { IconButton } from '../IconButton';
 function TextSizeButtons() {
     const { preferences } = useServices();
     const currentSize = useSetting('readerTextSize');
-    const isLoaded = useIsPreferenceLoaded('settings');
+    const isLoaded = useArePreferencesLoaded('settings');
     const steps = [
         { icon: AArrowDown, label: 'Smaller text', size: READER_TEXT_SIZES.filter(size => size < currentSize).pop() },
         { icon: AArrowUp, label: 'Larger text', size: READER_TEXT_SIZES.find(size => size > currentSize) },

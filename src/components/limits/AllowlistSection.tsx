@@ -1,6 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import { useIsPreferenceLoaded, usePreference } from '../../hooks/usePreferences';
+import { useArePreferencesLoaded } from '../../hooks/useLoadState';
+import { usePreference } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { listAllowedPatterns } from '../../tracking/patternValidation';
 import { formatPatternName } from '../../utils/sitePattern';
@@ -15,7 +16,7 @@ import { useStrictConfirmation } from './useStrictConfirmation';
 
 export function AllowlistSection() {
     const { rules } = useServices();
-    const isLoaded = useIsPreferenceLoaded('allowlist');
+    const isLoaded = useArePreferencesLoaded('allowlist');
     const allowlist = usePreference('allowlist');
     const pendingChanges = usePreference('pendingChanges');
     const [isFormOpen, setFormOpen] = useState(false);

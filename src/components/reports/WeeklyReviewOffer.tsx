@@ -1,6 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsPreferenceLoaded, useSetting } from '../../hooks/usePreferences';
+import { useArePreferencesLoaded } from '../../hooks/useLoadState';
+import { useSetting } from '../../hooks/usePreferences';
 import { useWeeklyReview } from '../../hooks/useReports';
 import { useToday } from '../../hooks/useRuntime';
 import { listReviewDates, type WeeklyReview } from '../../tracking/reports/weeklyReview';
@@ -41,6 +42,6 @@ function UnopenedReviewRow() {
 export function WeeklyReviewOffer() {
     const [weekStartDate] = listReviewDates(useToday().date);
     const isOpened = useSetting('reviewedWeekStartDate') === weekStartDate;
-    const areSettingsLoaded = useIsPreferenceLoaded('settings');
+    const areSettingsLoaded = useArePreferencesLoaded('settings');
     return areSettingsLoaded && !isOpened ? <UnopenedReviewRow /> : null;
 }

@@ -2,7 +2,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useIsPreferenceLoaded, usePreference } from '../../hooks/usePreferences';
+import { useArePreferencesLoaded } from '../../hooks/useLoadState';
+import { usePreference } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/tokens';
 import { UNREAD_TEXT } from '../../utils/settingsText';
@@ -20,7 +21,7 @@ const DENIED_APPEARANCE = {
 export function NotificationsSwitch() {
     const { device, notifications, preferences } = useServices();
     const settings = usePreference('settings');
-    const isLoaded = useIsPreferenceLoaded('settings');
+    const isLoaded = useArePreferencesLoaded('settings');
     const isDenied = useStore(notifications.store).isPermissionDenied && settings.notificationsOn;
     const appearance = isDenied ? DENIED_APPEARANCE : NORMAL_APPEARANCE;
 

@@ -2,7 +2,8 @@ import Contrast from 'lucide-react-native/icons/contrast';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useIsPreferenceLoaded, useSetting } from '../../hooks/usePreferences';
+import { useArePreferencesLoaded } from '../../hooks/useLoadState';
+import { useSetting } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { UNREAD_TEXT } from '../../utils/settingsText';
 import { SwitchRow } from '../SwitchRow';
@@ -31,7 +32,7 @@ interface SettingSwitchProps {
 export function SettingSwitch({ name, onEnable }: SettingSwitchProps) {
     const { preferences } = useServices();
     const isOn = useSetting(name);
-    const isLoaded = useIsPreferenceLoaded('settings');
+    const isLoaded = useArePreferencesLoaded('settings');
     const { icon, title, description } = SETTING_TEXTS[name];
 
     function handleChange(shouldEnable: boolean) {

@@ -7,8 +7,3 @@ export const ANDROID_NOTIFICATION_DEFAULTS: NotificationAndroid = {
     // Android 7 has no channels, and there notifee's default value adds the system sound.
     defaults: [AndroidDefaults.LIGHTS],
 };
-
-/** notifee renders the title and body of an Android notification as HTML. */
-export function escapeHtml(text: string): string {
-    return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
-}

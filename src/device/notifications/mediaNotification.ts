@@ -9,7 +9,8 @@ import notifee, {
     type Event,
 } from '@notifee/react-native';
 import type { MediaAction, MediaNotification } from '../../types/device';
-import { ANDROID_NOTIFICATION_DEFAULTS, escapeHtml } from './androidContent';
+import { escapeHtml } from '../../utils/escapeHtml';
+import { ANDROID_NOTIFICATION_DEFAULTS } from './androidContent';
 
 // notifee refuses a second id while its foreground service runs.
 const NOTIFICATION_ID = 'media';
@@ -33,6 +34,7 @@ export async function displayMediaNotification({ title, domain, isPlaying }: Med
     await notifee.createChannel(CHANNEL);
     await notifee.displayNotification({
         id: NOTIFICATION_ID,
+        // notifee renders the title and body of an Android notification as HTML.
         title: escapeHtml(title || domain),
         body: escapeHtml(domain),
         android: {

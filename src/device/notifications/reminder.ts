@@ -1,7 +1,8 @@
 import notifee, { AndroidImportance, type AndroidChannel } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { ReminderNotification } from '../../types/device';
-import { ANDROID_NOTIFICATION_DEFAULTS, escapeHtml } from './androidContent';
+import { escapeHtml } from '../../utils/escapeHtml';
+import { ANDROID_NOTIFICATION_DEFAULTS } from './androidContent';
 
 // A fixed id makes a repeated reminder replace the previous one.
 const NOTIFICATION_ID = 'reminder';
@@ -18,6 +19,7 @@ export async function showReminder({ title, body, sound }: ReminderNotification)
     await notifee.createChannel(CHANNEL);
     await notifee.displayNotification({
         id: NOTIFICATION_ID,
+        // notifee renders the title and body of an Android notification as HTML.
         title: escapeHtml(title),
         body: escapeHtml(body),
         android: { ...ANDROID_NOTIFICATION_DEFAULTS, channelId: CHANNEL.id },
