@@ -66,6 +66,7 @@ describe('Focus now', () => {
         await pressButtons('Focus now');
 
         app.advanceClock(25 * 60_000);
+        await flushUpdates();
 
         expect(screen.queryByRole('heading', { name: 'Focus now' })).toBeNull();
     });

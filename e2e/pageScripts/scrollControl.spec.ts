@@ -36,17 +36,28 @@ test.describe('direction', () => {
 });
 
 test.describe('cost', () => {
-    test('posts the first message at once and the next only after 500 ms', async ({ page, tab, touch }) => {
-        await page.addInitScript(
-            `window.delaysMs = []; window.setTimeout = (_callback, delayMs) => delaysMs.push(delayMs)`,
-        );
-        await tab.openDocument(DOCUMENT_FEED);
+    for (const [elapsedMs, expectedCount] of [
+        [499, 1],
+        [500, 2],
+    ]) {
+        test(`has posted ${expectedCount} messages once the timeouts of up to ${elapsedMs} ms have run`, async ({
+            page,
+            tab,
+            touch,
+        }) => {
+            await page.addInitScript(
+                `window.timeouts = []; window.setTimeout = (callback, delayMs) => timeouts.push({ callback, delayMs })`,
+            );
+            await tab.openDocument(DOCUMENT_FEED);
+            await touch.sendUpwardSwipes(2);
 
-        await touch.sendUpwardSwipes(2);
+            await page.evaluate(
+                `timeouts.filter(({ delayMs }) => delayMs <= ${elapsedMs}).forEach(({ callback }) => callback())`,
+            );
 
-        expect(await tab.getMessages('scroll')).toHaveLength(1);
-        expect(await page.evaluate('delaysMs')).toEqual([500]);
-    });
+            expect(await tab.getMessages('scroll')).toHaveLength(expectedCount);
+        });
+    }
 
     test('adds no listener that can block scrolling', async ({ page, tab, touch }) => {
         await tab.openDocument(`${DOCUMENT_FEED}<script>
