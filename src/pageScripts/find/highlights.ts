@@ -1,9 +1,12 @@
+import { getNativeMember } from '../dom/nativeMembers';
 import type { StyleRoot } from '../dom/styleSheet';
 import { CSS, CSSStyleSheet, Highlight, Map } from '../globals';
 import { getWindow } from './renderedTree';
 
 const MATCH_HIGHLIGHT_NAME = 'awhile-match';
 const CURRENT_HIGHLIGHT_NAME = 'awhile-current-match';
+const INVISIBLE_OUTLINE = '1px solid transparent';
+const REPAINT_DURATION_MS = 100;
 
 // The two backgrounds differ in lightness, so that they stay distinct in grayscale.
 const HIGHLIGHT_CSS =
@@ -25,6 +28,7 @@ export function highlightMatch(range: Range, isCurrent: boolean): void {
                 // WebKit repaints on `Highlight.clear`, but not on `HighlightRegistry.delete`.
                 registry.get(name)?.clear();
                 registry.delete(name);
+                repaintDocument(frame.document);
             });
         }
         registry.get(name)?.add(range);
@@ -35,6 +39,14 @@ export function highlightMatch(range: Range, isCurrent: boolean): void {
         selection?.addRange(range);
         cleanups.push(() => selection?.empty());
     }
+}
+
+/** WebKit paints a highlight up to the top of its line, but repaints only the text's own box when it is cleared. */
+function repaintDocument(frameDocument: Document): void {
+    getNativeMember(frameDocument, 'documentElement').animate(
+        { outline: [INVISIBLE_OUTLINE, INVISIBLE_OUTLINE] },
+        REPAINT_DURATION_MS,
+    );
 }
 
 export function clearHighlights(): void {
