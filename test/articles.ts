@@ -1,7 +1,8 @@
 import type { Article } from '../src/types/reader';
+import { mergeKnownFields } from './knownFields';
 
 export function createArticle(fields: Partial<Article> = {}): Article {
-    return {
+    const defaults = {
         title: 'Nine days on the high route',
         siteName: 'Field Notes',
         byline: 'Ada Moreno',
@@ -9,6 +10,6 @@ export function createArticle(fields: Partial<Article> = {}): Article {
         direction: 'ltr',
         html: '<p>The trail leaves the last village before dawn.</p>',
         wordCount: 8,
-        ...fields,
     };
+    return mergeKnownFields('the article', defaults, fields);
 }

@@ -2,12 +2,14 @@ import { DEFAULT_PREFERENCES } from '../src/storage/settingsEntries';
 import { derivePolicy } from '../src/tracking/accessPolicy';
 import { getQuotas } from '../src/tracking/quota';
 import { INITIAL_USAGE } from '../src/tracking/usageState';
-import { assertKnownFields } from './options';
+import { assertKnownFields, mergeKnownFields } from './knownFields';
 
 const DEFAULT_DATE = '2027-03-10';
+const OPTIONAL_SITE_FIELDS = ['pathPrefix', 'proxyPattern'];
+const OPTIONAL_COUNT_FIELDS = ['scrolledScreenCount', 'scrollStopCount', 'exitCount', 'concurrentPlaybackSeconds'];
 
 export function createDomainLimit(fields = {}) {
-    return {
+    const defaults = {
         id: 'limit-1',
         domain: 'example.com',
         dailyMinutes: 30,
@@ -17,17 +19,19 @@ export function createDomainLimit(fields = {}) {
         pathPrefix: null,
         weekendMinutes: null,
         quotaExtension: null,
-        ...fields,
     };
+    return mergeKnownFields('the limit', defaults, fields);
 }
 
 /** Enabled, 09:00-17:00, Monday to Friday. */
 export function createWorkHours(fields = {}) {
-    return { enabled: true, startMinute: 9 * 60, endMinute: 17 * 60, weekdays: [1, 2, 3, 4, 5], ...fields };
+    const defaults = { enabled: true, startMinute: 9 * 60, endMinute: 17 * 60, weekdays: [1, 2, 3, 4, 5] };
+    return mergeKnownFields('the work hours', defaults, fields);
 }
 
 export function createTotal(domain, seconds, fields = {}) {
-    return { date: DEFAULT_DATE, domain, seconds, focusSeconds: 0, distractionSeconds: 0, remainderMs: 0, ...fields };
+    const defaults = { date: DEFAULT_DATE, domain, seconds, focusSeconds: 0, distractionSeconds: 0, remainderMs: 0 };
+    return mergeKnownFields('the total', defaults, fields, [...OPTIONAL_SITE_FIELDS, ...OPTIONAL_COUNT_FIELDS]);
 }
 
 export function createTotals(secondsByDomain) {
@@ -35,7 +39,8 @@ export function createTotals(secondsByDomain) {
 }
 
 /** A policy without usage. `preferences` replaces fields of the defaults. */
-export function createPolicy(preferences = {}, { time = Date.parse(DEFAULT_DATE), timeZone = 'UTC' } = {}) {
+export function createPolicy(preferences = {}, clock = {}) {
+    const { time, timeZone } = mergeKnownFields('clock', { time: Date.parse(DEFAULT_DATE), timeZone: 'UTC' }, clock);
     assertKnownFields('preferences', preferences, DEFAULT_PREFERENCES);
     return derivePolicy(
         { time, preferences: { ...DEFAULT_PREFERENCES, ...preferences }, unreadPreferences: [], usage: INITIAL_USAGE },
@@ -54,7 +59,7 @@ export function createQuota({ dailyMinutes, usedSec }) {
 /** `startTime` is an ISO time whose date part is the segment's local date. */
 export function createSegment(startTime, durationSec, fields = {}) {
     const start = Date.parse(startTime);
-    return {
+    const defaults = {
         id: String(start),
         date: startTime.slice(0, 10),
         domain: 'example.com',
@@ -65,8 +70,8 @@ export function createSegment(startTime, durationSec, fields = {}) {
         category: 'neutral',
         background: false,
         isSearchPage: false,
-        ...fields,
     };
+    return mergeKnownFields('the segment', defaults, fields, OPTIONAL_SITE_FIELDS);
 }
 
 /** site0.example, site1.example and so on. */

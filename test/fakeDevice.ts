@@ -8,7 +8,7 @@ import { createFakeScreenReader } from '../dev/fakeScreenReader';
 import { createFakeStore } from '../dev/fakeStore';
 import { createFakeAlerts } from './fakeAlerts';
 import { createFakeFiles } from './fakeFiles';
-import { assertKnownFields } from './options';
+import { assertKnownFields } from './knownFields';
 
 /** A Wednesday, inside the default work hours. */
 const DEFAULT_TIME = '2027-03-10T10:00:00Z';

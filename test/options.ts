@@ -1,14 +1,6 @@
-// Tests are not type-checked, so a misspelled option would otherwise leave a test running on the default value.
 import { DEFAULT_PREFERENCES } from '../src/storage/settingsEntries';
 import { domainLimitSchema } from '../src/types/rules';
-
-/** Throws if `options`, which `name` describes, has a field that `knownFields` lacks. */
-export function assertKnownFields(name, options, knownFields = {}) {
-    const unknownFields = Object.keys(options ?? {}).filter(field => !(field in knownFields));
-    if (unknownFields.length > 0) {
-        throw new RangeError(`Unknown fields of ${name}: ${unknownFields}`);
-    }
-}
+import { assertKnownFields } from './knownFields';
 
 /** `input` is that of `applySettings`, which checks only its top-level fields. */
 export function assertKnownSettings(input) {

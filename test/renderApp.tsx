@@ -5,7 +5,8 @@ import { PhonePageView } from '../src/device/webView/PhonePageView';
 import { PhoneReaderView } from '../src/device/webView/PhoneReaderView';
 import { createServices } from '../src/state/createServices';
 import { createFakeDevice, flushPromises, getRestartOptions } from './fakeDevice';
-import { assertKnownFields, assertKnownSettings, splitOptions } from './options';
+import { assertKnownFields } from './knownFields';
+import { assertKnownSettings, splitOptions } from './options';
 import { setViewCommandsHeld } from './webView/engine';
 
 // The app's timeouts run on the device's clock. Jest's timers hold only animation frames,

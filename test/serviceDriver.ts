@@ -6,6 +6,7 @@ import { EMPTY_DAY } from '../src/tracking/dayUsage';
 import { listDates } from '../src/utils/dates';
 import { findTab } from '../src/utils/tabs';
 import { createFakeDevice, flushPromises, getRestartOptions } from './fakeDevice';
+import { assertKnownFields, mergeKnownFields } from './knownFields';
 import { splitOptions } from './options';
 
 const REPORT_INTERVAL_MS = 5000;
@@ -39,7 +40,8 @@ function createServiceDriver(services) {
         services.pageEvents.handleEvent(tabId, event);
     }
 
-    function reportPlayback({ isAudible, playedMs = 0, tabId = getActiveTabId() }) {
+    function reportPlayback({ isAudible, playedMs = 0, tabId = getActiveTabId(), ...unknownOptions }) {
+        assertKnownFields('the playback report', unknownOptions);
         emitPageEvent({ type: 'message', message: { type: 'playback', isAudible, playedMs } }, tabId);
     }
 
@@ -121,7 +123,7 @@ function createServiceDriver(services) {
         /** Saves the limit form of `domain` with `changes` applied. */
         editLimit(domain, changes) {
             const limit = getLimit(domain);
-            const edit = { ...getLimitEdit(limit, getState().calendar.date), ...changes };
+            const edit = mergeKnownFields('the edit', getLimitEdit(limit, getState().calendar.date), changes);
             return services.limits.updateLimit(limit, domain, edit);
         },
         getLimits,
@@ -184,5 +186,12 @@ export async function startPlayback(options = {}) {
     const driver = await startServices({ ...options, settings: { backgroundPlay: true, ...options.settings } });
     driver.loadPage('example.com', 'Evening mix');
     driver.reportPlayback({ isAudible: true });
+    return driver;
+}
+
+/** Like `startPlayback`, with the app then in the background. */
+export async function startLockedPlayback(options = {}) {
+    const driver = await startPlayback(options);
+    driver.setForeground(false);
     return driver;
 }

@@ -16,11 +16,3 @@ it('keeps an omitted field of settings', async () => {
 
     expect(app.getState().preferences.settings.themeMode).toBe('dark');
 });
-
-it.each([
-    [{ timezone: 'UTC' }, 'timezone'],
-    [{ settings: { strictMode: true } }, 'strictMode'],
-    [{ domainLimits: [{ domain: 'x.com', dailyMinutes: 1, path: '/home' }] }, 'path'],
-])('rejects the test options %j and names %s', async (options, unknownField) => {
-    await expect(startServices(options)).rejects.toThrow(unknownField);
-});

@@ -5,6 +5,7 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import type { PageCommand, PageConfig, PageMessage } from '../../src/types/pageScript';
+import { assertKnownFields } from '../knownFields';
 import type { LoadFailure } from './loadFailures';
 import type { FakeIosWebView } from './FakeIosWebView';
 import type { FakeWebView, NativeWebViewProps, ReportTiming } from './FakeWebView';
@@ -59,7 +60,8 @@ export function commitLoad(): void {
 }
 
 /** Commits the pending navigation, unless `commitLoad` already did, and finishes loading its document. */
-export function completeLoad({ title = '', tabId }: { title?: string; tabId?: string } = {}): void {
+export function completeLoad({ title = '', tabId, ...unknownOptions }: { title?: string; tabId?: string } = {}): void {
+    assertKnownFields('the load options', unknownOptions);
     updateView(view => {
         if (view.pendingNavigation || !view.isDocumentLoading) {
             view.commitNavigation();
@@ -145,7 +147,11 @@ export function openWindow(url: string): void {
 }
 
 /** The sender is the main frame unless `senderUrl` is given. */
-export function postPageMessage(message: PageMessage, { senderUrl }: { senderUrl?: string } = {}): void {
+export function postPageMessage(
+    message: PageMessage,
+    { senderUrl, ...unknownOptions }: { senderUrl?: string } = {},
+): void {
+    assertKnownFields('the message options', unknownOptions);
     updateView(view => view.emitMessage(JSON.stringify(message), senderUrl ?? view.currentEntry.url));
 }
 
@@ -182,7 +188,8 @@ export function getLoadCount(): number {
 }
 
 /** The commands that reached a page script in this web view, over all of its documents. */
-export function getReceivedCommands({ tabId }: { tabId?: string } = {}): PageCommand[] {
+export function getReceivedCommands({ tabId, ...unknownOptions }: { tabId?: string } = {}): PageCommand[] {
+    assertKnownFields('the command options', unknownOptions);
     return [...getView(tabId).receivedCommands];
 }
 

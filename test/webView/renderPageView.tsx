@@ -2,10 +2,11 @@ import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { PhonePageView } from '../../src/device/webView/PhonePageView';
 import type { PageEvent, PageHandle, PageViewProps } from '../../src/types/page';
+import { mergeKnownFields } from '../knownFields';
 import { completeLoad, flushWebViews } from './engine';
 
 export function createPageViewProps(overrides: Partial<PageViewProps> = {}): PageViewProps {
-    return {
+    const defaults = {
         ref: null,
         tabId: 'tab-1',
         request: { url: 'https://example.com/', id: 1 },
@@ -17,8 +18,8 @@ export function createPageViewProps(overrides: Partial<PageViewProps> = {}): Pag
         shouldPreventAppLink: () => true,
         shouldAllowPopupUrl: () => true,
         onEvent: () => {},
-        ...overrides,
     };
+    return mergeKnownFields('the props', defaults, overrides);
 }
 
 /** Renders the adapter alone, with a pending load of https://example.com/, and records its events. */
@@ -31,7 +32,7 @@ export function renderPageView(overrides: Partial<PageViewProps> = {}) {
     flushWebViews();
 
     function setProps(changes: Partial<PageViewProps>) {
-        props = { ...props, ...changes };
+        props = mergeKnownFields('the props', props, changes);
         screen.rerender(<PhonePageView {...props} />);
         flushWebViews();
     }
