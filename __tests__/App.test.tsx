@@ -123,13 +123,21 @@ describe('external link', () => {
     it.each([
         ['Open', [{ type: 'openExternalUrl', url: 'tel:5550100' }]],
         ['Cancel', []],
-    ])('closes its dialog on %s, after the calls %j', async (buttonName, expectedCalls) => {
+    ])('on %s makes the calls %j', async (buttonName, expectedCalls) => {
         const app = await renderAppWithPage();
         tapLink('tel:5550100');
 
         await pressButtons(buttonName);
 
         expect(app.device.links.calls).toEqual(expectedCalls);
+    });
+
+    it.each(['Open', 'Cancel'])('closes its dialog on %s', async buttonName => {
+        await renderAppWithPage();
+        tapLink('tel:5550100');
+
+        await pressButtons(buttonName);
+
         expect(screen.queryByText('Open your phone app?')).not.toBeOnTheScreen();
     });
 });

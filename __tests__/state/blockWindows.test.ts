@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../../src/constants/time';
 import { findBlockEndTime } from '../../src/tracking/accessPolicy';
 import { createWorkHours } from '../../test/factories';
-import { startBrowsing, startPlayback, startServices } from '../../test/serviceDriver';
+import { startBrowsing, startLockedPlayback, startServices } from '../../test/serviceDriver';
 
 const BEDTIME = { nightlyBlockSchedule: { enabled: true }, distractingDomains: ['example.com'] };
 const STRICT_MODE = { settings: { isStrictModeEnabled: true } };
@@ -112,14 +112,10 @@ describe('which sites a window closes', () => {
 });
 
 describe('background playback before bedtime', () => {
-    async function startLockedPlayback() {
-        const app = await startPlayback({ ...BEDTIME, time: '2027-03-10T22:58Z' });
-        app.setForeground(false);
-        return app;
-    }
+    const options = { ...BEDTIME, time: '2027-03-10T22:58Z' };
 
     it('is suspended at its start', async () => {
-        const app = await startLockedPlayback();
+        const app = await startLockedPlayback(options);
 
         app.advanceWithPlayback(2 * MINUTE_MS);
 
@@ -127,7 +123,7 @@ describe('background playback before bedtime', () => {
     });
 
     it('gives the page the start time', async () => {
-        expect((await startLockedPlayback()).getPageCommands()).toContainEqual({
+        expect((await startLockedPlayback(options)).getPageCommands()).toContainEqual({
             type: 'setPlaybackTimeout',
             timeoutMs: null,
             blockStartsAt: Date.parse('2027-03-10T23:00Z'),

@@ -8,6 +8,11 @@ function freezeInBackground(app, durationMs) {
     app.device.clock.skipTime(durationMs);
 }
 
+function freezeAndResume(app, durationMs) {
+    freezeInBackground(app, durationMs);
+    app.setForeground(true);
+}
+
 function runTickAndFreeze(app) {
     app.advanceClock(0);
     app.device.clock.skipTime(MINUTE_MS);
@@ -20,6 +25,94 @@ function sendQueuedReports(app, intervalMs) {
         app.device.clock.skipTime(intervalMs);
     }
 }
+
+describe('background playback that is reported late', () => {
+    it.each([
+        { bound: 'the reported time', lockMinutes: 120, playedMinutes: 3, dailyMinutes: 720, expectedSec: 180 },
+        { bound: 'the elapsed time', lockMinutes: 2, playedMinutes: 3, dailyMinutes: 720, expectedSec: 120 },
+        { bound: 'the remaining quota', lockMinutes: 120, playedMinutes: 3, dailyMinutes: 1, expectedSec: 60 },
+        { bound: 'one hour', lockMinutes: 120, playedMinutes: 120, dailyMinutes: 720, expectedSec: 3600 },
+    ])('is charged at most $bound', async ({ lockMinutes, playedMinutes, dailyMinutes, expectedSec }) => {
+        const app = await startPlayback({ domainLimits: [{ domain: 'example.com', dailyMinutes }] });
+        freezeAndResume(app, lockMinutes * MINUTE_MS);
+
+        app.reportPlayback({ isAudible: false, playedMs: playedMinutes * MINUTE_MS });
+
+        expect(app.getUsage().seconds).toBe(expectedSec);
+    });
+
+    it('is charged only the rest of a partly counted hour', async () => {
+        const app = await startPlayback();
+        app.setForeground(false);
+        app.advanceWithPlayback(30_000);
+        app.device.clock.skipTime(2 * HOUR_MS);
+
+        app.reportPlayback({ isAudible: true, playedMs: 2 * HOUR_MS });
+        app.advanceWithPlayback(60_000);
+
+        expect(app.getUsage().seconds).toBe(3600);
+    });
+
+    it('sums reports that were queued', async () => {
+        const app = await startPlayback();
+        freezeAndResume(app, HOUR_MS);
+
+        app.reportPlayback({ isAudible: true, playedMs: 5000 });
+        app.reportPlayback({ isAudible: false, playedMs: 2000 });
+
+        expect(app.getUsage().seconds).toBe(7);
+    });
+
+    it('is not charged without a report', async () => {
+        const app = await startPlayback();
+
+        freezeAndResume(app, HOUR_MS);
+        app.advanceClock(10_000);
+
+        expect(app.getUsage().seconds).toBe(10);
+    });
+
+    it('is split at midnight', async () => {
+        const app = await startPlayback({ time: '2027-03-10T23:58Z' });
+        freezeAndResume(app, HOUR_MS);
+
+        app.reportPlayback({ isAudible: false, playedMs: 300_000 });
+
+        expect(app.getUsage('2027-03-10').seconds).toBe(120);
+        expect(app.getUsage('2027-03-11').seconds).toBe(180);
+    });
+
+    it('is charged against the "Today only" raise that applied before midnight', async () => {
+        const domainLimits = [{ domain: 'example.com', dailyMinutes: 1 }];
+        const app = await startPlayback({ time: '2027-03-10T23:50Z', domainLimits });
+        app.editLimit('example.com', { dailyMinutes: 30, isTodayOnly: true });
+        freezeAndResume(app, HOUR_MS);
+
+        app.reportPlayback({ isAudible: false, playedMs: 300_000 });
+
+        expect(app.getUsage('2027-03-10').seconds).toBe(300);
+    });
+
+    it('extends the session when it lasted until the return', async () => {
+        const app = await startPlayback();
+        freezeAndResume(app, 600_000);
+
+        app.reportPlayback({ isAudible: true, playedMs: 600_000 });
+        app.advanceClock(30_000);
+
+        expect(app.getSession().activeSec).toBe(630);
+    });
+
+    it('starts a new session at the return when it ended long before', async () => {
+        const app = await startPlayback();
+        freezeAndResume(app, 2 * HOUR_MS);
+
+        app.reportPlayback({ isAudible: false, playedMs: 180_000 });
+        app.advanceClock(30_000);
+
+        expect(app.getSession().activeSec).toBe(30);
+    });
+});
 
 describe.each([
     ['playing', true],

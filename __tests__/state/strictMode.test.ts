@@ -45,21 +45,21 @@ describe('a more restrictive change in strict mode', () => {
 
         expect(app.getLimits()).toMatchObject([{ dailyMinutes: 1 }]);
     });
+});
 
-    it('defers the whole of an edit that lowers and disables', async () => {
-        const app = await startServices(STRICT_MODE);
+it('strict mode defers the whole of an edit that lowers and disables a limit', async () => {
+    const app = await startServices(STRICT_MODE);
 
-        app.editLimit('x.com', { dailyMinutes: 1, enabled: false });
+    app.editLimit('x.com', { dailyMinutes: 1, enabled: false });
 
-        expect(app.getLimits()).toMatchObject(UNCHANGED_LIMITS);
-    });
+    expect(app.getLimits()).toMatchObject(UNCHANGED_LIMITS);
 });
 
 describe.each([
     ['raising', app => app.editLimit('x.com', { dailyMinutes: 30 }), [{ dailyMinutes: 30 }]],
     ['disabling', app => app.editLimit('x.com', { enabled: false }), [{ enabled: false }]],
     ['deleting', app => app.services.limits.deleteLimit(app.getLimit('x.com')), []],
-])('%s a limit in strict mode', (_, relaxLimit, loosenedLimits) => {
+])('%s a limit in strict mode', (_, relaxLimit, expectedLimits) => {
     it('leaves the site blocked', async () => {
         const app = await startBrowsing('x.com', 120_000, STRICT_MODE);
 
@@ -84,7 +84,7 @@ describe.each([
 
         app.advanceClock(UNTIL_MIDNIGHT_MS);
 
-        expect(app.getLimits()).toMatchObject(loosenedLimits);
+        expect(app.getLimits()).toMatchObject(expectedLimits);
     });
 
     it('can be canceled', async () => {
@@ -112,17 +112,17 @@ describe.each([
 
         const restartedApp = await app.restartServices({ time: '2027-03-14T08:00Z' });
 
-        expect(restartedApp.getLimits()).toMatchObject(loosenedLimits);
+        expect(restartedApp.getLimits()).toMatchObject(expectedLimits);
     });
 
-    it('does not stay locked after a wrong date is corrected backward', async () => {
+    it('takes effect at the next midnight after the date is set back a year', async () => {
         const app = await startServices(STRICT_MODE);
         relaxLimit(app);
 
         const restartedApp = await app.restartServices({ time: '2026-03-10T23:50Z' });
         restartedApp.advanceClock(UNTIL_MIDNIGHT_MS);
 
-        expect(restartedApp.getLimits()).toMatchObject(loosenedLimits);
+        expect(restartedApp.getLimits()).toMatchObject(expectedLimits);
     });
 });
 

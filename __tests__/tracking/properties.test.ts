@@ -53,6 +53,15 @@ function recordDays({ interval, visits, timeZone, workHours }, distractingDomain
     return Object.values(usage.days);
 }
 
+function rankScenario(scenario) {
+    const dailyTotals = recordDays(scenario).map(day => day.totals);
+    const days = dailyTotals.map(totals => ({ date: totals[0].date, totals, allowances: null }));
+    const period = { dates: days.map(day => day.date), today: '2100-01-01', firstUsageDate: '2000-01-01' };
+    return { days, ranking: { ...rankDomains(dailyTotals, GROUPING), period } };
+}
+
+const getDurationSec = ({ interval }) => (interval.end - interval.start) / 1000;
+
 function sumCategory(segments, category) {
     return sum(segments, segment => (segment.category === category ? segment.durationSec : 0));
 }
@@ -109,35 +118,55 @@ describe.each([
         });
     });
 
-    it('focus, distraction and neutral add up to the total', () => {
+    it.each([
+        ['focus', total => total.focusSeconds],
+        ['distraction', total => total.distractionSeconds],
+        ['neutral', getNeutralSeconds],
+    ])('the totals and the segments have the same %s time', (category, getSeconds) => {
         assertProperty(scenarios, scenario => {
             const days = recordDays(scenario);
-            const segments = days.flatMap(day => day.segments);
-            const totals = days.flatMap(day => day.totals);
-            const summary = summarizeUsage(totals);
 
-            expect(summary.focusSeconds).toBe(sumCategory(segments, 'focus'));
-            expect(summary.distractionSeconds).toBe(sumCategory(segments, 'distraction'));
-            expect(sum(totals, getNeutralSeconds)).toBe(sumCategory(segments, 'neutral'));
-            expect(summary.seconds).toBe(Math.floor(sum(segments, ({ start, end }) => end - start) / 1000));
+            expect(days.map(day => sum(day.totals, getSeconds))).toEqual(
+                days.map(day => sumCategory(day.segments, category)),
+            );
         });
     });
 
-    it('the area chart, the list, the domain reports and the total agree', () => {
+    it('the summary is rounded once', () => {
         assertProperty(scenarios, scenario => {
-            const days = recordDays(scenario).map(({ totals }) => ({ date: totals[0].date, totals, allowances: null }));
-            const dailyTotals = days.map(day => day.totals);
-            const period = { dates: days.map(day => day.date), today: '2100-01-01', firstUsageDate: '2000-01-01' };
-            const ranking = { ...rankDomains(dailyTotals, GROUPING), period };
-            const { summary, domains, series } = getRangeReport(ranking, ranking);
-            const domainReports = domains.map(({ domain }) =>
+            const totals = recordDays(scenario).flatMap(day => day.totals);
+
+            expect(summarizeUsage(totals).seconds).toBe(Math.floor(getDurationSec(scenario)));
+        });
+    });
+
+    it('the daily sums of the ranking add up to the duration', () => {
+        assertProperty(scenarios, scenario => {
+            expect(sum(rankScenario(scenario).ranking.dailySeconds)).toBeCloseTo(getDurationSec(scenario));
+        });
+    });
+
+    it('the area chart ends at the total', () => {
+        assertProperty(scenarios, scenario => {
+            const { ranking } = rankScenario(scenario);
+
+            const { summary, series } = getRangeReport(ranking, ranking);
+
+            // "Other" also holds the domains under a second, which the list omits.
+            expect(sum(series.map(accumulateSeries), ({ values }) => values.at(-1))).toBeCloseTo(summary.seconds, -1);
+        });
+    });
+
+    it('the report of each domain agrees with its row in the list', () => {
+        assertProperty(scenarios, scenario => {
+            const { ranking, days } = rankScenario(scenario);
+            const { domains, period } = ranking;
+
+            const reports = domains.map(({ domain }) =>
                 getDomainReport(domain, { period, days }, GROUPING, createPolicy()),
             );
 
-            expect(sum(ranking.dailySeconds)).toBeCloseTo(sum(dailyTotals.flat(), getTotalMs) / 1000);
-            // "Other" also holds the domains under a second, which the list omits.
-            expect(sum(series.map(accumulateSeries), ({ values }) => values.at(-1))).toBeCloseTo(summary.seconds, -1);
-            expect(domainReports.map(({ seconds }) => seconds)).toEqual(
+            expect(reports.map(({ seconds }) => seconds)).toEqual(
                 domains.map(({ seconds }) => expect.closeTo(seconds)),
             );
         });

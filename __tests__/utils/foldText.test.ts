@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { foldText } from '../../src/utils/foldText';
+import { getRunParameters } from '../../test/runParameters';
 
 describe('foldText', () => {
     it.each([
@@ -31,6 +32,7 @@ describe('foldText', () => {
             fc.property(fc.string({ unit: 'grapheme' }), text => {
                 expect(foldText(text)).toHaveLength([...text].map(foldText).join('').length);
             }),
+            getRunParameters(100),
         );
     });
 });

@@ -1,12 +1,11 @@
 import { render } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { PhonePageView } from '../../../src/device/webView/PhonePageView';
 import type { PageHandle } from '../../../src/types/page';
 import {
     completeLoad,
     emitNativeEvent,
-    getPendingUrl,
     getReceivedCommands,
     postPageMessage,
     setViewCommandsHeld,
@@ -85,6 +84,15 @@ describe('sendCommand', () => {
         expect(getReceivedCommands()).toEqual([{ type: 'find', query: 'call({"a"});', matchIndex: 2 }]);
     });
 
+    it('reaches the page while Android holds view commands', () => {
+        const view = renderLoadedPageView();
+        setViewCommandsHeld(true);
+
+        view.callHandle(handle => handle.sendCommand({ type: 'pauseMedia' }));
+
+        expect(getReceivedCommands()).toEqual([{ type: 'pauseMedia' }]);
+    });
+
     it('reaches only its own tab', () => {
         const ref = createRef<PageHandle>();
         render(
@@ -102,25 +110,5 @@ describe('sendCommand', () => {
 
         expect(getReceivedCommands({ tabId: 'hidden' })).toEqual([{ type: 'pauseMedia' }]);
         expect(getReceivedCommands()).toEqual([]);
-    });
-});
-
-describe('while Android holds view commands', () => {
-    it('sendCommand reaches the page', () => {
-        const view = renderLoadedPageView();
-        setViewCommandsHeld(true);
-
-        view.callHandle(handle => handle.sendCommand({ type: 'pauseMedia' }));
-
-        expect(getReceivedCommands()).toEqual([{ type: 'pauseMedia' }]);
-    });
-
-    it('reloadPage is deferred on Android', () => {
-        const view = renderLoadedPageView();
-        setViewCommandsHeld(true);
-
-        view.callHandle(handle => handle.reloadPage());
-
-        expect(getPendingUrl()).toBe(Platform.select({ android: null, ios: 'https://example.com/' }));
     });
 });

@@ -13,7 +13,7 @@ describe('createPageScript', () => {
         );
     });
 
-    it('ends with true', () => {
+    it('ends with true, a result that every engine can serialize', () => {
         expect(createPageScript(CONFIG)).toMatch(/; true;$/);
     });
 });

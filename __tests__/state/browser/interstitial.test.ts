@@ -172,7 +172,7 @@ describe('"Not now"', () => {
         expect(app.getRestriction()).toEqual(INTERSTITIAL);
     });
 
-    it('keeps counting after a restart', async () => {
+    it('adds to the stored exitCount after a restart', async () => {
         const app = await startAfterDismissal();
         const restartedApp = await app.restartServices();
         restartedApp.loadPage('x.com');
@@ -182,7 +182,7 @@ describe('"Not now"', () => {
         expect(getExitCount(restartedApp)).toBe(2);
     });
 
-    it('starts a new count at midnight', async () => {
+    it('starts a new exitCount at midnight', async () => {
         const app = await startAfterDismissal();
         app.advanceClock(60_000);
         app.loadPage('x.com');
@@ -191,14 +191,14 @@ describe('"Not now"', () => {
 
         expect(getExitCount(app)).toBe(1);
     });
+});
 
-    it('is not counted for "Go back" on Blocked', async () => {
-        const app = await startBrowsing('x.com', 60_000, { domainLimits: [{ domain: 'x.com', dailyMinutes: 1 }] });
+it('does not add "Go back" on Blocked to exitCount', async () => {
+    const app = await startBrowsing('x.com', 60_000, { domainLimits: [{ domain: 'x.com', dailyMinutes: 1 }] });
 
-        app.services.restrictions.leaveRestrictedSite();
+    app.services.restrictions.leaveRestrictedSite();
 
-        expect(getExitCount(app)).toBe(0);
-    });
+    expect(getExitCount(app)).toBe(0);
 });
 
 it('shows no interstitial for the replaced page when a failed load is retried in a new session', async () => {

@@ -1,5 +1,4 @@
 import { getDisplayUrl } from '../../../src/utils/tabs';
-import { createDomains } from '../../../test/factories';
 import { startBrowsing, startServices } from '../../../test/serviceDriver';
 
 /** example.com is on screen while example.org loads. */
@@ -94,27 +93,5 @@ describe('a commit', () => {
         app.loadPage('example.com', 'a'.repeat(301));
 
         expect(app.getTab().title).toHaveLength(300);
-    });
-
-    it('records each visited URL once, newest first', async () => {
-        const app = await startBrowsing('example.com', 0);
-        app.loadPage('example.org', 'Second');
-
-        app.loadPage('example.com', 'First');
-
-        expect(app.services.visitedPages.store.getValue()).toMatchObject([
-            { url: 'https://example.com/', title: 'First' },
-            { url: 'https://example.org/', title: 'Second' },
-        ]);
-    });
-
-    it('drops the oldest of 500 visited pages', async () => {
-        const app = await startServices();
-        const { store } = app.services.visitedPages;
-        store.setValue(createDomains(500).map(domain => ({ url: `https://${domain}/`, title: '' })));
-
-        app.loadPage('example.com');
-
-        expect(store.getValue().slice(499)).toMatchObject([{ url: 'https://site498.example/' }]);
     });
 });

@@ -1,18 +1,11 @@
-import { startPlayback } from '../../../test/serviceDriver';
+import { startLockedPlayback, startPlayback } from '../../../test/serviceDriver';
 
 const BACKGROUND_PLAY_OFF = { settings: { backgroundPlay: false } };
 const ONE_MINUTE_LIMIT = { domainLimits: [{ domain: 'example.com', dailyMinutes: 1 }] };
 
 const isFirstTabSuspended = app => app.getTabs()[0].pageConfig.isMediaSuspended;
-const getMediaNotification = app => app.device.notifications.recordStore.getState().mediaNotification;
 const getPlaybackTimeoutMs = app =>
     app.getPageCommands().findLast(({ type }) => type === 'setPlaybackTimeout').timeoutMs;
-
-async function startLockedPlayback(options = {}) {
-    const app = await startPlayback(options);
-    app.setForeground(false);
-    return app;
-}
 
 describe.each([
     ['the phone locks', app => app.setForeground(false)],
@@ -107,70 +100,5 @@ describe('background play', () => {
         app.setForeground(true);
 
         expect(getPlaybackTimeoutMs(app)).toBeNull();
-    });
-});
-
-describe('the media notification', () => {
-    it('shows the title and domain', async () => {
-        const app = await startLockedPlayback();
-
-        expect(getMediaNotification(app)).toEqual({ title: 'Evening mix', domain: 'example.com', isPlaying: true });
-    });
-
-    it('is absent with background play off', async () => {
-        const app = await startPlayback(BACKGROUND_PLAY_OFF);
-
-        expect(getMediaNotification(app)).toBeNull();
-    });
-
-    it.each([
-        ['pause', 'pauseMedia'],
-        ['play', 'resumeMedia'],
-        ['stop', 'pauseMedia'],
-    ])('on %s sends %s to the page', async (action, type) => {
-        const app = await startLockedPlayback();
-
-        app.device.notifications.emitMediaAction(action);
-
-        expect(app.getPageCommands()).toContainEqual({ type });
-    });
-
-    it('offers Play once the page has paused', async () => {
-        const app = await startLockedPlayback();
-
-        app.reportPlayback({ isAudible: false });
-
-        expect(getMediaNotification(app).isPlaying).toBe(false);
-    });
-
-    it.each([
-        ['Stop is pressed', app => app.device.notifications.emitMediaAction('stop')],
-        ['the quota is exhausted', app => app.advanceWithPlayback(60_000)],
-        ['the tab is closed', app => app.services.tabs.closeTab(app.getTab().id)],
-        ['the renderer crashes', app => app.emitPageEvent({ type: 'crash' })],
-    ])('is removed when %s', async (_, endPlayback) => {
-        const app = await startLockedPlayback(ONE_MINUTE_LIMIT);
-
-        endPlayback(app);
-
-        expect(getMediaNotification(app)).toBeNull();
-    });
-
-    it('is removed after 5 min of silence', async () => {
-        const app = await startLockedPlayback();
-        app.reportPlayback({ isAudible: false });
-
-        app.advanceWithPlayback(300_000);
-
-        expect(getMediaNotification(app)).toBeNull();
-    });
-
-    it('is not restored by a report that was sent before Stop', async () => {
-        const app = await startLockedPlayback();
-        app.device.notifications.emitMediaAction('stop');
-
-        app.reportPlayback({ isAudible: true });
-
-        expect(getMediaNotification(app)).toBeNull();
     });
 });

@@ -40,7 +40,7 @@ describe('opening tabs', () => {
         expect(app.getTab().pendingUrl).toBe('https://example.org/');
     });
 
-    it('says so when a link from another app takes the place of the tenth tab’s page', async () => {
+    it('says so when a link from another app replaces the tenth tab’s page', async () => {
         const app = await startWithTabs(10);
 
         app.device.links.emitUrl('https://example.org/');
@@ -49,13 +49,26 @@ describe('opening tabs', () => {
         expect(app.getSnackbar().text).toBe('You have 10 tabs, so the link opened in this one');
     });
 
-    it('stays on the current page when a link opens in the background', async () => {
-        const app = await startWithTabs(1);
+    it.each([
+        [1, 'https://example.com/'],
+        [10, 'https://site8.example/'],
+    ])('with %d tabs, stays on %s when a link is opened in the background', async (tabCount, expectedUrl) => {
+        const app = await startWithTabs(tabCount);
 
         app.services.tabs.openUrlInBackgroundTab('https://example.org/');
 
-        expect(app.getTab().url).toBe('https://example.com/');
-        expect(app.getSnackbar().text).toBe('Opened in a background tab');
+        expect(app.getTab()).toMatchObject({ url: expectedUrl, pendingUrl: null });
+    });
+
+    it.each([
+        [1, 'Opened in a background tab'],
+        [10, 'You can have up to 10 tabs'],
+    ])('with %d tabs, says "%s" when a link is opened in the background', async (tabCount, expectedText) => {
+        const app = await startWithTabs(tabCount);
+
+        app.services.tabs.openUrlInBackgroundTab('https://example.org/');
+
+        expect(app.getSnackbar().text).toBe(expectedText);
     });
 
     it('loads a background tab when it is selected', async () => {
@@ -65,15 +78,6 @@ describe('opening tabs', () => {
         app.services.tabs.selectTab(app.getTabs()[1].id);
 
         expect(app.getTab().pendingUrl).toBe('https://example.org/');
-    });
-
-    it('refuses an eleventh tab in the background with a message', async () => {
-        const app = await startWithTabs(10);
-
-        app.services.tabs.openUrlInBackgroundTab('https://example.org/');
-
-        expect(app.getTab().url).toBe('https://site8.example/');
-        expect(app.getSnackbar().text).toBe('You can have up to 10 tabs');
     });
 
     it('ignores a new window from a tab that is off screen', async () => {
@@ -94,12 +98,13 @@ describe('closing tabs', () => {
         expect(app.getTabs()).toMatchObject([{ url: '' }]);
     });
 
-    it('selects the most recently used tab', async () => {
+    it('selects the most recently used tab, not the adjacent one', async () => {
         const app = await startWithTabs(3);
+        app.services.tabs.selectTab(app.getTabs()[0].id);
 
         app.services.tabs.closeTab(app.getTab().id);
 
-        expect(app.getTab().url).toBe('https://site0.example/');
+        expect(app.getTab().url).toBe('https://site1.example/');
     });
 
     it.each([

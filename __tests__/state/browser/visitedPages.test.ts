@@ -1,9 +1,32 @@
 import { range } from 'd3-array';
-import { startBrowsing } from '../../../test/serviceDriver';
+import { createDomains } from '../../../test/factories';
+import { startBrowsing, startServices } from '../../../test/serviceDriver';
 
 function followLinks(app, linkCount) {
     range(linkCount).forEach(index => app.followLink(`https://example.com/${index}`));
 }
+
+it('records each visited URL once, newest first', async () => {
+    const app = await startBrowsing('example.com', 0);
+    app.loadPage('example.org', 'Second');
+
+    app.loadPage('example.com', 'First');
+
+    expect(app.services.visitedPages.store.getValue()).toMatchObject([
+        { url: 'https://example.com/', title: 'First' },
+        { url: 'https://example.org/', title: 'Second' },
+    ]);
+});
+
+it('drops the oldest of 500 visited pages', async () => {
+    const app = await startServices();
+    const { store } = app.services.visitedPages;
+    store.setValue(createDomains(500).map(domain => ({ url: `https://${domain}/`, title: '' })));
+
+    app.loadPage('example.com');
+
+    expect(store.getValue().slice(499)).toMatchObject([{ url: 'https://site498.example/' }]);
+});
 
 it('keeps one visit for a page that changes only its fragment', async () => {
     const app = await startBrowsing('example.com', 0);
