@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../../src/constants/time';
-import { startPlayback } from '../../test/serviceDriver';
+import { startLockedPlayback, startPlayback } from '../../test/serviceDriver';
 
 const NINETY_MINUTE_LIMIT = { domainLimits: [{ domain: 'example.com', dailyMinutes: 90 }] };
 
@@ -74,4 +74,15 @@ describe('playback with a 90 min limit while the Dashboard is open', () => {
             expect((await playSecondHour()).getTab().pageConfig.isMediaSuspended).toBe(true);
         });
     });
+});
+
+it.each([
+    ['with a limit', HOUR_MS, NINETY_MINUTE_LIMIT],
+    ['without a limit', null, {}],
+])('gives a page %s a pauseTimeoutMs of %s when the phone locks', async (_name, pauseTimeoutMs, options) => {
+    const app = await startLockedPlayback(options);
+
+    expect(app.getPageCommands()).toContainEqual(
+        expect.objectContaining({ type: 'setPlaybackTimeout', pauseTimeoutMs }),
+    );
 });

@@ -1,10 +1,9 @@
-import { HOUR_MS, MINUTE_MS } from '../../src/constants/time';
+import { MINUTE_MS } from '../../src/constants/time';
 import { findBlockEndTime } from '../../src/tracking/accessPolicy';
 import { createWorkHours } from '../../test/factories';
-import { startBrowsing, startLockedPlayback, startServices } from '../../test/serviceDriver';
+import { startBrowsing, startLockedPlayback } from '../../test/serviceDriver';
 
 const BEDTIME = { nightlyBlockSchedule: { enabled: true }, distractingDomains: ['example.com'] };
-const STRICT_MODE = { settings: { isStrictModeEnabled: true } };
 
 const getBlockReason = app => app.getState().restriction?.reason;
 
@@ -109,6 +108,52 @@ describe('which sites a window closes', () => {
 
         expect(getBlockReason(app)).toBe(expectedReason);
     });
+
+    it('work hours close no site while isWorkHoursBlockEnabled is off', async () => {
+        const app = await startBrowsing('example.com', 0, { ...sites, workHours: createWorkHours() });
+
+        expect(app.getRestriction()).toBeNull();
+    });
+
+    describe('bedtime', () => {
+        it.each([
+            ['2027-03-10T22:59Z', 59_999, undefined],
+            ['2027-03-10T22:59Z', 60_000, 'blocked'],
+            ['2027-03-11T06:59Z', 59_999, 'blocked'],
+            ['2027-03-11T06:59Z', 60_000, 'blockEnded'],
+        ])('gives a page that is open from %s for %d ms the restriction %s', async (time, durationMs, expectedKind) => {
+            const app = await startBrowsing('example.com', durationMs, { ...BEDTIME, time });
+
+            expect(app.getRestriction()?.kind).toBe(expectedKind);
+        });
+
+        it.each([
+            ['Friday 02:00', undefined, '2027-03-12T02:00Z'],
+            ['Saturday 02:00', 'nightlyBlockSchedule', '2027-03-13T02:00Z'],
+        ])('on Friday nights only, gives %s the reason %s', async (_name, expectedReason, time) => {
+            const nightlyBlockSchedule = { enabled: true, weekdays: [5] };
+
+            const app = await startBrowsing('example.com', 0, { ...BEDTIME, nightlyBlockSchedule, time });
+
+            expect(getBlockReason(app)).toBe(expectedReason);
+        });
+
+        it('blocks on resume when it started while the app was frozen', async () => {
+            const app = await startBrowsing('example.com', 0, { ...BEDTIME, time: '2027-03-10T22:58Z' });
+            app.setForeground(false);
+            app.device.clock.skipTime(3 * MINUTE_MS);
+
+            app.setForeground(true);
+
+            expect(getBlockReason(app)).toBe('nightlyBlockSchedule');
+        });
+
+        it('survives a restart', async () => {
+            const app = await startBrowsing('example.com', MINUTE_MS, { ...BEDTIME, time: '2027-03-10T22:59Z' });
+
+            expect(getBlockReason(await app.restartServices())).toBe('nightlyBlockSchedule');
+        });
+    });
 });
 
 describe('background playback before bedtime', () => {
@@ -130,71 +175,4 @@ describe('background playback before bedtime', () => {
             pauseTimeoutMs: null,
         });
     });
-});
-
-describe.each([
-    ['manualBlock', 25, app => app.services.rules.startFocus(25)],
-    ['reminderBlock', 5, app => app.services.rules.startBreak()],
-])('%s', (source, minutes, startBlock) => {
-    async function startBlocked(options = {}) {
-        const app = await startBrowsing('example.com', 6000, { distractingDomains: ['example.com'], ...options });
-        startBlock(app);
-        return app;
-    }
-
-    it.each([
-        [minutes * MINUTE_MS - 1, 'blocked'],
-        [minutes * MINUTE_MS, 'blockEnded'],
-    ])('after %d ms leaves the open page %s', async (durationMs, expectedKind) => {
-        const app = await startBlocked();
-
-        app.advanceClock(durationMs);
-
-        expect(app.getRestriction().kind).toBe(expectedKind);
-    });
-
-    it('survives a restart', async () => {
-        expect(getBlockReason(await (await startBlocked()).restartServices())).toBe(source);
-    });
-
-    it.each([
-        [{}, undefined],
-        [STRICT_MODE, source],
-    ])('ended early with %j leaves the reason %s', async (options, expectedReason) => {
-        const app = await startBlocked(options);
-
-        app.services.rules.endTemporaryBlock(source);
-
-        expect(getBlockReason(app)).toBe(expectedReason);
-    });
-});
-
-it('a break also closes the whole site that was on screen', async () => {
-    const app = await startBrowsing('news.example.org', 0);
-
-    app.services.rules.startBreak();
-
-    expect(app.getRestriction()).toEqual({ kind: 'blocked', pattern: 'example.org' });
-});
-
-it('in strict mode a shorter focus does not replace a longer one', async () => {
-    const app = await startBrowsing('example.com', 0, { ...STRICT_MODE, distractingDomains: ['example.com'] });
-    app.services.rules.startFocus(120);
-
-    app.services.rules.startFocus(25);
-    app.advanceClock(HOUR_MS);
-
-    expect(getBlockReason(app)).toBe('manualBlock');
-});
-
-it.each([
-    ['reminderBlock', '2027-03-09T10:05Z', rules => rules.startBreak()],
-    ['manualBlock', '2027-03-09T12:00Z', rules => rules.startFocus(120)],
-])('after the date is set back a day, %s ends at %s', async (source, expectedTime, startBlock) => {
-    const app = await startServices({ time: '2027-03-10T10:00Z' });
-    startBlock(app.services.rules);
-
-    const restartedApp = await app.restartServices({ time: '2027-03-09T10:00Z' });
-
-    expect(restartedApp.getState().preferences.temporaryBlocks[source].endsAt).toBe(Date.parse(expectedTime));
 });

@@ -36,6 +36,12 @@ describe('audio behind another page, with 60 s left on its site, for 5 min', () 
         expect((await readForFiveMinutes()).getUsage().seconds).toBe(300);
     });
 
+    it('gives its site no row in the ranking', async () => {
+        const { services } = await readForFiveMinutes();
+
+        expect(await services.reports.loadWeekRanking()).toMatchObject([{ domain: 'example.org', seconds: 300 }]);
+    });
+
     it('leaves the page being read', async () => {
         expect((await readForFiveMinutes()).getRestriction()).toBeNull();
     });
@@ -53,4 +59,20 @@ it('charges a quota once when it covers both the playing and the visible page', 
     app.advanceWithPlayback(60_000);
 
     expect(app.getState().quotas[0].usedMs).toBe(60_000);
+});
+
+it('adds no distraction time for a distracting site that plays behind another page', async () => {
+    const app = await startPlaybackBehindPage({ workHours: { enabled: true }, distractingDomains: ['example.com'] });
+
+    app.advanceWithPlayback(60_000);
+
+    expect(app.getUsage()).toEqual({ seconds: 60, focusSeconds: 60, distractionSeconds: 0 });
+});
+
+it('shows no warning for the playing site over the page being read', async () => {
+    const app = await startPlaybackBehindPage(createLimit(2));
+
+    app.advanceWithPlayback(5 * MINUTE_MS);
+
+    expect(app.shownBanners).toEqual([]);
 });

@@ -94,4 +94,13 @@ describe('clearing browsing data', () => {
 
         expect(app.services.bookmarks.store.getValue()).toHaveLength(1);
     });
+
+    it('removes the visited pages although the web view cannot be cleared', async () => {
+        const app = await startBrowsing('example.com', 0);
+        app.device.clearBrowsingData = () => Promise.reject(new Error('Simulated web view failure'));
+
+        await app.services.dataClearing.clearBrowsingData();
+
+        expect(app.services.visitedPages.store.getValue()).toEqual([]);
+    });
 });

@@ -14,6 +14,19 @@ describe('the list of limits', () => {
         expect(error).toEqual({ message: 'Limit already exists' });
     });
 
+    it.each([
+        ['Reddit.com/r/All/', { message: 'Limit already exists' }],
+        ['reddit.com/r/popular', undefined],
+        ['reddit.com', undefined],
+        ['example.com/r/all', undefined],
+    ])('beside reddit.com/r/all, adding %s returns %j', async (input, expectedError) => {
+        const app = await startServices({
+            domainLimits: [{ domain: 'reddit.com', pathPrefix: '/r/all', dailyMinutes: 5 }],
+        });
+
+        expect(app.services.limits.addLimit(input, 30)).toEqual(expectedError);
+    });
+
     it('is unchanged by a refused duplicate', async () => {
         const app = await startServices(ONE_MINUTE_LIMIT);
 

@@ -67,6 +67,7 @@ it.each([
     ['2027-03-10T22:50Z', { startMinute: 60 }, '2027-03-11T07:00Z'],
     ['2027-03-10T20:00Z', { startMinute: 1260, endMinute: 1380 }, '2027-03-11T00:00Z'],
     ['2027-03-10T22:50Z', { weekdays: [5] }, '2027-03-11T00:00Z'],
+    ['2027-03-11T01:00Z', {}, '2027-03-12T07:00Z'],
     ['2027-03-11T01:00Z', { weekdays: [3] }, '2027-03-12T00:00Z'],
 ])('a change at %s with the bedtime fields %j applies at %s', async (time, fields, expectedTime) => {
     const app = await startServices({ ...ALL_RULES, time, nightlyBlockSchedule: { ...BEDTIME, ...fields } });
@@ -74,6 +75,39 @@ it.each([
     app.services.rules.requestChange(END_OF_STRICT_MODE);
 
     expect(app.getPendingChanges()).toMatchObject([{ effectiveAt: Date.parse(expectedTime) }]);
+});
+
+it('does not extend effectiveAt through work hours that adjoin bedtime', async () => {
+    const app = await startServices({ ...ALL_RULES, workHours: createWorkHours({ startMinute: 420 }) });
+
+    app.services.rules.requestChange(END_OF_STRICT_MODE);
+
+    expect(app.getPendingChanges()).toMatchObject([{ effectiveAt: Date.parse('2027-03-11T07:00Z') }]);
+});
+
+it.each([
+    ['2027-03-09T07:00Z', '2027-03-11T07:00Z'],
+    ['2027-03-09T06:59Z', '2027-03-10T07:00Z'],
+])('with the clock set back to %s, a change due at 07:00 on 11 March applies at %s', async (time, expectedTime) => {
+    const app = await startServices(ALL_RULES);
+    app.services.rules.requestChange(END_OF_STRICT_MODE);
+
+    const restartedApp = await app.restartServices({ time });
+
+    expect(restartedApp.getPendingChanges()).toMatchObject([{ effectiveAt: Date.parse(expectedTime) }]);
+});
+
+it.each([
+    ['2027-03-11T06:59:59Z', true],
+    ['2027-03-11T07:00:00Z', false],
+])('at %s, a bedtime that was switched off at 22:50 has enabled %s', async (time, isExpected) => {
+    const startTime = Date.parse('2027-03-10T22:50Z');
+    const app = await startServices({ ...ALL_RULES, time: startTime });
+    app.services.rules.requestChange({ rule: 'nightlyBlockSchedule', schedule: { ...BEDTIME, enabled: false } });
+
+    app.advanceClock(Date.parse(time) - startTime);
+
+    expect(app.getState().preferences.nightlyBlockSchedule.enabled).toBe(isExpected);
 });
 
 it('replaces a rule’s pending change with a later one', async () => {

@@ -9,6 +9,13 @@ describe('a fresh install', () => {
         ['settings', { grayscale: false, grayscaleScope: 'all', backgroundPlay: false, notificationsOn: false }],
         ['settings', { timerCorner: 'br', searchEngine: 'default' }],
         ['settings', { isInterstitialEnabled: false, isStrictModeEnabled: false }],
+        ['settings', { isWorkHoursBlockEnabled: false, scrollThresholdScreenCount: null }],
+        ['settings', { shouldHideYouTubeRecommendations: false, shouldHideYouTubeShorts: false }],
+        [
+            'nightlyBlockSchedule',
+            { enabled: false, startMinute: 1380, endMinute: 420, weekdays: [0, 1, 2, 3, 4, 5, 6] },
+        ],
+        ['aggregateLimit', { enabled: false }],
         ['domainLimits', []],
         ['distractingDomains', []],
     ])('has the %s %j', async (name, expectedValue) => {

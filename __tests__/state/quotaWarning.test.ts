@@ -38,6 +38,14 @@ describe('the quota warning', () => {
         expect(app.getBanners().warning).toBeNull();
     });
 
+    it('hides when the tab moves to another site', async () => {
+        const app = await startBrowsing('example.com', 60_000, TWO_MINUTE_LIMIT);
+
+        app.loadPage('example.org');
+
+        expect(app.getBanners().warning).toBeNull();
+    });
+
     it('ends fullscreen so that it is visible', async () => {
         const app = await startBrowsing('example.com', 60_000, TWO_MINUTE_LIMIT);
 

@@ -34,6 +34,12 @@ describe('an aggregate limit of 30 min', () => {
 
         expect(app.getState().quotas[0].usedMs).toBe(60_000);
     });
+
+    it('is not charged for an always-allowed section of a distracting site', async () => {
+        const app = await startBrowsing('x.com/i/chat', 60_000, { ...AGGREGATE_LIMIT, allowlist: ['x.com/i/chat'] });
+
+        expect(app.getState().quotas[0].usedMs).toBe(0);
+    });
 });
 
 it.each([
@@ -88,6 +94,16 @@ describe('"5 more minutes"', () => {
         app.advanceClock(2 * MINUTE_MS);
 
         expect(findExtendableQuota(app.getState())).toMatchObject({ allowedMs: 60_000 });
+    });
+
+    it('is still offered for another limit', async () => {
+        const app = await startExtended();
+        app.services.limits.addLimit('example.com', 1);
+        app.loadPage('example.com');
+
+        app.advanceClock(MINUTE_MS);
+
+        expect(findExtendableQuota(app.getState())).toMatchObject({ pattern: 'example.com' });
     });
 
     it.each([

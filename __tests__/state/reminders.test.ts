@@ -38,6 +38,17 @@ describe('the session reminder', () => {
         expect(app.device.alerts.calls.sounds).toHaveLength(1);
     });
 
+    it('repeats after 2 min of active time that a pause interrupts', async () => {
+        const app = await startBrowsing('example.com', 120_000, REPEATING_SESSION);
+        app.setForeground(false);
+        app.advanceClock(240_000);
+        app.setForeground(true);
+
+        app.advanceClock(60_000);
+
+        expect(app.shownBanners).toMatchObject([{ sessionMinutes: 1 }, { sessionMinutes: 3 }]);
+    });
+
     it('plays again in the next session', async () => {
         const app = await startBrowsing('example.com', 60_000, ONE_MINUTE_SESSION);
         app.setForeground(false);

@@ -1,5 +1,5 @@
 import { getScrollStopDelaySec } from '../../src/tracking/scrolling';
-import { startBrowsing } from '../../test/serviceDriver';
+import { startBrowsing, startPlayback } from '../../test/serviceDriver';
 
 const SCROLL_STOPS = {
     settings: { scrollThresholdScreenCount: 10 },
@@ -26,6 +26,27 @@ describe('scrolling', () => {
         ]);
     });
 
+    it('is kept for each site', async () => {
+        const app = await scrollSite('example.org', 2);
+        app.loadPage('example.com');
+
+        app.reportScroll(3);
+
+        expect(app.getDay().totals).toMatchObject([
+            { domain: 'example.com', scrolledScreenCount: 3 },
+            { domain: 'example.org', scrolledScreenCount: 2 },
+        ]);
+    });
+
+    it('starts a new count at midnight', async () => {
+        const app = await scrollSite('example.org', 2, { time: '2027-03-10T23:59Z' });
+        app.advanceClock(60_000);
+
+        app.reportScroll(3);
+
+        expect(app.getDay('2027-03-11').totals).toMatchObject([{ scrolledScreenCount: 3 }]);
+    });
+
     it('is not counted for a page that is off screen', async () => {
         const app = await scrollSite('example.org', 1);
         app.services.tabs.setBrowserFocused(false);
@@ -44,6 +65,41 @@ describe('a scroll stop', () => {
         ['instagram.com/direct/t/1', 10, false],
     ])('on %s after %d screens is %s', async (address, screenCount, isExpected) => {
         expect(isStopped(await scrollSite(address, screenCount))).toBe(isExpected);
+    });
+
+    it.each([
+        [20, 19, false],
+        [20, 20, true],
+        [40, 39, false],
+        [40, 40, true],
+        [null, 40, false],
+    ])(
+        'with a threshold of %s, after %d screens is %s',
+        async (scrollThresholdScreenCount, screenCount, isExpected) => {
+            const app = await scrollSite('x.com', screenCount, {
+                ...SCROLL_STOPS,
+                settings: { scrollThresholdScreenCount },
+            });
+
+            expect(isStopped(app)).toBe(isExpected);
+        },
+    );
+
+    it('gives precedence to Blocked', async () => {
+        const app = await scrollSite('x.com', 10);
+
+        app.services.rules.startFocus(25);
+
+        expect(app.getRestriction().kind).toBe('blocked');
+    });
+
+    it('does not suspend a distracting site that plays in another tab', async () => {
+        const app = await startPlayback({ ...SCROLL_STOPS, distractingDomains: ['example.com', 'x.com'] });
+        app.loadPagesInNewTabs(['x.com']);
+
+        app.reportScroll(10);
+
+        expect(app.getTabs().map(tab => tab.pageConfig.isMediaSuspended)).toEqual([false, true]);
     });
 
     it('follows swipes through videos in an always-allowed section', async () => {

@@ -34,6 +34,15 @@ describe('session states', () => {
         expect(app.getSession()).toMatchObject({ state: 'paused', activeSec: 10 });
     });
 
+    it('pauses on an error page', async () => {
+        const app = await startBrowsing('example.com', 10_000);
+        app.services.browser.submitAddress('example.org');
+
+        app.failLoad('dns');
+
+        expect(app.getSession().state).toBe('paused');
+    });
+
     it.each([
         [30_000, 299_999, { state: 'active', activeSec: 30 }],
         [30_000, 300_000, { state: 'active', activeSec: 0 }],

@@ -92,6 +92,23 @@ describe('an always-allowed section', () => {
             'reddit.com/r/rust is always allowed, so this would never apply',
         );
     });
+
+    it('refuses a distracting mark inside it', async () => {
+        const app = await startServices(REDDIT_RULES);
+
+        expect(app.services.rules.addPattern('distractingDomains', 'reddit.com/r/rust/top').message).toBe(
+            'reddit.com/r/rust is always allowed, so this would never apply',
+        );
+    });
+
+    it('has no interstitial', async () => {
+        const app = await startBrowsing('reddit.com/r/rust', 0, {
+            ...REDDIT_RULES,
+            settings: { isInterstitialEnabled: true },
+        });
+
+        expect(app.getRestriction()).toBeNull();
+    });
 });
 
 it.each([
@@ -111,6 +128,22 @@ it.each([
     expect(app.getRestriction()?.kind).toBe(expectedKind);
 });
 
+describe('limits on both x.com and its alias twitter.com', () => {
+    it.each([
+        ['twitter.com', [60_000, 60_000]],
+        ['x.com', [60_000, 0]],
+    ])('after a minute on %s have used %j ms', async (address, [siteMs, aliasMs]) => {
+        const app = await startBrowsing(address, 60_000, { domainLimits: [{ domain: 'x.com', dailyMinutes: 5 }] });
+
+        app.services.limits.addLimit('twitter.com', 5);
+
+        expect(app.getState().quotas.slice(0, 2)).toMatchObject([
+            { pattern: 'x.com', usedMs: siteMs },
+            { pattern: 'twitter.com', usedMs: aliasMs },
+        ]);
+    });
+});
+
 describe('a usage row', () => {
     it.each([
         ['m.youtube.com/shorts/abc', ['m.youtube.com', '/shorts', undefined]],
@@ -121,6 +154,14 @@ describe('a usage row', () => {
         const [{ domain, pathPrefix, proxyPattern }] = (await startBrowsing(address, 1000)).getDay().totals;
 
         expect([domain, pathPrefix, proxyPattern]).toEqual(expectedFields);
+    });
+
+    it('keeps the longest prefix that matched', async () => {
+        const distractingDomains = ['reddit.com/r', 'reddit.com/r/popular/top'];
+
+        const app = await startBrowsing('reddit.com/r/popular/top/1', 1000, { distractingDomains });
+
+        expect(app.getDay().totals).toMatchObject([{ pathPrefix: '/r/popular/top' }]);
     });
 
     it.each([

@@ -52,6 +52,15 @@ describe('an exhausted quota', () => {
         expect(app.getTab()).toMatchObject({ url: 'https://example.org/', attemptedUrl: 'https://example.com/feed' });
     });
 
+    it('refuses the redirect of a link', async () => {
+        const app = await startOnAllowedPage();
+        app.emitPageEvent({ type: 'loadStart', url: 'https://short.example/1' });
+
+        app.followLink('https://example.com/feed');
+
+        expect(app.getTab()).toMatchObject({ pendingUrl: null, attemptedUrl: 'https://example.com/feed' });
+    });
+
     it('blocks a redirect that commits without a navigation request', async () => {
         const app = await startOnAllowedPage();
         app.services.browser.submitAddress('short.example/1');

@@ -53,6 +53,22 @@ describe('bookmarks', () => {
         expect(app.getSnackbar().text).toBe('You can have up to 500 bookmarks');
         expect(bookmarks.store.getValue()).toHaveLength(500);
     });
+
+    it('refuses a URL over 8,192 characters', async () => {
+        const { bookmarks } = await startWithBookmarks([]);
+
+        bookmarks.addBookmark({ url: 'https://example.com/'.padEnd(8193, 'a'), title: 'Long' });
+
+        expect(bookmarks.store.getValue()).toEqual([]);
+    });
+
+    it('truncates a new name at 300 characters', async () => {
+        const { bookmarks } = await startWithBookmarks([DOCS]);
+
+        bookmarks.renameBookmark(DOCS.url, 'a'.repeat(301));
+
+        expect(bookmarks.store.getValue()[0].title).toHaveLength(300);
+    });
 });
 
 it('makes no second bookmark for another fragment of a page', async () => {

@@ -54,7 +54,25 @@ describe('a link to another app', () => {
         expect(getPendingLink(app)).toBeNull();
     });
 
-    it.each(['content://contacts/1', 'intent://a#Intent;end', 'file:///notes.txt'])(
+    it('is ignored from a tab that is not the active one', async () => {
+        const app = await startBrowsing('example.com', 0);
+        app.loadPagesInNewTabs(['example.org']);
+
+        app.services.pageEvents.shouldAllowNavigation(app.getTabs()[0].id, 'tel:+15550100');
+
+        expect(getPendingLink(app)).toBeNull();
+    });
+
+    it('names the site that redirected to it, not the page on screen', async () => {
+        const app = await startBrowsing('example.com', 0);
+        app.emitPageEvent({ type: 'loadStart', url: 'https://short.example/1' });
+
+        app.followLink('bank://pay');
+
+        expect(getPendingLink(app).host).toBe('short.example');
+    });
+
+    it.each(['content://contacts/1', 'intent://a#Intent;end', 'file:///notes.txt', 'javascript:void(0)'])(
         'refuses %s without asking',
         async url => {
             const app = await startBrowsing('example.com', 0);

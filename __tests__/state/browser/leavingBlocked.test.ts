@@ -19,6 +19,26 @@ describe('"Go back" from a blocked page', () => {
         expect(app.getTab().pendingUrl).toBe('https://example.org/article');
     });
 
+    it('skips a distracting page', async () => {
+        const options = { ...SITE_LIMIT, distractingDomains: ['feed.example'] };
+        const app = await exhaustQuotaAfter(['example.org', 'feed.example', 'example.com'], options);
+
+        app.services.restrictions.leaveRestrictedSite();
+
+        expect(app.getTab().pendingUrl).toBe('https://example.org/');
+    });
+
+    it('returns to a distracting page when only a section is blocked', async () => {
+        const app = await exhaustQuotaAfter(['example.org', 'example.com/watch', 'example.com/feed'], {
+            domainLimits: [{ domain: 'example.com', pathPrefix: '/feed', dailyMinutes: 1 }],
+            distractingDomains: ['example.com'],
+        });
+
+        app.services.restrictions.leaveRestrictedSite();
+
+        expect(app.getTab().pendingUrl).toBe('https://example.com/watch');
+    });
+
     it('shows the start page when the tab has no allowed page', async () => {
         const app = await exhaustQuotaAfter(['example.com']);
 

@@ -40,6 +40,14 @@ describe('opening tabs', () => {
         expect(app.getTab().pendingUrl).toBe('https://example.org/');
     });
 
+    it('says so when a new-window link replaces the tenth tab’s page', async () => {
+        const app = await startWithTabs(10);
+
+        app.emitPageEvent({ type: 'openWindow', url: 'https://example.org/' });
+
+        expect(app.getSnackbar().text).toBe('You have 10 tabs, so the link opened in this one');
+    });
+
     it('says so when a link from another app replaces the tenth tab’s page', async () => {
         const app = await startWithTabs(10);
 

@@ -65,3 +65,11 @@ it('keeps the visits that a full tab history drops', async () => {
 
     expect(app.services.visitedPages.store.getValue()).toHaveLength(61);
 });
+
+it('does not record a URL over 8,192 characters', async () => {
+    const app = await startBrowsing('example.com', 0);
+
+    app.followLink('https://example.org/'.padEnd(8193, 'a'));
+
+    expect(app.services.visitedPages.store.getValue()).toMatchObject([{ url: 'https://example.com/' }]);
+});
