@@ -43,6 +43,11 @@ await buildBundle({
     maxByteCount: MAX_PAGE_SCRIPT_BYTES,
 });
 await buildBundle({
+    entryPath: 'pageScripts/find/findInPage.ts',
+    globalName: 'findScript',
+    exportName: 'FIND_SCRIPT_BUNDLE',
+});
+await buildBundle({
     entryPath: 'pageScripts/reader/main.ts',
     globalName: 'articleScript',
     exportName: 'ARTICLE_SCRIPT_BUNDLE',

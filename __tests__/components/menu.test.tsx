@@ -150,7 +150,7 @@ describe('find in page', () => {
         await openMenu();
         await pressButtons('Find in page');
         fillField('Find in page', query);
-        postPageMessage({ type: 'findResult', ...result });
+        postPageMessage({ type: 'findResult', isFinal: true, ...result });
     }
 
     function getLastFindCommand() {
@@ -166,6 +166,8 @@ describe('find in page', () => {
     it.each([
         ['2 of 3', { matchCount: 3, matchIndex: 1 }],
         ['No match', { matchCount: 0, matchIndex: 0 }],
+        ['2 of …', { matchCount: 3, matchIndex: 1, isFinal: false }],
+        ['Finding…', { matchCount: 0, matchIndex: 0, isFinal: false }],
     ])('shows "%s" for the result %j', async (expectedText, result) => {
         await findText('otter', result);
 
@@ -174,7 +176,7 @@ describe('find in page', () => {
 
     it.each([
         ['Next match', 1],
-        ['Previous match', 2],
+        ['Previous match', -1],
     ])('moves from the first of 3 matches on "%s" to index %i', async (buttonName, matchIndex) => {
         await findText('otter', { matchCount: 3, matchIndex: 0 });
 

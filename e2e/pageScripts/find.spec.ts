@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import {
     COUNT_CASES,
     CURRENT_MATCH_COLOR,
+    CURRENT_MATCH_EXPRESSION,
     FRAMED_DOCUMENT,
     MATCH_COLOR,
     REACHABLE_DOCUMENTS,
@@ -10,16 +11,13 @@ import {
 import { countPixelsOfColor } from './support/pixels';
 import { test } from './support/tab';
 
-const CURRENT_MATCH_EXPRESSION = `String([...CSS.highlights.get('awhile-current-match')])`;
-const LARGE_DOCUMENT = `<p>green tea</p>${'x<br>'.repeat(4000)}`;
-
 for (const { name, html, query = 'tea', matchCount } of COUNT_CASES) {
     test(name, async ({ tab }) => {
         await tab.openDocument(html);
 
-        await tab.sendCommand({ type: 'find', query, matchIndex: 0 });
+        const result = await tab.findText(query);
 
-        expect(await tab.getMessages('findResult')).toMatchObject([{ matchCount, matchIndex: 0 }]);
+        expect(result).toMatchObject({ matchCount, matchIndex: 0 });
     });
 }
 
@@ -27,18 +25,18 @@ for (const [name, html] of Object.entries(UNREACHABLE_DOCUMENTS)) {
     test(`skips ${name}`, async ({ tab }) => {
         await tab.openDocument(html);
 
-        await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
+        const result = await tab.findText('tea');
 
-        expect(await tab.getMessages('findResult')).toMatchObject([{ matchCount: 0 }]);
+        expect(result).toMatchObject({ matchCount: 0 });
     });
 }
 
 test('skips a cross-origin frame', async ({ tab }) => {
     await tab.openDocument(`tea${tab.createCrossOriginFrame('tea')}`);
 
-    await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
+    const result = await tab.findText('tea');
 
-    expect(await tab.getMessages('findResult')).toMatchObject([{ matchCount: 1 }]);
+    expect(result).toMatchObject({ matchCount: 1 });
 });
 
 for (const { html, query, expectedText } of [
@@ -49,52 +47,47 @@ for (const { html, query, expectedText } of [
     test(`highlights exactly the source text of "${query}"`, async ({ page, tab }) => {
         await tab.openDocument(html);
 
-        await tab.sendCommand({ type: 'find', query, matchIndex: 0 });
+        await tab.findText(query);
 
         expect(await page.evaluate(CURRENT_MATCH_EXPRESSION)).toBe(expectedText);
+    });
+}
+
+for (const paddingLength of [246, 247, 248, 249]) {
+    test(`highlights a match ${paddingLength} characters into the text, where its first segment ends`, async ({
+        page,
+        tab,
+    }) => {
+        await tab.openDocument(`${'x'.repeat(paddingLength)}𝐭e\u0301x`);
+
+        await tab.findText('te');
+
+        expect(await page.evaluate(CURRENT_MATCH_EXPRESSION)).toBe('𝐭e\u0301');
     });
 }
 
 test('highlights match 1,120', async ({ page, tab }) => {
     await tab.openDocument(`${'tea '.repeat(1119)}TEA`);
 
-    await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 1119 });
+    await tab.findText('tea', 1119);
 
     expect(await page.evaluate(CURRENT_MATCH_EXPRESSION)).toBe('TEA');
 });
 
 test('counts text that the page adds between keystrokes', async ({ page, tab }) => {
     await tab.openDocument('tea');
-    await tab.sendCommand({ type: 'find', query: 'te', matchIndex: 0 });
+    await tab.findText('te');
     await page.evaluate(`document.body.append(' tea')`);
 
-    await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
+    const result = await tab.findText('tea');
 
-    expect(await tab.getMessages('findResult')).toMatchObject([{ matchCount: 1 }, { matchCount: 2 }]);
+    expect(result).toMatchObject({ matchCount: 2 });
 });
-
-for (const { name, script, matchCount } of [
-    { name: 'adds', script: `document.body.append('tea')`, matchCount: 2 },
-    { name: 'removes', script: `document.querySelector('p').remove()`, matchCount: 0 },
-    { name: 'shortens', script: `document.querySelector('p').firstChild.data = 'x'`, matchCount: 0 },
-]) {
-    test(`corrects the count after a delay when a large page ${name} text`, async ({ page, tab }) => {
-        await tab.openDocument(LARGE_DOCUMENT);
-        await tab.sendCommand({ type: 'find', query: 'te', matchIndex: 0 });
-        await page.evaluate(script);
-
-        await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
-
-        await expect
-            .poll(() => tab.getMessages('findResult'))
-            .toMatchObject([{ matchCount: 1 }, { matchCount: 1 }, { matchCount }]);
-    });
-}
 
 test('does not scroll to a match that is already visible', async ({ page, tab }) => {
     await tab.openDocument('<p style="margin: 200px 0 2000px">tea</p>');
 
-    await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
+    await tab.findText('tea');
 
     expect(await page.evaluate('scrollY')).toBe(0);
 });
@@ -102,7 +95,7 @@ test('does not scroll to a match that is already visible', async ({ page, tab })
 test('opens only the details of the current match', async ({ page, tab }) => {
     await tab.openDocument('<details>green tea</details><details>black tea</details>');
 
-    await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 1 });
+    await tab.findText('tea', 1);
 
     await expect(page.locator('details[open]')).toHaveText(['black tea']);
 });
@@ -114,9 +107,9 @@ for (const { matchIndex, expectedIndex } of [
     test(`wraps matchIndex ${matchIndex} to ${expectedIndex} among three matches`, async ({ tab }) => {
         await tab.openDocument('tea tea tea');
 
-        await tab.sendCommand({ type: 'find', query: 'tea', matchIndex });
+        const result = await tab.findText('tea', matchIndex);
 
-        expect(await tab.getMessages('findResult')).toMatchObject([{ matchIndex: expectedIndex }]);
+        expect(result).toMatchObject({ matchIndex: expectedIndex });
     });
 }
 
@@ -124,7 +117,7 @@ test('highlights the matches under a strict Content Security Policy', async ({ p
     await tab.openDocument('tea and tea', {}, { hasStrictCsp: true });
     expect(await tab.countColoredPixels()).toBe(0);
 
-    await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
+    await tab.findText('tea');
 
     const screenshot = await page.screenshot();
     expect(countPixelsOfColor(screenshot, CURRENT_MATCH_COLOR)).toBeGreaterThan(0);
@@ -135,7 +128,7 @@ for (const [name, html] of Object.entries(REACHABLE_DOCUMENTS)) {
     test(`shows a match ${name}`, async ({ page, tab }) => {
         await tab.openDocument(html);
 
-        await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
+        await tab.findText('tea');
 
         expect(countPixelsOfColor(await page.screenshot(), CURRENT_MATCH_COLOR)).toBeGreaterThan(0);
     });
@@ -143,9 +136,9 @@ for (const [name, html] of Object.entries(REACHABLE_DOCUMENTS)) {
 
 test('clears the highlights of every frame for an empty query', async ({ tab }) => {
     await tab.openDocument(FRAMED_DOCUMENT);
-    await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
+    await tab.findText('tea');
 
-    await tab.sendCommand({ type: 'find', query: '', matchIndex: 0 });
+    await tab.findText('');
 
     expect(await tab.countColoredPixels()).toBe(0);
 });
@@ -153,16 +146,25 @@ test('clears the highlights of every frame for an empty query', async ({ tab }) 
 test("leaves the page's DOM unchanged", async ({ page, tab }) => {
     await tab.openDocument('<p>tea</p>');
 
-    await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
+    await tab.findText('tea');
 
     expect(await page.content()).toBe('<!DOCTYPE html><html><head></head><body><p>tea</p></body></html>');
+});
+
+test('adds no style sheet, which would recalculate the style of every element', async ({ page, tab }) => {
+    await tab.openDocument('<p>tea</p>');
+    const expectedSheetCount = await page.evaluate('document.adoptedStyleSheets.length');
+
+    await tab.findText('tea');
+
+    expect(await page.evaluate('document.adoptedStyleSheets.length')).toBe(expectedSheetCount);
 });
 
 test('selects the current match in an engine without custom highlights', async ({ page, tab }) => {
     await page.addInitScript('delete CSS.highlights');
     await tab.openDocument('İstanbul tea and TEA');
 
-    await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 1 });
+    await tab.findText('tea', 1);
 
     expect(await page.evaluate('String(getSelection())')).toBe('TEA');
 });

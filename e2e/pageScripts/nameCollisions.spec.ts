@@ -10,18 +10,21 @@ const COLLISIONS = {
     'named elements': createClobberingForm,
 };
 
-test('refers to no global that a page can replace', () => {
-    const names = findGlobalNames('src/pageScripts/main.ts');
-
-    expect(names).toEqual(['Infinity', 'document', 'location', 'window']);
-});
+for (const [scriptName, entryPath, expectedNames] of [
+    ['the page script', 'src/pageScripts/main.ts', ['Infinity', 'document', 'location', 'window']],
+    ['the find script', 'src/pageScripts/find/findInPage.ts', ['Infinity', 'document', 'findDependencies', 'window']],
+] as const) {
+    test(`${scriptName} refers to no global that a page can replace`, () => {
+        expect(findGlobalNames(entryPath)).toEqual(expectedNames);
+    });
+}
 
 test("finds text despite the page's own globals", async ({ tab }) => {
     await tab.openDocument(`<p>larch, larch</p>${GLOBAL_DECLARATIONS}`);
 
-    await tab.sendCommand({ type: 'find', query: 'larch', matchIndex: 0 });
+    const result = await tab.findText('larch');
 
-    await expect.poll(() => tab.getMessages('findResult')).toMatchObject([{ matchCount: 2 }]);
+    expect(result).toMatchObject({ matchCount: 2 });
 });
 
 for (const [name, addCollisions] of Object.entries(COLLISIONS)) {

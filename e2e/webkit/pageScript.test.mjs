@@ -13,6 +13,7 @@ const {
     RED_SQUARE,
     RESTARTING_DOCUMENTS,
 } = importTypeScript('e2e/pageScripts/support/documents.ts');
+const { NAMED_ELEMENTS_DOCUMENT, SET_TITLE_SCRIPT } = importTypeScript('e2e/pageScripts/support/pageDocuments.ts');
 
 let tab;
 before(async () => (tab = await openTab()));
@@ -118,6 +119,14 @@ describe('document', () => {
         await waitForValue(() => tab.getMessageValues('title', 'title'), ['Inbox', 'Inbox (2)']);
     });
 
+    it('reports the title of a page with an element named "title"', async () => {
+        await tab.openDocument(NAMED_ELEMENTS_DOCUMENT);
+
+        await tab.runScript(SET_TITLE_SCRIPT);
+
+        await waitForValue(() => tab.getMessageValues('title', 'title'), ['Inbox', 'Drafts']);
+    });
+
     it('posts documentStart again after a back/forward cache restore', async () => {
         await tab.openDocument('First');
         await tab.openDocument('Second');
@@ -125,15 +134,6 @@ describe('document', () => {
         await tab.goBack();
 
         await waitForValue(() => tab.getMessageValues('documentStart', 'navigationKind'), ['push', 'traverse']);
-    });
-
-    it('highlights and scrolls to a match under a strict Content Security Policy', async () => {
-        await tab.openDocument(`<pre>${'\n'.repeat(300)}Tea</pre>`, {}, { hasStrictCsp: true });
-        await waitForValue(tab.hasColoredPixels, false);
-
-        await tab.sendCommand({ type: 'find', query: 'tea', matchIndex: 0 });
-
-        await waitForValue(tab.hasColoredPixels, true);
     });
 
     it('exits fullscreen', async () => {

@@ -1,4 +1,5 @@
 import { importTypeScript } from './importTypeScript.mjs';
+import { waitForValue } from './waitForValue.mjs';
 import { startBrowser } from './webDriver.mjs';
 
 const { createCommandScript } = importTypeScript('src/device/webView/pageScript.ts');
@@ -24,15 +25,28 @@ export async function openTab() {
         return browser.runScript(createCommandScript(command));
     }
 
-    async function getMessageValues(type, fieldName) {
+    async function getMessages(type) {
         const messages = (await browser.runScript('return postedMessages')).map(data => JSON.parse(data));
-        return messages.filter(message => message.type === type).map(message => message[fieldName]);
+        return messages.filter(message => message.type === type);
+    }
+
+    async function getMessageValues(type, fieldName) {
+        return (await getMessages(type)).map(message => message[fieldName]);
+    }
+
+    /** Discards the earlier messages, and returns the final result. */
+    async function findText(query) {
+        await browser.runScript('postedMessages.length = 0');
+        await sendCommand({ type: 'find', query, matchIndex: 0 });
+        await waitForValue(async () => (await getMessageValues('findResult', 'isFinal')).at(-1), true);
+        return (await getMessages('findResult')).at(-1);
     }
 
     return {
         ...browser,
         sendCommand,
         getMessageValues,
+        findText,
         openDocument: (html, config, options) => browser.openUrl(addDocument(html, config, options)),
         createCrossOriginFrame: html => createFrame(addDocument(html, {}, { isCrossOrigin: true })),
         async scrollWheel(deltaY) {

@@ -25,6 +25,7 @@ export const {
     JSON,
     Map,
     Math,
+    MessageChannel,
     MutationObserver,
     Number,
     Object,

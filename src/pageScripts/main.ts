@@ -1,7 +1,8 @@
 import type { PageConfig } from '../types/pageScript';
-import { COMMAND_HANDLER_NAME } from './commandHandlerName';
+import { COMMAND_HANDLER_NAME, FIND_LOADER_NAME } from './commandHandlerName';
 import { preserveListeners } from './dom/listeners';
 import { trackShadowRoots } from './dom/shadowRoots';
+import { loadFindScript } from './findLoader';
 import { startChildFrame } from './frames/childFrame';
 import { runPageCommand, startTopFrame } from './frames/topFrame';
 import { isTopFrame, Object } from './globals';
@@ -16,6 +17,7 @@ export function installPageScript(config: PageConfig): void {
     preserveListeners();
     trackShadowRoots();
     if (isTopFrame) {
+        Object.defineProperty(window, FIND_LOADER_NAME, { value: loadFindScript });
         startTopFrame(config);
     } else {
         startChildFrame(config);

@@ -1,6 +1,6 @@
 import type { LifecycleState } from './device';
 import type { PageError, PageRequest } from './page';
-import type { PageConfig } from './pageScript';
+import type { FindResult, PageConfig } from './pageScript';
 import type { ReaderState } from './reader';
 import type { BlockReason } from './rules';
 import type { TabHistory } from './tabHistory';
@@ -56,7 +56,7 @@ export interface OpenTab extends Tab {
     redirectedVideoId: string | null;
     isFullscreen: boolean;
     isDesktopSite: boolean;
-    findResult: { matchCount: number; matchIndex: number } | null;
+    findResult: FindResult | null;
     /** Null unless the reader view covers the page. */
     reader: ReaderState | null;
     lastCrashAt: number | null;

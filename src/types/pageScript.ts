@@ -44,6 +44,13 @@ export type PageCommand =
     /** Answered by one `tap` message, at the user's next tap. */
     | { type: 'reportNextTap' };
 
+export interface FindResult {
+    matchCount: number;
+    matchIndex: number;
+    /** False while the search still runs. `matchCount` is then partial or outdated. */
+    isFinal: boolean;
+}
+
 export type ScrollDirection = 'down' | 'up';
 export type HistoryChangeKind = 'push' | 'replace' | 'traverse';
 export type NavigationKind = HistoryChangeKind | 'reload';
@@ -58,7 +65,8 @@ export type PageMessage =
     /** Sent on each change and every 5 s while audible. `playedMs` is the audible time since the previous one. */
     | { type: 'playback'; isAudible: boolean; playedMs: number }
     | { type: 'fullscreen'; isFullscreen: boolean }
-    | { type: 'findResult'; matchCount: number; matchIndex: number }
+    /** Sent every 100 ms while a search runs, and at its end. A search that a newer one cancels sends no more. */
+    | ({ type: 'findResult' } & FindResult)
     /**
      * `screenCount` is the user's downward scrolling since the previous message, in viewport heights, and
      * `videoScreenCount` is its part from swipes through full-height videos. `direction` is the latest deliberate one.

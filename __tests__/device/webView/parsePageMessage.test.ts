@@ -21,7 +21,7 @@ describe('parsePageMessage', () => {
         { type: 'title', title: 'Inbox' },
         { type: 'playback', isAudible: true, playedMs: 5000.5 },
         { type: 'fullscreen', isFullscreen: false },
-        { type: 'findResult', matchCount: 3, matchIndex: 0 },
+        { type: 'findResult', matchCount: 3, matchIndex: 0, isFinal: true },
     ])('accepts a $type message', message => {
         expect(parsePageMessage(JSON.stringify(message))).toEqual(message);
     });
@@ -35,8 +35,8 @@ describe('parsePageMessage', () => {
         ['a field of another type', '{"type":"fullscreen","isFullscreen":"true"}'],
         ['a negative playedMs', '{"type":"playback","isAudible":true,"playedMs":-1}'],
         ['an infinite playedMs', '{"type":"playback","isAudible":true,"playedMs":1e999}'],
-        ['a negative matchIndex', '{"type":"findResult","matchCount":1,"matchIndex":-1}'],
-        ['a fractional matchCount', '{"type":"findResult","matchCount":1.5,"matchIndex":0}'],
+        ['a negative matchIndex', '{"type":"findResult","matchCount":1,"matchIndex":-1,"isFinal":true}'],
+        ['a fractional matchCount', '{"type":"findResult","matchCount":1.5,"matchIndex":0,"isFinal":true}'],
     ])('rejects %s', (_name, data) => {
         expect(parsePageMessage(data)).toBeNull();
     });

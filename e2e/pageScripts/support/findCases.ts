@@ -3,6 +3,7 @@ import type { Color } from './pixels';
 
 export const MATCH_COLOR: Color = [255, 224, 102];
 export const CURRENT_MATCH_COLOR: Color = [194, 65, 12];
+export const CURRENT_MATCH_EXPRESSION = `String([...CSS.highlights.get('awhile-current-match')])`;
 
 const HIDDEN_TEXT = `<p hidden>tea</p><p style="visibility: hidden">tea</p><script>'tea'</script>
     <video>tea</video><canvas>tea</canvas><noscript>tea</noscript><svg><title>tea</title><desc>tea</desc></svg>`;
@@ -28,7 +29,11 @@ export const COUNT_CASES = [
     { name: 'matches across inline elements', html: 'green\n  <b>t</b>ea', query: 'green tea', matchCount: 1 },
     { name: 'does not match across blocks', html: '<p>te</p><p>a</p>te<br>a', matchCount: 0 },
     { name: 'counts more than 1,000 matches', html: 'tea '.repeat(1120), matchCount: 1120 },
+    { name: 'counts a page of 20,000 elements', html: '<p>t<b>ea</b></p>'.repeat(10_000), matchCount: 10_000 },
+    { name: 'does not match across a frame', html: 'te<iframe></iframe>a', matchCount: 0 },
     { name: 'skips hidden text', html: `<p>tea</p>${HIDDEN_TEXT}`, matchCount: 1 },
+    { name: 'matches across inline elements in closed details', html: '<details><p><b>t</b>ea', matchCount: 1 },
+    { name: 'does not match across blocks in closed details', html: '<details><p>te</p><p>a</p>', matchCount: 0 },
     { name: 'counts the page and its frames', html: 'tea<iframe srcdoc="tea tea"></iframe>', matchCount: 3 },
 ];
 
@@ -43,6 +48,8 @@ export const UNREACHABLE_DOCUMENTS = {
     'a transparent menu': createDrawer('position: absolute; opacity: 0'),
     'a collapsed menu': createDrawer('max-height: 0; overflow: hidden'),
     'a label for screen readers': createDrawer('position: absolute; width: 1px; height: 1px; overflow: hidden'),
+    'hidden text in closed details': '<details><p hidden>tea</p><p style="display: none">tea</p></details>',
+    'closed details that are invisible': '<details style="visibility: hidden"><p>tea</p></details>',
     'a hidden frame': '<iframe srcdoc="tea" style="visibility: hidden"></iframe>',
 };
 
@@ -74,9 +81,11 @@ export const REACHABLE_DOCUMENTS = {
         function Text() {} function Element() {} function Node() {} function Range() {} function Highlight() {}
         function getComputedStyle() {} function scrollBy() {}
         const CSS = 1, DOMRect = 1, MutationObserver = 1, ShadowRoot = 1;</script>`,
+    'in a page that reassigns adoptedStyleSheets': '<p>tea</p><script>document.adoptedStyleSheets = []</script>',
+    'in a page with highlight styles of its own': '<style>p::highlight(note) { color: gray }</style><p>tea</p>',
+    'in an element that inherits no style': '<div style="all: initial"><p>tea</p></div>',
+    'in a slot': '<div><template shadowrootmode="open"><p><slot></slot></p></template><b>tea</b></div>',
     'in a page with an element named "body"': '<img name="body">tea',
 };
 
 export const FRAMED_DOCUMENT = 'tea <iframe srcdoc="tea"></iframe>';
-export const NAMED_ELEMENTS_DOCUMENT = '<title>Inbox</title><img name="title"><img name="head"><img name="head">';
-export const SET_TITLE_SCRIPT = `document.querySelector('title').textContent = 'Drafts'`;

@@ -49,3 +49,6 @@ export const GLOBAL_DECLARATIONS = `<script>
     const CSS = null, Math = null, history = null, performance = null, setInterval = null;
     const getComputedStyle = null, requestAnimationFrame = null, HTMLElement = null, HTMLMediaElement = null;
 </script>`;
+
+export const NAMED_ELEMENTS_DOCUMENT = '<title>Inbox</title><img name="title"><img name="head"><img name="head">';
+export const SET_TITLE_SCRIPT = `document.querySelector('title').textContent = 'Drafts'`;

@@ -26,6 +26,18 @@ function createTab(page: Page, server: FixtureServer) {
         return messages.filter((message): message is MessageOfType<T> => message?.type === type);
     }
 
+    async function getFindResult() {
+        return (await getMessages('findResult')).at(-1);
+    }
+
+    /** Discards the earlier messages, and returns the final result. */
+    async function findText(query: string, matchIndex = 0) {
+        await page.evaluate('postedMessages.length = 0');
+        await sendCommand({ type: 'find', query, matchIndex });
+        await expect.poll(async () => (await getFindResult())?.isFinal).toBe(true);
+        return getFindResult();
+    }
+
     function getInnermostFrame() {
         return page.frames().at(-1) ?? page.mainFrame();
     }
@@ -41,6 +53,8 @@ function createTab(page: Page, server: FixtureServer) {
     return {
         sendCommand,
         getMessages,
+        getFindResult,
+        findText,
         getInnermostFrame,
         isReportedAudible,
         waitForPosition,

@@ -7,11 +7,19 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { useActiveTab } from '../../hooks/useTabs';
 import { SPACING } from '../../theme/tokens';
+import type { FindResult } from '../../types/pageScript';
 import { AppText } from '../AppText';
 import { AppTextInput } from '../AppTextInput';
 import { FieldBox } from '../FieldBox';
 import { IconButton } from '../IconButton';
 import { BottomBar } from './BottomBar';
+
+function formatFindResult({ matchCount, matchIndex, isFinal }: FindResult): string {
+    if (matchCount === 0) {
+        return isFinal ? 'No match' : 'Finding…';
+    }
+    return `${matchIndex + 1} of ${isFinal ? matchCount : '…'}`;
+}
 
 export function FindBar({ onClose }: { onClose(): void }) {
     const { browser, pages } = useServices();
@@ -23,10 +31,9 @@ export function FindBar({ onClose }: { onClose(): void }) {
     const { matchCount = 0, matchIndex = 0 } = result ?? {};
     const query = text.trim();
     const hasMatches = query !== '' && matchCount > 0;
-    const matchText = hasMatches ? `${matchIndex + 1} of ${matchCount}` : 'No match';
-    const resultText = query !== '' && result ? matchText : undefined;
+    const resultText = query !== '' && result ? formatFindResult(result) : undefined;
 
-    useAnnouncement(resultText);
+    useAnnouncement(result?.isFinal ? resultText : undefined);
     // Also repeats the search when another page has loaded.
     useEffect(() => findInPage(query, 0), [findInPage, query, isLoading, tabId]);
     // By the time of the cleanup, another tab can be the active one.
@@ -53,7 +60,7 @@ export function FindBar({ onClose }: { onClose(): void }) {
                 icon={ChevronUp}
                 label="Previous match"
                 isDisabled={!hasMatches}
-                onPress={() => findInPage(query, matchIndex + matchCount - 1)}
+                onPress={() => findInPage(query, matchIndex - 1)}
             />
             <IconButton
                 icon={ChevronDown}

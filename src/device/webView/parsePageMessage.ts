@@ -44,7 +44,7 @@ const pageMessageSchema: z.ZodType<PageMessage> = z.discriminatedUnion('type', [
     z.object({ type: z.literal('title'), title: createTruncatedSchema(MAX_TITLE_LENGTH) }),
     z.object({ type: z.literal('playback'), isAudible: z.boolean(), playedMs: z.number().nonnegative() }),
     z.object({ type: z.literal('fullscreen'), isFullscreen: z.boolean() }),
-    z.object({ type: z.literal('findResult'), matchCount: countSchema, matchIndex: countSchema }),
+    z.object({ type: z.literal('findResult'), matchCount: countSchema, matchIndex: countSchema, isFinal: z.boolean() }),
     z
         .object({
             type: z.literal('scroll'),

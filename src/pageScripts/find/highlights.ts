@@ -1,19 +1,11 @@
-import { getNativeMember } from '../dom/nativeMembers';
 import type { StyleRoot } from '../dom/styleSheet';
-import { CSS, CSSStyleSheet, Highlight, Map } from '../globals';
+import { attachHighlightSheet, CSS, getNativeMember, Highlight } from './dependencies';
+import { CURRENT_HIGHLIGHT_NAME, MATCH_HIGHLIGHT_NAME, WEBKIT_CONDITION } from './highlightConstants';
 import { getWindow } from './renderedTree';
 
-const MATCH_HIGHLIGHT_NAME = 'awhile-match';
-const CURRENT_HIGHLIGHT_NAME = 'awhile-current-match';
 const INVISIBLE_OUTLINE = '1px solid transparent';
 const REPAINT_DURATION_MS = 100;
 
-// The two backgrounds differ in lightness, so that they stay distinct in grayscale.
-const HIGHLIGHT_CSS =
-    `::highlight(${MATCH_HIGHLIGHT_NAME}){background-color:#ffe066;color:#000}` +
-    `::highlight(${CURRENT_HIGHLIGHT_NAME}){background-color:#c2410c;color:#fff}`;
-
-const sheetsByRoot = new Map<StyleRoot, CSSStyleSheet>();
 const cleanups: (() => void)[] = [];
 
 export function highlightMatch(range: Range, isCurrent: boolean): void {
@@ -32,7 +24,7 @@ export function highlightMatch(range: Range, isCurrent: boolean): void {
             });
         }
         registry.get(name)?.add(range);
-        attachSheet(range.startContainer.getRootNode() as StyleRoot, frame);
+        attachHighlightSheet(range.startContainer.getRootNode() as StyleRoot, frame);
     } else if (isCurrent) {
         const selection = frame.document.getSelection();
         selection?.empty();
@@ -43,30 +35,12 @@ export function highlightMatch(range: Range, isCurrent: boolean): void {
 
 /** WebKit paints a highlight up to the top of its line, but repaints only the text's own box when it is cleared. */
 function repaintDocument(frameDocument: Document): void {
-    getNativeMember(frameDocument, 'documentElement').animate(
-        { outline: [INVISIBLE_OUTLINE, INVISIBLE_OUTLINE] },
-        REPAINT_DURATION_MS,
-    );
+    if (CSS.supports(WEBKIT_CONDITION)) {
+        const root = getNativeMember(frameDocument, 'documentElement');
+        root.animate({ outline: [INVISIBLE_OUTLINE, INVISIBLE_OUTLINE] }, REPAINT_DURATION_MS);
+    }
 }
 
 export function clearHighlights(): void {
     cleanups.splice(0).forEach(runCleanup => runCleanup());
-}
-
-/** Separate from `clearHighlights`, because a change of sheets recalculates the style of every element. */
-export function detachHighlightSheets(): void {
-    sheetsByRoot.forEach((sheet, root) => {
-        root.adoptedStyleSheets = root.adoptedStyleSheets.filter(adoptedSheet => adoptedSheet !== sheet);
-    });
-    sheetsByRoot.clear();
-}
-
-/** `root` can adopt only a sheet that its own `frame` constructed. */
-function attachSheet(root: StyleRoot, frame: typeof window): void {
-    if (!sheetsByRoot.has(root)) {
-        const sheet = frame === window ? new CSSStyleSheet() : new frame.CSSStyleSheet();
-        sheet.replaceSync(HIGHLIGHT_CSS);
-        root.adoptedStyleSheets.push(sheet);
-        sheetsByRoot.set(root, sheet);
-    }
 }

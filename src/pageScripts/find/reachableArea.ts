@@ -1,4 +1,4 @@
-import { getComputedStyle, Math } from '../globals';
+import { getComputedStyle, Math } from './dependencies';
 import { getWindow } from './renderedTree';
 
 type Interval = [start: number, end: number];
@@ -10,9 +10,6 @@ export interface Area {
 }
 
 const UNBOUNDED: Interval = [-Infinity, Infinity];
-
-/** Disables the geometry tests for a subtree that has no layout yet. */
-export const UNKNOWN_AREA: Area = { x: UNBOUNDED, y: UNBOUNDED };
 
 const CLIPPING_OVERFLOW = /hidden|clip/;
 /** Text for screen readers is conventionally clipped to one pixel. */
@@ -29,16 +26,16 @@ export function getDocumentArea(body: Element): Area {
     return { x: isClipped ? viewport.x : scrollArea.x, y: scrollArea.y };
 }
 
-/** Returns the area for the content of `element`, or null if it is off screen, collapsed or a transparent overlay. */
+/**
+ * Returns the area for the content of `element`, or null if it is off screen, collapsed or a transparent overlay.
+ * Its `display` must not be `inline` or `contents`.
+ */
 export function getContentArea(element: Element, style: CSSStyleDeclaration, parentArea: Area | null): Area | null {
-    if (parentArea === UNKNOWN_AREA) {
-        return parentArea;
-    }
     const { position } = style;
     const area = position === 'fixed' ? getViewportArea(element) : parentArea;
     const isOutOfFlow = position === 'fixed' || position === 'absolute';
     const hasOverflowClip = style.overflow !== 'visible';
-    if (!area || !(isOutOfFlow || hasOverflowClip) || /^(inline|contents)$/.test(style.display)) {
+    if (!area || !(isOutOfFlow || hasOverflowClip)) {
         return area;
     }
 

@@ -1,8 +1,8 @@
 // Node types are tested without `instanceof`, which fails for the nodes of a child frame.
-import { getShadowRoot } from '../dom/shadowRoots';
 
 const ELEMENT_NODE = 1;
 const TEXT_NODE = 3;
+const CHILD_BATCH_SIZE = 10;
 
 export function isElement(node: Node): node is Element {
     return node.nodeType === ELEMENT_NODE;
@@ -21,16 +21,22 @@ export function isCollapsedChild(parent: Element, child: Node): parent is HTMLDe
     );
 }
 
-export function forEachRenderedChild(element: Element, visitChild: (child: Node) => void): void {
-    const assignedNodes = (element as Partial<HTMLSlotElement>).assignedNodes?.();
-    if (assignedNodes?.length) {
-        assignedNodes.forEach(visitChild);
-        return;
-    }
-    // Several times faster than iterating `childNodes`.
-    for (let child = (getShadowRoot(element) ?? element).firstChild; child; child = child.nextSibling) {
-        visitChild(child);
-    }
+/**
+ * Returns a function that returns the next rendered child on each call. It reads from a copy, which stays valid when
+ * the page removes a child between two slices. The copy grows in batches, since `parent` can have 100,000 children.
+ */
+export function createChildReader(parent: Element | ShadowRoot): () => Node | undefined {
+    const children = (parent as Partial<HTMLSlotElement>).assignedNodes?.() ?? [];
+    let uncopiedChild = children.length === 0 ? parent.firstChild : null;
+    let childIndex = -1;
+    return () => {
+        for (let count = 0; uncopiedChild && count < CHILD_BATCH_SIZE; count += 1) {
+            children.push(uncopiedChild);
+            uncopiedChild = uncopiedChild.nextSibling;
+        }
+        childIndex += 1;
+        return children[childIndex];
+    };
 }
 
 /** Crosses slots, shadow roots and same-origin frames. */

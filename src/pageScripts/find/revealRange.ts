@@ -1,5 +1,5 @@
 import type { StyleRoot } from '../dom/styleSheet';
-import { getComputedStyle } from '../globals';
+import { getComputedStyle } from './dependencies';
 import { getRenderedParent, getWindow, isCollapsedChild } from './renderedTree';
 
 /** Fractions of a container's height, tried in order. A match that is covered at each of them ends up centered. */

@@ -1,85 +1,85 @@
+// A source index refers to the concatenated data of the visible text nodes, and a text index to its folded form.
 import { foldText } from '../../utils/foldText';
-import { getNativeMember } from '../dom/nativeMembers';
-import { getShadowRoot } from '../dom/shadowRoots';
-import { getComputedStyle } from '../globals';
-import { getContentArea, getDocumentArea, UNKNOWN_AREA, type Area } from './reachableArea';
-import { forEachRenderedChild, isCollapsedChild, isElement, isText } from './renderedTree';
+import type { Steps } from './slicedTask';
+import { createTextWalker } from './textWalker';
 
+/** The unit of folding. It can span many text nodes, or a part of one. */
 export interface TextSegment {
-    node: Text;
-    /** The index in `TextIndex.text` at which the text of `node` starts. */
-    startIndex: number;
-    /** The offset in `node` of each folded character. Computed when a match first needs it. */
-    nodeOffsets?: number[];
+    sourceText: string;
+    sourceIndex: number;
 }
 
 export interface TextIndex {
     /** The folded text that the user can see, in rendering order. */
     text: string;
+    /** Whether `text` reaches the end of the page. */
+    isComplete: boolean;
     segments: TextSegment[];
+    /** The text index at which each of `segments` starts. */
+    segmentStartIndexes: number[];
+    nodes: Text[];
+    /** The source index at which each of `nodes` starts. */
+    nodeStartIndexes: number[];
+    /** Reads the page until `text` has `minLength` or is complete. Continues the work of a cancelled call. */
+    extendText(minLength: number): Steps;
 }
 
-/** No query contains it, so no match spans two blocks. */
-const BLOCK_SEPARATOR = '\0';
+const NODES_PER_STEP = 100;
+const SEGMENT_LENGTH = 250;
 
-/** The children of these elements have a visible computed style, but no text box. */
-const UNRENDERED_CONTENT_TAG =
-    /^(audio|canvas|defs|desc|metadata|meter|noscript|progress|script|select|style|symbol|textarea|title|video)$/;
-
-/** Calls `onVisitRoot` with each document and shadow root that it reads. */
+/** Returns an empty index, which calls `onVisitRoot` with each document and shadow root that it reads. */
 export function createTextIndex(onVisitRoot: (root: Node) => void): TextIndex {
-    const index: TextIndex = { text: '', segments: [] };
+    const index: TextIndex = {
+        text: '',
+        isComplete: false,
+        segments: [],
+        segmentStartIndexes: [],
+        nodes: [],
+        nodeStartIndexes: [],
+        extendText,
+    };
+    /** The source text that is not folded yet. It starts at the source index `pendingIndex`. */
+    let pendingText = '';
+    let pendingIndex = 0;
+    const walker = createTextWalker({
+        onRoot: onVisitRoot,
+        onText(node) {
+            index.nodes.push(node);
+            index.nodeStartIndexes.push(pendingIndex + pendingText.length);
+            pendingText += node.data;
+        },
+        onSeparator(separator) {
+            pendingText += separator;
+        },
+    });
 
-    /** `target` is null for a cross-origin frame. */
-    function visitDocument(target: Document | null): void {
-        if (!target) {
-            return;
-        }
-        onVisitRoot(target);
-        const body = getNativeMember(target, 'body');
-        if (body) {
-            visitChildren(body, getComputedStyle(body), getDocumentArea(body));
-        }
-    }
-
-    function visitElement(element: Element, parentArea: Area | null): void {
-        const { localName } = element;
-        const style = getComputedStyle(element);
-        const { display } = style;
-        if (display === 'none' || style.contentVisibility === 'hidden' || UNRENDERED_CONTENT_TAG.test(localName)) {
-            return;
-        }
-        const area = getContentArea(element, style, parentArea);
-        const isFrame = 'contentDocument' in element;
-        const separator = !isFrame && /^(inline|contents|ruby$)/.test(display) ? '' : BLOCK_SEPARATOR;
-        index.text += localName === 'br' ? '\n' : separator;
-        if (!isFrame) {
-            visitChildren(element, style, area);
-        } else if (isVisible(style, area)) {
-            visitDocument((element as HTMLIFrameElement).contentDocument);
-        }
-        index.text += separator;
-    }
-
-    function visitChildren(element: Element, style: CSSStyleDeclaration, area: Area | null): void {
-        const shadowRoot = getShadowRoot(element);
-        if (shadowRoot) {
-            onVisitRoot(shadowRoot);
-        }
-        forEachRenderedChild(element, child => {
-            if (isElement(child)) {
-                visitElement(child, area && isCollapsedChild(element, child) ? UNKNOWN_AREA : area);
-            } else if (isText(child) && isVisible(style, area)) {
-                index.segments.push({ node: child, startIndex: index.text.length });
-                index.text += foldText(child.data);
+    function* extendText(minLength: number): Steps {
+        while (!index.isComplete && index.text.length < minLength) {
+            if (pendingText.length < SEGMENT_LENGTH && walker.hasNextNode()) {
+                visitNodes();
+            } else {
+                foldSegment();
             }
-        });
+            index.isComplete = pendingText === '' && !walker.hasNextNode();
+            yield;
+        }
     }
 
-    visitDocument(document);
-    return index;
-}
+    function visitNodes(): void {
+        for (let count = 0; count < NODES_PER_STEP && walker.hasNextNode(); count += 1) {
+            walker.visitNextNode();
+        }
+    }
 
-function isVisible(style: CSSStyleDeclaration, area: Area | null): boolean {
-    return area !== null && !/hidden|collapse/.test(style.visibility);
+    function foldSegment(): void {
+        const isEndInSurrogatePair = (pendingText.codePointAt(SEGMENT_LENGTH - 1) ?? 0) > 0xffff;
+        const sourceText = pendingText.slice(0, isEndInSurrogatePair ? SEGMENT_LENGTH + 1 : SEGMENT_LENGTH);
+        index.segments.push({ sourceText, sourceIndex: pendingIndex });
+        index.segmentStartIndexes.push(index.text.length);
+        index.text += foldText(sourceText);
+        pendingText = pendingText.slice(sourceText.length);
+        pendingIndex += sourceText.length;
+    }
+
+    return index;
 }

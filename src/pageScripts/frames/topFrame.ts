@@ -1,11 +1,12 @@
 import type { NavigationKind, PageCommand, PageConfig, PlaybackTimeouts } from '../../types/pageScript';
 import { observeBottomTextField, resetBottomTextFieldReport } from '../bottomTextField';
 import { addGlobalListener } from '../dom/listeners';
-import { findInPage } from '../find/findInPage';
+import { findInPage } from '../findLoader';
 import { Number } from '../globals';
 import { installRootFilter, setRootFilterEnabled } from '../grayscale/rootFilter';
 import { installTopLayerFilter, setTopLayerFilterEnabled } from '../grayscale/topLayerFilter';
 import { setHiddenElements } from '../hiddenElements';
+import { installHighlightSheet } from '../highlightSheet';
 import { reportIcon } from '../icon';
 import { ignoreRejection } from '../ignoreRejection';
 import { postPageMessage } from '../postPageMessage';
@@ -34,6 +35,7 @@ export function startTopFrame(initialConfig: PageConfig): void {
     config = initialConfig;
     installRootFilter();
     installTopLayerFilter();
+    installHighlightSheet();
     observeTitle();
     observeHistory();
     observeBottomTextField();
