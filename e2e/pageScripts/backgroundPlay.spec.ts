@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { AUDIBLE_VIDEO } from './support/documents';
+import { FAKE_CLOCK_SCRIPT } from './support/fakeClock';
 import { test } from './support/tab';
 
 // Headless Chromium never hides a page or interrupts a video, so this script imitates an engine that does.
@@ -21,7 +22,7 @@ const FAKE_ENGINE_SCRIPT = `{
 
 const SELF_PAUSING_VIDEO = `${AUDIBLE_VIDEO}<script>document.onvisibilitychange = () => player.pause()</script>`;
 
-test.beforeEach(({ page }) => page.addInitScript(FAKE_ENGINE_SCRIPT));
+test.beforeEach(({ page }) => page.addInitScript(FAKE_CLOCK_SCRIPT + FAKE_ENGINE_SCRIPT));
 
 for (const { isBackgroundPlayEnabled, expectedState, isPauseExpected } of [
     { isBackgroundPlayEnabled: true, expectedState: 'visible', isPauseExpected: false },
@@ -84,11 +85,19 @@ test.describe('around a visibility change', () => {
     });
 
     test('a video that the app paused stays paused', async ({ page, tab }) => {
-        await page.evaluate('hidePage()');
+        await page.evaluate('hidePage(); void (window.nextPause = waitForPause())');
 
         await tab.sendCommand({ type: 'pauseMedia' });
 
-        await expect.poll(tab.isAdvancing).toBe(false);
+        expect(await page.evaluate('nextPause.then(() => player.paused)')).toBe(true);
+    });
+
+    test('a video that the engine paused more than 1 s earlier stays paused', async ({ page }) => {
+        await page.evaluate('pauseNatively()');
+
+        await page.evaluate('advanceClock(1001); hidePage()');
+
+        expect(await page.evaluate('player.paused')).toBe(true);
     });
 
     test('a video that the engine paused a second time stays paused', async ({ page }) => {

@@ -60,7 +60,7 @@ test.describe('a search that has read only the start of a page', () => {
         { name: 'a newer query', query: 'cake', matchCount: 1000 },
         { name: 'an empty query', query: '', matchCount: 0 },
     ]) {
-        test(`is cancelled by ${name}`, async ({ page, tab }) => {
+        test(`is canceled by ${name}`, async ({ page, tab }) => {
             await tab.sendCommand({ type: 'find', query, matchIndex: 0 });
 
             await page.evaluate('runSlices()');

@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { countPixelsOfColor, type Color } from './support/pixels';
@@ -92,7 +92,8 @@ test('skips a fully transparent icon', async ({ requestIcon, tab }) => {
 });
 
 test('shrinks an incompressible icon to fit a page message', async ({ requestIcon, tab }) => {
-    const data = Buffer.alloc(ICON_PIXEL_COUNT * 4).map((_, index) => (index % 4 === 3 ? 255 : randomInt(256)));
+    const noise = createHash('shake256', { outputLength: ICON_PIXEL_COUNT * 4 }).digest();
+    const data = noise.map((byte, index) => (index % 4 === 3 ? 255 : byte));
     await tab.openDocument(createIconLink(PNG.sync.write({ width: 64, height: 64, data })));
 
     expect(PNG.sync.read(await requestIcon()).width).toBe(48);

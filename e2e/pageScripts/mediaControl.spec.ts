@@ -67,15 +67,14 @@ test.describe('suspension', () => {
         expect(await page.evaluate('player.play().catch(error => error.name)')).toBe('NotAllowedError');
     });
 
-    test('resumes nothing when it is cleared', async ({ tab }) => {
+    test('resumes nothing when it is cleared', async ({ page, tab }) => {
         await tab.openDocument(AUDIBLE_VIDEO);
         await tab.waitUntilAudible();
         await tab.sendConfig({ isMediaSuspended: true });
-        await expect.poll(tab.isAdvancing).toBe(false);
 
         await tab.sendConfig({ isMediaSuspended: false });
 
-        expect(await tab.isAdvancing()).toBe(false);
+        expect(await page.evaluate('player.paused')).toBe(true);
     });
 
     test('allows play() after it is cleared', async ({ page, tab }) => {
@@ -100,7 +99,16 @@ test.describe('suspension', () => {
 
 test.describe('pauseMedia and resumeMedia', () => {
     for (const [name, html] of Object.entries({ 'a video': AUDIBLE_VIDEO, 'Web Audio': OSCILLATOR })) {
-        test(`pause and resume ${name} in a cross-origin frame`, async ({ tab }) => {
+        test(`pause ${name} in a cross-origin frame`, async ({ tab }) => {
+            await tab.openDocument(tab.createCrossOriginFrame(html));
+            await tab.waitUntilAudible();
+
+            await tab.sendCommand({ type: 'pauseMedia' });
+
+            await expect.poll(tab.isAdvancing).toBe(false);
+        });
+
+        test(`resume ${name} in a cross-origin frame`, async ({ tab }) => {
             await tab.openDocument(tab.createCrossOriginFrame(html));
             await tab.waitUntilAudible();
             await tab.sendCommand({ type: 'pauseMedia' });

@@ -174,7 +174,16 @@ test.describe('setPlaybackTimeout', () => {
         expect(await page.evaluate('player.play().catch(error => error.name)')).toBe('NotAllowedError');
     });
 
-    test('pauses media after pauseTimeoutMs, and lets it play on after Play', async ({ page, tab }) => {
+    test('pauses media after pauseTimeoutMs', async ({ page, tab }) => {
+        await tab.openDocument(AUDIBLE_VIDEO);
+        await tab.waitUntilAudible();
+
+        await tab.sendTimeouts({ pauseTimeoutMs: 300 });
+
+        await expect(page.locator('video')).toHaveJSProperty('paused', true);
+    });
+
+    test('does not apply pauseTimeoutMs again after resumeMedia', async ({ page, tab }) => {
         await tab.openDocument(AUDIBLE_VIDEO);
         await tab.waitUntilAudible();
         await tab.sendTimeouts({ pauseTimeoutMs: 300 });

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { FAKE_CLOCK_SCRIPT } from './support/fakeClock';
 import { createClosedShadowHost, createLink } from './support/pageDocuments';
 import { LONG_TEXT, MAP } from './support/scrollDocuments';
 import { test } from './support/touch';
@@ -93,10 +94,16 @@ test.describe('a long press', () => {
         expect(await page.evaluate('String(getSelection())')).toBe('Alpine');
     });
 
-    test('is canceled by scrolling', async ({ tab, touch }) => {
+    test('is canceled by scrolling', async ({ page, tab, touch }) => {
+        await page.addInitScript(FAKE_CLOCK_SCRIPT);
         await tab.openDocument(LINK + LONG_TEXT);
+        await touch.moveTouch([
+            [50, 50],
+            [50, 500],
+        ]);
+        await touch.waitUntilIdle();
 
-        await touch.sendDrag([50, 50], [50, 500]);
+        await page.evaluate('advanceClock(500)');
 
         expect(await tab.getMessages('linkLongPress')).toEqual([]);
     });

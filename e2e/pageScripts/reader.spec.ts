@@ -159,13 +159,17 @@ test.describe('reader document', () => {
         await expect(page.locator('main p')).toHaveCSS('font-size', '26px');
     });
 
-    for (const isGrayscale of [true, false]) {
-        test(`renders an image for isGrayscale ${isGrayscale}`, async ({ page, server, tab }) => {
-            await page.goto(addReaderDocument(server, { html: RED_IMAGE }, { isGrayscale }));
+    test('shows an image in color', async ({ page, server, tab }) => {
+        await page.goto(addReaderDocument(server, { html: RED_IMAGE }, { isGrayscale: false }));
 
-            expect((await tab.countColoredPixels()) === 0).toBe(isGrayscale);
-        });
-    }
+        expect(await tab.countColoredPixels()).toBeGreaterThan(0);
+    });
+
+    test('shows an image in gray if isGrayscale is true', async ({ page, server, tab }) => {
+        await page.goto(addReaderDocument(server, { html: RED_IMAGE }, { isGrayscale: true }));
+
+        expect(await tab.countColoredPixels()).toBe(0);
+    });
 
     test('keeps wide content within 320 px at the largest text size', async ({ page, server }) => {
         await page.goto(addReaderDocument(server, { html: WIDE_CONTENT }, { textSize: 36 }));

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { FAKE_CLOCK_SCRIPT } from './support/fakeClock';
 import { CONTINUOUS_FEEDS, createRecyclingPager, DOCUMENT_FEED } from './support/scrollDocuments';
 import { test } from './support/touch';
 
@@ -40,20 +41,12 @@ test.describe('cost', () => {
         [499, 1],
         [500, 2],
     ]) {
-        test(`has posted ${expectedCount} messages once the timeouts of up to ${elapsedMs} ms have run`, async ({
-            page,
-            tab,
-            touch,
-        }) => {
-            await page.addInitScript(
-                `window.timeouts = []; window.setTimeout = (callback, delayMs) => timeouts.push({ callback, delayMs })`,
-            );
+        test(`has posted ${expectedCount} messages after ${elapsedMs} ms`, async ({ page, tab, touch }) => {
+            await page.addInitScript(FAKE_CLOCK_SCRIPT);
             await tab.openDocument(DOCUMENT_FEED);
             await touch.sendUpwardSwipes(2);
 
-            await page.evaluate(
-                `timeouts.filter(({ delayMs }) => delayMs <= ${elapsedMs}).forEach(({ callback }) => callback())`,
-            );
+            await page.evaluate(`advanceClock(${elapsedMs})`);
 
             expect(await tab.getMessages('scroll')).toHaveLength(expectedCount);
         });
@@ -89,7 +82,10 @@ test.describe('stopScrolling', () => {
     }
 
     test('keeps a touch that is still down from dragging the page', async ({ page, tab, touch }) => {
-        await tab.openDocument(DOCUMENT_FEED);
+        await page.addInitScript(FAKE_CLOCK_SCRIPT);
+        await tab.openDocument(
+            `${DOCUMENT_FEED}<script>addEventListener('touchmove', () => advanceClock(50))</script>`,
+        );
         await touch.moveTouch([
             [180, 590],
             [180, 400],

@@ -20,7 +20,7 @@ export interface TextIndex {
     nodes: Text[];
     /** The source index at which each of `nodes` starts. */
     nodeStartIndexes: number[];
-    /** Reads the page until `text` has `minLength` or is complete. Continues the work of a cancelled call. */
+    /** Reads the page until `text` has `minLength` or is complete. Continues the work of a canceled call. */
     extendText(minLength: number): Steps;
 }
 
