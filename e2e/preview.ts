@@ -1,6 +1,6 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import type { SettingsInput } from '../dev/applySettings';
-import { getControl } from './controls';
+import { getControl, getTimer } from './controls';
 
 interface Point {
     x: number;
@@ -31,6 +31,8 @@ export const PLAIN_PAGE = {
 /** A tap on the player of video.example plays or pauses it. */
 const VIDEO_PLAYER_POSITION = { x: 100, y: 150 };
 
+/** The timer moves here while the page holds typed text. */
+const TIMER_TOP_Y = 64;
 /** Left of the timer. */
 const SWIPE_X = 60;
 /** Chromium adds no momentum to a touch that rests for this long before its release. */
@@ -86,6 +88,13 @@ function createPreviewDriver(page: Page) {
         await expect.poll(listAudibleHosts).toContain('video.example');
     }
 
+    /** Types one `character`, and waits until the app knows that the page holds text. */
+    async function typeInPlainPage(character: string) {
+        await tapPage(PLAIN_PAGE.textField);
+        await page.keyboard.press(character);
+        await expect.poll(() => getTimer(page).boundingBox()).toMatchObject({ y: TIMER_TOP_Y });
+    }
+
     /** Scrolls by touch, without momentum. A positive `distance` scrolls down. */
     async function swipePage(distance: number, swipeCount = 1) {
         const startY = distance > 0 ? distance + 60 : 60;
@@ -133,6 +142,7 @@ function createPreviewDriver(page: Page) {
         loadPage,
         classifyPixel,
         tapPage,
+        typeInPlainPage,
         swipePage,
         swipeToScrollStop,
         playVideo,

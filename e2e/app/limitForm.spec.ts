@@ -2,11 +2,13 @@ import { expect } from '@playwright/test';
 import { getControl, pressButtons } from '../controls';
 import { test } from '../preview';
 
-test('the plus button stays in place when the sentence below it gains a line', async ({ page, preview }) => {
+test('the plus button keeps its position when the sentence below it gains a line', async ({ page, preview }) => {
     await preview.openApp({ domainLimits: [{ domain: 'a-long-name.example.com', dailyMinutes: 60 }] });
     await pressButtons(page, 'Settings', 'Domain limits', 'a-long-name.example.com');
     const plusButton = getControl(page, 'Increase daily limit');
     const sentence = page.getByText(/closes after/);
+    // A trial click waits until the dialog's animation has ended.
+    await plusButton.click({ trial: true });
     const initialButtonBox = await plusButton.boundingBox();
     const initialSentenceBox = await sentence.boundingBox();
 

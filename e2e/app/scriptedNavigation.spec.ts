@@ -1,24 +1,10 @@
-import { expect, type Page } from '@playwright/test';
-import { SOCKET_PATH } from '../../dev/protocol.mts';
+import { expect } from '@playwright/test';
 import { pressButtons } from '../controls';
 import { PLAIN_PAGE, test } from '../preview';
-
-/** Runs `script` in the first remote page, through the preview's own connection. */
-function runInRemotePage(page: Page, script: string) {
-    const message = JSON.stringify({ type: 'pageAction', pageId: 1, action: { type: 'runScript', script } });
-    return page.evaluate(text => window.remoteBrowserSocket.send(text), message);
-}
+import { exposeRemoteSocket, runInRemotePage } from '../remotePage';
 
 test.beforeEach(async ({ page, preview }) => {
-    await page.addInitScript(socketPath => {
-        const { send } = WebSocket.prototype;
-        WebSocket.prototype.send = function (data) {
-            if (this.url.endsWith(socketPath)) {
-                window.remoteBrowserSocket = this;
-            }
-            send.call(this, data);
-        };
-    }, SOCKET_PATH);
+    await exposeRemoteSocket(page);
     await preview.openApp();
     await preview.loadPage('https://example.org/');
     await preview.loadPage('https://example.com/');

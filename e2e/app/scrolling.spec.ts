@@ -1,10 +1,14 @@
 import { expect } from '@playwright/test';
 import { getControl, getTimer, pressButtons } from '../controls';
-import { PLAIN_PAGE, test } from '../preview';
+import { test } from '../preview';
+import { exposeRemoteSocket, runInRemotePage } from '../remotePage';
 
 const FEED_URL = 'https://feed.example/';
 const CLIPS_URL = 'https://clips.example/shorts';
-const DISTRACTING_DOMAINS = ['feed.example', 'clips.example', 'example.com'];
+const SCROLL_STOPS = {
+    distractingDomains: ['clips.example', 'example.com'],
+    settings: { scrollThresholdScreenCount: 10 },
+};
 /** In the tab bar of feed.example, while the toolbar is collapsed. */
 const EXPLORE_LINK_POSITION = { x: 117, y: 775 };
 
@@ -16,8 +20,8 @@ test.describe('the toolbar', () => {
         await getControl(page, 'Menu').waitFor({ state: 'hidden' });
     });
 
-    test('gives its room to the page on a swipe up', async ({ preview }) => {
-        expect(await preview.pageArea.boundingBox()).toMatchObject({ y: 0, height: 799 });
+    test('collapses on a swipe up, which enlarges the page', async ({ preview }) => {
+        await expect.poll(() => preview.pageArea.boundingBox()).toMatchObject({ y: 0, height: 799 });
     });
 
     test('expands on a swipe down', async ({ page, preview }) => {
@@ -62,7 +66,7 @@ test.describe('the expanded timer', () => {
 });
 
 test('a scroll stop ends a feed of short videos on the start page', async ({ page, preview }) => {
-    await preview.openApp({ distractingDomains: DISTRACTING_DOMAINS, settings: { scrollThresholdScreenCount: 10 } });
+    await preview.openApp(SCROLL_STOPS);
     await preview.loadPage(CLIPS_URL);
     await preview.swipeToScrollStop();
 
@@ -72,35 +76,37 @@ test('a scroll stop ends a feed of short videos on the start page', async ({ pag
 });
 
 test.describe('after "Keep going", the page', () => {
-    test.beforeEach(async ({ page, preview }) => {
-        await preview.openApp({
-            distractingDomains: DISTRACTING_DOMAINS,
-            settings: { scrollThresholdScreenCount: 20 },
-        });
-        await preview.loadPage(FEED_URL);
-        await preview.swipePage(650, 14);
-        await pressButtons(page, 'Search or enter address');
-        await preview.loadPage('https://example.com/');
-        await preview.tapPage(PLAIN_PAGE.textField);
-        await page.keyboard.type('otter');
-        await preview.swipePage(90);
-        // The lower threshold makes the next short swipe stop the page at an offset of about 105.
-        await preview.applySettings({ settings: { scrollThresholdScreenCount: 10 } });
-        await preview.swipePage(45);
+    /** Posts the page script's message, because the position at which a swipe is stopped depends on timing. */
+    async function continuePastScrollStop(page, preview) {
+        const message = JSON.stringify({ type: 'scroll', screenCount: 10, videoScreenCount: 0, direction: 'down' });
+        await runInRemotePage(page, `ReactNativeWebView.postMessage('${message}')`);
         await getControl(page, 'Keep going in 3').waitFor();
         await preview.advanceClock(3000);
         await pressButtons(page, 'Keep going');
+        await getTimer(page).waitFor();
+    }
+
+    test.beforeEach(async ({ page, preview }) => {
+        await exposeRemoteSocket(page);
+        await preview.openApp(SCROLL_STOPS);
+        await preview.loadPage('https://example.com/');
     });
 
-    test('has kept its scroll position', async ({ preview }) => {
-        await preview.tapPage({ ...PLAIN_PAGE.redirectLink, y: PLAIN_PAGE.redirectLink.y - 105 });
+    test('has kept its scroll position', async ({ page, preview }) => {
+        await runInRemotePage(page, 'scrollTo(0, 300)');
 
-        await expect(preview.pageArea).toHaveAttribute('data-loaded-url', 'https://example.org/redirected');
+        await continuePastScrollStop(page, preview);
+
+        await runInRemotePage(page, 'history.replaceState(null, "", "/?scrollY=" + scrollY)');
+        await expect(preview.pageArea).toHaveAttribute('data-loaded-url', 'https://example.com/?scrollY=300');
     });
 
-    test('has kept its typed text', async ({ preview }) => {
+    test('has kept its typed text', async ({ page, preview }) => {
+        await preview.typeInPlainPage('x');
+
+        await continuePastScrollStop(page, preview);
+
         await preview.pageArea.press('Enter');
-
-        await expect(preview.pageArea).toHaveAttribute('data-loaded-url', 'https://example.com/search?q=otter');
+        await expect(preview.pageArea).toHaveAttribute('data-loaded-url', 'https://example.com/search?q=x');
     });
 });
