@@ -58,6 +58,16 @@ describe('playback with a 90 min limit while the Dashboard is open', () => {
         expect(app.getUsage().seconds).toBe(3604);
     });
 
+    it('starts a new hour after its page has been on screen', async () => {
+        const app = await playUnderDashboard(59 * MINUTE_MS);
+
+        app.services.tabs.setBrowserFocused(true);
+        app.services.tabs.setBrowserFocused(false);
+        app.advanceWithPlayback(2 * MINUTE_MS);
+
+        expect(app.getUsage().seconds).toBe(3660);
+    });
+
     describe('after the pause and Play', () => {
         async function playSecondHour() {
             const app = await playUnderDashboard(61 * MINUTE_MS);

@@ -39,6 +39,7 @@ it.each([
     ['deferred', { rule: 'allowlist', pattern: 'x.com/home', isListed: true }],
     ['immediate', { rule: 'allowlist', pattern: 'x.com/i/chat', isListed: false }],
     ['deferred', { rule: 'aggregateLimit', limit: { ...AGGREGATE_LIMIT, dailyMinutes: 10, weekendMinutes: 31 } }],
+    ['deferred', { rule: 'aggregateLimit', limit: { ...AGGREGATE_LIMIT, enabled: false } }],
     ['deferred', { rule: 'aggregateLimit', limit: { ...AGGREGATE_LIMIT, override: TODAY_ONLY_RAISE } }],
     ['immediate', { rule: 'aggregateLimit', limit: { ...AGGREGATE_LIMIT, weekendMinutes: 29 } }],
     ['deferred', { rule: 'nightlyBlockSchedule', schedule: { ...BEDTIME, startMinute: 1260, endMinute: 419 } }],

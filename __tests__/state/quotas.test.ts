@@ -79,6 +79,17 @@ describe('"5 more minutes"', () => {
         expect(app.getState().quotas[0].remainingMs).toBe(300_000);
     });
 
+    it('is withdrawn when the limit is lowered', async () => {
+        const app = await startBrowsing('x.com', 2 * MINUTE_MS, {
+            domainLimits: [{ domain: 'x.com', dailyMinutes: 2 }],
+        });
+        app.services.restrictions.extendBlockingQuota();
+
+        app.editLimit('x.com', { dailyMinutes: 1 });
+
+        expect(app.getState().quotas[0].remainingMs).toBe(0);
+    });
+
     it('is not offered twice in a day, even after a restart', async () => {
         const app = await startExtended();
         app.advanceClock(5 * MINUTE_MS);

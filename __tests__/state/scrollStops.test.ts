@@ -110,6 +110,16 @@ describe('a scroll stop', () => {
         expect(isStopped(app)).toBe(true);
     });
 
+    it('that began in an always-allowed section is not due there after "I’m done"', async () => {
+        const app = await scrollSite('instagram.com/direct/t/1', 0);
+        app.reportScroll(10, 10);
+
+        app.services.restrictions.leaveRestrictedSite();
+        app.loadPage('instagram.com/direct');
+
+        expect(isStopped(app)).toBe(false);
+    });
+
     it('counts across sites and tabs', async () => {
         const app = await scrollSite('x.com', 6);
         app.loadPagesInNewTabs(['instagram.com']);

@@ -23,6 +23,7 @@ describe('session states', () => {
 
     it.each([
         ['in the background', app => app.setForeground(false)],
+        ['while the app is inactive', app => app.device.lifecycle.setState('inactive')],
         ['on another screen', app => app.services.tabs.setBrowserFocused(false)],
         ['on the start page', app => app.services.tabs.openTab()],
     ])('pauses %s', async (_, leavePage) => {

@@ -55,6 +55,15 @@ it('strict mode defers the whole of an edit that lowers and disables a limit', a
     expect(app.getLimits()).toMatchObject(UNCHANGED_LIMITS);
 });
 
+it('strict mode defers a raise of the weekday minutes on a Saturday', async () => {
+    const domainLimits = [{ domain: 'x.com', dailyMinutes: 2, weekendMinutes: 60 }];
+    const app = await startServices({ ...STRICT_MODE, domainLimits, time: '2027-03-13T10:00Z' });
+
+    app.editLimit('x.com', { dailyMinutes: 30 });
+
+    expect(app.getLimits()).toMatchObject(UNCHANGED_LIMITS);
+});
+
 describe.each([
     ['raising', app => app.editLimit('x.com', { dailyMinutes: 30 }), [{ dailyMinutes: 30 }]],
     ['disabling', app => app.editLimit('x.com', { enabled: false }), [{ enabled: false }]],

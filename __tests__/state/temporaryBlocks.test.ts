@@ -75,6 +75,17 @@ it('a break also closes the whole site that was on screen', async () => {
     expect(app.getRestriction()).toEqual({ kind: 'blocked', pattern: 'example.org' });
 });
 
+it('a second break does not reopen the site of the first', async () => {
+    const app = await startBrowsing('example.org', 0);
+    app.services.rules.startBreak();
+    app.loadPagesInNewTabs(['example.com']);
+
+    app.services.rules.startBreak();
+    app.loadPagesInNewTabs(['example.org']);
+
+    expect(getBlockReason(app)).toBe('reminderBlock');
+});
+
 it('in strict mode a shorter focus does not replace a longer one', async () => {
     const app = await startBrowsing('example.com', 0, { ...STRICT_MODE, distractingDomains: ['example.com'] });
     app.services.rules.startFocus(120);

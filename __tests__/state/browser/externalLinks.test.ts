@@ -63,6 +63,14 @@ describe('a link to another app', () => {
         expect(getPendingLink(app)).toBeNull();
     });
 
+    it('is ignored from a page under Blocked', async () => {
+        const app = await startBrowsing('x.com', 60_000, { domainLimits: [{ domain: 'x.com', dailyMinutes: 1 }] });
+
+        app.followLink('tel:+15550100');
+
+        expect(getPendingLink(app)).toBeNull();
+    });
+
     it('names the site that redirected to it, not the page on screen', async () => {
         const app = await startBrowsing('example.com', 0);
         app.emitPageEvent({ type: 'loadStart', url: 'https://short.example/1' });
@@ -157,6 +165,15 @@ describe('a link to another app', () => {
         app.followLink(url);
 
         expect(getPendingLink(app)).toBeNull();
+    });
+
+    it('asks about the app of a site whose limit is disabled', async () => {
+        const domainLimits = [{ domain: 'youtube.com', dailyMinutes: 30, enabled: false }];
+        const app = await startBrowsing('example.com', 0, { domainLimits });
+
+        app.followLink('vnd.youtube://watch');
+
+        expect(getPendingLink(app)).toMatchObject({ url: 'vnd.youtube://watch' });
     });
 
     it('offers a confirmed download to the share sheet', async () => {

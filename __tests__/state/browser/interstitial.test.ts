@@ -137,6 +137,16 @@ describe('after "Continue", the interstitial', () => {
         expect(app.getRestriction()).toEqual(expectedRestriction);
     });
 
+    it('does not interrupt playback that continues after its session has ended', async () => {
+        const app = await startAfterContinue({ settings: { isInterstitialEnabled: true, backgroundPlay: true } });
+        app.reportPlayback({ isAudible: true });
+        app.setForeground(false);
+
+        app.advanceWithPlayback(70 * 60_000);
+
+        expect(app.getTab().pageConfig.isMediaSuspended).toBe(false);
+    });
+
     it('appears for the restored tab after a restart in a new session', async () => {
         const app = await startAfterContinue();
         app.setForeground(false);

@@ -29,6 +29,25 @@ describe.each([
     });
 });
 
+describe('with background play off, media', () => {
+    it('continues under the notification shade', async () => {
+        const app = await startPlayback(BACKGROUND_PLAY_OFF);
+
+        app.device.lifecycle.setState('inactive');
+
+        expect(isFirstTabSuspended(app)).toBe(false);
+    });
+
+    it('is suspended under an error page', async () => {
+        const app = await startPlayback(BACKGROUND_PLAY_OFF);
+        app.services.browser.submitAddress('example.org');
+
+        app.failLoad('dns');
+
+        expect(isFirstTabSuspended(app)).toBe(true);
+    });
+});
+
 describe('background play', () => {
     it('is enabled in the engine after a restart', async () => {
         const app = await startPlayback();
