@@ -1,7 +1,6 @@
 import fc from 'fast-check';
-import fixture from '../fixtures/storageVersion1.json';
-
-const DATA_KEYS = Object.keys(fixture).filter(key => key !== 'formatVersion');
+import version1 from '../fixtures/storageVersion1.json';
+import version2 from '../fixtures/storageVersion2.json';
 
 const edgeNumber = fc.constantFrom(0, -1, 0.5, 1e-9, 721, 1440, 2 ** 53, 1e308, -1e308);
 const edgeText = fc.constantFrom(
@@ -51,24 +50,30 @@ export function createMutations(value) {
     );
 }
 
-function createGarbageText(key) {
-    const text = JSON.stringify(fixture[key]);
+function createGarbageText(value) {
+    const text = JSON.stringify(value);
     const truncatedText = fc.nat(text.length - 1).map(length => text.slice(0, length));
     return fc.oneof(fc.string({ unit: 'binary' }), fc.json({ maxDepth: 3 }), truncatedText);
 }
 
-const formatVersion = fc.constantFrom('1', '', '0', '-1', 'null', '{');
+function createFixtureArbitrary(fixture, versionTexts, createTextArbitrary) {
+    return createRecordArbitrary(Object.keys(fixture), key =>
+        key === 'formatVersion' ? fc.constantFrom(...versionTexts) : createTextArbitrary(fixture[key]),
+    );
+}
 
+/** A malformed version is read as 1. */
 function createStoreArbitrary(createTextArbitrary) {
-    return fc
-        .tuple(formatVersion, createRecordArbitrary(DATA_KEYS, createTextArbitrary))
-        .map(([version, texts]) => ({ formatVersion: version, ...texts }));
+    return fc.oneof(
+        createFixtureArbitrary(version1, ['1', '', '0', '-1', 'null', '{'], createTextArbitrary),
+        createFixtureArbitrary(version2, ['2'], createTextArbitrary),
+    );
 }
 
 /** The text of every key is arbitrary or truncated. */
 export const garbageStoreArbitrary = createStoreArbitrary(createGarbageText);
 
-/** The text of every key is a mutation of the version 1 fixture. */
-export const nearlyValidStoreArbitrary = createStoreArbitrary(key =>
-    createMutations(fixture[key]).map(value => JSON.stringify(value)),
+/** The text of every key is a mutation of the fixture of one format. */
+export const nearlyValidStoreArbitrary = createStoreArbitrary(value =>
+    createMutations(value).map(mutation => JSON.stringify(mutation)),
 );
