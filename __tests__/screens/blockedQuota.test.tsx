@@ -10,7 +10,7 @@ import {
     renderAppWithPage,
     submitAddress,
 } from '../../test/userActions';
-import { completeLoad, getCurrentUrl, getPendingUrl, pushState } from '../../test/webView/engine';
+import { completeLoad, failLoad, getCurrentUrl, getPendingUrl, pushState } from '../../test/webView/engine';
 
 const SHORTS_URL = 'https://m.youtube.com/shorts/abc';
 const SHORTS_LIMIT = { domainLimits: [{ domain: 'youtube.com', pathPrefix: '/shorts', dailyMinutes: 1 }] };
@@ -64,6 +64,33 @@ describe('an exhausted limit on youtube.com/shorts', () => {
 
         expect(getCurrentUrl()).toBe('https://m.youtube.com/');
         expect(getAddressBar()).toBeOnTheScreen();
+    });
+
+    it('covers the page while the rest of the site loads', async () => {
+        await exhaustQuota(SHORTS_URL, SHORTS_LIMIT);
+
+        await pressButtons('The rest of YouTube is open');
+
+        expect(getControl('The rest of YouTube is open')).toHaveAccessibilityValue({ text: 'Loading' });
+    });
+
+    it('shows an error page when the rest of the site fails to load', async () => {
+        await exhaustQuota(SHORTS_URL, SHORTS_LIMIT);
+        await pressButtons('The rest of YouTube is open');
+
+        failLoad('offline');
+
+        expect(getControl('Retry')).toBeOnTheScreen();
+    });
+
+    it('keeps the blocked page in the history, before the rest of the site', async () => {
+        await exhaustQuota(SHORTS_URL, SHORTS_LIMIT);
+        await pressButtons('The rest of YouTube is open');
+        completeLoad();
+
+        await pressButtons('Back');
+
+        expect(getHeading('YouTube Shorts')).toBeOnTheScreen();
     });
 });
 

@@ -1,6 +1,9 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import { ActivityIndicator } from 'react-native';
 import { useAccessPolicy } from '../../hooks/useAccessPolicy';
+import { useColors } from '../../hooks/useColors';
 import { useServices } from '../../hooks/useServices';
+import { useActiveTab } from '../../hooks/useTabs';
 import { listRelevantPendingChanges, listUnblockedLinks, type UnblockedLink } from '../../tracking/blockDetails';
 import { getRuleKey } from '../../tracking/ruleChanges';
 import type { Restriction } from '../../types/browser';
@@ -16,9 +19,24 @@ function getLinkTexts({ kind, pattern }: UnblockedLink) {
         : { title: formatPatternName(pattern), description: 'Always allowed' };
 }
 
+/** A blocked page stays covered until the linked one commits, so the row shows that load. */
+function LinkRow({ link }: { link: UnblockedLink }) {
+    const { browser } = useServices();
+    const { accent } = useColors();
+    const isLoading = useActiveTab(tab => tab.pendingUrl !== null && tab.request?.url === link.url);
+    return (
+        <Row
+            {...getLinkTexts(link)}
+            icon={ArrowUpRight}
+            aria-valuetext={isLoading ? 'Loading' : undefined}
+            trailing={isLoading ? <ActivityIndicator color={accent} /> : undefined}
+            onPress={() => browser.openUrl(link.url)}
+        />
+    );
+}
+
 /** Links to the unblocked parts of the site, and the pending changes that concern it. */
 export function BlockDetails({ restriction }: { restriction: Restriction }) {
-    const { restrictions } = useServices();
     const policy = useAccessPolicy();
     const links = listUnblockedLinks(restriction, policy);
     const pendingChanges = listRelevantPendingChanges(restriction.url, policy);
@@ -27,13 +45,7 @@ export function BlockDetails({ restriction }: { restriction: Restriction }) {
             {links.length > 0 && (
                 <RowGroup>
                     {links.map(link => (
-                        <Row
-                            key={link.pattern}
-                            {...getLinkTexts(link)}
-                            icon={ArrowUpRight}
-
-                            onPress={() => restrictions.openUnblockedUrl(link.url)}
-                        />
+                        <LinkRow key={link.pattern} link={link} />
                     ))}
                 </RowGroup>
             )}

@@ -1,4 +1,3 @@
-import { findBlock } from '../../tracking/accessPolicy';
 import { extendQuota } from '../../tracking/limitEdits';
 import { findExtendableQuota } from '../../tracking/restrictions';
 import { createLimitChange } from '../../tracking/ruleChanges';
@@ -21,14 +20,6 @@ export function createRestrictionControls({ getState, dispatch }: Runtime) {
         }
     }
 
-    /** Unloads a blocked page first, which would otherwise keep Blocked on screen while `url` loads. */
-    function openUnblockedUrl(url: string) {
-        if (findBlock(getActiveTab(getState().browser).url, getState())) {
-            dispatch({ type: 'startPageOpened' });
-        }
-        dispatch({ type: 'urlOpened', url });
-    }
-
     /** `shouldExitApp` is for system Back: another app's link opened the tab, and no page of it is left. */
     function leaveRestrictedSite() {
         const { id, opener } = getActiveTab(getState().browser);
@@ -37,10 +28,5 @@ export function createRestrictionControls({ getState, dispatch }: Runtime) {
         return { shouldExitApp: opener === 'app' && (!tab || isStartPage(tab)) };
     }
 
-    return {
-        leaveRestrictedSite,
-        continueToSite,
-        extendBlockingQuota,
-        openUnblockedUrl,
-    };
+    return { leaveRestrictedSite, continueToSite, extendBlockingQuota };
 }
