@@ -3,9 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useArePreferencesLoaded } from '../hooks/useLoadState';
 import { usePreference } from '../hooks/usePreferences';
 import { useRuntimeState, useSiteRules } from '../hooks/useRuntime';
-import { findEffectiveQuota } from '../tracking/quota';
-import type { SiteMatch } from '../tracking/siteRules';
-import type { Quota } from '../types/usage';
+import { findLimitedPattern } from '../tracking/limitedPattern';
 import { formatPatternName, getPatternKey } from '../utils/sitePattern';
 import { DistractingSwitch } from './limits/DistractingSwitch';
 import { LimitDialog } from './limits/LimitDialog';
@@ -22,13 +20,6 @@ interface SiteRuleRowsProps {
     children?: ReactNode;
 }
 
-/** The pattern key of the domain limit in force for `match`, or else of one that is switched off. */
-function findLimitedPattern(quotas: Quota[], match: SiteMatch): string | undefined {
-    const domainQuotas = quotas.slice(0, -1);
-    const quota = findEffectiveQuota(domainQuotas, match) ?? domainQuotas[match.limitIndexes[0] ?? -1];
-    return quota?.pattern ?? undefined;
-}
-
 /** The limit and the distracting mark that apply to `url`, or without it to `domain`. */
 export function SiteRuleRows({ domain, url, children }: SiteRuleRowsProps) {
     const siteRules = useSiteRules();
@@ -38,10 +29,7 @@ export function SiteRuleRows({ domain, url, children }: SiteRuleRowsProps) {
     const [formPattern, setFormPattern] = useState<string | null>(null);
     const siteMatch = siteRules.matchSite({ domain });
     const match = siteRules.matchUrl(url ?? null) ?? siteMatch;
-    // No limit covers an always-allowed page, but its site may still have one.
-    const limitedPattern = useRuntimeState(({ quotas }) =>
-        findLimitedPattern(quotas, match.isAllowed ? siteMatch : match),
-    );
+    const limitedPattern = useRuntimeState(({ quotas }) => findLimitedPattern(quotas, match, siteMatch));
 
     const findLimit = (pattern: string | undefined) => limits.find(limit => getPatternKey(limit) === pattern);
     const { pathPrefix } = match.site;

@@ -4,14 +4,12 @@ import Layers from 'lucide-react-native/icons/layers';
 import Moon from 'lucide-react-native/icons/moon';
 import { View } from 'react-native';
 import { DEFAULT_SCROLL_THRESHOLD } from '../../constants/presets';
-import { useApplySuggestion } from '../../hooks/useApplySuggestion';
 import { useSetting } from '../../hooks/usePreferences';
-import { useRuntimeState } from '../../hooks/useRuntime';
 import { useServices } from '../../hooks/useServices';
+import { acceptSuggestion, dismissSuggestion } from '../../state/suggestionAnswers';
 import { layout } from '../../theme/layout';
 import type { ReviewSuggestion } from '../../tracking/reports/reviewSuggestion';
 import { LATE_NIGHT_START_HOUR } from '../../tracking/reports/weeklyReview';
-import { isStrictModeInForce } from '../../tracking/strictMode';
 import { formatCount, formatDuration, formatMinutes, formatTimeOfDay } from '../../utils/formatting';
 import { getUnicodeDomain } from '../../utils/url';
 import { AppText } from '../AppText';
@@ -34,7 +32,6 @@ function describeSuggestion(suggestion: ReviewSuggestion) {
                 title: `Close distracting sites at ${formatTimeOfDay(LATE_NIGHT_START_HOUR * 60)}`,
                 reason: `You were on them that late on ${formatCount(suggestion.nightCount, 'night')}`,
                 buttonLabel: 'Set bedtime',
-                resultMessage: 'Bedtime is on',
             };
         case 'domainLimits':
             return {
@@ -42,7 +39,6 @@ function describeSuggestion(suggestion: ReviewSuggestion) {
                 title: `Limit ${getUnicodeDomain(suggestion.domain)} to ${formatMinutes(suggestion.dailyMinutes)} a day`,
                 reason: `It took ${formatDuration(suggestion.dailySeconds)} a day`,
                 buttonLabel: 'Set limit',
-                resultMessage: 'Limit added',
             };
         case 'aggregateLimit':
             return {
@@ -50,7 +46,6 @@ function describeSuggestion(suggestion: ReviewSuggestion) {
                 title: `Limit all distracting sites to ${formatMinutes(suggestion.dailyMinutes)} a day`,
                 reason: `Together they took ${formatDuration(suggestion.dailySeconds)} a day`,
                 buttonLabel: 'Set limit',
-                resultMessage: 'Shared limit is on',
             };
         case 'scrollThresholdScreenCount':
             return {
@@ -58,37 +53,19 @@ function describeSuggestion(suggestion: ReviewSuggestion) {
                 title: `Stop feeds every ${DEFAULT_SCROLL_THRESHOLD} screens`,
                 reason: `You scrolled ${formatCount(suggestion.dailyScreenCount, 'screen')} a day on distracting sites`,
                 buttonLabel: 'Turn on',
-                resultMessage: 'Scroll stops are on',
             };
     }
 }
 
 /** Renders nothing once a suggestion for the week of `weekStartDate` has been answered. */
 export function SuggestionSection({ suggestion, weekStartDate }: SuggestionSectionProps) {
-    const { preferences, rules, snackbar } = useServices();
-    const applySuggestion = useApplySuggestion();
-    const isStrict = useRuntimeState(isStrictModeInForce);
+    const services = useServices();
     const answeredWeekStartDate = useSetting('answeredWeekStartDate');
     const { confirmIfStrict, confirmationDialog } = useStrictConfirmation();
     if (!suggestion || answeredWeekStartDate === weekStartDate) {
         return null;
     }
-    const { icon, title, reason, buttonLabel, resultMessage } = describeSuggestion(suggestion);
-
-    const recordAnswer = () => preferences.updateSettings({ answeredWeekStartDate: weekStartDate });
-    const acceptSuggestion = () => {
-        const result = applySuggestion(suggestion);
-        recordAnswer();
-        if (result.errorMessage !== undefined) {
-            snackbar.showMessage(result.errorMessage);
-            return;
-        }
-        const undoSuggestion = () => {
-            rules.requestChange(result.undoChange);
-            preferences.updateSettings({ answeredWeekStartDate });
-        };
-        snackbar.showMessage(resultMessage, isStrict ? undefined : undoSuggestion);
-    };
+    const { icon, title, reason, buttonLabel } = describeSuggestion(suggestion);
 
     return (
         <Section title="One thing to try">
@@ -103,14 +80,14 @@ export function SuggestionSection({ suggestion, weekStartDate }: SuggestionSecti
                     </View>
                 </View>
                 <ButtonPair
-                    secondary={{ label: 'Not now', onPress: recordAnswer }}
+                    secondary={{ label: 'Not now', onPress: () => dismissSuggestion(services, weekStartDate) }}
                     primary={{
                         label: buttonLabel,
                         onPress: () =>
                             confirmIfStrict({
                                 title: `${title}?`,
                                 confirmLabel: 'Confirm',
-                                onConfirm: acceptSuggestion,
+                                onConfirm: () => acceptSuggestion(services, suggestion, weekStartDate),
                             }),
                     }}
                 />
