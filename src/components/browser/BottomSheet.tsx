@@ -1,10 +1,11 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../hooks/useColors';
+import { useOverlayHeights } from '../../hooks/useOverlayHeights';
 import { layout } from '../../theme/layout';
 import { PAGE_MARGIN, SPACING } from '../../theme/tokens';
-import { guardLastTap } from '../doubleTapGuard';
+import { useOverlayTapGuard } from '../doubleTapGuard';
 import { FadeInView } from '../FadeInView';
 import { Snackbar } from '../Snackbar';
 
@@ -17,19 +18,16 @@ interface BottomSheetProps {
 
 const MAX_WIDTH = 720;
 const SLIDE_DISTANCE = 48;
-const SNACKBAR_AREA_HEIGHT = 64;
+const MIN_SNACKBAR_AREA_HEIGHT = 64;
 
 /** An overlay rather than a Modal, since iOS cannot open the share sheet while a Modal is closing. */
 export function BottomSheet({ closeLabel, onClose, children }: BottomSheetProps) {
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const { fontScale } = useWindowDimensions();
-
-    // The second tap of a double tap must reach neither the sheet as it opens, nor the page once it has closed.
-    useLayoutEffect(() => {
-        guardLastTap();
-        return guardLastTap;
-    }, []);
+    const snackbarHeight = useOverlayHeights().snackbar;
+    const snackbarAreaHeight = Math.max(MIN_SNACKBAR_AREA_HEIGHT * fontScale, snackbarHeight + SPACING.md);
+    useOverlayTapGuard();
 
     return (
         <View
@@ -40,7 +38,7 @@ export function BottomSheet({ closeLabel, onClose, children }: BottomSheetProps)
                 <Pressable role="button" aria-label={closeLabel} onPress={onClose} style={StyleSheet.absoluteFill} />
             )}
             <View style={[styles.container, { paddingTop: insets.top }]}>
-                <View style={[styles.snackbarAnchor, { height: SNACKBAR_AREA_HEIGHT * fontScale }]}>
+                <View testID="sheetSnackbarArea" style={[styles.snackbarAnchor, { height: snackbarAreaHeight }]}>
                     <Snackbar />
                 </View>
                 <FadeInView
