@@ -156,6 +156,17 @@ describe('the suggestion', () => {
         expect(getPreferences().nightlyBlockSchedule.enabled).toBe(false);
     });
 
+    it.each([
+        ['Set bedtime', 'at 07:00', LATE_NIGHTS],
+        ['Set limit', 'at midnight', createDailyVisits(SUNDAY, 7)],
+    ])('says in strict mode that "%s" can be reversed %s', async (buttonName, expectedText, records) => {
+        await openReview(records, { settings: { isStrictModeEnabled: true } });
+
+        await pressButtons(buttonName);
+
+        expect(screen.getByText(`take it back is ${expectedText}.`, { exact: false })).toBeOnTheScreen();
+    });
+
     it('applies without Undo once confirmed in strict mode', async () => {
         const { getPreferences } = await openReview(LATE_NIGHTS, { settings: { isStrictModeEnabled: true } });
 

@@ -1,7 +1,8 @@
 // The two answers to the suggestion of a weekly review.
 import { DEFAULT_SCROLL_THRESHOLD } from '../constants/presets';
+import { getCalendar } from '../tracking/calendar';
 import type { ReviewSuggestion } from '../tracking/reports/reviewSuggestion';
-import { isStrictModeInForce } from '../tracking/strictMode';
+import { getEffectiveTime, isStrictModeInForce } from '../tracking/strictMode';
 import { nightlyBlockScheduleSchema, type RuleChange } from '../types/rules';
 import { getPatternKey } from '../utils/sitePattern';
 import type { LimitControls } from './limits';
@@ -20,6 +21,8 @@ interface Dependencies {
 
 type SuggestionResult = { undoChange: RuleChange } | { errorMessage: string };
 
+const SUGGESTED_BEDTIME = nightlyBlockScheduleSchema.parse({ enabled: true });
+
 const RESULT_MESSAGES: Record<ReviewSuggestion['rule'], string> = {
     nightlyBlockSchedule: 'Bedtime is on',
     domainLimits: 'Limit added',
@@ -32,7 +35,7 @@ function applySuggestion({ runtime, limits, rules }: Dependencies, suggestion: R
     const { rule } = suggestion;
     switch (rule) {
         case 'nightlyBlockSchedule':
-            rules.requestChange({ rule, schedule: nightlyBlockScheduleSchema.parse({ enabled: true }) });
+            rules.requestChange({ rule, schedule: SUGGESTED_BEDTIME });
             return { undoChange: { rule, schedule: nightlyBlockSchedule } };
         case 'domainLimits': {
             const error = limits.addLimit(suggestion.domain, suggestion.dailyMinutes);
@@ -49,6 +52,14 @@ function applySuggestion({ runtime, limits, rules }: Dependencies, suggestion: R
             rules.requestChange({ rule, value: DEFAULT_SCROLL_THRESHOLD });
             return { undoChange: { rule, value: null } };
     }
+}
+
+/** When strict mode would let `suggestion` be switched off again. A new bedtime defers that to its own end. */
+export function getReversalTime({ runtime }: Dependencies, suggestion: ReviewSuggestion): number {
+    const { time, calendar, preferences } = runtime.getState();
+    const isBedtime = suggestion.rule === 'nightlyBlockSchedule';
+    const nightlyBlockSchedule = isBedtime ? SUGGESTED_BEDTIME : preferences.nightlyBlockSchedule;
+    return getEffectiveTime(getCalendar(time, calendar.timeZone, { ...preferences, nightlyBlockSchedule }));
 }
 
 /** No further suggestion is offered for the week of `weekStartDate`. */

@@ -8,6 +8,8 @@ import { Dialog } from '../Dialog';
 interface ConfirmationRequest {
     title: string;
     confirmLabel: string;
+    /** For a change that itself moves the time until which strict mode defers its reversal. */
+    reversibleAt?: number;
     onConfirm(): void;
 }
 
@@ -17,8 +19,8 @@ interface ConfirmationRequest {
  */
 export function useStrictConfirmation() {
     const isStrict = useRuntimeState(isStrictModeInForce);
-    const effectiveTimeText = useEffectiveTimeText();
     const [request, setRequest] = useState<ConfirmationRequest | null>(null);
+    const effectiveTimeText = useEffectiveTimeText(request?.reversibleAt);
 
     function confirmIfStrict(newRequest: ConfirmationRequest) {
         if (isStrict) {

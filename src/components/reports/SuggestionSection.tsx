@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { DEFAULT_SCROLL_THRESHOLD } from '../../constants/presets';
 import { useSetting } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
-import { acceptSuggestion, dismissSuggestion } from '../../state/suggestionAnswers';
+import { acceptSuggestion, dismissSuggestion, getReversalTime } from '../../state/suggestionAnswers';
 import { layout } from '../../theme/layout';
 import type { ReviewSuggestion } from '../../tracking/reports/reviewSuggestion';
 import { LATE_NIGHT_START_HOUR } from '../../tracking/reports/weeklyReview';
@@ -87,6 +87,7 @@ export function SuggestionSection({ suggestion, weekStartDate }: SuggestionSecti
                             confirmIfStrict({
                                 title: `${title}?`,
                                 confirmLabel: 'Confirm',
+                                reversibleAt: getReversalTime(services, suggestion),
                                 onConfirm: () => acceptSuggestion(services, suggestion, weekStartDate),
                             }),
                     }}
