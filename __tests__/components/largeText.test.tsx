@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { renderApp } from '../../test/renderApp';
 import { createDailyVisits, createStoreWithRecords } from '../../test/storage/usageStore';
@@ -44,4 +44,14 @@ it.each([
     await pressControl('Strict mode', 'switch');
 
     expect(screen.getByTestId('pendingChange')).toHaveStyle({ flexDirection: expectedDirection });
+});
+
+it('keeps a snackbar of several lines above the menu on screen', async () => {
+    const app = await renderAppAtFontScale(2);
+    await pressButtons('Menu');
+    act(() => app.services.snackbar.showMessage('Saved'));
+
+    fireEvent(screen.getByText('Saved'), 'layout', { nativeEvent: { layout: { height: 150 } } });
+
+    expect(screen.getByTestId('sheetSnackbarArea')).toHaveStyle({ height: 162 });
 });

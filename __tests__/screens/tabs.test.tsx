@@ -38,7 +38,7 @@ describe('Tabs', () => {
         expect(getControl('Example')).toHaveAccessibilityValue({ text: `Current tab, ${label}` });
     });
 
-    it('lists the title and domain of each tab, and marks the current one', async () => {
+    it('marks only the current tab', async () => {
         await openTwoTabs();
 
         await pressButtons('Tabs, 2 open');
@@ -116,7 +116,7 @@ describe('with 10 tabs', () => {
         await openFullTabList();
 
         expect(getControl('New tab')).toBeDisabled();
-        expect(screen.getByText('Close a tab to open another.')).toBeOnTheScreen();
+        expect(screen.getByText('10 of 10 open · Close one first')).toBeOnTheScreen();
     });
 
     it('disables "New tab" in the menu', async () => {

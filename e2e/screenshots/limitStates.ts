@@ -5,6 +5,7 @@ import {
     blockArticle,
     createBrowsingState,
     createSettingsState,
+    dropPageActions,
     openLimitForm,
     raiseLimit,
 } from './stateActions';
@@ -29,6 +30,11 @@ const SECTION_LIMIT = {
 export const LIMIT_STATES = {
     blocked: (page, preview) => blockArticle(preview),
     'blocked-section': createBrowsingState(SECTION_LIMIT, FEED_URL, 10),
+    'blocked-link-loading': async (page, preview) => {
+        await dropPageActions(page, '"url":"https://feed.example/"');
+        await createBrowsingState(SECTION_LIMIT, FEED_URL, 10)(page, preview);
+        await pressButtons(page, 'The rest of feed.example is open');
+    },
     'blocked-shared-limit': createBrowsingState(
         {
             ...DISTRACTING_FEED,
@@ -92,6 +98,10 @@ export const LIMIT_STATES = {
         await openLimitForm(page, preview);
         await getControl(page, 'Site', 'textbox').fill('https://m.youtube.com/shorts/abc');
         await pressButtons(page, 'Save');
+    },
+    'limit-form-used-up': async (page, preview) => {
+        await blockArticle(preview);
+        await pressButtons(page, 'Edit limit');
     },
     'limit-form-raise': raiseLimit,
     'limits-today-only': async (page, preview) => {

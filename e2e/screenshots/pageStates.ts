@@ -1,9 +1,8 @@
-import { SOCKET_PATH } from '../../dev/protocol.mts';
 import { getTimer, pressButtons } from '../controls';
 import { getReaderFrame, openLinkSheet } from '../pageOverlays';
 import { PLAIN_PAGE } from '../preview';
 import { EMPTY, LONG_DOMAIN, MINUTE_MS, SAMPLE } from './stateInputs';
-import { openArticle } from './stateActions';
+import { dropPageActions, openArticle } from './stateActions';
 
 const BEDTIME = { time: '2027-01-08T22:39:00Z', nightlyBlockSchedule: { enabled: true } };
 
@@ -21,10 +20,7 @@ async function openReader(page, preview, options = {}) {
 }
 
 async function openReaderWithoutAnswer(page, preview) {
-    await page.routeWebSocket(`**${SOCKET_PATH}`, socket => {
-        const server = socket.connectToServer();
-        socket.onMessage(message => message.includes('postArticle') || server.send(message));
-    });
+    await dropPageActions(page, 'postArticle');
     await openArticle(preview, MINUTE_MS);
     await pressButtons(page, 'Menu', 'Reader view');
 }

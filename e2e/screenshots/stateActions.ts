@@ -1,3 +1,4 @@
+import { SOCKET_PATH } from '../../dev/protocol.mts';
 import { pressButtons } from '../controls';
 import { ARTICLE_URL, EMPTY, MINUTE_MS, SAMPLE } from './stateInputs';
 
@@ -6,6 +7,14 @@ export async function openArticle(preview, browsingMs, settings = {}) {
     await preview.openApp({ ...EMPTY, domainLimits, ...settings });
     await preview.loadPage(ARTICLE_URL);
     await preview.advanceClock(browsingMs);
+}
+
+/** Keeps the app's actions that contain `text` from reaching a page, so that they stay pending. */
+export function dropPageActions(page, text) {
+    return page.routeWebSocket(`**${SOCKET_PATH}`, socket => {
+        const server = socket.connectToServer();
+        socket.onMessage(message => message.includes(text) || server.send(message));
+    });
 }
 
 export function blockArticle(preview) {

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '../hooks/useColors';
+import { useIsLargeText } from '../hooks/useWindowShape';
 import { getTint } from '../theme/colors';
 import { layout } from '../theme/layout';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
@@ -26,6 +27,7 @@ export function Chip(props: ChipProps) {
     const { label, onPress, accessibilityLabel, icon, role = 'button', isSelected, style } = props;
     const hasPadding = props.hasPadding ?? role !== 'radio';
     const colors = useColors();
+    const lineCount = useIsLargeText() ? 2 : 1;
     const textColor = isSelected ? 'accent' : 'text';
     const colorStyle = isSelected
         ? { backgroundColor: getTint(colors.accent), borderColor: colors.accent }
@@ -41,7 +43,12 @@ export function Chip(props: ChipProps) {
             style={[styles.target, style]}>
             <View style={[styles.chip, hasPadding && styles.padded, colorStyle]}>
                 {icon && <Icon icon={icon} size={14} color={textColor} />}
-                <AppText variant="caption" weight="500" color={textColor} numberOfLines={1} style={layout.shrink}>
+                <AppText
+                    variant="caption"
+                    weight="500"
+                    color={textColor}
+                    numberOfLines={lineCount}
+                    style={layout.shrink}>
                     {label}
                 </AppText>
             </View>

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../hooks/useColors';
 import { useStableCentering } from '../hooks/useStableCentering';
+import { useIsLandscape } from '../hooks/useWindowShape';
 import { layout } from '../theme/layout';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, PAGE_MARGIN, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -28,7 +29,7 @@ interface DialogProps {
     /** Without it the dialog has one button, and dismissing it confirms. */
     onCancel?(): void;
     headerAction?: ReactNode;
-    /** Stays visible above the buttons, for what changes the meaning of confirming. */
+    /** Stays visible with the buttons, for what changes the meaning of confirming. */
     footer?: ReactNode;
     /** The dialog's top stays in place as its content changes, until this value changes. */
     layoutKey?: string;
@@ -49,12 +50,14 @@ export function Dialog(props: DialogProps) {
     } as const;
     const colors = useColors();
     const insets = useSafeAreaInsets();
-    const { width, height } = useWindowDimensions();
+    const { width, height, fontScale } = useWindowDimensions();
+    const isLandscape = useIsLandscape();
     // react-native-modal replaces a duration of 0 with its default.
     const durationMs = useReducedMotion() ? 1 : MOTION_DURATION_MS;
-    const maxWidth = children && width > height ? MAX_CONTENT_WIDTH : MAX_WIDTH;
+    const maxWidth = children && isLandscape ? MAX_CONTENT_WIDTH : MAX_WIDTH;
+    const hasSideFooter = isLandscape && Boolean(props.footer);
     const marginStyle = { marginTop: insets.top + SPACING.sm, marginBottom: insets.bottom + SPACING.sm };
-    const centering = useStableCentering([width, height, title, props.layoutKey].join());
+    const centering = useStableCentering([width, height, fontScale, title, props.layoutKey].join());
 
     // A double tap on the control that opens the dialog must neither confirm nor cancel it.
     useEffect(guardLastTap, []);
@@ -65,6 +68,11 @@ export function Dialog(props: DialogProps) {
             onPress={children ? Keyboard.dismiss : onCancel}
             style={[layout.fill, { backgroundColor: colors.backdrop }]}
         />
+    );
+    const buttons = props.onCancel ? (
+        <ButtonPair secondary={{ label: 'Cancel', onPress: onCancel }} primary={confirmButton} />
+    ) : (
+        <Button {...confirmButton} />
     );
     return (
         <Modal
@@ -107,16 +115,9 @@ export function Dialog(props: DialogProps) {
                             {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
                             {children}
                         </ScrollArea>
-                        <View style={styles.buttons}>
-                            {props.footer}
-                            {props.onCancel ? (
-                                <ButtonPair
-                                    secondary={{ label: 'Cancel', onPress: onCancel }}
-                                    primary={confirmButton}
-                                />
-                            ) : (
-                                <Button {...confirmButton} />
-                            )}
+                        <View style={[styles.buttons, hasSideFooter && layout.row]}>
+                            {props.footer && <View style={hasSideFooter && layout.fill}>{props.footer}</View>}
+                            <View style={hasSideFooter && layout.fill}>{buttons}</View>
                         </View>
                     </Card>
                 </View>

@@ -7,6 +7,7 @@ import type { ColorRole } from '../theme/colors';
 import { layout } from '../theme/layout';
 import type { MarkColor } from '../theme/markColors';
 import { ROW_HEIGHT, SPACING } from '../theme/tokens';
+import { getUnicodeDomain } from '../utils/url';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconBox } from './IconBox';
@@ -36,12 +37,13 @@ export function Row(props: RowProps) {
     const isLargeText = useIsLargeText();
     const maxLineCount = isLargeText ? 2 : 1;
     const lineCount = (props.isTruncated ?? host !== undefined) ? maxLineCount : undefined;
+    const isDomainTitle = host !== undefined && title === getUnicodeDomain(host);
     const content = (
         <>
             {!isLargeText && icon && <IconBox icon={icon} color={iconColor} />}
             {!isLargeText && host !== undefined && <SiteAvatar host={host} />}
             <View style={layout.fill}>
-                <AppText weight="500" numberOfLines={lineCount}>
+                <AppText weight="500" numberOfLines={lineCount} ellipsizeMode={isDomainTitle ? 'head' : 'tail'}>
                     {title}
                 </AppText>
                 {description !== undefined && (

@@ -28,10 +28,12 @@ export function ScreenFrame({ title, subtitle, action, children }: ScreenFramePr
             <View style={[layout.pageColumn, layout.row, styles.header]}>
                 <IconButton icon={ChevronLeft} label="Back" variant="outlined" onPress={() => navigation.goBack()} />
                 <View style={layout.fill}>
+                    {/* Only a domain is long enough to be truncated, and its end names the site. */}
                     <AppText
                         role="heading"
                         variant="title"
                         numberOfLines={isLargeText ? 2 : 1}
+                        ellipsizeMode="head"
                         adjustsFontSizeToFit
                         minimumFontScale={0.7}>
                         {title}

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useOverlayLayout } from '../hooks/useOverlayHeights';
 import { useServices } from '../hooks/useServices';
+import { useIsLargeText } from '../hooks/useWindowShape';
 import { layout } from '../theme/layout';
 import { BUTTON_HEIGHT, FLOATING_SHADOW, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -15,6 +16,7 @@ import { Touchable } from './Touchable';
 export function Snackbar({ bottomInset = 0 }: { bottomInset?: number }) {
     const { snackbar } = useServices();
     const isFocused = useIsFocused();
+    const isLargeText = useIsLargeText();
     const message = useStore(snackbar.store, state => (isFocused ? state.message : null));
     const handleLayout = useOverlayLayout('snackbar', message !== null);
     useAnnouncement(message?.text);
@@ -34,7 +36,7 @@ export function Snackbar({ bottomInset = 0 }: { bottomInset?: number }) {
             onLayout={handleLayout}
             style={[layout.pageColumn, styles.container, { bottom: bottomInset + SPACING.md }]}>
             <Card style={styles.card}>
-                <AppText numberOfLines={3} style={styles.text}>
+                <AppText numberOfLines={isLargeText ? 6 : 3} style={styles.text}>
                     {message.text}
                 </AppText>
                 {message.onUndo && (

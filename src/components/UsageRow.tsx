@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useWindowShape';
 import { layout } from '../theme/layout';
 import { ROW_HEIGHT, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -18,11 +19,12 @@ interface UsageRowProps {
 }
 
 export function UsageRow({ avatar, title, value, bar, onPress, share, note, details = [] }: UsageRowProps) {
+    const isLargeText = useIsLargeText();
     const detailTexts = details.map(detail => `${detail.label} ${detail.value}`);
     const label = [title, value, share, ...detailTexts, note].filter(Boolean).join(', ');
     return (
         <Touchable aria-label={label} onPress={onPress} style={[layout.row, styles.row]}>
-            {avatar}
+            {!isLargeText && avatar}
             <View style={styles.content}>
                 <View style={layout.spreadRow}>
                     <AppText weight="500" numberOfLines={1} ellipsizeMode="head" style={styles.truncatedText}>
@@ -61,9 +63,14 @@ export function UsageRow({ avatar, title, value, bar, onPress, share, note, deta
 }
 
 const styles = StyleSheet.create({
-    row: { minHeight: ROW_HEIGHT, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+    row: {
+        alignItems: 'flex-start',
+        minHeight: ROW_HEIGHT,
+        paddingHorizontal: SPACING.lg,
+        paddingVertical: SPACING.md,
+    },
     content: { flex: 1, gap: 6 },
     truncatedText: { maxWidth: '100%' },
-    figures: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
-    share: { minWidth: 34, textAlign: 'right' },
+    figures: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+    share: { minWidth: 30, textAlign: 'right' },
 });

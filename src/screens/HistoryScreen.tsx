@@ -77,13 +77,14 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
     }
 
     function renderRow(usage: DomainUsage, rank: number) {
+        const workSeconds = getWorkSeconds(usage);
         return (
             <RankedDomainRow
                 usage={usage}
                 rank={rank}
                 report={report}
                 share={formatShare(usage.seconds, report?.summary.seconds ?? 0)}
-                note={isDistractingOnly ? `${formatDuration(getWorkSeconds(usage))} in work hours` : undefined}
+                note={isDistractingOnly && workSeconds > 0 ? `${formatDuration(workSeconds)} in work hours` : undefined}
                 onPress={() => navigation.navigate('Domain', { domain: usage.domain, range })}
             />
         );

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { TabCard } from '../components/browser/TabCard';
-import { HelpText } from '../components/HelpText';
 import { IconButton } from '../components/IconButton';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScreenList } from '../components/ScreenList';
@@ -13,6 +12,7 @@ export function TabsScreen({ navigation }: ScreenProps<'Tabs'>) {
     const { openTab, selectTab } = useServices().tabs;
     const { tabs, activeTabId } = useBrowserState(state => state);
     const isAtMaximum = tabs.length >= MAX_TAB_COUNT;
+    const countText = `${tabs.length} of ${MAX_TAB_COUNT} open`;
 
     function showNewTab() {
         openTab();
@@ -27,7 +27,7 @@ export function TabsScreen({ navigation }: ScreenProps<'Tabs'>) {
     return (
         <ScreenFrame
             title="Tabs"
-            subtitle={`${tabs.length} of ${MAX_TAB_COUNT} open`}
+            subtitle={isAtMaximum ? `${countText} · Close one first` : countText}
             action={
                 <IconButton
                     icon={Plus}
@@ -44,7 +44,6 @@ export function TabsScreen({ navigation }: ScreenProps<'Tabs'>) {
                 renderRow={tab => (
                     <TabCard tab={tab} isActive={tab.id === activeTabId} onSelect={() => showTab(tab.id)} />
                 )}
-                footer={isAtMaximum && <HelpText>Close a tab to open another.</HelpText>}
             />
         </ScreenFrame>
     );

@@ -74,15 +74,18 @@ export function formatScheduleWindow({ startMinute, endMinute }: Schedule): stri
     return `${formatTimeOfDay(startMinute)}–${formatTimeOfDay(endMinute)}`;
 }
 
+/** Three or more consecutive days are a range, which may span the end of the week: "Sun–Thu". */
 export function formatWeekdays(weekdays: number[]): string {
     const days = WEEKDAYS.filter(({ weekday }) => weekdays.includes(weekday));
     if (days.length === WEEKDAYS.length) {
         return 'Every day';
     }
-    const firstIndex = WEEKDAYS.findIndex(day => day === days[0]);
-    const isConsecutive = days.every((day, index) => day === WEEKDAYS[firstIndex + index]);
-    const names = days.map(({ name }) => name.slice(0, 3));
-    return isConsecutive && names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(', ');
+    const firstDays = days.filter(({ weekday }) => !weekdays.includes((weekday + 6) % 7));
+    const lastDays = days.filter(({ weekday }) => !weekdays.includes((weekday + 1) % 7));
+    const getShortName = ({ name }: { name: string }) => name.slice(0, 3);
+    return firstDays.length === 1 && days.length > 2
+        ? [...firstDays, ...lastDays].map(getShortName).join('–')
+        : days.map(getShortName).join(', ');
 }
 
 export function formatSchedule(workHours: Schedule): string {

@@ -46,6 +46,7 @@ export function AddressBar({ onEdit }: { onEdit(): void }) {
                     weight={host ? '500' : '400'}
                     color={host ? 'text' : 'textSecondary'}
                     numberOfLines={1}
+                    maxFontSizeMultiplier={1.5}
                     ellipsizeMode={host ? 'head' : 'tail'}
                     style={layout.shrink}>
                     {host ?? ADDRESS_LABEL}

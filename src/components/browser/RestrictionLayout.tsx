@@ -5,7 +5,7 @@ import { useOverlayHeights } from '../../hooks/useOverlayHeights';
 import { useServices } from '../../hooks/useServices';
 import { useSystemBack } from '../../hooks/useSystemBack';
 import { layout } from '../../theme/layout';
-import { SPACING } from '../../theme/tokens';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { DecisionLayout } from '../DecisionLayout';
 import { MetricTiles, type Metric } from '../MetricTiles';
 import { ScreenBackground } from '../ScreenBackground';
@@ -29,6 +29,8 @@ export function RestrictionLayout({ illustration, children, metrics, details, ..
     const isLandscape = useIsLandscape();
     const gap = useIsNarrow() ? SPACING.md : SPACING.xxl;
     const bannerHeight = useOverlayHeights().banner;
+    // Landscape has no height to spare, and its corner is free for the tabs button.
+    const isHeaderOverlaid = isLandscape && bannerHeight === 0;
 
     useEffect(() => {
         Keyboard.dismiss();
@@ -44,7 +46,13 @@ export function RestrictionLayout({ illustration, children, metrics, details, ..
 
     return (
         <ScreenBackground>
-            <View testID="restrictionHeader" style={[styles.header, { minHeight: bannerHeight + SPACING.lg }]}>
+            <View
+                testID="restrictionHeader"
+                style={[
+                    styles.header,
+                    isHeaderOverlaid && styles.overlaidHeader,
+                    { minHeight: bannerHeight + SPACING.lg },
+                ]}>
                 <TabCountButton />
             </View>
             <DecisionLayout
@@ -66,6 +74,7 @@ export function RestrictionLayout({ illustration, children, metrics, details, ..
 
 const styles = StyleSheet.create({
     header: { alignItems: 'flex-end', paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
+    overlaidHeader: { marginBottom: SPACING.sm - TOUCH_TARGET_SIZE, zIndex: 1, pointerEvents: 'box-none' },
     content: { justifyContent: 'center' },
     illustration: { alignItems: 'center' },
     texts: { gap: SPACING.xs },

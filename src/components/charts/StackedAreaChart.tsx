@@ -22,8 +22,8 @@ interface AreaLayerProps extends Pick<Plot, 'width' | 'getY'> {
     color: string | undefined;
 }
 
-// Outlines would hide the layers where days are closer than this.
-const MIN_OUTLINED_DAY_WIDTH = 4;
+// Where days are closer than this, a curve looks the same as the cheaper straight segments.
+const MIN_CURVED_DAY_WIDTH = 4;
 
 function stackSeries(series: UsageSeries[]): Band[][] {
     const stackDays = stack<number, UsageSeries>()
@@ -35,16 +35,15 @@ function stackSeries(series: UsageSeries[]): Band[][] {
 /** Memoized, because the paths are costly to build and do not change while a finger moves. */
 const AreaLayer = memo(function AreaLayer({ bands, color, width, getY }: AreaLayerProps) {
     const dayWidth = width / (bands.length - 1);
-    const isOutlined = dayWidth >= MIN_OUTLINED_DAY_WIDTH;
     const drawArea = area<Band>()
         .x((_, index) => index * dayWidth)
         .y0(band => getY(band[0]))
         .y1(band => getY(band[1]))
-        .curve(isOutlined ? curveMonotoneX : curveLinear);
+        .curve(dayWidth >= MIN_CURVED_DAY_WIDTH ? curveMonotoneX : curveLinear);
     return (
         <>
-            <Path d={drawArea(bands) ?? ''} fill={color} fillOpacity={isOutlined ? 0.5 : 0.8} />
-            {isOutlined && <Path d={drawArea.lineY1()(bands) ?? ''} fill="none" stroke={color} strokeWidth={1.5} />}
+            <Path d={drawArea(bands) ?? ''} fill={color} fillOpacity={0.5} />
+            <Path d={drawArea.lineY1()(bands) ?? ''} fill="none" stroke={color} strokeWidth={1.5} />
         </>
     );
 });

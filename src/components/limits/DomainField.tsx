@@ -24,8 +24,8 @@ function listMainDomainPatterns(pattern: string): string[] {
 }
 
 export function DomainField({ error, options, ...fieldProps }: DomainFieldProps) {
-    const { pattern = '' } = parsePatternInput(fieldProps.value);
-    const suggestions = error?.suggestions ?? listMainDomainPatterns(pattern);
+    const { pattern = '', error: parseError } = parsePatternInput(fieldProps.value);
+    const suggestions = parseError?.suggestions ?? listMainDomainPatterns(pattern);
     const fillField = (patternKey: string) => fieldProps.onChangeText(formatPatternAddress(patternKey));
     return (
         <View style={styles.field}>

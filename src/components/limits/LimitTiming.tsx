@@ -45,7 +45,8 @@ export function LimitTiming({ limit, edit, isLocked, onChange }: LimitTimingProp
             : 'Changes apply as soon as you save.';
     return (
         <View style={styles.note}>
-            <AppText variant="caption" color={isDeferred ? 'warningText' : 'textSecondary'}>
+            {/* The footer does not scroll, so larger text would leave no height for the fields. */}
+            <AppText variant="caption" color={isDeferred ? 'warningText' : 'textSecondary'} maxFontSizeMultiplier={1.4}>
                 {isDeferred ? formatDeferralNote(effectiveTimeText) : immediateText}
             </AppText>
         </View>

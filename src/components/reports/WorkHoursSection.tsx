@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useColors } from '../../hooks/useColors';
 import { usePreference } from '../../hooks/usePreferences';
+import { useIsLargeText } from '../../hooks/useWindowShape';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
 import { CATEGORY_COLORS } from '../../theme/usageColors';
@@ -18,6 +19,7 @@ import { LegendLabel } from './LegendLabel';
 export function WorkHoursSection({ summary, neutralSeconds }: { summary: UsageSummary; neutralSeconds: number }) {
     const colors = useColors();
     const navigation = useAppNavigation();
+    const isLargeText = useIsLargeText();
     const workHours = usePreference('workHours');
     if (!workHours.enabled) {
         return (
@@ -41,9 +43,9 @@ export function WorkHoursSection({ summary, neutralSeconds }: { summary: UsageSu
                 accessibilityLabel: 'Edit work hours',
                 onPress: () => navigation.navigate('WorkHours'),
             }}>
-            <Card style={styles.card}>
+            <Card style={[styles.card, { flexDirection: isLargeText ? 'column' : 'row' }]}>
                 <FocusRing focusRatio={getFocusRatio(summary)} isLarge />
-                <View style={styles.legend}>
+                <View style={[styles.legend, isLargeText ? styles.stackedLegend : layout.fill]}>
                     {rows.map(({ label, color, value }) => (
                         <View key={label} accessible aria-label={`${label}, ${value}`} style={layout.spreadRow}>
                             <LegendLabel label={label} color={colors[color]} />
@@ -59,6 +61,7 @@ export function WorkHoursSection({ summary, neutralSeconds }: { summary: UsageSu
 }
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-    legend: { flex: 1, gap: 10 },
+    card: { alignItems: 'center', gap: SPACING.lg },
+    legend: { gap: 10 },
+    stackedLegend: { alignSelf: 'stretch' },
 });
