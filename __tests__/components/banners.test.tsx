@@ -7,12 +7,19 @@ const ONE_MINUTE_SESSION = { sessionLimit: { minutes: 1 } };
 const FIVE_MINUTE_LIMIT = { domainLimits: [{ domain: 'example.com', dailyMinutes: 5 }] };
 
 describe('reminder banner', () => {
-    it('is shown and announced at the session limit', async () => {
+    it('is shown at the session limit', async () => {
         const app = await renderAppWithPage({ sessionLimit: { minutes: 2 } });
 
         app.advanceClock(120_000);
 
         expect(screen.getByText('That’s your 2 minutes')).toBeOnTheScreen();
+    });
+
+    it('is announced to a screen reader', async () => {
+        const app = await renderAppWithPage({ sessionLimit: { minutes: 2 } });
+
+        app.advanceClock(120_000);
+
         expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expect.stringMatching(/2 minutes/));
     });
 

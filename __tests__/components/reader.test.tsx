@@ -26,10 +26,15 @@ async function requestReader() {
 }
 
 describe('opening the reader view', () => {
-    it('asks the page for its article and waits', async () => {
+    it('asks the page for its article', async () => {
         await requestReader();
 
         expect(getView().articleRequestCount).toBe(1);
+    });
+
+    it('shows a loading state until the article arrives', async () => {
+        await requestReader();
+
         expect(screen.getByLabelText('Loading the article')).toBeOnTheScreen();
     });
 

@@ -11,9 +11,17 @@ async function renderScrollStop() {
 }
 
 describe('scroll stop', () => {
-    it('shows the session time and the screens of all distracting sites', async () => {
+    it('shows the session time', async () => {
         const app = await renderFeed();
         app.advanceClock(504_000);
+
+        scrollDown(10);
+
+        expect(screen.getByLabelText('This visit, 8 min')).toBeOnTheScreen();
+    });
+
+    it('shows the screens of all distracting sites', async () => {
+        await renderFeed();
         scrollDown(8);
         scrollUp();
         loadPage('example.org');
@@ -21,7 +29,6 @@ describe('scroll stop', () => {
         scrollDown(4);
 
         expect(getHeading('That’s 10 screens')).toBeOnTheScreen();
-        expect(screen.getByLabelText('This visit, 8 min')).toBeOnTheScreen();
         expect(screen.getByLabelText('Today, 12 screens')).toBeOnTheScreen();
     });
 

@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeStore } from '../../dev/fakeStore';
-import { getControl, getHeading, pressButtons, pressControl, renderAppWithPage } from '../../test/userActions';
+import { openMenu } from '../../test/screenActions';
+import { getControl, getHeading, pressButtons, pressControl } from '../../test/userActions';
 
 const SHORTS_URL = 'https://m.youtube.com/shorts/abc';
 const STRICT_MODE = { settings: { isStrictModeEnabled: true } };
-
-async function openMenu(options = {}) {
-    const app = await renderAppWithPage(options);
-    await pressButtons('Menu');
-    return app;
-}
 
 describe('"Limit this site"', () => {
     it.each(['https://www.gov.uk/', 'http://homeserver/', 'http://wiki.corp/'])(

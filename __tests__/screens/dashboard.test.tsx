@@ -14,21 +14,29 @@ import {
 import { getHeading, pressButtons, renderAppWithPage } from '../../test/userActions';
 import { completeLoad } from '../../test/webView/engine';
 
+const MINUTES_BY_DOMAIN = {
+    'a.example': 1,
+    'b.example': 2,
+    'c.example': 3,
+    'd.example': 4,
+    'e.example': 5,
+    'f.example': 60,
+};
+
 describe('Dashboard', () => {
-    it('shows the total of all domains and lists the top five', async () => {
-        const minutesByDomain = {
-            'a.example': 1,
-            'b.example': 2,
-            'c.example': 3,
-            'd.example': 4,
-            'e.example': 5,
-            'f.example': 60,
-        };
-        await renderApp({ store: createUsageStore({ [TODAY]: minutesByDomain }) });
+    it('shows the total of all domains', async () => {
+        await renderApp({ store: createUsageStore({ [TODAY]: MINUTES_BY_DOMAIN }) });
 
         await pressButtons('Dashboard');
 
         expect(screen.getByText('1 h 15 min')).toBeOnTheScreen();
+    });
+
+    it('lists the top five domains', async () => {
+        await renderApp({ store: createUsageStore({ [TODAY]: MINUTES_BY_DOMAIN }) });
+
+        await pressButtons('Dashboard');
+
         expect(listDomainRowLabels()).toEqual([
             'f.example, 1 h',
             'e.example, 5 min',

@@ -153,12 +153,19 @@ describe('editing a limit', () => {
 describe('editing a limit in strict mode', () => {
     const STRICT_MODE = { settings: { isStrictModeEnabled: true } };
 
-    it('says that a raise is deferred, and does not offer "Today only"', async () => {
+    it('says that a raise is deferred', async () => {
         await openEditForm(STRICT_MODE);
 
         await pressButtons('Increase daily limit');
 
         expect(screen.getByText(/this change starts at midnight/)).toBeOnTheScreen();
+    });
+
+    it('does not offer "Today only" for a raise', async () => {
+        await openEditForm(STRICT_MODE);
+
+        await pressButtons('Increase daily limit');
+
         expect(queryControl('Today only', 'radio')).not.toBeOnTheScreen();
     });
 

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { flushUpdates, launchApp, renderApp } from '../../test/renderApp';
+import { flushUpdates, launchApp } from '../../test/renderApp';
+import { openSettingsScreen } from '../../test/screenActions';
 import { startServices } from '../../test/serviceDriver';
 import { getControl, getHeading, pressButtons, pressControl } from '../../test/userActions';
 
-async function openFeeds(settings = {}) {
-    const app = await renderApp({ settings });
-    await pressButtons('Settings', 'Feeds');
-    return app;
+function openFeeds(settings = {}) {
+    return openSettingsScreen('Feeds', { settings });
 }
 
 describe('scroll stops', () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { fillField, pressButtons, renderAppWithPage } from '../../test/userActions';
 import {
+    getCurrentUrl,
     getDefaultTabId,
     getPendingNavigationType,
     getPendingUrl,
@@ -35,7 +36,7 @@ describe('a popup', () => {
         expect(isPopupOpen(tabId)).toBe(isOpenExpected);
     });
 
-    it('hands a limited site over to a tab', async () => {
+    it('loads a limited site in a tab instead', async () => {
         await renderAppWithPage(RULES);
 
         openPopup('https://example.org/');
@@ -60,6 +61,7 @@ describe('a popup', () => {
         await pressButtons('Back');
 
         expect(isPopupOpen()).toBe(false);
+        expect(getCurrentUrl()).toBe('https://example.com/');
     });
 });
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeStore } from '../../dev/fakeStore';
-import { renderApp } from '../../test/renderApp';
-import { pressButtons, pressControl, renderAppWithPage } from '../../test/userActions';
+import { launchApp, renderApp } from '../../test/renderApp';
+import { openSettings } from '../../test/screenActions';
+import { getControl, getHeading, pressButtons, pressControl, renderAppWithPage } from '../../test/userActions';
 
 const SAVE_FAILURE = /^Couldn’t save that/;
 
@@ -48,5 +49,71 @@ describe('while the settings cannot be read', () => {
         await pressButtons('Settings');
 
         expect(screen.getByLabelText('Notifications, Couldn’t be read')).toBeOnTheScreen();
+    });
+});
+
+describe('Settings after a storage failure', () => {
+    async function failSettingWrite() {
+        const app = await openSettings();
+        app.device.store.setWritesFailing(true);
+        await pressControl('Grayscale', 'switch');
+        return app;
+    }
+
+    async function openUnreadSessionLimit() {
+        const store = createFakeStore([['sessionLimit', '{"minutes":45,"sound":"bell","repeatEveryMin":0}']]);
+        store.setFailingReads(/sessionLimit/);
+        const app = await openSettings({ store });
+        await pressButtons('Session limit, Couldn’t be read');
+        return app;
+    }
+
+    it('keeps an unsaved change', async () => {
+        await failSettingWrite();
+
+        expect(getControl('Grayscale', 'switch')).toBeChecked();
+    });
+
+    it('says that a change is unsaved', async () => {
+        await failSettingWrite();
+
+        expect(getHeading('Changes aren’t being saved')).toBeOnTheScreen();
+    });
+
+    it('hides the notice once Retry has saved the change', async () => {
+        const app = await failSettingWrite();
+        app.device.store.setWritesFailing(false);
+
+        await pressButtons('Retry');
+
+        expect(screen.queryByText('Changes aren’t being saved')).not.toBeOnTheScreen();
+    });
+
+    it('replaces the controls of an unread setting with a notice', async () => {
+        await openUnreadSessionLimit();
+
+        expect(getHeading('Couldn’t read some of your data')).toBeOnTheScreen();
+        expect(screen.queryAllByRole('radio')).toHaveLength(0);
+    });
+
+    it('shows the stored value once Retry has read it', async () => {
+        const app = await openUnreadSessionLimit();
+        app.device.store.setFailingReads(null);
+
+        await pressButtons('Retry');
+
+        expect(screen.getByText('45 min')).toBeOnTheScreen();
+    });
+
+    it('shows Welcome once Retry has read the settings of a fresh install', async () => {
+        const store = createFakeStore();
+        store.setFailingReads(/^settings$/);
+        await launchApp({ store });
+        await pressButtons('Settings');
+        store.setFailingReads(null);
+
+        await pressButtons('Retry');
+
+        expect(getControl('Just browse')).toBeOnTheScreen();
     });
 });

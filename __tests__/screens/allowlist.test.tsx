@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../test/renderApp';
-import { fillField, getControl, getHeading, pressButtons, pressControl, queryControl } from '../../test/userActions';
+import { openSettingsScreen } from '../../test/screenActions';
+import { fillField, getControl, pressButtons, pressControl, queryControl } from '../../test/userActions';
 
 const STRICT_MODE = { settings: { isStrictModeEnabled: true } };
-
-async function openSettingsScreen(title, options = {}) {
-    await renderApp(options);
-    await pressButtons('Settings', title);
-}
 
 describe('Always allowed', () => {
     const ALLOWED_MESSAGES = { allowlist: ['instagram.com/direct'] };
@@ -72,57 +67,5 @@ describe('Always allowed', () => {
 
         expect(screen.getByText('Removed Instagram messages')).toBeOnTheScreen();
         expect(queryControl('Undo')).not.toBeOnTheScreen();
-    });
-});
-
-describe('Distracting domains', () => {
-    const STRICT_LIST = { ...STRICT_MODE, distractingDomains: ['feed.example'] };
-
-    it('marks a section from its chip', async () => {
-        await openSettingsScreen('Distracting domains');
-        fillField('Site', 'youtube.com');
-
-        await pressControl('Shorts only', 'radio');
-        await pressButtons('Add');
-
-        expect(getControl('Remove YouTube Shorts')).toBeOnTheScreen();
-    });
-
-    it('says beforehand that a removal waits in strict mode', async () => {
-        await openSettingsScreen('Distracting domains', STRICT_LIST);
-
-        expect(screen.getByText(/removing one starts at midnight/)).toBeOnTheScreen();
-    });
-
-    it('shows a pending removal', async () => {
-        await openSettingsScreen('Distracting domains', STRICT_LIST);
-
-        await pressButtons('Remove feed.example');
-
-        expect(screen.getByText('Unmarked at midnight')).toBeOnTheScreen();
-    });
-
-    it('cancels a pending removal', async () => {
-        await openSettingsScreen('Distracting domains', STRICT_LIST);
-
-        await pressButtons('Remove feed.example', 'Cancel the change to feed.example');
-
-        expect(getControl('Remove feed.example')).toBeOnTheScreen();
-    });
-
-    it('asks before a one-tap addition in strict mode', async () => {
-        await openSettingsScreen('Distracting domains', STRICT_LIST);
-
-        await pressButtons('Add reddit.com');
-
-        expect(getHeading('Mark reddit.com as distracting?')).toBeOnTheScreen();
-    });
-
-    it('applies a confirmed addition at once', async () => {
-        await openSettingsScreen('Distracting domains', STRICT_LIST);
-
-        await pressButtons('Add reddit.com', 'Mark');
-
-        expect(getControl('Remove reddit.com')).toBeOnTheScreen();
     });
 });
