@@ -1,6 +1,6 @@
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
-import { DAY_MS, MINUTE_MS } from '../constants/time';
+import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY } from '../constants/time';
 import type { Clock } from '../types/device';
 import type { TimeInterval } from '../types/usage';
 import { memoizeByKey } from './memoize';
@@ -75,14 +75,23 @@ const getCachedEpochTime = memoizeByKey(key => {
     return time + Math.max(0, wallClockMs - getWallClockMs(time, date, timeZone));
 }, MAX_CACHED_TIME_COUNT);
 
-/** The epoch time at which the clocks of `timeZone` show `minuteOfDay` on `date`. */
-export function getEpochTime(date: string, minuteOfDay: number, timeZone: string): number {
-    return getCachedEpochTime(`${date} ${minuteOfDay} ${timeZone}`);
+export function getDayOfDate(date: string, timeZone: string): LocalDay {
+    const start = getCachedEpochTime(`${date} 0 ${timeZone}`);
+    return { date, timeZone, start, end: getCachedEpochTime(`${addDaysToDate(date, 1)} 0 ${timeZone}`) };
 }
 
-export function getDayOfDate(date: string, timeZone: string): LocalDay {
-    const start = getEpochTime(date, 0, timeZone);
-    return { date, timeZone, start, end: getEpochTime(addDaysToDate(date, 1), 0, timeZone) };
+/** The epoch time at which the clocks show `minuteOfDay` on `day`. */
+export function getTimeOfMinute({ date, timeZone, start, end }: LocalDay, minuteOfDay: number): number {
+    // Only a day with a daylight saving transition needs a conversion.
+    return end - start === DAY_MS
+        ? start + minuteOfDay * MINUTE_MS
+        : getCachedEpochTime(`${date} ${minuteOfDay} ${timeZone}`);
+}
+
+/** Like `getTimeOfMinute`, but `minuteOfDay` may run on into a later date. */
+export function getEpochTime(date: string, minuteOfDay: number, timeZone: string): number {
+    const day = getDayOfDate(addDaysToDate(date, Math.floor(minuteOfDay / MINUTES_PER_DAY)), timeZone);
+    return getTimeOfMinute(day, minuteOfDay % MINUTES_PER_DAY);
 }
 
 /** The day of `timeZone` that contains `time`. */

@@ -1,19 +1,16 @@
 // When in a day the time was spent, by the wall clock.
 import { mean, range, sum } from 'd3-array';
 import { HOURS_PER_DAY } from '../../constants/reports';
-import { DAY_MS, HOUR_MS, MINUTE_MS, MINUTES_PER_DAY } from '../../constants/time';
+import { MINUTE_MS, MINUTES_PER_DAY } from '../../constants/time';
 import type { DayTimeline, UsageCategory, UsageSegment } from '../../types/usage';
-import { getEpochTime, getWallClockMs, type LocalDay } from '../../utils/dates';
+import { getTimeOfMinute, getWallClockMs, type LocalDay } from '../../utils/dates';
 import { clampNumber } from '../../utils/numbers';
 import type { SiteRules } from '../siteRules';
 
 const HOURS = range(HOURS_PER_DAY);
 
-function listHourStarts({ date, timeZone, start, end }: LocalDay): number[] {
-    // A time zone conversion is slow, and only a day with a daylight saving transition needs one for each hour.
-    return HOURS.map(hour =>
-        end - start === DAY_MS ? start + hour * HOUR_MS : getEpochTime(date, hour * 60, timeZone),
-    );
+function listHourStarts(day: LocalDay): number[] {
+    return HOURS.map(hour => getTimeOfMinute(day, hour * 60));
 }
 
 function listMinuteStarts(day: LocalDay): number[] {
