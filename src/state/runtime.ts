@@ -14,7 +14,6 @@ import { countElapsedTime, INITIAL_COUNTING, selectActivity } from '../tracking/
 import { NO_MEDIA_NOTIFICATION, updateMediaNotification } from '../tracking/mediaNotification';
 import { getNextTickTime } from '../tracking/nextTick';
 import { applyPlaybackReport } from '../tracking/playbackReports';
-import { findTabRestriction } from '../tracking/restrictions';
 import type { RuntimeEvent, RuntimeState, StateChange } from '../tracking/runtimeState';
 import { applyScrollReport } from '../tracking/scrolling';
 import { endTimedOutSession } from '../tracking/session';
@@ -37,8 +36,6 @@ import type { CancelTimeout, Device } from '../types/device';
 import type { PageEvent } from '../types/page';
 import type { Preferences } from '../types/settings';
 import { readTimeZone } from '../utils/dates';
-import { reuseIfEqual } from '../utils/memoize';
-import { getActiveTab } from '../utils/tabs';
 
 export type Dispatch = (event: RuntimeEvent) => void;
 export type Effect = (change: StateChange, dispatch: Dispatch) => void;
@@ -60,6 +57,7 @@ function createInitialState({ clock, lifecycle }: Device): RuntimeState {
         session: IDLE_SESSION,
         browser: createBrowserState(lifecycle.getState(), time),
         restriction: null,
+        enforcementInputs: [],
         banners: INITIAL_BANNERS,
         mediaNotification: NO_MEDIA_NOTIFICATION,
     };
@@ -165,17 +163,11 @@ function reclassifyToday(state: RuntimeState, previous: RuntimeState): RuntimeSt
         : state;
 }
 
-function restrictTabs(state: RuntimeState): RuntimeState {
-    const browser = enforcePolicy(state);
-    const restriction = reuseIfEqual(state.restriction, findTabRestriction(getActiveTab(browser), state));
-    return { ...state, browser, restriction };
-}
-
 function getNextState(previous: RuntimeState, event: RuntimeEvent, now: number): RuntimeState {
     let state = countElapsedTime(previous, now);
     state = applyEvent(state, event);
     state = reclassifyToday(state, previous);
-    state = restrictTabs(state);
+    state = enforcePolicy(state);
     state = selectActivity(state);
     state = updateReminder(state);
     state = updateWarning(state);
@@ -195,7 +187,8 @@ export function createRuntime(device: Device, effects: Effect[]): Runtime {
         cancelTick?.();
         cancelTick = clock.scheduleTimeout(() => dispatchEvent({ type: 'tick' }), getNextTickTime(state) - state.time);
         store.setState(state, true);
-        effects.forEach(runEffect => runEffect({ event, previous, state }, dispatchEvent));
+        const change = { event, previous, state };
+        effects.forEach(runEffect => runEffect(change, dispatchEvent));
     }
 
     /** An event that a subscriber or an effect raises waits until the current one has been handled. */

@@ -46,7 +46,7 @@ export function derivePolicy<Policy extends Omit<AccessPolicy, 'calendar' | 'rul
 /** Moves `policy` to `time`. Nothing is derived again between two boundaries of the calendar. */
 export function advancePolicy<Policy extends AccessPolicy>(policy: Policy, time: number): Policy {
     const { computedAt, nextBoundaryAt, timeZone } = policy.calendar;
-    const movedPolicy = { ...policy, time };
+    const movedPolicy = time === policy.time ? policy : { ...policy, time };
     return time >= computedAt && time < nextBoundaryAt ? movedPolicy : derivePolicy(movedPolicy, timeZone);
 }
 

@@ -1,6 +1,7 @@
 // Decides how much of the time between two events is counted.
 import { MAX_BACKGROUND_MS, MAX_EVENT_GAP_MS } from '../constants/limits';
 import type { Activity, TimeInterval } from '../types/usage';
+import { reuseIfEqual, updateFields } from '../utils/memoize';
 import { clampNumber } from '../utils/numbers';
 import { advancePolicy } from './accessPolicy';
 import { findVisibleTab, recordActivity } from './activity';
@@ -76,7 +77,7 @@ export function countElapsedTime(previous: RuntimeState, now: number): RuntimeSt
     state = activity?.visibleUrl
         ? countActivity(state, { ...activity, playingUrl: null }, { start: playback.end, end })
         : skipInterval(state, { start: playback.end, end: now });
-    return advancePolicy({ ...state, session: endTimedOutSession(state.session, now) }, now);
+    return advancePolicy(updateFields(state, { session: endTimedOutSession(state.session, now) }), now);
 }
 
 /** Selects what is counted until the next event, and starts or pauses the session accordingly. */
@@ -89,12 +90,19 @@ export function selectActivity(state: RuntimeState): RuntimeState {
     const canCountPlayback = remainingBackgroundMs > 0 && time < playbackConfirmedUntil;
     const playingTab = canCountPlayback ? browser.tabs.find(tab => tab.isAudible && tab !== visibleTab) : undefined;
     const match = rules.matchUrl((visibleTab ?? playingTab)?.url ?? null);
-    const activity = match && { visibleUrl: visibleTab?.url ?? null, playingUrl: playingTab?.url ?? null };
+    const activity = reuseIfEqual(
+        counting.activity,
+        match && { visibleUrl: visibleTab?.url ?? null, playingUrl: playingTab?.url ?? null },
+    );
     const isBackgroundCapReached = remainingBackgroundMs <= 0;
-    return {
-        ...state,
-        counting: { ...counting, activity, playbackConfirmedUntil, remainingBackgroundMs, isBackgroundCapReached },
+    return updateFields(state, {
+        counting: updateFields(counting, {
+            activity,
+            playbackConfirmedUntil,
+            remainingBackgroundMs,
+            isBackgroundCapReached,
+        }),
         session: advanceSession(confirmSite(state.session, match), activity !== null, preferences.sessionLimit, time),
         usage: activity ? usage : saveCheckpoint(usage),
-    };
+    });
 }

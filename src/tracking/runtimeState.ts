@@ -19,6 +19,8 @@ export interface RuntimeState extends AccessPolicy {
     browser: BrowserState;
     /** That of the active tab. */
     restriction: Restriction | null;
+    /** What `restriction` and the tabs' configs were last derived from. */
+    enforcementInputs: unknown[];
     banners: Banners;
     mediaNotification: MediaNotificationState;
 }

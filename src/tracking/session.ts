@@ -2,6 +2,7 @@ import { IDLE_SESSION } from '../constants/session';
 import { MINUTE_MS, SECOND_MS } from '../constants/time';
 import type { SessionLimit } from '../types/settings';
 import type { SessionState } from '../types/usage';
+import { updateFields } from '../utils/memoize';
 import type { SiteMatch } from './siteRules';
 
 export const SESSION_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -43,13 +44,12 @@ export function advanceSession(
     // A limit raised above the active time re-arms the reminder.
     const alertedAt = isExceeded ? session.alertedAt : null;
     if (isCounting) {
-        return {
-            ...session,
+        return updateFields(session, {
             state: isExceeded ? 'exceeded' : 'active',
             startedAt: session.state === 'idle' ? now : session.startedAt,
             pausedAt: null,
             alertedAt,
-        };
+        });
     }
     return session.state === 'idle'
         ? session

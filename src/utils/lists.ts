@@ -12,6 +12,10 @@ export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
     return items.includes(item) ? items.filter(otherItem => otherItem !== item) : [...items, item];
 }
 
+export function hasIdenticalItems(first: readonly unknown[], second: readonly unknown[]): boolean {
+    return first.length === second.length && first.every((item, index) => item === second[index]);
+}
+
 /** Keeps the first page with each URL. */
 export function removeDuplicateUrls<Page extends { url: string }>(pages: readonly Page[]): Page[] {
     const pagesByUrl = new Map<string, Page>();

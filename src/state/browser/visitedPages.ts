@@ -33,7 +33,7 @@ function updateTitle(pages: VisitedPage[], url: string, title: string): VisitedP
 
 /** The URLs on the host of `tab` that the page has replaced in its history since `previousTab`. */
 function listReplacedUrls({ history, isCommitted }: OpenTab, tab: OpenTab): string[] {
-    if (!isCommitted || history.targetIndex !== null) {
+    if (!isCommitted || history === tab.history || history.targetIndex !== null) {
         return [];
     }
     const remainingUrls = new Set(tab.history.entries.map(({ url }) => url));

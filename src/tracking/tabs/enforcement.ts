@@ -1,12 +1,13 @@
 // Brings the tabs in line with the access policy, after every event.
-import { dequal } from 'dequal';
 import { MAX_EVENT_GAP_MS } from '../../constants/limits';
 import { YOUTUBE_DOMAIN, YOUTUBE_RECOMMENDATIONS, YOUTUBE_SHORTS } from '../../constants/sites';
 import { SECOND_MS } from '../../constants/time';
 import type { BrowserState, OpenTab } from '../../types/browser';
 import type { HiddenElement, PageConfig } from '../../types/pageScript';
 import type { Settings } from '../../types/settings';
-import { findTab } from '../../utils/tabs';
+import { hasIdenticalItems } from '../../utils/lists';
+import { reuseIfEqual, updateFields } from '../../utils/memoize';
+import { findTab, getActiveTab } from '../../utils/tabs';
 import { getHost } from '../../utils/url';
 import { isMediaAllowed, isTabOnScreen } from '../activity';
 import { findTabRestriction } from '../restrictions';
@@ -43,15 +44,14 @@ function updatePageConfig(tab: OpenTab, state: RuntimeState): OpenTab {
     const { settings } = state.preferences;
     // The pending URL counts, so that a page has its config from its first paint.
     const matches = [tab.url, tab.pendingUrl].map(state.rules.matchUrl);
-    const pageConfig: PageConfig = {
+    const isYouTube = matches.some(match => match?.patterns.includes(YOUTUBE_DOMAIN));
+    const pageConfig = updateFields(tab.pageConfig, {
         isGrayscale: settings.grayscale && isInGrayscaleScope(matches, state),
         isMediaSuspended: !isMediaAllowed(tab, state),
         isBackgroundPlayEnabled: settings.backgroundPlay,
-        hiddenElements: matches.some(match => match?.patterns.includes(YOUTUBE_DOMAIN))
-            ? listYouTubeElements(settings)
-            : [],
-    };
-    return dequal(pageConfig, tab.pageConfig)
+        hiddenElements: reuseIfEqual(tab.pageConfig.hiddenElements, isYouTube ? listYouTubeElements(settings) : []),
+    } satisfies PageConfig);
+    return pageConfig === tab.pageConfig
         ? tab
         : { ...tab, pageConfig, isAudible: tab.isAudible && !pageConfig.isMediaSuspended };
 }
@@ -92,12 +92,38 @@ function getPlaybackExpiryTime({ playbackExpiresAt }: BrowserState, timeoutMs: n
 }
 
 /** Returns `state.browser` itself when no tab has to change. */
-export function enforcePolicy(state: RuntimeState): BrowserState {
+function enforceBrowserPolicy(state: RuntimeState): BrowserState {
     const browser = updatePlaybackTab(state.browser, state.time);
     const context = { ...state, browser };
     const tabs = browser.tabs.map(tab =>
         tab.request || tab.id === browser.activeTabId ? enforceTabPolicy(tab, context) : tab,
     );
-    const isChanged = tabs.some((tab, index) => tab !== browser.tabs[index]);
+    const isChanged = !hasIdenticalItems(tabs, browser.tabs);
     return unmountExcessPageViews(isChanged ? updatePlaybackTab({ ...browser, tabs }, state.time) : browser);
+}
+
+/** Everything that a restriction or a page's config depends on. Most ticks and scroll reports change none of it. */
+function listEnforcementInputs({ browser, preferences, calendar, quotas, session, time }: RuntimeState): unknown[] {
+    const hasDeadline =
+        browser.playbackExpiresAt !== null || browser.tabs.some(tab => tab.reader?.status === 'loading');
+    return [
+        browser,
+        preferences,
+        calendar,
+        quotas.filter(quota => quota.remainingMs === 0).length,
+        session.confirmedPatterns,
+        session.scrollStopScope,
+        isSessionLimitExceeded(session, preferences.sessionLimit),
+        hasDeadline && time,
+    ];
+}
+
+export function enforcePolicy(state: RuntimeState): RuntimeState {
+    const enforcementInputs = listEnforcementInputs(state);
+    if (hasIdenticalItems(enforcementInputs, state.enforcementInputs)) {
+        return state;
+    }
+    const browser = enforceBrowserPolicy(state);
+    const restriction = reuseIfEqual(state.restriction, findTabRestriction(getActiveTab(browser), state));
+    return { ...state, browser, restriction, enforcementInputs };
 }

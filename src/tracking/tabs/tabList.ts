@@ -3,7 +3,7 @@ import { MAX_MOUNTED_TAB_COUNT, MAX_TAB_COUNT } from '../../constants/limits';
 import type { BrowserState, OpenTab, StoredTab } from '../../types/browser';
 import type { LifecycleState } from '../../types/device';
 import type { StoredTabHistory } from '../../types/tabHistory';
-import { insertItem } from '../../utils/lists';
+import { hasIdenticalItems, insertItem } from '../../utils/lists';
 import { isStartPage } from '../../utils/tabs';
 import { createBlankTab, restoreTab, unmountPageView } from './tab';
 
@@ -30,7 +30,8 @@ export function createBrowserState(lifecycleState: LifecycleState, time: number)
 }
 
 export function mapTab(browser: BrowserState, tabId: string, transition: (tab: OpenTab) => OpenTab): BrowserState {
-    return { ...browser, tabs: browser.tabs.map(tab => (tab.id === tabId ? transition(tab) : tab)) };
+    const tabs = browser.tabs.map(tab => (tab.id === tabId ? transition(tab) : tab));
+    return hasIdenticalItems(tabs, browser.tabs) ? browser : { ...browser, tabs };
 }
 
 /** Opens and selects a blank tab, unless there are `MAX_TAB_COUNT` already. */
