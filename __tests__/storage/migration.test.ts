@@ -1,3 +1,4 @@
+import { isRollupKey, parseKey } from '../../src/storage/keys';
 import { createFakeStore } from '../../dev/fakeStore';
 import version1 from '../../test/fixtures/storageVersion1.json';
 import version2 from '../../test/fixtures/storageVersion2.json';
@@ -112,10 +113,12 @@ describe('the version 2 fixture', () => {
         expect(app.getStorageStatus().malformedKeys).toEqual([]);
     });
 
-    it('holds every key that a launch reads', async () => {
+    it('holds every kind of key that a launch reads, apart from the rollups', async () => {
+        const listNames = keys => keys.filter(key => !isRollupKey(key)).map(key => parseKey(key).name);
+
         const app = await launchWithStoredValues(version2);
 
-        expect(Object.keys(version2)).toEqual(expect.arrayContaining(app.store.calls.readKeys));
+        expect(listNames(Object.keys(version2))).toEqual(expect.arrayContaining(listNames(app.store.calls.readKeys)));
     });
 
     it('loses nothing when its version is malformed', async () => {

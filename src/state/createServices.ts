@@ -30,6 +30,7 @@ import { createUsagePersistence } from './persistence/usage';
 import { createPreferenceControls } from './preferences';
 import { createReports } from './reports';
 import { createRetention } from './retention';
+import { createRollupCache } from './rollupCache';
 import { createRuleControls } from './rules';
 import { createRuntime } from './runtime';
 import { createSetup } from './setup';
@@ -51,6 +52,7 @@ export function createServices(device: Device) {
     const iconRequests = createIconRequests(siteIcons, pages);
     const notifications = createNotificationService(device.notifications);
     const retention = createRetention(storage);
+    const rollupCache = createRollupCache(storage);
     const preferencePersistence = createPreferencePersistence(storage);
     const tabPersistence = createTabPersistence(storage);
     const sessionPersistence = createSessionPersistence(storage);
@@ -69,6 +71,7 @@ export function createServices(device: Device) {
         preferencePersistence.writeChanges,
         tabPersistence.writeChanges,
         sessionPersistence.writeChanges,
+        rollupCache.discardOnHistoryChange,
         usagePersistence.writeChanges,
         usagePersistence.loadNewDays,
         retention.deleteOnDayChange,
@@ -78,7 +81,7 @@ export function createServices(device: Device) {
     const preferences = createPreferenceControls(runtime);
     const tabs = createTabControls(runtime, snackbar);
     const externalLinks = createExternalLinks(device.links, runtime, snackbar);
-    const reports = createReports(runtime, storage);
+    const reports = createReports(runtime, storage, rollupCache);
     const playback = createPlaybackControls(runtime, pages);
     const limits = createLimitControls(runtime, clock, snackbar);
     const rules = createRuleControls(runtime, snackbar);
@@ -101,6 +104,7 @@ export function createServices(device: Device) {
         await firstScreenData;
         launchStore.setState({ isLoaded: true });
         await Promise.all([
+            rollupCache.loadSignature(),
             usagePersistence.loadDay(getState().calendar.date, dispatch),
             visitedPages.store.loadValue(),
             retention.store.loadValue(),
@@ -109,6 +113,7 @@ export function createServices(device: Device) {
         await siteIcons.loadIcons();
         iconRequests.requestMissingIcons(getState());
         await retention.deleteExpiredUsage(getState());
+        await reports.refreshRollups();
     }
 
     function handleLifecycleChange(lifecycleState: LifecycleState) {
@@ -118,6 +123,7 @@ export function createServices(device: Device) {
             void storage.flushPendingWrites();
         } else if (lifecycleState === 'active') {
             void refreshNotificationPermission();
+            void usagePersistence.loadDay(getState().calendar.date, dispatch).then(reports.refreshRollups);
         }
     }
 

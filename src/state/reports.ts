@@ -1,106 +1,53 @@
 import { sum } from 'd3-array';
-import { TOTALS_RETENTION_DAYS } from '../constants/limits';
 import { DAYS_PER_WEEK, RANGE_DAY_COUNTS } from '../constants/reports';
 import type { Storage } from '../storage/createStorage';
 import { sumSeconds } from '../tracking/dayUsage';
 import { assignColors, type ColorIndexes } from '../tracking/reports/colorAssignment';
-import type { ReportPeriod } from '../tracking/reports/dailyAverage';
-import { createDomainGrouping, type DomainGrouping } from '../tracking/reports/domainGrouping';
-import {
-    createSumsBuilder,
-    joinSums,
-    rankDomains,
-    rankSums,
-    type DomainSums,
-    type DomainUsage,
-} from '../tracking/reports/domainRanking';
+import { getDomainGrouping, type DomainGrouping } from '../tracking/reports/domainGrouping';
+import { rankDomains, type DomainUsage } from '../tracking/reports/domainRanking';
 import { createDomainFilter, getDomainReport } from '../tracking/reports/domainReport';
 import { listCandidateDomains } from '../tracking/reports/limitSuggestions';
-import { getRangeReport, type PeriodRanking, type PeriodSums } from '../tracking/reports/rangeReport';
+import { createRowSelector, getRangeReport, listPreviousDates } from '../tracking/reports/rangeReport';
 import { findReviewSuggestion } from '../tracking/reports/reviewSuggestion';
 import { getDailyScreenCount, getScrollCounts } from '../tracking/reports/scrollReport';
 import { getNeutralSeconds, summarizeUsage } from '../tracking/reports/summary';
 import { getHourlySeconds, getUsualSeconds } from '../tracking/reports/timeline';
-import { getWeeklyReview, listReviewDates } from '../tracking/reports/weeklyReview';
+import { listReviewDates } from '../tracking/reports/weeklyReview';
 import { areTotalsLoaded, getDay } from '../tracking/usageState';
 import type { ReportRange } from '../types/navigation';
-import type { DomainLimit, ListedPattern } from '../types/rules';
 import type { DailyDomainTotal, DayUsage } from '../types/usage';
-import { addDaysToDate, countDaysBetween, listDates, type LocalDay } from '../utils/dates';
+import { addDaysToDate, listDates, type LocalDay } from '../utils/dates';
 import { memoizeLastCall } from '../utils/memoize';
+import type { RollupCache } from './rollupCache';
+import { createRollups } from './rollups';
 import type { Runtime } from './runtime';
 import { createStoredDays } from './storedDays';
 
 export type Reports = ReturnType<typeof createReports>;
 export type TodayReport = NonNullable<ReturnType<Reports['getTodayReport']>>;
 
-type RowFilter = (total: DailyDomainTotal) => boolean;
-
-function getPreviousPeriod(period: ReportPeriod, dayCount: number): ReportPeriod {
-    return { ...period, dates: listDates(addDaysToDate(period.dates[0] ?? period.today, -1), dayCount) };
-}
-
-/** The one read API of the reports. Each `load` function rejects if a stored day cannot be read. */
-export function createReports(runtime: Runtime, storage: Storage) {
+/** The one read API of the reports. Each `load` function rejects if a stored day that it needs cannot be read. */
+export function createReports(runtime: Runtime, storage: Storage, rollupCache: RollupCache) {
     const { getState } = runtime;
     const storedDays = createStoredDays(runtime, storage);
-    const { totals, segments, timelines, allowances, scanTotals, loadPeriod, loadRecentPeriod } = storedDays;
-    const createGrouping = memoizeLastCall((limits: DomainLimit[], distractingDomains: ListedPattern[]) =>
-        createDomainGrouping([...limits, ...distractingDomains]),
-    );
-    const pastSumsByRange = new Map<
-        string,
-        { days: DailyDomainTotal[][]; grouping: DomainGrouping; sums: DomainSums }
-    >();
+    const { totals, segments, timelines, allowances, scanTotals, loadRecentPeriod } = storedDays;
+    const rollups = createRollups(runtime, storedDays, rollupCache);
+    const getGrouping = () => getDomainGrouping(getState().preferences);
     let colorIndexes: ColorIndexes = new Map();
-
-    function getGrouping() {
-        const { domainLimits, distractingDomains } = getState().preferences;
-        return createGrouping(domainLimits, distractingDomains);
-    }
 
     function updateColorIndexes(domains: DomainUsage[]): ColorIndexes {
         colorIndexes = assignColors(colorIndexes, domains);
         return colorIndexes;
     }
 
-    async function sumDates(dates: string[], isIncluded?: RowFilter) {
-        const grouping = getGrouping();
-        const { addDay, buildSums } = createSumsBuilder(grouping);
-        const days = await scanTotals(dates, rows => addDay(isIncluded ? rows.filter(isIncluded) : rows));
-        return { days, grouping, sums: buildSums() };
-    }
-
-    /** Reuses the sums of the days before today for as long as they and the grouping are unchanged. */
-    async function loadPastSums({ dates, today }: ReportPeriod): Promise<DomainSums> {
-        const pastDates = dates.filter(date => date < today);
-        const key = `${countDaysBetween(pastDates[0] ?? today, today)} ${pastDates.length}`;
-        const cached = pastSumsByRange.get(key);
-        const isCurrent =
-            cached?.grouping === getGrouping() &&
-            (await totals.loadDays(pastDates)).every((rows, index) => rows === cached.days[index]);
-        const result = isCurrent ? cached : await sumDates(pastDates);
-        pastSumsByRange.set(key, result);
-        return result.sums;
-    }
-
-    async function loadSums(period: ReportPeriod, isIncluded?: RowFilter): Promise<PeriodSums> {
-        if (isIncluded) {
-            return { ...(await sumDates(period.dates, isIncluded)).sums, period };
-        }
-        const pastSums = await loadPastSums(period);
-        const { days, sums } = await sumDates(period.dates.filter(date => date >= period.today));
-        return { ...(days.length > 0 ? joinSums(pastSums, sums) : pastSums), period };
-    }
-
-    async function loadRanking(period: ReportPeriod, isIncluded?: RowFilter): Promise<PeriodRanking> {
-        return rankSums(await loadSums(period, isIncluded));
-    }
-
-    async function loadDailySeconds(dates: string[], isIncluded?: RowFilter): Promise<number[]> {
-        const dailySeconds: number[] = [];
-        await scanTotals(dates, rows => dailySeconds.push(sumSeconds(isIncluded ? rows.filter(isIncluded) : rows)));
-        return dailySeconds;
+    async function loadRanking(range: ReportRange, isDistractingOnly: boolean) {
+        const state = getState();
+        const period = await loadRecentPeriod(RANGE_DAY_COUNTS[range]);
+        const rollup = await rollups.loadRangeRollup(range, isDistractingOnly, state);
+        const laterDays = await totals.loadDays(period.dates.filter(date => date >= period.today));
+        const selectRows = createRowSelector(state.rules, isDistractingOnly);
+        const ranking = rankDomains(laterDays.map(selectRows), getDomainGrouping(state.preferences), rollup);
+        return { ...rollup, ...ranking, period };
     }
 
     const createTodayReport = memoizeLastCall((usage: DayUsage, day: LocalDay, grouping: DomainGrouping) => {
@@ -130,18 +77,12 @@ export function createReports(runtime: Runtime, storage: Storage) {
     }
 
     async function loadRangeReport(range: ReportRange, isDistractingOnly: boolean) {
-        const dayCount = RANGE_DAY_COUNTS[range];
-        const period = await loadRecentPeriod(dayCount);
-        const previousPeriod = getPreviousPeriod(period, Math.min(dayCount, TOTALS_RETENTION_DAYS - dayCount));
-        const { isDistractingSite } = getState().rules;
-        // A row with `distractionSeconds` was marked on its day, even if its site no longer is.
-        const wasDistracting: RowFilter = total => total.distractionSeconds > 0 || isDistractingSite(total);
-        const isIncluded = isDistractingOnly ? wasDistracting : undefined;
-        const previous = {
-            period: previousPeriod,
-            dailySeconds: await loadDailySeconds(previousPeriod.dates, isIncluded),
-        };
-        const report = getRangeReport(await loadRanking(period, isIncluded), previous);
+        const ranking = await loadRanking(range, isDistractingOnly);
+        const { period, previousDailySeconds } = ranking;
+        const report = getRangeReport(ranking, {
+            period: { ...period, dates: listPreviousDates(range, period.today) },
+            dailySeconds: previousDailySeconds,
+        });
         return { ...report, colorIndexes: updateColorIndexes(report.domains) };
     }
 
@@ -165,7 +106,7 @@ export function createReports(runtime: Runtime, storage: Storage) {
     }
 
     async function loadWeekRanking() {
-        return listCandidateDomains(await loadRanking(await loadRecentPeriod(DAYS_PER_WEEK)));
+        return listCandidateDomains(await loadRanking('week', false));
     }
 
     async function loadScrollSummary() {
@@ -177,33 +118,12 @@ export function createReports(runtime: Runtime, storage: Storage) {
     }
 
     async function loadWeeklyReview() {
-        const period = await loadPeriod(listReviewDates(getState().calendar.date));
-        const previous = await loadSums(getPreviousPeriod(period, DAYS_PER_WEEK));
-        const ranking = await loadRanking(period);
-        const days = await totals.loadDays(period.dates);
-        const weekTimelines = await timelines.loadDays(period.dates);
-        const { isDistractingSite } = getState().rules;
-        const distractingRanking = await loadRanking(period, isDistractingSite);
-        const dailyScreenCount = getDailyScreenCount(days, period, isDistractingSite) ?? 0;
+        storedDays.assertDatesReadable(listReviewDates(getState().calendar.date));
+        const review = await rollups.loadWeeklyReview();
         const { preferences, unreadPreferences } = getState();
-        const suggestion = findReviewSuggestion({
-            ranking,
-            timelines: weekTimelines,
-            preferences,
-            distractingRanking,
-            dailyScreenCount,
-        });
         // An unread rule may already be on.
-        return {
-            ...getWeeklyReview(ranking, previous, weekTimelines),
-            ...getScrollCounts(days.flat()),
-            suggestion: unreadPreferences.length > 0 ? null : suggestion,
-        };
-    }
-
-    function clearCache() {
-        storedDays.clearCache();
-        pastSumsByRange.clear();
+        const suggestion = unreadPreferences.length > 0 ? null : findReviewSuggestion(review, preferences);
+        return { ...review, suggestion };
     }
 
     return {
@@ -217,6 +137,7 @@ export function createReports(runtime: Runtime, storage: Storage) {
         loadWeekRanking,
         loadScrollSummary,
         loadWeeklyReview,
-        clearCache,
+        refreshRollups: rollups.refreshRollups,
+        clearCache: storedDays.clearCache,
     };
 }

@@ -15,7 +15,9 @@ import type { Runtime } from './runtime';
 
 // Time zones span 26 hours, so a move west can leave usage on two dates after today.
 const MAX_LATER_DATE_COUNT = 2;
-const MAX_ROWS_PER_TASK = 8000;
+const MAX_ROWS_PER_TASK = 2000;
+
+export type StoredDays = ReturnType<typeof createStoredDays>;
 
 /** The per-day data behind the reports: from the runtime where it has the day, and otherwise from storage. */
 export function createStoredDays({ getState, store }: Runtime, storage: Storage) {
@@ -31,11 +33,14 @@ export function createStoredDays({ getState, store }: Runtime, storage: Storage)
     const allowances = createDayCache(dates => storage.readValues(dates.map(createAllowancesEntry)), getLiveAllowances);
     let firstStoredDate: string | undefined;
 
-    // The runtime rewrites the allowances of whichever date is today, and a timeline with each merge.
-    store.subscribe(({ calendar, usage }, previous) => {
-        if (calendar.date !== previous.calendar.date || usage.savedDays !== previous.usage.savedDays) {
-            timelines.clearValues();
+    store.subscribe(({ calendar, usage, rules }, previous) => {
+        // The runtime rewrites the allowances of whichever date is today, and a timeline with each merge.
+        const isRewritten = calendar.date !== previous.calendar.date || usage.savedDays !== previous.usage.savedDays;
+        if (isRewritten) {
             allowances.clearValues();
+        }
+        if (isRewritten || rules !== previous.rules || calendar.timeZone !== previous.calendar.timeZone) {
+            timelines.clearValues();
         }
     });
 
@@ -83,15 +88,14 @@ export function createStoredDays({ getState, store }: Runtime, storage: Storage)
         return min([firstStoredDate, ...liveDates], date => date) ?? calendar.date;
     }
 
-    /** Rejects if the runtime holds only a part of one of `dates`, because the rest could not be read. */
-    async function loadPeriod(dates: string[]): Promise<ReportPeriod> {
+    /** Throws if the runtime holds only a part of one of `dates`, because the rest could not be read. */
+    function assertDatesReadable(dates: string[]) {
         const { usage, calendar } = getState();
         const liveDates = [calendar.date, ...Object.keys(usage.days)];
         const unreadDate = liveDates.find(date => dates.includes(date) && !areTotalsLoaded(usage, date));
         if (unreadDate && storage.statusStore.getState().isReadFailing) {
             throw new Error(`The totals or the checkpoint of ${unreadDate} could not be read`);
         }
-        return { dates, today: calendar.date, firstUsageDate: await loadFirstUsageDate() };
     }
 
     /** The `dayCount` dates up to today, and any later ones that have usage from another time zone. */
@@ -99,7 +103,9 @@ export function createStoredDays({ getState, store }: Runtime, storage: Storage)
         const today = getState().calendar.date;
         const laterDates = listDates(addDaysToDate(today, MAX_LATER_DATE_COUNT), MAX_LATER_DATE_COUNT);
         const laterDateCount = (await totals.loadDays(laterDates)).map(rows => rows.length > 0).lastIndexOf(true) + 1;
-        return loadPeriod([...listDates(today, dayCount), ...laterDates.slice(0, laterDateCount)]);
+        const dates = [...listDates(today, dayCount), ...laterDates.slice(0, laterDateCount)];
+        assertDatesReadable(dates);
+        return { dates, today, firstUsageDate: await loadFirstUsageDate() };
     }
 
     function clearCache() {
@@ -107,5 +113,15 @@ export function createStoredDays({ getState, store }: Runtime, storage: Storage)
         firstStoredDate = undefined;
     }
 
-    return { totals, segments, timelines, allowances, scanTotals, loadPeriod, loadRecentPeriod, clearCache };
+    return {
+        totals,
+        segments,
+        timelines,
+        allowances,
+        scanTotals,
+        assertDatesReadable,
+        loadFirstUsageDate,
+        loadRecentPeriod,
+        clearCache,
+    };
 }

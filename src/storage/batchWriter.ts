@@ -19,7 +19,7 @@ interface DelayedWrite {
 export interface Transaction {
     texts: StoredEntries;
     /** Runs after `texts` have been written, and before any later store operation. */
-    onCommit(): void;
+    onCommit?(): void;
 }
 
 /** Writes that become due in the same task share one atomic `setMany`, and stay together until it succeeds. */
@@ -127,7 +127,7 @@ export function createBatchWriter(
             await store.setMany(texts);
             // A write that was queued meanwhile derives from a value that has now been replaced.
             discardWrites(key => key in texts);
-            onCommit();
+            onCommit?.();
         });
     }
 

@@ -15,6 +15,8 @@ export interface StorageStatus {
     malformedKeys: string[];
 }
 
+type StorageEntries<Values> = { [Index in keyof Values]: StorageEntry<Values[Index]> };
+
 export type Storage = ReturnType<typeof createStorage>;
 
 /** `onSaveFailure` is called each time that a write by `saveValue` fails. */
@@ -37,7 +39,7 @@ export function createStorage(deviceStore: Store, clock: Clock, onSaveFailure: (
             return entry.defaultValue;
         }
         const { value, isIntact } = decodeStoredText(entry, text);
-        if (!isIntact) {
+        if (!isIntact && !entry.isDerived) {
             // The repaired value replaces the malformed one, so that the loss is reported only once.
             writer.queueWrite(getMalformedCopyKey(entry.key), () => text);
             writeValue(entry, value);
@@ -50,10 +52,11 @@ export function createStorage(deviceStore: Store, clock: Clock, onSaveFailure: (
         return runOperation(async store => decodeEntry(entry, (await store.getMany([entry.key]))[entry.key]));
     }
 
-    function readValues<Value>(entries: StorageEntry<Value>[]): Promise<Value[]> {
+    /** One store call, which fails as a whole. */
+    function readValues<Values extends unknown[]>(entries: [...StorageEntries<Values>]): Promise<Values> {
         return runOperation(async store => {
             const texts = await store.getMany(entries.map(entry => entry.key));
-            return entries.map(entry => decodeEntry(entry, texts[entry.key]));
+            return entries.map(entry => decodeEntry(entry, texts[entry.key])) as Values;
         });
     }
 

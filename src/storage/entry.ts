@@ -10,6 +10,8 @@ interface DecodeResult<Value> {
 export interface StorageEntry<Value> {
     key: string;
     defaultValue: Value;
+    /** Whether the value can be computed again from other keys, so that a malformed one loses nothing. */
+    isDerived?: boolean;
     decodeValue(json: unknown): DecodeResult<Value>;
     encodeValue(value: Value): unknown;
 }

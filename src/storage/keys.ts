@@ -12,7 +12,8 @@ const DAY_KEYS = [
     ['timeline', SEGMENTS_RETENTION_DAYS],
 ] as const;
 const RETENTION_DAYS = new Map<string, number>(DAY_KEYS);
-const USAGE_KEY_NAMES = [...RETENTION_DAYS.keys(), 'checkpoint', 'earlierCheckpoint'];
+const ROLLUP_KEY_NAME = 'usageRollup';
+const USAGE_KEY_NAMES = [...RETENTION_DAYS.keys(), 'checkpoint', 'earlierCheckpoint', ROLLUP_KEY_NAME];
 const BROWSING_KEY_NAMES = ['tabs', 'tabHistories', 'visitedPages', 'siteIcon'];
 
 export function getDayKey(name: (typeof DAY_KEYS)[number][0], date: string): string {
@@ -22,6 +23,14 @@ export function getDayKey(name: (typeof DAY_KEYS)[number][0], date: string): str
 /** Every key that `date` can have. They belong together, so a day is copied or replaced with all of them. */
 export function listDayKeys(date: string): string[] {
     return DAY_KEYS.map(([name]) => getDayKey(name, date));
+}
+
+export function getRollupKey(name: string): string {
+    return `${ROLLUP_KEY_NAME}:${name}`;
+}
+
+export function isRollupKey(key: string): boolean {
+    return key.startsWith(getRollupKey(''));
 }
 
 /** The key that keeps the last malformed text of `key`. */

@@ -60,6 +60,11 @@ export function areTotalsLoaded(usage: UsageState, date: string): boolean {
     return usage.isCheckpointLoaded && (date === usage.launchTotalsDate || usage.loadedDates.includes(date));
 }
 
+/** Whether `today`, and each other date that the runtime holds, has all of its stored usage. */
+export function isUsageLoaded({ isCheckpointLoaded, days, loadedDates }: UsageState, today: string): boolean {
+    return isCheckpointLoaded && [today, ...Object.keys(days)].every(date => loadedDates.includes(date));
+}
+
 function setDay(usage: UsageState, date: string, day: DayUsage): UsageState {
     return { ...usage, days: { ...usage.days, [date]: day } };
 }
@@ -111,7 +116,11 @@ function joinRecords(earlier: UsageRecord, later: UsageRecord): UsageRecord | nu
 
 function addToCheckpoint(usage: UsageState, record: UsageRecord): UsageState {
     const day = addUsageRecord(getDay(usage, record.date), record);
-    return setDay({ ...usage, checkpoint: appendRecord(usage.checkpoint, record) }, record.date, day);
+    return {
+        ...usage,
+        checkpoint: appendRecord(usage.checkpoint, record),
+        days: { ...usage.days, [record.date]: day },
+    };
 }
 
 export function recordUsage(previous: UsageState, record: UsageRecord): UsageState {

@@ -23,7 +23,7 @@ export async function loadReportNumbers({ reports, runtime }) {
         series.map(accumulateSeries),
         getFocusRatio(summary),
         reports.getTodayReport(),
-        suggestLimits(await reports.loadWeekRanking(), 7),
+        suggestLimits(await reports.loadWeekRanking()),
         await reports.loadDomainReport('example.com', 'week'),
         await reports.loadScrollSummary(),
         await reports.loadUsualSeconds(),

@@ -26,8 +26,8 @@ async function restoreDaysAndRestart(app, action) {
 /** Each returns the next run of the app. */
 const RESTART_ACTIONS = { restartApp, clearUsageAndRestart, restoreDaysAndRestart };
 
-/** Each action of `scenario` with the observations around it. */
-export async function runScenario(scenario) {
+/** Each action of `scenario` with the observations around it. `onStep` receives the running app after each. */
+export async function runScenario(scenario, onStep) {
     const { time, failingReads, areWritesFailing, firstUrl, actions } = scenario;
     let app = await launchMonitoredApp(createInitialValues(scenario), { time, failingReads, areWritesFailing });
     let before = observeApp(app);
@@ -44,6 +44,7 @@ export async function runScenario(scenario) {
         const after = observeApp(app);
         steps.push({ action, isRestart, before, after });
         before = after;
+        await onStep?.(app);
     }
     return steps;
 }

@@ -49,7 +49,7 @@ describe('a daily average', () => {
     it('is what a limit suggestion is based on', async () => {
         const reports = await startReports(createDailyVisits('2027-03-09', 2));
 
-        expect(suggestLimits(await reports.loadWeekRanking(), 7)).toEqual([
+        expect(suggestLimits(await reports.loadWeekRanking())).toEqual([
             { domain: 'example.com', dailySeconds: 3600, dailyMinutes: 45 },
         ]);
     });

@@ -15,11 +15,11 @@ describe('a report over 8,000 rows', () => {
 
     it('waits for a call to the store even if the rows are cached', async () => {
         const { services, store } = await launchWithStoredValues(VALUES);
-        await services.reports.loadRangeReport('week', true);
+        await services.reports.loadDomainReport('example.com', 'week');
         const onReport = jest.fn();
         store.pauseOperations();
 
-        void services.reports.loadRangeReport('week', true).then(onReport);
+        void services.reports.loadDomainReport('example.com', 'week').then(onReport);
         await flushPromises();
 
         expect(onReport).not.toHaveBeenCalled();

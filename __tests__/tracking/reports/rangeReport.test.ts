@@ -1,6 +1,6 @@
 import { listDateBins } from '../../../src/tracking/reports/dailyAverage';
 import { createDomainGrouping } from '../../../src/tracking/reports/domainGrouping';
-import { joinSums, rankDomains, rankSections, rankSums } from '../../../src/tracking/reports/domainRanking';
+import { rankDomains, rankSections } from '../../../src/tracking/reports/domainRanking';
 import { accumulateSeries, getRangeReport } from '../../../src/tracking/reports/rangeReport';
 import { listDates } from '../../../src/utils/dates';
 import { createTotal, createTotals } from '../../../test/factories';
@@ -49,12 +49,21 @@ describe('the ranked list', () => {
         ]);
     });
 
-    it('adds up a section over two joined rankings', () => {
-        const ranking = rankDomains([[createTotal('x.com', 30, { pathPrefix: '/home' })]], DEFAULT_GROUPING);
+    it('adds the time in a section to that of earlier sums', () => {
+        const days = [[createTotal('x.com', 30, { pathPrefix: '/home' })]];
 
-        expect(rankSums(joinSums(ranking, ranking)).domains.flatMap(rankSections)).toEqual([
-            { pathPrefix: '/home', seconds: 60 },
-        ]);
+        const { domains } = rankDomains(days, DEFAULT_GROUPING, rankDomains(days, DEFAULT_GROUPING));
+
+        expect(domains.flatMap(rankSections)).toEqual([{ pathPrefix: '/home', seconds: 60 }]);
+    });
+
+    it('leaves the earlier sums unchanged', () => {
+        const days = [[createTotal('x.com', 30, { pathPrefix: '/home' })]];
+        const earlierSums = rankDomains(days, DEFAULT_GROUPING);
+
+        rankDomains(days, DEFAULT_GROUPING, earlierSums);
+
+        expect(earlierSums.domains).toMatchObject([{ seconds: 30, sectionMs: { '/home': 30_000 } }]);
     });
 
     it('gives a section no row of its own', () => {

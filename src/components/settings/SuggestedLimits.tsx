@@ -1,4 +1,3 @@
-import { RANGE_DAY_COUNTS } from '../../constants/reports';
 import { useWeekRanking } from '../../hooks/useReports';
 import { useServices } from '../../hooks/useServices';
 import { listUncoveredDomains, suggestLimits } from '../../tracking/reports/limitSuggestions';
@@ -15,7 +14,7 @@ const MAX_SUGGESTION_COUNT = 3;
 export function SuggestedLimits({ limitedDomains }: { limitedDomains: ReadonlySet<string> }) {
     const { limits, snackbar } = useServices();
     const { confirmIfStrict, confirmationDialog } = useStrictConfirmation();
-    const suggestions = suggestLimits(listUncoveredDomains(useWeekRanking(), limitedDomains), RANGE_DAY_COUNTS.week);
+    const suggestions = suggestLimits(listUncoveredDomains(useWeekRanking(), limitedDomains));
     if (suggestions.length === 0) {
         return null;
     }

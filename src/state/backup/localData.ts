@@ -1,6 +1,7 @@
 import type { Storage } from '../../storage/createStorage';
 import { listKeyDates } from '../../storage/dayEntries';
 import { listDayKeys } from '../../storage/keys';
+import { isUsageLoaded } from '../../tracking/usageState';
 import type { Bookmark } from '../../types/browser';
 import type { StoredEntries } from '../../types/storage';
 import { BackupError, mapRejection } from '../../utils/backupError';
@@ -25,8 +26,7 @@ function isFullyLoaded({ runtime, retention, bookmarkStore }: LocalData): boolea
     const { unreadPreferences, usage, calendar } = runtime.getState();
     return (
         unreadPreferences.length === 0 &&
-        usage.isCheckpointLoaded &&
-        [calendar.date, ...Object.keys(usage.days)].every(date => usage.loadedDates.includes(date)) &&
+        isUsageLoaded(usage, calendar.date) &&
         retention.store.getState().isLoaded &&
         bookmarkStore.getState().isLoaded
     );

@@ -86,4 +86,5 @@ export async function restoreBackup(data: LocalData, backup: Backup): Promise<vo
         data.runtime.dispatch({ type: 'restoreEnded', preferences: {}, days: {} });
         throw new BackupError('storeWriteFailure');
     }
+    void data.reports.refreshRollups();
 }

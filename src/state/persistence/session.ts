@@ -12,10 +12,7 @@ export function createSessionPersistence(storage: Storage) {
 
     function loadSession(dispatch: Dispatch): Promise<void> {
         return storage.loadWithRetry(async () => {
-            const [session, warningKeys] = await Promise.all([
-                storage.readValue(sessionEntry),
-                storage.readValue(warningKeysEntry),
-            ]);
+            const [session, warningKeys] = await storage.readValues([sessionEntry, warningKeysEntry]);
             dispatch({ type: 'sessionLoaded', session, warningKeys });
             isLoaded = true;
         });

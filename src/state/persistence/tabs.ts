@@ -67,10 +67,7 @@ export function createTabPersistence(storage: Storage) {
 
     function loadTabs(dispatch: Dispatch): Promise<void> {
         return storage.loadWithRetry(async () => {
-            const [storedTabs, histories] = await Promise.all([
-                storage.readValue(tabsEntry),
-                storage.readValue(tabHistoriesEntry),
-            ]);
+            const [storedTabs, histories] = await storage.readValues([tabsEntry, tabHistoriesEntry]);
             storedHistories = histories;
             dispatch({ type: 'tabsLoaded', storedTabs, histories });
         });

@@ -20,7 +20,7 @@ import { memoizeLastCall } from '../../utils/memoize';
 import type { Dispatch } from '../runtime';
 
 /** The values of the `earlierSegments` and `segments` keys of `date`. */
-export function readSegments(storage: Storage, date: string): Promise<UsageSegment[][]> {
+export function readSegments(storage: Storage, date: string): Promise<[UsageSegment[], UsageSegment[]]> {
     return storage.readValues([createEarlierSegmentsEntry(date), createSegmentsEntry(date)]);
 }
 
@@ -32,10 +32,7 @@ export function createUsagePersistence(storage: Storage) {
     let storedEarlierRecords: UsageRecord[] = [];
 
     async function readCheckpoint(dispatch: Dispatch) {
-        const [earlierRecords = [], latestRecords = []] = await storage.readValues([
-            earlierCheckpointEntry,
-            checkpointEntry,
-        ]);
+        const [earlierRecords, latestRecords] = await storage.readValues([earlierCheckpointEntry, checkpointEntry]);
         storedEarlierRecords = earlierRecords;
         dispatch({ type: 'checkpointLoaded', checkpoint: earlierRecords.concat(latestRecords) });
     }
@@ -57,12 +54,10 @@ export function createUsagePersistence(storage: Storage) {
 
     async function readDay(date: string, dispatch: Dispatch) {
         // The segments are read first, so that validating them and applying the day are separate tasks.
-        const [[earlierSegments = [], latestSegments = []], allowances, , totals] = await Promise.all([
+        const [[earlierSegments, latestSegments], [totals, allowances]] = await Promise.all([
             readSegments(storage, date),
-            storage.readValue(createAllowancesEntry(date)),
-            // A merge replaces this value, and no key is overwritten before it has been read.
-            storage.readValue(createTimelineEntry(date)),
-            storage.readValue(createTotalsEntry(date)),
+            // A merge replaces the timeline, and no key is overwritten before it has been read.
+            storage.readValues([createTotalsEntry(date), createAllowancesEntry(date), createTimelineEntry(date)]),
         ]);
         storedEarlierSegments.set(date, earlierSegments);
         storedAllowances.set(date, allowances);
@@ -76,7 +71,10 @@ export function createUsagePersistence(storage: Storage) {
     }
 
     function loadNewDays({ state }: StateChange, dispatch: Dispatch) {
-        [state.calendar.date, ...Object.keys(state.usage.days)].forEach(date => void loadDay(date, dispatch));
+        void loadDay(state.calendar.date, dispatch);
+        for (const date in state.usage.days) {
+            void loadDay(date, dispatch);
+        }
     }
 
     function writeDay(date: string, { totals, segments }: DayUsage, { calendar, rules, counting }: RuntimeState) {
@@ -91,6 +89,14 @@ export function createUsagePersistence(storage: Storage) {
         const isBrowsing = date === calendar.date && counting.activity?.visibleUrl;
         const timeline = isBrowsing ? null : createTimeline(segments, getDayOfDate(date, calendar.timeZone), rules);
         storage.writeValue(createTimelineEntry(date), timeline);
+    }
+
+    function writeMergedDays({ previous, state }: StateChange) {
+        for (const [date, day] of Object.entries(state.usage.savedDays)) {
+            if (day !== previous.usage.savedDays[date]) {
+                writeDay(date, day, state);
+            }
+        }
     }
 
     function writeCheckpoint(records: UsageRecord[]) {
@@ -120,18 +126,20 @@ export function createUsagePersistence(storage: Storage) {
         storedAllowances.set(calendar.date, allowances);
     }
 
+    function discardStoredCopies(date: string) {
+        storedEarlierSegments.delete(date);
+        storedAllowances.delete(date);
+    }
+
     function writeChanges(change: StateChange) {
         const { event, previous, state } = change;
         const { usage } = state;
-        for (const date of event.type === 'restoreEnded' ? Object.keys(event.days) : []) {
-            storedEarlierSegments.delete(date);
-            storedAllowances.delete(date);
+        if (event.type === 'restoreEnded') {
+            Object.keys(event.days).forEach(discardStoredCopies);
         }
         writeAllowances(change);
-        for (const [date, day] of Object.entries(usage.savedDays)) {
-            if (day !== previous.usage.savedDays[date]) {
-                writeDay(date, day, state);
-            }
+        if (usage.savedDays !== previous.usage.savedDays) {
+            writeMergedDays(change);
         }
         if (usage.savedCheckpoint !== previous.usage.savedCheckpoint) {
             writeCheckpoint(usage.savedCheckpoint);

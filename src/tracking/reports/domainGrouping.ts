@@ -1,6 +1,7 @@
+import type { Preferences } from '../../types/settings';
 import type { Site } from '../../types/usage';
 import { canCoverHost, getRegistrableDomain, getSiteDomain } from '../../utils/domain';
-import { memoizeByKey } from '../../utils/memoize';
+import { memoizeByKey, memoizeLastCall } from '../../utils/memoize';
 import { listMatchingPatterns } from '../../utils/sitePattern';
 
 export interface DomainGrouping {
@@ -18,4 +19,11 @@ export function createDomainGrouping(namedRows: readonly Site[]): DomainGrouping
     }
 
     return { getReportDomain: memoizeByKey(getReportDomain) };
+}
+
+const getCachedGrouping = memoizeLastCall((...lists: Site[][]) => createDomainGrouping(lists.flat()));
+
+/** The result keeps its identity, and its cache, until one of the two lists changes. */
+export function getDomainGrouping({ domainLimits, distractingDomains }: Preferences): DomainGrouping {
+    return getCachedGrouping(domainLimits, distractingDomains);
 }

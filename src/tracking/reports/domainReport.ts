@@ -26,7 +26,7 @@ export function createDomainFilter(domain: string, { getReportDomain }: DomainGr
     const domains = new Set([domain]);
     const isHostIncluded = memoizeByKey(
         (host: string) =>
-            getReportDomain(host) === domain || (canCoverHost(domains, host) && isPatternWithin(host, domain)),
+            canCoverHost(domains, host) && (getReportDomain(host) === domain || isPatternWithin(host, domain)),
     );
     return (total: DailyDomainTotal) => total.proxyPattern !== undefined || isHostIncluded(total.domain);
 }

@@ -1,8 +1,9 @@
+import { z } from 'zod';
 import { MAX_DAILY_MINUTES } from '../../constants/limits';
 import { parsePatternInput } from '../../utils/patternInput';
 import { listMatchingPatterns } from '../../utils/sitePattern';
 import { getDailyAverage } from './dailyAverage';
-import type { DomainUsage } from './domainRanking';
+import { listDailySeconds } from './domainRanking';
 import type { PeriodRanking } from './rangeReport';
 
 const MIN_DAILY_SECONDS = 10 * 60;
@@ -16,29 +17,34 @@ export interface LimitSuggestion {
     dailyMinutes: number;
 }
 
-export interface CandidateDomain extends DomainUsage {
-    averageSeconds: number;
+export const candidateDomainSchema = z.object({
+    domain: z.string(),
+    /** A daily average. */
+    averageSeconds: z.number(),
+    isMostlyFocus: z.boolean(),
+});
+
+export type CandidateDomain = z.infer<typeof candidateDomainSchema>;
+
+/** The leading domains of `ranking`. */
+export function listCandidateDomains(ranking: PeriodRanking): CandidateDomain[] {
+    return ranking.domains.slice(0, MAX_CANDIDATE_COUNT).map(usage => ({
+        domain: usage.domain,
+        averageSeconds: getDailyAverage(listDailySeconds(ranking, usage.domain), ranking.period),
+        isMostlyFocus: usage.focusSeconds > usage.seconds / 2,
+    }));
 }
 
-/** The leading domains of `ranking`, each with its daily average. */
-export function listCandidateDomains({ domains, period, listDailySeconds }: PeriodRanking): CandidateDomain[] {
-    const candidates = domains.slice(0, MAX_CANDIDATE_COUNT);
-    const series = listDailySeconds(candidates);
-    return candidates.map((usage, rank) => ({ ...usage, averageSeconds: getDailyAverage(series[rank] ?? [], period) }));
-}
-
-/** The leading `rankedDomains` that a domain field would accept and that `existingDomains` do not cover. */
-export function listUncoveredDomains<Usage extends DomainUsage>(
-    rankedDomains: Usage[],
+/** The `candidates` that a domain field would accept and that `existingDomains` do not cover. */
+export function listUncoveredDomains(
+    candidates: CandidateDomain[],
     existingDomains: ReadonlySet<string>,
-): Usage[] {
-    return rankedDomains
-        .slice(0, MAX_CANDIDATE_COUNT)
-        .filter(
-            ({ domain }) =>
-                !listMatchingPatterns({ domain }).some(pattern => existingDomains.has(pattern)) &&
-                !parsePatternInput(domain).error,
-        );
+): CandidateDomain[] {
+    return candidates.filter(
+        ({ domain }) =>
+            !listMatchingPatterns({ domain }).some(pattern => existingDomains.has(pattern)) &&
+            !parsePatternInput(domain).error,
+    );
 }
 
 /** About a quarter below the daily average. */
@@ -47,19 +53,13 @@ export function getSuggestedMinutes(dailySeconds: number): number {
     return Math.min(stepCount * STEP_MINUTES, MAX_DAILY_MINUTES);
 }
 
-/**
- * A limit for each of `domains` that takes notable time, mostly not on work.
- * A domain without `averageSeconds` is averaged over `dayCount` days.
- */
-export function suggestLimits(
-    domains: (DomainUsage & Partial<CandidateDomain>)[],
-    dayCount: number,
-): LimitSuggestion[] {
-    return domains
-        .filter(({ seconds, focusSeconds }) => focusSeconds <= seconds / 2)
-        .map(({ domain, seconds, averageSeconds }) => {
-            const dailySeconds = averageSeconds ?? seconds / dayCount;
-            return { domain, dailySeconds, dailyMinutes: getSuggestedMinutes(dailySeconds) };
-        })
-        .filter(({ dailySeconds }) => dailySeconds >= MIN_DAILY_SECONDS);
+/** A limit for each of `candidates` that takes notable time, mostly not on work. */
+export function suggestLimits(candidates: CandidateDomain[]): LimitSuggestion[] {
+    return candidates
+        .filter(({ averageSeconds, isMostlyFocus }) => averageSeconds >= MIN_DAILY_SECONDS && !isMostlyFocus)
+        .map(({ domain, averageSeconds }) => ({
+            domain,
+            dailySeconds: averageSeconds,
+            dailyMinutes: getSuggestedMinutes(averageSeconds),
+        }));
 }

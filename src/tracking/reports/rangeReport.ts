@@ -1,7 +1,12 @@
 import { cumsum, sum } from 'd3-array';
-import { TOP_DOMAIN_COUNT } from '../../constants/reports';
+import { TOTALS_RETENTION_DAYS } from '../../constants/limits';
+import { RANGE_DAY_COUNTS, TOP_DOMAIN_COUNT } from '../../constants/reports';
+import type { ReportRange } from '../../types/navigation';
+import type { DailyDomainTotal } from '../../types/usage';
+import { addDaysToDate, listDates } from '../../utils/dates';
+import type { SiteRules } from '../siteRules';
 import { canComparePeriods, getDailyAverage, type ReportPeriod } from './dailyAverage';
-import type { DomainSums, DomainUsage, Ranking } from './domainRanking';
+import { listDailySeconds, type DomainSums, type DomainUsage, type Ranking } from './domainRanking';
 import { getPercentChange, summarizeUsage, type UsageSummary } from './summary';
 
 export interface UsageSeries {
@@ -17,6 +22,12 @@ export interface PeriodSums extends DomainSums {
 
 export type PeriodRanking = PeriodSums & Ranking;
 
+/** The part of a range's report that is before today. */
+export interface RangeRollup extends DomainSums {
+    /** For each of `listPreviousDates`. */
+    previousDailySeconds: number[];
+}
+
 export interface RangeReport {
     period: ReportPeriod;
     summary: UsageSummary;
@@ -27,11 +38,25 @@ export interface RangeReport {
     percentChange: number | null;
 }
 
-function getSeries({ domains, dailySeconds, listDailySeconds }: Ranking): UsageSeries[] {
-    const topSeries = listDailySeconds(domains.slice(0, TOP_DOMAIN_COUNT)).map((values, rank) => ({
-        domain: domains[rank]?.domain ?? null,
-        values,
-    }));
+export type RowSelector = (rows: DailyDomainTotal[]) => DailyDomainTotal[];
+
+export function createRowSelector({ isDistractingSite }: SiteRules, isDistractingOnly: boolean): RowSelector {
+    // A row with `distractionSeconds` was marked on its day, even if its site no longer is.
+    return rows =>
+        isDistractingOnly ? rows.filter(row => row.distractionSeconds > 0 || isDistractingSite(row)) : rows;
+}
+
+/** The dates that `range` is compared with: as many again before it, as far as they are retained. */
+export function listPreviousDates(range: ReportRange, today: string): string[] {
+    const dayCount = RANGE_DAY_COUNTS[range];
+    return listDates(addDaysToDate(today, -dayCount), Math.min(dayCount, TOTALS_RETENTION_DAYS - dayCount));
+}
+
+function getSeries(ranking: Ranking): UsageSeries[] {
+    const { domains, dailySeconds } = ranking;
+    const topSeries = domains
+        .slice(0, TOP_DOMAIN_COUNT)
+        .map(({ domain }) => ({ domain, values: listDailySeconds(ranking, domain) }));
     const otherValues = dailySeconds.map((seconds, dayIndex) =>
         Math.max(0, seconds - sum(topSeries, ({ values }) => values[dayIndex])),
     );

@@ -1,33 +1,55 @@
 import { sum } from 'd3-array';
+import { z } from 'zod';
 import { DAYS_PER_WEEK, MIN_COMPARED_DAY_COUNT } from '../../constants/reports';
-import type { DayTimeline } from '../../types/usage';
+import type { DailyDomainTotal, DayTimeline } from '../../types/usage';
 import { addDaysToDate, getWeekday, listDates } from '../../utils/dates';
 import { canComparePeriods, getDailyAverage, listAveragedDayIndexes } from './dailyAverage';
-import type { PeriodSums } from './rangeReport';
-import type { ScrollCounts } from './scrollReport';
+import { listCandidateDomains, candidateDomainSchema } from './limitSuggestions';
+import type { PeriodRanking, PeriodSums } from './rangeReport';
+import { getScrollCounts } from './scrollReport';
 import { getSecondsByHour } from './timeline';
 
 export const LATE_NIGHT_START_HOUR = 23;
 export const LATE_NIGHT_END_HOUR = 5;
+const MIN_LATE_NIGHT_SECONDS = 5 * 60;
 const MIN_CHANGE_SECONDS = 2 * 60;
 const MAX_CHANGE_COUNT = 3;
 
 /** Both figures are daily averages. */
-export interface DomainChange {
-    domain: string;
-    averageSeconds: number;
-    changeSeconds: number;
-}
+const domainChangeSchema = z.object({ domain: z.string(), averageSeconds: z.number(), changeSeconds: z.number() });
 
-export interface WeeklyReview extends ScrollCounts {
-    hasEnoughData: boolean;
-    averageSeconds: number;
+export const weeklyReviewSchema = z.object({
+    hasEnoughData: z.boolean(),
+    averageSeconds: z.number(),
     /** From the daily average of the week before; null if the weeks cannot be compared. */
-    changeSeconds: number | null;
+    changeSeconds: z.number().nullable(),
     /** The seconds of each hour, for each day from Monday. */
-    heatmap: number[][];
-    lateNightSeconds: number;
-    changes: DomainChange[];
+    heatmap: z.array(z.array(z.number())),
+    lateNightSeconds: z.number(),
+    /** Null if scrolling was not counted. */
+    scrolledScreenCount: z.number().nullable(),
+    scrollStopCount: z.number(),
+    exitCount: z.number(),
+    changes: z.array(domainChangeSchema),
+    leadingDomains: z.array(candidateDomainSchema),
+    distracting: z.object({
+        siteCount: z.number(),
+        dailySeconds: z.number(),
+        dailyScreenCount: z.number(),
+        lateNightCount: z.number(),
+    }),
+});
+
+export type DomainChange = z.infer<typeof domainChangeSchema>;
+export type WeeklyReview = z.infer<typeof weeklyReviewSchema>;
+
+interface ReviewInput {
+    week: PeriodRanking;
+    previous: PeriodSums;
+    /** The part of `week` on distracting sites. */
+    distracting: PeriodRanking & { dailyScreenCount: number };
+    totals: DailyDomainTotal[];
+    timelines: (DayTimeline | null)[];
 }
 
 /** The last full Monday to Sunday before `today`. */
@@ -57,11 +79,18 @@ function listBiggestChanges(week: PeriodSums, previous: PeriodSums): DomainChang
         .slice(0, MAX_CHANGE_COUNT);
 }
 
-export function getWeeklyReview(
-    week: PeriodSums,
-    previous: PeriodSums,
-    timelines: (DayTimeline | null)[],
-): Omit<WeeklyReview, keyof ScrollCounts> {
+/** A night continues into the early hours of the next day. */
+function countDistractedNights(timelines: (DayTimeline | null)[]): number {
+    const days = timelines.map(timeline => timeline?.distractingSecondsByHour ?? []);
+    return days
+        .map((hours, index) => [
+            ...hours.slice(LATE_NIGHT_START_HOUR),
+            ...(days[index + 1] ?? []).slice(0, LATE_NIGHT_END_HOUR),
+        ])
+        .filter(nightHours => sum(nightHours) >= MIN_LATE_NIGHT_SECONDS).length;
+}
+
+export function getWeeklyReview({ week, previous, distracting, totals, timelines }: ReviewInput): WeeklyReview {
     const averageSeconds = getDailyAverage(week.dailySeconds, week.period);
     const canCompare = canComparePeriods(week.period, previous.period) && sum(previous.dailySeconds) >= 1;
     const heatmap = timelines.map(getSecondsByHour);
@@ -74,6 +103,14 @@ export function getWeeklyReview(
             heatmap,
             hours => sum(hours.slice(0, LATE_NIGHT_END_HOUR)) + sum(hours.slice(LATE_NIGHT_START_HOUR)),
         ),
+        ...getScrollCounts(totals),
         changes: canCompare ? listBiggestChanges(week, previous) : [],
+        leadingDomains: listCandidateDomains(week),
+        distracting: {
+            siteCount: distracting.domains.length,
+            dailySeconds: getDailyAverage(distracting.dailySeconds, distracting.period),
+            dailyScreenCount: distracting.dailyScreenCount,
+            lateNightCount: countDistractedNights(timelines),
+        },
     };
 }

@@ -1,0 +1,114 @@
+// A rollup is what a report derives from the days before today. It holds for one signature, until one of those days
+// changes. Stored rollups are used only while the stored signature is current, so one small write discards them all.
+import type { Storage } from '../storage/createStorage';
+import { encodeStoredText, type StorageEntry } from '../storage/entry';
+import { isRollupKey } from '../storage/keys';
+import { rollupSignatureEntry } from '../storage/rollupEntries';
+import type { RuntimeEvent, RuntimeState, StateChange } from '../tracking/runtimeState';
+import { getPatternKey } from '../utils/sitePattern';
+import { createPersistedStore } from './persistedStore';
+
+export interface Rollup<Value> {
+    entry: StorageEntry<Value | null>;
+    /** Must depend on nothing in `state` that `getSignature` leaves out. */
+    computeValue(state: RuntimeState): Promise<Value>;
+}
+
+export type RollupCache = ReturnType<typeof createRollupCache>;
+
+const NO_SIGNATURE = '';
+const HISTORY_EVENT_TYPES: RuntimeEvent['type'][] = ['usageCleared', 'restoreStarted', 'restoreEnded'];
+
+function getSignature({ calendar, preferences }: RuntimeState): string {
+    const { domainLimits, distractingDomains, allowlist } = preferences;
+    const patternLists = [domainLimits, distractingDomains, allowlist].map(rows => rows.map(getPatternKey));
+    return JSON.stringify([calendar.date, calendar.timeZone, ...patternLists]);
+}
+
+function hasHistoryChanged({ event, previous, state: { calendar, usage } }: StateChange): boolean {
+    return (
+        HISTORY_EVENT_TYPES.includes(event.type) ||
+        calendar.date !== previous.calendar.date ||
+        Object.keys(usage.days).some(date => date < calendar.date && usage.days[date] !== previous.usage.days[date])
+    );
+}
+
+export function createRollupCache(storage: Storage) {
+    const signatureStore = createPersistedStore(storage, rollupSignatureEntry, {
+        writeDelayMs: 0,
+        mergeUnsaved: () => NO_SIGNATURE,
+    });
+    let cache: { signature: string; valuesByKey: Map<string, unknown> } | null = null;
+
+    function getCache(state: RuntimeState) {
+        const signature = getSignature(state);
+        if (cache?.signature !== signature) {
+            cache = { signature, valuesByKey: new Map() };
+        }
+        return cache;
+    }
+
+    function discardSignature() {
+        const { value, isLoaded } = signatureStore.getState();
+        if (value || !isLoaded) {
+            signatureStore.setValue(NO_SIGNATURE);
+        }
+    }
+
+    /** Its write precedes that of the changed day, or shares its batch. */
+    function discardOnHistoryChange(change: StateChange) {
+        if (hasHistoryChanged(change)) {
+            cache = null;
+            discardSignature();
+        }
+    }
+
+    /** Computes a value that is neither in memory nor readable from the store. */
+    async function loadValue<Value>({ entry, computeValue }: Rollup<Value>, state: RuntimeState): Promise<Value> {
+        const { signature, valuesByKey } = getCache(state);
+        const isStored = signature === signatureStore.getValue();
+        const value =
+            (valuesByKey.get(entry.key) as Value | undefined) ??
+            (isStored ? await storage.readValue(entry).catch(() => null) : null) ??
+            (await computeValue(state));
+        valuesByKey.set(entry.key, value);
+        return value;
+    }
+
+    function isStoreOutdated(state: RuntimeState): boolean {
+        return signatureStore.getState().isLoaded && signatureStore.getValue() !== getSignature(state);
+    }
+
+    function deleteStoredValues(): Promise<void> {
+        discardSignature();
+        return storage.deleteKeys(isRollupKey);
+    }
+
+    /** Writes the signature last, so that a failure leaves no value in use. */
+    async function storeValues(rollups: Rollup<unknown>[], getState: () => RuntimeState) {
+        const state = getState();
+        const initialCache = getCache(state);
+        const isCurrent = () => getCache(getState()) === initialCache;
+        for (const rollup of rollups) {
+            const { entry } = rollup;
+            const value = await loadValue(rollup, state);
+            // Unlike a queued write, a transaction that a full disk refuses does not hold up the usage.
+            await storage.writeTransaction(() => ({
+                texts: isCurrent() ? { [entry.key]: encodeStoredText(entry, value) } : {},
+            }));
+            if (!isCurrent()) {
+                return;
+            }
+        }
+        signatureStore.setValue(initialCache.signature);
+    }
+
+    return {
+        loadSignature: signatureStore.loadValue,
+        discardOnHistoryChange,
+        loadValue,
+        isStoreOutdated,
+        deleteStoredValues,
+        storeValues,
+    };
+}

@@ -1,0 +1,84 @@
+import { validate, z, type ZodType } from 'zod';
+import { SECOND_MS } from '../constants/time';
+import { sortDomains, type DomainUsage } from '../tracking/reports/domainRanking';
+import type { RangeRollup } from '../tracking/reports/rangeReport';
+import { weeklyReviewSchema } from '../tracking/reports/weeklyReview';
+import type { ReportRange } from '../types/navigation';
+import { createNullableEntry, type StorageEntry } from './entry';
+import { getRollupKey } from './keys';
+
+const numbersSchema = z.array(z.number());
+
+const domainRowSchema = z.tuple([
+    z.string(),
+    z.number(),
+    z.number(),
+    z.number(),
+    z.string(),
+    z.record(z.string(), z.number()).nullable(),
+]);
+
+const rangeRollupSchema = z.compile(
+    z.object({ rows: z.array(domainRowSchema), dailySeconds: numbersSchema, previousDailySeconds: numbersSchema }),
+);
+
+type DomainRow = z.infer<typeof domainRowSchema>;
+type StoredRangeRollup = z.infer<typeof rangeRollupSchema>;
+
+/** The pairs are stored as text, which a report parses only for the few domains in its chart. */
+function encodeDomainRow(usage: DomainUsage, dayMsPairs: number[]): DomainRow {
+    const { domain, totalMs, focusSeconds, distractionSeconds, sectionMs } = usage;
+    return [domain, totalMs, focusSeconds, distractionSeconds, dayMsPairs.join(','), sectionMs];
+}
+
+function decodeDomainRow(row: DomainRow): DomainUsage {
+    return {
+        domain: row[0],
+        totalMs: row[1],
+        seconds: row[1] / SECOND_MS,
+        focusSeconds: row[2],
+        distractionSeconds: row[3],
+        sectionMs: row[5],
+    };
+}
+
+function encodeRangeRollup(rollup: RangeRollup): StoredRangeRollup {
+    const { dailySeconds, previousDailySeconds, listDayMsPairs } = rollup;
+    const rows = sortDomains(rollup).map(usage => encodeDomainRow(usage, listDayMsPairs(usage.domain)));
+    return { rows, dailySeconds, previousDailySeconds };
+}
+
+function decodeRangeRollup({ rows, dailySeconds, previousDailySeconds }: StoredRangeRollup): RangeRollup {
+    const usageByDomain = new Map<string, DomainUsage>();
+    rows.forEach(row => usageByDomain.set(row[0], decodeDomainRow(row)));
+
+    function listDayMsPairs(domain: string): number[] {
+        const texts = rows.find(row => row[0] === domain)?.[4].split(',') ?? [];
+        return texts.map(text => Number(text) || 0);
+    }
+
+    return { usageByDomain, dailySeconds, previousDailySeconds, listDayMsPairs };
+}
+
+export function createRangeRollupEntry(
+    range: ReportRange,
+    isDistractingOnly: boolean,
+): StorageEntry<RangeRollup | null> {
+    return {
+        key: getRollupKey(isDistractingOnly ? `${range}:distracting` : range),
+        defaultValue: null,
+        isDerived: true,
+        decodeValue(json) {
+            const isIntact = validate(rangeRollupSchema, json);
+            return { value: isIntact ? decodeRangeRollup(json) : null, isIntact };
+        },
+        encodeValue: rollup => rollup && encodeRangeRollup(rollup),
+    };
+}
+
+function createRollupEntry<Value>(name: string, schema: ZodType<Value>): StorageEntry<Value | null> {
+    return { ...createNullableEntry(getRollupKey(name), schema), isDerived: true };
+}
+
+export const weeklyReviewEntry = createRollupEntry('weeklyReview', weeklyReviewSchema);
+export const rollupSignatureEntry = createRollupEntry('signature', z.string());
