@@ -91,6 +91,8 @@ export function createRollups({ getState }: Runtime, storedDays: StoredDays, cac
                 createRangeRollup(range, true),
             ]);
             await cache.storeValues([weeklyReview, ...rangeRollups], getState);
+            // Six months of rows take megabytes, and few reports need them now.
+            storedDays.clearCache();
         }
     }
 
