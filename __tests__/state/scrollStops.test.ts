@@ -110,6 +110,15 @@ describe('a scroll stop', () => {
         expect(isStopped(app)).toBe(true);
     });
 
+    it('does not cover a sign-in address', async () => {
+        const app = await scrollSite('instagram.com/direct/t/1', 0);
+        app.reportScroll(10, 10);
+
+        app.loadPagesInNewTabs(['x.com/i/oauth2/authorize']);
+
+        expect(isStopped(app)).toBe(false);
+    });
+
     it('that began in an always-allowed section is not due there after "I’m done"', async () => {
         const app = await scrollSite('instagram.com/direct/t/1', 0);
         app.reportScroll(10, 10);

@@ -1,4 +1,5 @@
 // What covers a page, in order of precedence. A restriction is derived, never stored.
+import { SIGN_IN_PATTERNS } from '../constants/sites';
 import type { OpenTab, Restriction } from '../types/browser';
 import type { Quota } from '../types/usage';
 import { hasLoadedPage } from '../utils/tabs';
@@ -35,7 +36,8 @@ function findScrollStop(tab: OpenTab, { rules, preferences, session, browser }: 
         return null;
     }
     const match = rules.matchUrl(tab.url);
-    return match?.markedPattern && (match.isDistracting || session.scrollStopScope === 'includingAllowed')
+    const isSignIn = match?.patterns.some(pattern => SIGN_IN_PATTERNS.includes(pattern));
+    return match?.markedPattern && !isSignIn && (match.isDistracting || session.scrollStopScope === 'includingAllowed')
         ? { kind: 'scrollInterstitial', url: tab.url, pattern: match.markedPattern }
         : null;
 }
