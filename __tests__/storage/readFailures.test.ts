@@ -16,6 +16,10 @@ async function changeEveryValue(app) {
     rules.requestChange({ rule: 'workHours', schedule: createWorkHours({ startMinute: 60 }) });
     limits.addLimit('new.example', 5);
     rules.addPattern('distractingDomains', 'new.example');
+    rules.addPattern('allowlist', 'allowed.example');
+    rules.requestChange({ rule: 'nightlyBlockSchedule', schedule: createWorkHours({ startMinute: 0, endMinute: 60 }) });
+    limits.updateAggregateLimit({ dailyMinutes: 7, weekendMinutes: null, enabled: true, isTodayOnly: false });
+    rules.startFocus(120);
     bookmarks.addBookmark({ url: 'https://new.example/', title: 'New' });
     app.loadPage('example.com');
     restrictions.leaveRestrictedSite();

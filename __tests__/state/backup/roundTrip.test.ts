@@ -38,10 +38,11 @@ describe.each([
     });
 
     it('changes nothing when it is restored again', async () => {
-        const expectedEntries = new Map(newPhone.store.entries);
+        const app = await newPhone.restartServices();
+        const expectedEntries = new Map(app.device.store.entries);
 
-        await restoreBackup(newPhone, backupText);
+        await restoreBackup(app, backupText);
 
-        expect(newPhone.store.entries).toEqual(expectedEntries);
+        expect(app.device.store.entries).toEqual(expectedEntries);
     });
 });

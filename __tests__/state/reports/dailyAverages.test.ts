@@ -8,6 +8,8 @@ import { startBrowsing, startServices } from '../../../test/serviceDriver';
 import { createDailyVisits, createStoreWithDays, createStoreWithRecords } from '../../../test/storage/usageStore';
 
 const TODAY = '2027-03-10';
+/** The days of use, including today, that put three days in the earlier period of each comparison. */
+const MIN_COMPARABLE_DAY_COUNTS = { week: 10, month: 33, halfYear: Infinity, weeklyReview: 13 };
 
 async function startReports(records, options = {}) {
     const app = await startServices({ store: createStoreWithRecords(records), ...options });
@@ -74,17 +76,17 @@ describe('1 h of use each day, at any install age and time of day', () => {
                 ...createDailyVisits(TODAY, 1, { time, minutes: todayMinutes }),
             ];
             const reports = await startReports(visits, { time: `${TODAY}T${formatTimeOfDay(currentMinute)}Z` });
-            await assertReports(reports, range);
+            await assertReports(reports, range, dayCount);
         });
         return fc.assert(property, getRunParameters(30));
     }
 
     it('reads as 1 h a day in History, with no change', () =>
-        assertSteadyProperty(async (reports, range) => {
-            const { averageSeconds, percentChange } = await reports.loadRangeReport(range, false);
-
-            expect(averageSeconds).toBe(3600);
-            expect([0, null]).toContain(percentChange);
+        assertSteadyProperty(async (reports, range, dayCount) => {
+            expect(await reports.loadRangeReport(range, false)).toMatchObject({
+                averageSeconds: 3600,
+                percentChange: dayCount >= MIN_COMPARABLE_DAY_COUNTS[range] ? 0 : null,
+            });
         }));
 
     it('reads as 1 h a day in the report of the site', () =>
@@ -93,13 +95,17 @@ describe('1 h of use each day, at any install age and time of day', () => {
         }));
 
     it('reads as usual on the Dashboard', () =>
-        assertSteadyProperty(async reports => {
-            expect([reports.getTodayReport().summary.seconds, null]).toContain(await reports.loadUsualSeconds());
+        assertSteadyProperty(async (reports, _range, dayCount) => {
+            const { seconds } = reports.getTodayReport().summary;
+
+            expect(await reports.loadUsualSeconds()).toBe(dayCount > 1 ? seconds : null);
         }));
 
     it('has no change in the weekly review', () =>
-        assertSteadyProperty(async reports => {
-            expect([0, null]).toContain((await reports.loadWeeklyReview()).changeSeconds);
+        assertSteadyProperty(async (reports, _range, dayCount) => {
+            const { changeSeconds } = await reports.loadWeeklyReview();
+
+            expect(changeSeconds).toBe(dayCount >= MIN_COMPARABLE_DAY_COUNTS.weeklyReview ? 0 : null);
         }));
 });
 
