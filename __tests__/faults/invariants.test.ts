@@ -82,6 +82,10 @@ describe('in any sequence of actions and faults', () => {
         await expectNoStep(({ after }) => after.accessibleBlockedCount > 0);
     });
 
+    it('enforcement is skipped only when it would change nothing', async () => {
+        await expectNoStep(({ after }) => after.missedEnforcementCount > 0);
+    });
+
     it('no blocked page is charged', async () => {
         await expectNoStep(({ after }) => after.overQuotaMs > 0);
     });

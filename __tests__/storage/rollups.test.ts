@@ -5,6 +5,10 @@ import { launchWithStoredValues } from '../../test/storage/storageDriver';
 import { createCheckpointRow, createTotalRow } from '../../test/storage/storedValues';
 
 const ROLLUP_KEY = /^usageRollup:(?!signature)/;
+const SIGNATURE_READS = [
+    ['readable', null],
+    ['unreadable', /^usageRollup:signature$/],
+];
 const HISTORY = {
     settings: { backgroundPlay: true },
     'totals:2026-12-01': [createTotalRow('old.example', 600)],
@@ -71,23 +75,26 @@ describe('the second launch of a day', () => {
 });
 
 describe('six months after a restart', () => {
-    it('includes a restored day', async () => {
-        const app = await launchWithRollups();
+    it.each(SIGNATURE_READS)('includes a day that was restored with the signature %s', async (_name, failingReads) => {
+        const app = await launchWithRollups({ failingReads });
         await restoreBackup(app, createBackupText({ 'totals:2027-01-01': [createTotalRow('backup.example', 5)] }));
 
         expect(await loadHalfYearSeconds(await restartApp(app))).toBe(665);
     });
 
-    it('includes the usage of a launch with the clock set back', async () => {
-        const earlierApp = await launchWithRollups({ time: '2027-03-07T10:00:00Z' });
-        earlierApp.loadPage('example.com');
-        earlierApp.advanceClock(5000);
-        await earlierApp.enterBackground();
+    it.each(SIGNATURE_READS)(
+        'includes usage with the clock set back and the signature %s',
+        async (_name, failingReads) => {
+            const earlierApp = await launchWithRollups({ time: '2027-03-07T10:00:00Z', failingReads });
+            earlierApp.loadPage('example.com');
+            earlierApp.advanceClock(5000);
+            await earlierApp.enterBackground();
 
-        const app = await restartApp(earlierApp, { time: '2027-03-10T11:00:00Z' });
+            const app = await restartApp(earlierApp, { time: '2027-03-10T11:00:00Z' });
 
-        expect(await loadHalfYearSeconds(app)).toBe(665);
-    });
+            expect(await loadHalfYearSeconds(app)).toBe(665);
+        },
+    );
 
     it('includes playback of yesterday that was reported after the rollups were stored', async () => {
         const app = await launchWithStoredValues(HISTORY, { time: '2027-03-09T23:50:00Z' });
@@ -146,6 +153,15 @@ describe('no rollup keeps', () => {
         expect(app.listStoredKeys(ROLLUP_KEY)).toEqual([]);
     });
 
+    it('a day that expires while the app is open', async () => {
+        const values = { 'totals:2026-09-09': [createTotalRow('old.example', 600)] };
+        const app = await launchWithStoredValues(values, { time: '2027-03-10T23:59:00Z' });
+
+        await app.advanceAndFlush(2 * MINUTE_MS);
+
+        expect(app.listKeysContaining('old.example')).toEqual([]);
+    });
+
     it('a site whose days have expired', async () => {
         const app = await launchWithRollups({ time: '2027-06-10T10:00:00Z' });
 
@@ -156,6 +172,7 @@ describe('no rollup keeps', () => {
 describe.each([
     ['is truncated', {}, { 'usageRollup:halfYear': '{"rows":[["old' }],
     ['has another shape', {}, { 'usageRollup:halfYear': { rows: [['old.example', '600']] } }],
+    ['has no days', {}, { 'usageRollup:halfYear': { rows: [], dailySeconds: [], previousDailySeconds: [] } }],
     ['cannot be read', { failingReads: /^usageRollup:halfYear$/ }, {}],
 ])('a rollup that %s', (_name, options, changedValues) => {
     it('is computed from the days', async () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { HOUR_MS } from '../../src/constants/time';
 import { getTotalMs, reclassifyDay } from '../../src/tracking/dayUsage';
-import { createDomainGrouping } from '../../src/tracking/reports/domainGrouping';
+import { getDomainGrouping } from '../../src/tracking/reports/domainGrouping';
 import { rankDomains } from '../../src/tracking/reports/domainRanking';
 import { getDomainReport } from '../../src/tracking/reports/domainReport';
 import { accumulateSeries, getRangeReport } from '../../src/tracking/reports/rangeReport';
@@ -15,7 +15,7 @@ import { getRunParameters } from '../../test/runParameters';
 
 const HOSTS = ['example.com', 'm.example.com', 'news.example.com', '192.168.1.1', ...createDomains(6)];
 const DISTRACTING_DOMAINS = [{ domain: 'example.com' }, { domain: 'site0.example' }];
-const GROUPING = createDomainGrouping([{ domain: 'news.example.com' }]);
+const GROUPING = getDomainGrouping({ domainLimits: [{ domain: 'news.example.com' }], distractingDomains: [] });
 
 /** About half of the windows are overnight. */
 function createWorkHoursArbitrary(minuteRange) {

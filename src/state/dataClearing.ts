@@ -51,7 +51,7 @@ export function createDataClearing({
             const isRetainedKey = (key: string) =>
                 (isStrict && CHECKPOINT_KEYS.includes(key)) || retainedDates.includes(parseKey(key).date ?? '');
             await storage.deleteKeys(key => isUsageKey(key) && !isRetainedKey(key));
-            reports.clearCache();
+            reports.clearDayCaches();
             runtime.dispatch({ type: 'usageCleared', retainedDates });
             snackbar.showMessage(isStrict ? 'History cleared. Today is kept.' : 'Usage history cleared');
         } catch {

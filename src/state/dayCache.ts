@@ -6,7 +6,7 @@ export function createDayCache<Value>(
     readDays: (dates: string[]) => Promise<Value[]>,
     getLiveValue: (date: string) => Value | undefined,
 ) {
-    const valuesByDate = new Map<string, Value>();
+    let valuesByDate = new Map<string, Value>();
     let lastRead: Promise<unknown> = Promise.resolve();
 
     async function readBatch(dates: string[]): Promise<Value[]> {
@@ -14,9 +14,10 @@ export function createDayCache<Value>(
         if (missingDates.length === 0) {
             return dates.map(date => getLiveValue(date) ?? (valuesByDate.get(date) as Value));
         }
+        const initialValuesByDate = valuesByDate;
         const values = await readDays(missingDates);
-        missingDates.forEach((date, index) => valuesByDate.set(date, values[index] as Value));
-        // The other dates may have been cleared during the read.
+        missingDates.forEach((date, index) => initialValuesByDate.set(date, values[index] as Value));
+        // After a `clearValues` during the read, its values are outdated and are read again.
         return readBatch(dates);
     }
 
@@ -39,5 +40,9 @@ export function createDayCache<Value>(
         return values;
     }
 
-    return { loadDays, clearValues: () => valuesByDate.clear() };
+    function clearValues() {
+        valuesByDate = new Map();
+    }
+
+    return { loadDays, clearValues };
 }

@@ -44,9 +44,9 @@ export function createReports(runtime: Runtime, storage: Storage, rollupCache: R
         const state = getState();
         const period = await loadRecentPeriod(RANGE_DAY_COUNTS[range]);
         const rollup = await rollups.loadRangeRollup(range, isDistractingOnly, state);
-        const laterDays = await totals.loadDays(period.dates.filter(date => date >= period.today));
+        const daysFromToday = await totals.loadDays(period.dates.filter(date => date >= period.today));
         const selectRows = createRowSelector(state.rules, isDistractingOnly);
-        const ranking = rankDomains(laterDays.map(selectRows), getDomainGrouping(state.preferences), rollup);
+        const ranking = rankDomains(daysFromToday.map(selectRows), getDomainGrouping(state.preferences), rollup);
         return { ...rollup, ...ranking, period };
     }
 
@@ -138,6 +138,6 @@ export function createReports(runtime: Runtime, storage: Storage, rollupCache: R
         loadScrollSummary,
         loadWeeklyReview,
         refreshRollups: rollups.refreshRollups,
-        clearCache: storedDays.clearCache,
+        clearDayCaches: storedDays.clearDayCaches,
     };
 }

@@ -40,7 +40,7 @@ export function createRollupCache(storage: Storage) {
     });
     let cache: { signature: string; valuesByKey: Map<string, unknown> } | null = null;
 
-    function getCache(state: RuntimeState) {
+    function getOrReplaceCache(state: RuntimeState) {
         const signature = getSignature(state);
         if (cache?.signature !== signature) {
             cache = { signature, valuesByKey: new Map() };
@@ -48,24 +48,32 @@ export function createRollupCache(storage: Storage) {
         return cache;
     }
 
-    function discardSignature() {
+    function canHaveStoredValues(): boolean {
         const { value, isLoaded } = signatureStore.getState();
-        if (value || !isLoaded) {
-            signatureStore.setValue(NO_SIGNATURE);
-        }
+        return value === null ? !isLoaded : value !== NO_SIGNATURE;
     }
 
-    /** Its write precedes that of the changed day, or shares its batch. */
+    /** The emptied signature is written no later than a change that is queued after it, even if the deletion fails. */
+    function deleteStoredValues(): Promise<void> {
+        if (canHaveStoredValues()) {
+            signatureStore.setValue(NO_SIGNATURE);
+        }
+        return storage.deleteKeys(key => isRollupKey(key) && key !== rollupSignatureEntry.key);
+    }
+
     function discardOnHistoryChange(change: StateChange) {
-        if (hasHistoryChanged(change)) {
-            cache = null;
-            discardSignature();
+        if (!hasHistoryChanged(change)) {
+            return;
+        }
+        cache = null;
+        if (canHaveStoredValues()) {
+            void Promise.allSettled([deleteStoredValues()]);
         }
     }
 
     /** Computes a value that is neither in memory nor readable from the store. */
     async function loadValue<Value>({ entry, computeValue }: Rollup<Value>, state: RuntimeState): Promise<Value> {
-        const { signature, valuesByKey } = getCache(state);
+        const { signature, valuesByKey } = getOrReplaceCache(state);
         const isStored = signature === signatureStore.getValue();
         const value =
             (valuesByKey.get(entry.key) as Value | undefined) ??
@@ -75,20 +83,11 @@ export function createRollupCache(storage: Storage) {
         return value;
     }
 
-    function isStoreOutdated(state: RuntimeState): boolean {
-        return signatureStore.getState().isLoaded && signatureStore.getValue() !== getSignature(state);
-    }
-
-    function deleteStoredValues(): Promise<void> {
-        discardSignature();
-        return storage.deleteKeys(isRollupKey);
-    }
-
     /** Writes the signature last, so that a failure leaves no value in use. */
     async function storeValues(rollups: Rollup<unknown>[], getState: () => RuntimeState) {
         const state = getState();
-        const initialCache = getCache(state);
-        const isCurrent = () => getCache(getState()) === initialCache;
+        const initialCache = getOrReplaceCache(state);
+        const isCurrent = () => getOrReplaceCache(getState()) === initialCache;
         for (const rollup of rollups) {
             const { entry } = rollup;
             const value = await loadValue(rollup, state);
@@ -107,7 +106,8 @@ export function createRollupCache(storage: Storage) {
         loadSignature: signatureStore.loadValue,
         discardOnHistoryChange,
         loadValue,
-        isStoreOutdated,
+        isSignatureLoaded: () => signatureStore.getState().isLoaded,
+        isStoreCurrent: (state: RuntimeState) => signatureStore.getValue() === getSignature(state),
         deleteStoredValues,
         storeValues,
     };

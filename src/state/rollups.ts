@@ -79,20 +79,22 @@ export function createRollups({ getState }: Runtime, storedDays: StoredDays, cac
     const weeklyReview: Rollup<WeeklyReview> = { entry: weeklyReviewEntry, computeValue: computeWeeklyReview };
 
     async function replaceOutdatedRollups() {
-        if (!cache.isStoreOutdated(getState())) {
+        if (cache.isStoreCurrent(getState())) {
             return;
         }
         await cache.deleteStoredValues();
         const firstUsageDate = await loadFirstUsageDate();
         const { calendar, usage, unreadPreferences } = getState();
-        if (firstUsageDate < calendar.date && isUsageLoaded(usage, calendar.date) && unreadPreferences.length === 0) {
+        const isLoaded =
+            cache.isSignatureLoaded() && isUsageLoaded(usage, calendar.date) && unreadPreferences.length === 0;
+        if (isLoaded && firstUsageDate < calendar.date) {
             const rangeRollups = listKeys(RANGE_DAY_COUNTS).flatMap(range => [
                 createRangeRollup(range, false),
                 createRangeRollup(range, true),
             ]);
             await cache.storeValues([weeklyReview, ...rangeRollups], getState);
             // Six months of rows take megabytes, and few reports need them now.
-            storedDays.clearCache();
+            storedDays.clearDayCaches();
         }
     }
 

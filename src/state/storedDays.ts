@@ -108,7 +108,7 @@ export function createStoredDays({ getState, store }: Runtime, storage: Storage)
         return { dates, today, firstUsageDate: await loadFirstUsageDate() };
     }
 
-    function clearCache() {
+    function clearDayCaches() {
         [totals, segments, timelines, allowances].forEach(cache => cache.clearValues());
         firstStoredDate = undefined;
     }
@@ -122,6 +122,6 @@ export function createStoredDays({ getState, store }: Runtime, storage: Storage)
         assertDatesReadable,
         loadFirstUsageDate,
         loadRecentPeriod,
-        clearCache,
+        clearDayCaches,
     };
 }

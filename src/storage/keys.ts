@@ -39,7 +39,8 @@ export function getMalformedCopyKey(key: string): string {
 }
 
 /**
- * A key is `[prefix:]name[:date]`, where a site icon has its host instead of a date.
+ * A key is `[prefix:]name[:date]`. A site icon or a rollup has other text instead of a date, so its name has a capital
+ * letter, which no prefix has.
  * The prefix is ignored, so a copy is deleted together with its original.
  */
 export function parseKey(key: string): { name: string; date?: string } {

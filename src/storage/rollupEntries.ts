@@ -1,4 +1,5 @@
 import { validate, z, type ZodType } from 'zod';
+import { RANGE_DAY_COUNTS } from '../constants/reports';
 import { SECOND_MS } from '../constants/time';
 import { sortDomains, type DomainUsage } from '../tracking/reports/domainRanking';
 import type { RangeRollup } from '../tracking/reports/rangeReport';
@@ -14,7 +15,7 @@ const domainRowSchema = z.tuple([
     z.number(),
     z.number(),
     z.number(),
-    z.string(),
+    z.string().regex(/^[\d,]+$/),
     z.record(z.string(), z.number()).nullable(),
 ]);
 
@@ -54,7 +55,7 @@ function decodeRangeRollup({ rows, dailySeconds, previousDailySeconds }: StoredR
 
     function listDayMsPairs(domain: string): number[] {
         const texts = rows.find(row => row[0] === domain)?.[4].split(',') ?? [];
-        return texts.map(text => Number(text) || 0);
+        return texts.map(Number);
     }
 
     return { usageByDomain, dailySeconds, previousDailySeconds, listDayMsPairs };
@@ -69,7 +70,8 @@ export function createRangeRollupEntry(
         defaultValue: null,
         isDerived: true,
         decodeValue(json) {
-            const isIntact = validate(rangeRollupSchema, json);
+            const isIntact =
+                validate(rangeRollupSchema, json) && json.dailySeconds.length === RANGE_DAY_COUNTS[range] - 1;
             return { value: isIntact ? decodeRangeRollup(json) : null, isIntact };
         },
         encodeValue: rollup => rollup && encodeRangeRollup(rollup),

@@ -54,11 +54,10 @@ function addInterval({ totals, segments }: DayUsage, interval: UsageInterval): D
     return {
         totals: updateTotal(totals, interval, total => addDuration(total, interval)),
         segments: joinedSegment
-            ? replaceItem(
-                  segments,
-                  segments.length - 1,
-                  Object.assign(joinedSegment, { durationSec: joinedSegment.durationSec + durationSec }),
-              )
+            ? replaceItem(segments, segments.length - 1, {
+                  ...joinedSegment,
+                  durationSec: joinedSegment.durationSec + durationSec,
+              })
             : segments.concat({ ...interval, id: String(interval.start), durationSec }),
     };
 }

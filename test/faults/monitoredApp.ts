@@ -1,3 +1,4 @@
+import { enforcePolicy } from '../../src/tracking/tabs/enforcement';
 import { launchWithStoredValues } from '../storage/storageDriver';
 import { ADDRESSES_BY_URL, getRemainingMs } from './accessOracle';
 import { getLocalDate } from './calendarOracle';
@@ -100,6 +101,12 @@ function getFreeMs(monitor, before, after, charges) {
         : gapMs - sumNumbers(charges.map(charge => (charge.isBackground ? 0 : charge.durationMs)));
 }
 
+/** Whether `enforcePolicy` finds its inputs unchanged, although a pass would change `state`. */
+function isEnforcementMissed(state) {
+    const { browser, restriction } = enforcePolicy({ ...state, enforcementInputs: [] });
+    return enforcePolicy(state) === state && (browser !== state.browser || restriction !== state.restriction);
+}
+
 function monitorEvents(app, monitor, launchEntries) {
     let before = takeSnapshot(app);
     let countedUsage = getCountedUsage(before.usage, launchEntries);
@@ -111,6 +118,7 @@ function monitorEvents(app, monitor, launchEntries) {
         recordCharges(monitor, before, after, charges);
         monitor.freeMs += getFreeMs(monitor, before, after, charges);
         monitor.accessibleBlockedCount += listAccessibleBlockedAddresses(after).length;
+        monitor.missedEnforcementCount += isEnforcementMissed(app.getState()) ? 1 : 0;
         monitor.isTimeoutOverdue = false;
         before = after;
     });
@@ -144,6 +152,7 @@ export async function launchMonitoredApp(values, options) {
         overQuotaMs: 0,
         freeMs: 0,
         accessibleBlockedCount: 0,
+        missedEnforcementCount: 0,
         crossingCount: driver.device.alerts.calls.sounds.length,
         scrolledScreenCount: 0,
         isScrollStopDue: false,

@@ -1,4 +1,4 @@
-import { createDomainGrouping } from '../../../src/tracking/reports/domainGrouping';
+import { getDomainGrouping } from '../../../src/tracking/reports/domainGrouping';
 import { rankDomains } from '../../../src/tracking/reports/domainRanking';
 import {
     listCandidateDomains,
@@ -9,7 +9,10 @@ import { createTotal, createTotals } from '../../../test/factories';
 
 function listCandidatesOfDay(totals) {
     const period = { dates: ['2027-03-09'], today: '2027-03-10', firstUsageDate: '2027-03-09' };
-    return listCandidateDomains({ ...rankDomains([totals], createDomainGrouping([])), period });
+    return listCandidateDomains({
+        ...rankDomains([totals], getDomainGrouping({ domainLimits: [], distractingDomains: [] })),
+        period,
+    });
 }
 
 describe('limit suggestions', () => {

@@ -1,11 +1,11 @@
 import { listDateBins } from '../../../src/tracking/reports/dailyAverage';
-import { createDomainGrouping } from '../../../src/tracking/reports/domainGrouping';
+import { getDomainGrouping } from '../../../src/tracking/reports/domainGrouping';
 import { rankDomains, rankSections } from '../../../src/tracking/reports/domainRanking';
 import { accumulateSeries, getRangeReport } from '../../../src/tracking/reports/rangeReport';
 import { listDates } from '../../../src/utils/dates';
 import { createTotal, createTotals } from '../../../test/factories';
 
-const DEFAULT_GROUPING = createDomainGrouping([]);
+const DEFAULT_GROUPING = getDomainGrouping({ domainLimits: [], distractingDomains: [] });
 
 function createPeriod(dayCount) {
     return { dates: listDates('2027-03-09', dayCount), today: '2027-03-10', firstUsageDate: '2026-01-01' };
@@ -35,7 +35,10 @@ describe('the ranked list', () => {
     });
 
     it('groups a host under the most specific named domain', () => {
-        const grouping = createDomainGrouping([{ domain: 'example.com' }, { domain: 'news.example.com' }]);
+        const grouping = getDomainGrouping({
+            domainLimits: [{ domain: 'example.com' }, { domain: 'news.example.com' }],
+            distractingDomains: [],
+        });
 
         expect(grouping.getReportDomain('live.news.example.com')).toBe('news.example.com');
     });
@@ -67,7 +70,10 @@ describe('the ranked list', () => {
     });
 
     it('gives a section no row of its own', () => {
-        const grouping = createDomainGrouping([{ domain: 'old.reddit.com', pathPrefix: '/r/all' }]);
+        const grouping = getDomainGrouping({
+            domainLimits: [{ domain: 'old.reddit.com', pathPrefix: '/r/all' }],
+            distractingDomains: [],
+        });
 
         expect(grouping.getReportDomain('old.reddit.com')).toBe('reddit.com');
     });

@@ -65,7 +65,7 @@ function createRestoreTransaction(data: LocalData, backup: Backup): Transaction 
             ...days.map(({ texts }) => texts),
         ),
         onCommit() {
-            reports.clearCache();
+            reports.clearDayCaches();
             bookmarkStore.setState({ value: bookmarks });
             runtime.dispatch({
                 type: 'restoreEnded',

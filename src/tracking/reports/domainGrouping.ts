@@ -9,8 +9,13 @@ export interface DomainGrouping {
     getReportDomain(host: string): string;
 }
 
-export function createDomainGrouping(namedRows: readonly Site[]): DomainGrouping {
-    const namedDomains = new Set(namedRows.filter(row => !row.pathPrefix).map(row => row.domain));
+function createDomainGrouping(...namedLists: Site[][]): DomainGrouping {
+    const namedDomains = new Set(
+        namedLists
+            .flat()
+            .filter(row => !row.pathPrefix)
+            .map(row => row.domain),
+    );
 
     function getReportDomain(host: string): string {
         return canCoverHost(namedDomains, host)
@@ -21,7 +26,7 @@ export function createDomainGrouping(namedRows: readonly Site[]): DomainGrouping
     return { getReportDomain: memoizeByKey(getReportDomain) };
 }
 
-const getCachedGrouping = memoizeLastCall((...lists: Site[][]) => createDomainGrouping(lists.flat()));
+const getCachedGrouping = memoizeLastCall(createDomainGrouping);
 
 /** The result keeps its identity, and its cache, until one of the two lists changes. */
 export function getDomainGrouping({ domainLimits, distractingDomains }: Preferences): DomainGrouping {

@@ -32,7 +32,7 @@ function suggestDomainLimit({ leadingDomains }: WeeklyReview, preferences: Prefe
 }
 
 function suggestAggregateLimit({ distracting }: WeeklyReview, preferences: Preferences): ReviewSuggestion | null {
-    const { dailySeconds, siteCount } = distracting;
+    const { averageSeconds: dailySeconds, siteCount } = distracting;
     const isDue = dailySeconds >= MIN_DISTRACTING_DAILY_SECONDS && siteCount >= MIN_DISTRACTING_SITE_COUNT;
     return isDue && !preferences.aggregateLimit.enabled
         ? { rule: 'aggregateLimit', dailySeconds, dailyMinutes: getSuggestedMinutes(dailySeconds) }

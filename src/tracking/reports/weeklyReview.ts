@@ -34,7 +34,7 @@ export const weeklyReviewSchema = z.object({
     leadingDomains: z.array(candidateDomainSchema),
     distracting: z.object({
         siteCount: z.number(),
-        dailySeconds: z.number(),
+        averageSeconds: z.number(),
         dailyScreenCount: z.number(),
         lateNightCount: z.number(),
     }),
@@ -108,7 +108,7 @@ export function getWeeklyReview({ week, previous, distracting, totals, timelines
         leadingDomains: listCandidateDomains(week),
         distracting: {
             siteCount: distracting.domains.length,
-            dailySeconds: getDailyAverage(distracting.dailySeconds, distracting.period),
+            averageSeconds: getDailyAverage(distracting.dailySeconds, distracting.period),
             dailyScreenCount: distracting.dailyScreenCount,
             lateNightCount: countDistractedNights(timelines),
         },

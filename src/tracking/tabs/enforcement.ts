@@ -1,4 +1,4 @@
-// Brings the tabs in line with the access policy, after every event.
+// Brings the tabs in line with the access policy.
 import { MAX_EVENT_GAP_MS } from '../../constants/limits';
 import { YOUTUBE_DOMAIN, YOUTUBE_RECOMMENDATIONS, YOUTUBE_SHORTS } from '../../constants/sites';
 import { SECOND_MS } from '../../constants/time';
@@ -107,9 +107,11 @@ function listEnforcementInputs({ browser, preferences, calendar, quotas, session
     const hasDeadline =
         browser.playbackExpiresAt !== null || browser.tabs.some(tab => tab.reader?.status === 'loading');
     return [
+        // As it is before enforcement, so that a pass that changes a tab is followed by another.
         browser,
         preferences,
         calendar,
+        // The count suffices, because a quota is refilled only together with a new `calendar`.
         quotas.filter(quota => quota.remainingMs === 0).length,
         session.confirmedPatterns,
         session.scrollStopScope,
