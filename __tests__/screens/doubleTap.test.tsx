@@ -37,6 +37,16 @@ it('ignores the second tap on the row that opens a screen', async () => {
     expect(getControl('Thursday', 'checkbox')).toBeChecked();
 });
 
+it('goes back two screens on two quick taps on Back', async () => {
+    await openSettings();
+    await tapControl('Work hours', 10_000);
+    await tapControl('Back', 11_000);
+
+    await tapControl('Back', 11_200);
+
+    expect(getControl('Menu')).toBeOnTheScreen();
+});
+
 it('ignores the second tap on the suggestion that closes the address editor', async () => {
     await renderAppWithPage();
     typeAddress('cats');

@@ -29,6 +29,7 @@ export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checke
     /** Defaults to a chevron when the row can be pressed. */
     trailing?: ReactNode;
     onPress?(): void;
+    shouldGuardDoubleTap?: boolean;
     isDisabled?: boolean;
 }
 
@@ -68,6 +69,7 @@ export function Row(props: RowProps) {
             aria-valuetext={props['aria-valuetext']}
             aria-label={description === undefined ? title : `${title}, ${description}`}
             hasHaptics={props['aria-checked'] !== undefined}
+            shouldGuardDoubleTap={props.shouldGuardDoubleTap}
             disabled={isDisabled}
             onPress={onPress}
             style={[layout.row, styles.row, isDisabled && styles.disabled]}>

@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../hooks/useAppNavigation';
@@ -7,6 +7,7 @@ import { useIsLargeText } from '../hooks/useWindowShape';
 import { layout } from '../theme/layout';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
+import { guardLastTap } from './doubleTapGuard';
 import { IconButton } from './IconButton';
 import { ScreenBackground } from './ScreenBackground';
 import { Snackbar } from './Snackbar';
@@ -23,6 +24,10 @@ export function ScreenFrame({ title, subtitle, action, children }: ScreenFramePr
     const navigation = useAppNavigation();
     const isLargeText = useIsLargeText();
     const insets = useSafeAreaInsets();
+
+    // A double tap on the control that opens the screen must change nothing on it.
+    useLayoutEffect(guardLastTap, []);
+
     return (
         <ScreenBackground>
             <View style={[layout.pageColumn, layout.row, styles.header]}>

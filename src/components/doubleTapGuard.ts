@@ -1,4 +1,3 @@
-import { useLayoutEffect } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
@@ -54,12 +53,4 @@ export function guardLastTap(): void {
     doubleTapStore.setState({ guardedTap: lastTap });
     clearTimeout(guardTimeout);
     guardTimeout = setTimeout(() => doubleTapStore.setState({ guardedTap: null }), DOUBLE_TAP_TIMEOUT_MS);
-}
-
-/** Keeps a second tap from the calling overlay as it opens, and from what it covered once it has closed. */
-export function useOverlayTapGuard(): void {
-    useLayoutEffect(() => {
-        guardLastTap();
-        return guardLastTap;
-    }, []);
 }

@@ -5,7 +5,6 @@ import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BannerOverlay } from '../components/browser/BannerOverlay';
 import { DataLossDialog } from '../components/DataLossDialog';
-import { guardLastTap } from '../components/doubleTapGuard';
 import { useAppColorScheme, useColors } from '../hooks/useColors';
 import { useArePreferencesLoaded } from '../hooks/useLoadState';
 import { useSetting } from '../hooks/usePreferences';
@@ -62,9 +61,8 @@ export function RootNavigator() {
         return isWelcomeDue ? undefined : incomingLinks.subscribeToOpenedLinks(showBrowser);
     }, [incomingLinks, navigationRef, isWelcomeDue]);
 
+    /** A reminder left over from one screen would cover the next one's header. Blocked opens unasked, and has none. */
     function handleRouteChange() {
-        guardLastTap();
-        // A reminder left over from one screen would cover the next one's header. Blocked opens unasked, and has none.
         if (navigationRef.getCurrentRoute()?.name !== 'Blocked') {
             runtime.dispatch({ type: 'reminderDismissed' });
         }

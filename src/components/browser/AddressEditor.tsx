@@ -13,7 +13,6 @@ import { getDisplayUrl } from '../../utils/tabs';
 import { trimInput } from '../../utils/url';
 import { AppTextInput } from '../AppTextInput';
 import { Button } from '../Button';
-import { useOverlayTapGuard } from '../doubleTapGuard';
 import { FieldBox } from '../FieldBox';
 import { FieldError } from '../FieldError';
 import { IconButton } from '../IconButton';
@@ -30,7 +29,6 @@ export function AddressEditor({ onClose }: { onClose(): void }) {
     const [text, setText] = useState(initialText);
     const address = trimInput(text);
     const isTooLong = address.length > MAX_ADDRESS_LENGTH;
-    useOverlayTapGuard();
 
     function submitAddress() {
         if (address !== '' && !isTooLong) {

@@ -63,6 +63,7 @@ export function AddressSuggestions({ query, onSubmitQuery, onClose }: AddressSug
                         title={query}
                         description={isAddress ? 'Open this address' : `Search with ${engineName}`}
                         isTruncated
+                        shouldGuardDoubleTap
                         onPress={onSubmitQuery}
                     />
                 </RowGroup>
@@ -78,6 +79,7 @@ export function AddressSuggestions({ query, onSubmitQuery, onClose }: AddressSug
                                 description={abbreviateUrl(suggestion.url)}
                                 badge={suggestion.source === 'tab' && <Badge label="Open tab" color="accent" />}
                                 trailing={SOURCE_ICONS[suggestion.source]}
+                                shouldGuardDoubleTap
                                 onPress={() => openSuggestion(suggestion)}
                             />
                         ))}

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../hooks/useColors';
 import { useOverlayHeights } from '../../hooks/useOverlayHeights';
 import { layout } from '../../theme/layout';
 import { PAGE_MARGIN, SPACING } from '../../theme/tokens';
-import { useOverlayTapGuard } from '../doubleTapGuard';
+import { guardLastTap } from '../doubleTapGuard';
 import { FadeInView } from '../FadeInView';
 import { Snackbar } from '../Snackbar';
 
@@ -27,7 +27,12 @@ export function BottomSheet({ closeLabel, onClose, children }: BottomSheetProps)
     const { fontScale } = useWindowDimensions();
     const snackbarHeight = useOverlayHeights().snackbar;
     const snackbarAreaHeight = Math.max(MIN_SNACKBAR_AREA_HEIGHT * fontScale, snackbarHeight + SPACING.md);
-    useOverlayTapGuard();
+
+    // The second tap of a double tap must reach neither the sheet as it opens, nor the page once it has closed.
+    useLayoutEffect(() => {
+        guardLastTap();
+        return guardLastTap;
+    }, []);
 
     return (
         <View
