@@ -1,6 +1,6 @@
 import type { AccentColor, GrayscaleScope, ReminderSound, ThemeMode, TimerCorner } from '../types/settings';
 
-export const APP_VERSION = '2.0.0';
+export const APP_VERSION = '2.0.1';
 
 export const ADDRESS_LABEL = 'Search or enter address';
 
