@@ -18,19 +18,22 @@ export function sumSeconds(totals: DailyDomainTotal[]): number {
     return totals.reduce((totalMs, total) => totalMs + getTotalMs(total), 0) / SECOND_MS;
 }
 
+function createEmptyTotal({ date, domain, pathPrefix, proxyPattern }: UsageRecord): DailyDomainTotal {
+    const zeros = { seconds: 0, focusSeconds: 0, distractionSeconds: 0, remainderMs: 0, scrolledScreenCount: 0 };
+    return { date, domain, pathPrefix, proxyPattern, ...zeros };
+}
+
 /** The updated row moves to the front, where the next tick finds it at once. */
 function updateTotal(
     totals: DailyDomainTotal[],
     record: UsageRecord,
     getNewTotal: (total: DailyDomainTotal) => DailyDomainTotal,
 ): DailyDomainTotal[] {
-    const { date, domain, pathPrefix, proxyPattern } = record;
-    const newTotals = totals.slice();
     const index = totals.findIndex(total => isSameRow(total, record));
-    const [total] = index === -1 ? [] : newTotals.splice(index, 1);
-    const zeros = { seconds: 0, focusSeconds: 0, distractionSeconds: 0, remainderMs: 0, scrolledScreenCount: 0 };
-    newTotals.unshift(getNewTotal(total ?? { date, domain, pathPrefix, proxyPattern, ...zeros }));
-    return newTotals;
+    const newTotal = getNewTotal(totals[index] ?? createEmptyTotal(record));
+    return index === 0
+        ? replaceItem(totals, 0, newTotal)
+        : [newTotal].concat(totals.filter((_, otherIndex) => otherIndex !== index));
 }
 
 function addDuration(total: DailyDomainTotal, { start, end, category }: UsageInterval): DailyDomainTotal {

@@ -3,6 +3,7 @@ import type { Limit } from '../types/rules';
 import type { Preferences } from '../types/settings';
 import type { DailyDomainTotal, Quota, UsageRecord } from '../types/usage';
 import { isWeekend } from '../utils/dates';
+import { copyItems } from '../utils/lists';
 import { getPatternKey, parseSiteKey } from '../utils/sitePattern';
 import { getTotalMs } from './dayUsage';
 import { isInterval } from './segments';
@@ -47,7 +48,7 @@ export function chargeQuotas<Row extends QuotaUsage>(
     rules: SiteRules,
     records: (UsageRecord | DailyDomainTotal)[],
 ): Row[] {
-    const chargedQuotas = quotas.slice();
+    const chargedQuotas = copyItems(quotas);
 
     function chargeQuota(index: number, durationMs: number, concurrentMs: number) {
         const quota = chargedQuotas[index];

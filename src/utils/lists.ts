@@ -2,8 +2,13 @@ export function insertItem<Item>(items: readonly Item[], index: number, item: It
     return [...items.slice(0, index), item, ...items.slice(index)];
 }
 
+/** On Hermes, `concat` copies several times faster than `slice` or a spread. */
+export function copyItems<Item>(items: readonly Item[]): Item[] {
+    return items.concat();
+}
+
 export function replaceItem<Item>(items: readonly Item[], index: number, item: Item): Item[] {
-    const newItems = items.slice();
+    const newItems = copyItems(items);
     newItems[index] = item;
     return newItems;
 }

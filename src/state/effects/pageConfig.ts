@@ -26,7 +26,7 @@ export function createPageConfigEffect(pages: PageHandles): Effect {
             return;
         }
         const newDocumentTabId = getNewDocumentTabId(event);
-        const changedTabs = state.browser.tabs.filter(tab => !previous.browser.tabs.includes(tab));
+        const changedTabs = state.browser.tabs.filter((tab, index) => tab !== previous.browser.tabs[index]);
         for (const { id, pageConfig } of changedTabs) {
             if (pageConfig !== findTab(previous.browser, id)?.pageConfig || id === newDocumentTabId) {
                 pages.sendCommand(id, { type: 'configure', config: pageConfig });
