@@ -7,7 +7,7 @@ import { abbreviateUrl, trimInput } from './url';
 const MAX_SUGGESTION_COUNT = 8;
 // Bounds the URLs that are parsed to withhold distracting sites.
 const MAX_UNPROMPTED_CANDIDATE_COUNT = 50;
-// Holds every bookmark, visited page and tab, so that only the first keystroke folds them.
+// Holds every bookmark, visited page and tab, so that each is folded once.
 const FOLD_CACHE_SIZE = 3 * MAX_LIST_LENGTH;
 
 const foldTitle = memoizeByKey(foldText, FOLD_CACHE_SIZE);
@@ -24,18 +24,16 @@ interface SuggestionSources {
     isDistractingUrl(url: string): boolean;
 }
 
-/** The candidates that contain every word of `query`, those whose address starts with it first. */
-function findMatches(candidates: AddressSuggestion[], query: string): AddressSuggestion[] {
+/** The candidates whose address starts with `query`, then all that contain its every word. Folds titles on demand. */
+function* findMatches(candidates: AddressSuggestion[], query: string): Iterable<AddressSuggestion> {
+    yield* candidates.filter(({ url }) => foldUrl(url).startsWith(query));
     const words = query.split(/\s+/);
-    const prefixMatches: AddressSuggestion[] = [];
-    const otherMatches: AddressSuggestion[] = [];
     for (const candidate of candidates) {
         const text = `${foldUrl(candidate.url)} ${foldTitle(candidate.title)}`;
         if (words.every(word => text.includes(word))) {
-            (text.startsWith(query) ? prefixMatches : otherMatches).push(candidate);
+            yield candidate;
         }
     }
-    return [...prefixMatches, ...otherMatches];
 }
 
 /** Distracting sites are suggested only once something has been typed. */
