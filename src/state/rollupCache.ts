@@ -1,7 +1,7 @@
 // A rollup is what a report derives from the days before today. It holds for one signature, until one of those days
 // changes. Stored rollups are used only while the stored signature is current, so one small write discards them all.
 import type { Storage } from '../storage/createStorage';
-import { encodeStoredText, type StorageEntry } from '../storage/entry';
+import type { StorageEntry } from '../storage/entry';
 import { isRollupKey } from '../storage/keys';
 import { rollupSignatureEntry } from '../storage/rollupEntries';
 import type { RuntimeEvent, RuntimeState, StateChange } from '../tracking/runtimeState';
@@ -71,13 +71,20 @@ export function createRollupCache(storage: Storage) {
         }
     }
 
+    async function readStoredValue<Value>(entry: StorageEntry<Value | null>): Promise<Value | null> {
+        const value = await storage.readValue(entry).catch(() => null);
+        // Decoding six months and ranking them each get a task.
+        await storage.waitForLaterTask();
+        return value;
+    }
+
     /** Computes a value that is neither in memory nor readable from the store. */
     async function loadValue<Value>({ entry, computeValue }: Rollup<Value>, state: RuntimeState): Promise<Value> {
         const { signature, valuesByKey } = getOrReplaceCache(state);
         const isStored = signature === signatureStore.getValue();
         const value =
             (valuesByKey.get(entry.key) as Value | undefined) ??
-            (isStored ? await storage.readValue(entry).catch(() => null) : null) ??
+            (isStored ? await readStoredValue(entry) : null) ??
             (await computeValue(state));
         valuesByKey.set(entry.key, value);
         return value;
@@ -90,10 +97,11 @@ export function createRollupCache(storage: Storage) {
         const isCurrent = () => getOrReplaceCache(getState()) === initialCache;
         for (const rollup of rollups) {
             const { entry } = rollup;
-            const value = await loadValue(rollup, state);
+            const json = entry.encodeValue(await loadValue(rollup, state));
+            await storage.waitForLaterTask();
             // Unlike a queued write, a transaction that a full disk refuses does not hold up the usage.
             await storage.writeTransaction(() => ({
-                texts: isCurrent() ? { [entry.key]: encodeStoredText(entry, value) } : {},
+                texts: isCurrent() ? { [entry.key]: JSON.stringify(json) } : {},
             }));
             if (!isCurrent()) {
                 return;

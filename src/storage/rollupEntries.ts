@@ -26,10 +26,9 @@ const rangeRollupSchema = z.compile(
 type DomainRow = z.infer<typeof domainRowSchema>;
 type StoredRangeRollup = z.infer<typeof rangeRollupSchema>;
 
-/** The pairs are stored as text, which a report parses only for the few domains in its chart. */
-function encodeDomainRow(usage: DomainUsage, dayMsPairs: number[]): DomainRow {
+function encodeDomainRow(usage: DomainUsage, seriesText: string): DomainRow {
     const { domain, totalMs, focusSeconds, distractionSeconds, sectionMs } = usage;
-    return [domain, totalMs, focusSeconds, distractionSeconds, dayMsPairs.join(','), sectionMs];
+    return [domain, totalMs, focusSeconds, distractionSeconds, seriesText, sectionMs];
 }
 
 function decodeDomainRow(row: DomainRow): DomainUsage {
@@ -44,21 +43,16 @@ function decodeDomainRow(row: DomainRow): DomainUsage {
 }
 
 function encodeRangeRollup(rollup: RangeRollup): StoredRangeRollup {
-    const { dailySeconds, previousDailySeconds, listDayMsPairs } = rollup;
-    const rows = sortDomains(rollup).map(usage => encodeDomainRow(usage, listDayMsPairs(usage.domain)));
+    const { dailySeconds, previousDailySeconds, getSeriesText } = rollup;
+    const rows = sortDomains(rollup).map(usage => encodeDomainRow(usage, getSeriesText(usage.domain)));
     return { rows, dailySeconds, previousDailySeconds };
 }
 
 function decodeRangeRollup({ rows, dailySeconds, previousDailySeconds }: StoredRangeRollup): RangeRollup {
     const usageByDomain = new Map<string, DomainUsage>();
     rows.forEach(row => usageByDomain.set(row[0], decodeDomainRow(row)));
-
-    function listDayMsPairs(domain: string): number[] {
-        const texts = rows.find(row => row[0] === domain)?.[4].split(',') ?? [];
-        return texts.map(Number);
-    }
-
-    return { usageByDomain, dailySeconds, previousDailySeconds, listDayMsPairs };
+    const getSeriesText = (domain: string) => rows.find(row => row[0] === domain)?.[4] ?? '';
+    return { usageByDomain, dailySeconds, previousDailySeconds, getSeriesText };
 }
 
 export function createRangeRollupEntry(

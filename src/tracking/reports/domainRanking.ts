@@ -17,8 +17,11 @@ export interface DomainSums {
     usageByDomain: ReadonlyMap<string, DomainUsage>;
     /** The total of each day. */
     dailySeconds: number[];
-    /** Pairs of a day's index and milliseconds of `domain` on that day, flattened. A day has any number of pairs. */
-    listDayMsPairs(domain: string): number[];
+    /**
+     * "dayIndex,milliseconds," for each row of `domain`. It is text, so that reading six months parses only the few
+     * domains of a chart.
+     */
+    getSeriesText(domain: string): string;
 }
 
 export interface Ranking extends DomainSums {
@@ -33,10 +36,10 @@ export interface SectionUsage {
 
 interface RunningSum {
     usage: DomainUsage;
-    dayMsPairs: number[];
+    seriesText: string;
 }
 
-const EMPTY_SUMS: DomainSums = { usageByDomain: new Map(), dailySeconds: [], listDayMsPairs: () => [] };
+const EMPTY_SUMS: DomainSums = { usageByDomain: new Map(), dailySeconds: [], getSeriesText: () => '' };
 
 function createUsage(domain: string): DomainUsage {
     return { domain, totalMs: 0, seconds: 0, focusSeconds: 0, distractionSeconds: 0, sectionMs: null };
@@ -53,7 +56,7 @@ export function createSumsBuilder({ getReportDomain }: DomainGrouping, earlierSu
         const earlierUsage = earlierSums.usageByDomain.get(domain);
         const sum = sumsByDomain.get(domain) ?? {
             usage: earlierUsage ? { ...earlierUsage } : createUsage(domain),
-            dayMsPairs: [],
+            seriesText: '',
         };
         sumsByDomain.set(domain, sum);
         sumsByHost.set(host, sum);
@@ -65,14 +68,15 @@ export function createSumsBuilder({ getReportDomain }: DomainGrouping, earlierSu
         let dayMs = 0;
         for (let index = 0; index < totals.length; index += 1) {
             const total = totals[index] as DailyDomainTotal;
-            const { usage, dayMsPairs } = sumsByHost.get(total.domain) ?? addHost(total.domain);
+            const sum = sumsByHost.get(total.domain) ?? addHost(total.domain);
+            const { usage } = sum;
             const totalMs = getTotalMs(total);
             dayMs += totalMs;
             usage.totalMs += totalMs;
             usage.seconds = usage.totalMs / SECOND_MS;
             usage.focusSeconds += total.focusSeconds;
             usage.distractionSeconds += total.distractionSeconds;
-            dayMsPairs.push(dayIndex, totalMs);
+            sum.seriesText += `${dayIndex},${totalMs},`;
             if (total.pathPrefix) {
                 const sectionMs = (usage.sectionMs?.[total.pathPrefix] ?? 0) + totalMs;
                 usage.sectionMs = { ...usage.sectionMs, [total.pathPrefix]: sectionMs };
@@ -81,14 +85,14 @@ export function createSumsBuilder({ getReportDomain }: DomainGrouping, earlierSu
         dailySeconds.push(dayMs / SECOND_MS);
     }
 
-    function listDayMsPairs(domain: string): number[] {
-        return earlierSums.listDayMsPairs(domain).concat(sumsByDomain.get(domain)?.dayMsPairs ?? []);
+    function getSeriesText(domain: string): string {
+        return earlierSums.getSeriesText(domain) + (sumsByDomain.get(domain)?.seriesText ?? '');
     }
 
     function buildSums(): DomainSums {
         const usageByDomain = new Map(earlierSums.usageByDomain);
         sumsByDomain.forEach(({ usage }, domain) => usageByDomain.set(domain, usage));
-        return { usageByDomain, dailySeconds, listDayMsPairs };
+        return { usageByDomain, dailySeconds, getSeriesText };
     }
 
     return { addDay, buildSums };
@@ -111,11 +115,10 @@ export function rankDomains(days: DailyDomainTotal[][], grouping: DomainGrouping
 
 /** The seconds of `domain` on each day of `sums`. */
 export function listDailySeconds(sums: DomainSums, domain: string): number[] {
-    const dayMsPairs = sums.listDayMsPairs(domain);
     const dailyMs = new Float64Array(sums.dailySeconds.length);
-    for (let index = 0; index < dayMsPairs.length; index += 2) {
-        const dayIndex = dayMsPairs[index] ?? 0;
-        dailyMs[dayIndex] = (dailyMs[dayIndex] ?? 0) + (dayMsPairs[index + 1] ?? 0);
+    for (const [, indexText, msText] of sums.getSeriesText(domain).matchAll(/(\d+),(\d+),/g)) {
+        const dayIndex = Number(indexText);
+        dailyMs[dayIndex] = (dailyMs[dayIndex] ?? 0) + Number(msText);
     }
     return Array.from(dailyMs, totalMs => totalMs / SECOND_MS);
 }
