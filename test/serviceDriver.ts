@@ -2,7 +2,7 @@ import { applySettings } from '../dev/applySettings';
 import { createServices } from '../src/state/createServices';
 import { summarizeUsage } from '../src/tracking/reports/summary';
 import { getLimitEdit } from '../src/tracking/limitEdits';
-import { EMPTY_DAY } from '../src/tracking/dayUsage';
+import { getDay as getDayUsage } from '../src/tracking/usageState';
 import { listDates } from '../src/utils/dates';
 import { findTab } from '../src/utils/tabs';
 import { createFakeDevice, flushPromises, getRestartOptions } from './fakeDevice';
@@ -14,7 +14,7 @@ const REPORT_INTERVAL_MS = 5000;
 function createServiceDriver(services) {
     const { device, tabs, runtime } = services;
     const { getState } = runtime;
-    const getDay = (date = getState().calendar.date) => getState().usage.days[date] ?? EMPTY_DAY;
+    const getDay = (date = getState().calendar.date) => getDayUsage(getState().usage, date);
     const shownBanners = [];
     runtime.store.subscribe(({ banners: { reminder, warning } }, previous) => {
         if (reminder && reminder !== previous.banners.reminder) {

@@ -1,3 +1,4 @@
+import { getDay } from '../../src/tracking/usageState';
 import { dequal } from 'dequal';
 import fc from 'fast-check';
 import {
@@ -244,7 +245,7 @@ describe('the generated scenarios', () => {
         [
             'audio behind another page',
             10,
-            ({ after }) => after.usage.days[getDate(after)]?.totals.some(total => total.concurrentPlaybackSeconds),
+            ({ after }) => getDay(after.usage, getDate(after)).totals.some(total => total.concurrentPlaybackSeconds),
         ],
         ['a reminder', 50, ({ after }) => after.soundCount > 0],
         ['a second reminder', 5, ({ after }) => after.soundCount > 1],

@@ -1,3 +1,4 @@
+import { getDay } from '../../src/tracking/usageState';
 import fc from 'fast-check';
 import { loadReportNumbers } from '../../test/faults/loadReportNumbers';
 import { limitTimeoutCount } from '../../test/faults/monitoredApp';
@@ -59,7 +60,7 @@ describe.each([
 
             const { services } = await app.restartServices();
 
-            expect(services.runtime.getState().usage.days['2027-03-10'].totals).toContainEqual(
+            expect(getDay(services.runtime.getState().usage, '2027-03-10').totals).toContainEqual(
                 expect.objectContaining({ domain: 'new.example', seconds: 2 }),
             );
         });

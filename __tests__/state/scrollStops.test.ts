@@ -33,8 +33,8 @@ describe('scrolling', () => {
         app.reportScroll(3);
 
         expect(app.getDay().totals).toMatchObject([
-            { domain: 'example.com', scrolledScreenCount: 3 },
             { domain: 'example.org', scrolledScreenCount: 2 },
+            { domain: 'example.com', scrolledScreenCount: 3 },
         ]);
     });
 

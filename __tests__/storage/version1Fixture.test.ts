@@ -1,3 +1,4 @@
+import { getDay } from '../../src/tracking/usageState';
 import { launchWithStoredValues } from '../../test/storage/storageDriver';
 import fixture from '../../test/fixtures/storageVersion1.json';
 
@@ -67,7 +68,7 @@ describe('the version 1 fixture', () => {
     it('loads the count of dismissed interstitials', async () => {
         const { services } = await launchWithStoredValues(fixture);
 
-        expect(services.runtime.getState().usage.days['2027-03-10'].totals).toContainEqual(
+        expect(getDay(services.runtime.getState().usage, '2027-03-10').totals).toContainEqual(
             expect.objectContaining({ exitCount: 3 }),
         );
     });
@@ -81,7 +82,7 @@ describe('the version 1 fixture', () => {
     it('loads the segments of today', async () => {
         const { services } = await launchWithStoredValues(fixture);
 
-        expect(services.runtime.getState().usage.days['2027-03-10'].segments).toMatchObject([
+        expect(getDay(services.runtime.getState().usage, '2027-03-10').segments).toMatchObject([
             { domain: 'video.example', durationSec: 180, category: 'neutral', inWorkHours: false, background: true },
             { domain: 'duckduckgo.com', durationSec: 20, category: 'focus', inWorkHours: true, isSearchPage: true },
             { domain: 'news.example.com', category: 'distraction', start: 1804669220000, end: 1804669520250 },

@@ -9,6 +9,7 @@ import { getNeutralSeconds, summarizeUsage } from '../../src/tracking/reports/su
 import { getHourlySeconds } from '../../src/tracking/reports/timeline';
 import { getDayOfDate } from '../../src/utils/dates';
 import { recordActivity } from '../../src/tracking/activity';
+import { getDay, listLiveDates } from '../../src/tracking/usageState';
 import { sum } from 'd3-array';
 import { createDomains, createPolicy, createWorkHours } from '../../test/factories';
 import { getRunParameters } from '../../test/runParameters';
@@ -50,7 +51,7 @@ function recordDays({ interval, visits, timeZone, workHours }, distractingDomain
             recordActivity(policy, { visibleUrl: `https://${visit.domain}/`, playingUrl: null }, visit).policy,
         createPolicy({ workHours, distractingDomains }, { time: interval.start, timeZone }),
     );
-    return Object.values(usage.days);
+    return listLiveDates(usage).map(date => getDay(usage, date));
 }
 
 function rankScenario(scenario) {

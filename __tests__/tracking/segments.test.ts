@@ -1,5 +1,6 @@
 import { classifySegment } from '../../src/tracking/segments';
 import { recordActivity } from '../../src/tracking/activity';
+import { getDay, listLiveDates } from '../../src/tracking/usageState';
 import { createPolicy, createWorkHours } from '../../test/factories';
 
 function listParts(startTime, durationSec, workHours = createWorkHours()) {
@@ -10,7 +11,8 @@ function listParts(startTime, durationSec, workHours = createWorkHours()) {
         { visibleUrl: 'https://example.com/', playingUrl: null },
         interval,
     );
-    return Object.values(policy.usage.days)
+    return listLiveDates(policy.usage)
+        .map(date => getDay(policy.usage, date))
         .flatMap(day => day.segments)
         .map(part => ({
             date: part.date,

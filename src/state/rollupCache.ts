@@ -5,6 +5,7 @@ import type { StorageEntry } from '../storage/entry';
 import { isRollupKey } from '../storage/keys';
 import { rollupSignatureEntry } from '../storage/rollupEntries';
 import type { RuntimeEvent, RuntimeState, StateChange } from '../tracking/runtimeState';
+import { getDay, listLiveDates } from '../tracking/usageState';
 import { getPatternKey } from '../utils/sitePattern';
 import { createPersistedStore } from './persistedStore';
 
@@ -29,7 +30,7 @@ function hasHistoryChanged({ event, previous, state: { calendar, usage } }: Stat
     return (
         HISTORY_EVENT_TYPES.includes(event.type) ||
         calendar.date !== previous.calendar.date ||
-        Object.keys(usage.days).some(date => date < calendar.date && usage.days[date] !== previous.usage.days[date])
+        listLiveDates(usage).some(date => date < calendar.date && getDay(usage, date) !== getDay(previous.usage, date))
     );
 }
 

@@ -57,7 +57,7 @@ function createInitialState({ clock, lifecycle }: Device): RuntimeState {
         session: IDLE_SESSION,
         browser: createBrowserState(lifecycle.getState(), time),
         restriction: null,
-        enforcementInputs: [],
+        enforcementInputs: null,
         banners: INITIAL_BANNERS,
         mediaNotification: NO_MEDIA_NOTIFICATION,
     };
@@ -157,7 +157,10 @@ function applyEvent(state: RuntimeState, event: RuntimeEvent): RuntimeState {
 
 function reclassifyToday(state: RuntimeState, previous: RuntimeState): RuntimeState {
     const { rules, usage, calendar, unreadPreferences } = state;
-    const isDue = rules !== previous.rules || usage.loadedDates !== previous.usage.loadedDates;
+    const isDue =
+        rules !== previous.rules ||
+        usage.loadedDates !== previous.usage.loadedDates ||
+        usage.isMergePaused !== previous.usage.isMergePaused;
     return isDue && !unreadPreferences.includes('distractingDomains') && !unreadPreferences.includes('allowlist')
         ? { ...state, usage: reclassifyDate(usage, calendar.date, rules) }
         : state;

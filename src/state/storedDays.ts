@@ -6,7 +6,7 @@ import { createTotalsEntry } from '../storage/usageEntries';
 import type { ReportPeriod } from '../tracking/reports/dailyAverage';
 import { getDayAllowances } from '../tracking/reports/limitHistory';
 import { createTimeline } from '../tracking/reports/timeline';
-import { areTotalsLoaded } from '../tracking/usageState';
+import { areTotalsLoaded, findLiveDay, getDay, listLiveDates } from '../tracking/usageState';
 import type { DailyDomainTotal, DayTimeline } from '../types/usage';
 import { addDaysToDate, getDayOfDate, listDates } from '../utils/dates';
 import { createDayCache } from './dayCache';
@@ -23,11 +23,11 @@ export type StoredDays = ReturnType<typeof createStoredDays>;
 export function createStoredDays({ getState, store }: Runtime, storage: Storage) {
     const totals = createDayCache(
         dates => storage.readValues(dates.map(createTotalsEntry)),
-        date => getState().usage.days[date]?.totals,
+        date => findLiveDay(getState().usage, date)?.totals,
     );
     const segments = createDayCache(
         dates => Promise.all(dates.map(async date => (await readSegments(storage, date)).flat())),
-        date => getState().usage.days[date]?.segments,
+        date => findLiveDay(getState().usage, date)?.segments,
     );
     const timelines = createDayCache(readTimelines, () => undefined);
     const allowances = createDayCache(dates => storage.readValues(dates.map(createAllowancesEntry)), getLiveAllowances);
@@ -84,14 +84,14 @@ export function createStoredDays({ getState, store }: Runtime, storage: Storage)
     async function loadFirstUsageDate(): Promise<string> {
         firstStoredDate ??= parseKey(min(await storage.listKeys(key => key.startsWith('totals:'))) ?? '').date;
         const { usage, calendar } = getState();
-        const liveDates = Object.keys(usage.days).filter(date => usage.days[date]?.totals.length);
+        const liveDates = listLiveDates(usage).filter(date => getDay(usage, date).totals.length > 0);
         return min([firstStoredDate, ...liveDates], date => date) ?? calendar.date;
     }
 
     /** Throws if the runtime holds only a part of one of `dates`, because the rest could not be read. */
     function assertDatesReadable(dates: string[]) {
         const { usage, calendar } = getState();
-        const liveDates = [calendar.date, ...Object.keys(usage.days)];
+        const liveDates = [calendar.date, ...listLiveDates(usage)];
         const unreadDate = liveDates.find(date => dates.includes(date) && !areTotalsLoaded(usage, date));
         if (unreadDate && storage.statusStore.getState().isReadFailing) {
             throw new Error(`The totals or the checkpoint of ${unreadDate} could not be read`);

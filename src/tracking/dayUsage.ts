@@ -23,7 +23,6 @@ function createEmptyTotal({ date, domain, pathPrefix, proxyPattern }: UsageRecor
     return { date, domain, pathPrefix, proxyPattern, ...zeros };
 }
 
-/** The updated row moves to the front, where the next tick finds it at once. */
 function updateTotal(
     totals: DailyDomainTotal[],
     record: UsageRecord,
@@ -31,9 +30,7 @@ function updateTotal(
 ): DailyDomainTotal[] {
     const index = totals.findIndex(total => isSameRow(total, record));
     const newTotal = getNewTotal(totals[index] ?? createEmptyTotal(record));
-    return index === 0
-        ? replaceItem(totals, 0, newTotal)
-        : [newTotal].concat(totals.filter((_, otherIndex) => otherIndex !== index));
+    return index === -1 ? totals.concat(newTotal) : replaceItem(totals, index, newTotal);
 }
 
 function addDuration(total: DailyDomainTotal, { start, end, category }: UsageInterval): DailyDomainTotal {

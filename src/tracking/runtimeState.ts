@@ -12,6 +12,12 @@ import type { BrowserEvent } from './tabs/browserEvents';
 import type { TemporaryBlockEvent } from './temporaryBlocks';
 import type { UsageEvent } from './usageState';
 
+export interface EnforcementInputs {
+    /** As it was before enforcement, so that a pass that changes a tab is followed by another. */
+    browser: BrowserState;
+    otherValues: unknown[];
+}
+
 /** Everything that a rule reads. `time` is that of the last event. */
 export interface RuntimeState extends AccessPolicy {
     counting: CountingState;
@@ -20,7 +26,7 @@ export interface RuntimeState extends AccessPolicy {
     /** That of the active tab. */
     restriction: Restriction | null;
     /** What `restriction` and the tabs' configs were last derived from. */
-    enforcementInputs: unknown[];
+    enforcementInputs: EnforcementInputs | null;
     banners: Banners;
     mediaNotification: MediaNotificationState;
 }

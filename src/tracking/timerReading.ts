@@ -10,8 +10,7 @@ import { getAccess } from './accessPolicy';
 import { findEffectiveQuota, getUsageLevel, getUsedFraction } from './quota';
 import type { DomainGrouping } from './reports/domainGrouping';
 import type { RuntimeState } from './runtimeState';
-import { createSiteUsageReader } from './siteUsageReader';
-import { getDay } from './usageState';
+import { getSiteUsage } from './siteUsage';
 
 export type TimerReading = ReturnType<ReturnType<typeof createTimerReader>>;
 
@@ -40,19 +39,13 @@ function getWindowText(url: string, state: RuntimeState): string | null {
 
 /** Returns a function that computes everything that the timer shows for the active tab, once for each `state`. */
 export function createTimerReader() {
-    // A reader never drops a row, so it is replaced at midnight and when `savedDays` changes, as it does on clearing.
-    const getSiteUsageReader = memoizeLastCall((...[domain]: [domain: string, date: string, savedDays: object]) =>
-        createSiteUsageReader(domain),
-    );
-
     return memoizeLastCall((state: RuntimeState, { getReportDomain }: DomainGrouping) => {
         const { browser, rules, session, preferences, quotas, usage, calendar } = state;
         const { url } = getActiveTab(browser);
         const match = rules.matchUrl(url);
         const quota = findEffectiveQuota(quotas, match);
         const domain = getReportDomain(match?.site.domain ?? '');
-        const readSiteUsage = getSiteUsageReader(domain, calendar.date, usage.savedDays);
-        const { seconds, scrolledScreenCount } = readSiteUsage(getDay(usage, calendar.date).totals);
+        const { seconds, scrolledScreenCount } = getSiteUsage(usage, calendar.date, domain);
         const activeSec = Math.floor(session.activeSec);
         const limitSec = preferences.sessionLimit.minutes * 60;
 

@@ -3,6 +3,7 @@
 import { MINUTE_MS, SECOND_MS } from '../constants/time';
 import type { DailyDomainTotal, DayUsage, UsageRecord } from '../types/usage';
 import { replaceItem } from '../utils/lists';
+import { memoizeByKey, memoizeLastCall } from '../utils/memoize';
 import { addCounts, addUsageRecord, EMPTY_DAY, rebuildMissingTotals, reclassifyDay } from './dayUsage';
 import { isInterval, isSameRow, joinIntervals } from './segments';
 import type { SiteRules } from './siteRules';
@@ -10,10 +11,11 @@ import type { SiteRules } from './siteRules';
 // Both intervals are measured in counted time.
 export const CHECKPOINT_INTERVAL_MS = 5 * SECOND_MS;
 const MERGE_INTERVAL_MS = 5 * MINUTE_MS;
+const MAX_CACHED_DATE_COUNT = 30;
 
 export interface UsageState {
-    /** For today and each date in `checkpoint`: the stored usage, once read, plus that of `checkpoint`. */
-    days: Record<string, DayUsage>;
+    /** For today and each date in `checkpoint`: the usage in the day's keys, once read. `getDay` adds the rest. */
+    mergedDays: Record<string, DayUsage>;
     /** The records that are not in their day's keys. */
     checkpoint: UsageRecord[];
     /** The dates whose totals and segments have both been read. */
@@ -39,7 +41,7 @@ export type UsageEvent =
 const EMPTY_CHECKPOINT: UsageRecord[] = [];
 
 export const INITIAL_USAGE: UsageState = {
-    days: {},
+    mergedDays: {},
     checkpoint: EMPTY_CHECKPOINT,
     loadedDates: [],
     launchTotalsDate: null,
@@ -51,8 +53,31 @@ export const INITIAL_USAGE: UsageState = {
     savedDays: {},
 };
 
+const getDayBuilder = memoizeByKey(
+    () => memoizeLastCall((day: DayUsage, ...records: UsageRecord[]) => records.reduce(addUsageRecord, day)),
+    MAX_CACHED_DATE_COUNT,
+);
+
+export function getMergedDay(usage: UsageState, date: string): DayUsage {
+    return usage.mergedDays[date] ?? EMPTY_DAY;
+}
+
+export function listUnmergedRecords(usage: UsageState, date: string): UsageRecord[] {
+    return usage.checkpoint.filter(record => record.date === date);
+}
+
+/** All usage of `date`. Derived on demand, so that counting does not copy the day's rows. */
 export function getDay(usage: UsageState, date: string): DayUsage {
-    return usage.days[date] ?? EMPTY_DAY;
+    return getDayBuilder(date)(getMergedDay(usage, date), ...listUnmergedRecords(usage, date));
+}
+
+/** The dates whose usage `usage` holds, in whole or in part. */
+export function listLiveDates(usage: UsageState): string[] {
+    return Object.keys(usage.mergedDays);
+}
+
+export function findLiveDay(usage: UsageState, date: string): DayUsage | undefined {
+    return usage.mergedDays[date] && getDay(usage, date);
 }
 
 /** False while the totals of `date` lack stored usage that has not been read. */
@@ -61,12 +86,12 @@ export function areTotalsLoaded(usage: UsageState, date: string): boolean {
 }
 
 /** Whether `today`, and each other date that the runtime holds, has all of its stored usage. */
-export function isUsageLoaded({ isCheckpointLoaded, days, loadedDates }: UsageState, today: string): boolean {
-    return isCheckpointLoaded && [today, ...Object.keys(days)].every(date => loadedDates.includes(date));
+export function isUsageLoaded(usage: UsageState, today: string): boolean {
+    return usage.isCheckpointLoaded && [today, ...listLiveDates(usage)].every(date => usage.loadedDates.includes(date));
 }
 
-function setDay(usage: UsageState, date: string, day: DayUsage): UsageState {
-    return { ...usage, days: { ...usage.days, [date]: day } };
+function setMergedDay(usage: UsageState, date: string, day: DayUsage): UsageState {
+    return { ...usage, mergedDays: { ...usage.mergedDays, [date]: day } };
 }
 
 /** Returns `usage` itself if nothing is unsaved. */
@@ -77,20 +102,21 @@ export function saveCheckpoint(usage: UsageState): UsageState {
         : { ...usage, savedCheckpoint, unsavedMs: 0 };
 }
 
-function mergeDay(usage: UsageState, date: string): UsageState {
+/** Stores `day` as all usage of `date`. */
+function mergeDay(usage: UsageState, date: string, day = getDay(usage, date)): UsageState {
     if (usage.isMergePaused) {
         return usage;
     }
     return saveCheckpoint({
-        ...usage,
-        savedDays: { ...usage.savedDays, [date]: getDay(usage, date) },
+        ...setMergedDay(usage, date, day),
+        savedDays: { ...usage.savedDays, [date]: day },
         checkpoint: usage.checkpoint.filter(record => record.date !== date),
     });
 }
 
 export function mergeCheckpoint(usage: UsageState): UsageState {
     const dates = usage.loadedDates.filter(date => usage.checkpoint.some(record => record.date === date));
-    return saveCheckpoint(dates.reduce(mergeDay, { ...usage, unmergedMs: 0 }));
+    return saveCheckpoint(dates.reduce((result, date) => mergeDay(result, date), { ...usage, unmergedMs: 0 }));
 }
 
 /** Joins `record` to an earlier one where possible, so that the checkpoint stays small. */
@@ -114,20 +140,16 @@ function joinRecords(earlier: UsageRecord, later: UsageRecord): UsageRecord | nu
     return !isInterval(later) && isSameRow(earlier, later) ? addCounts(earlier, later) : null;
 }
 
-function addToCheckpoint(usage: UsageState, record: UsageRecord): UsageState {
-    const day = addUsageRecord(getDay(usage, record.date), record);
-    return {
-        ...usage,
-        checkpoint: appendRecord(usage.checkpoint, record),
-        days: { ...usage.days, [record.date]: day },
-    };
+function addLiveDate(usage: UsageState, { date }: UsageRecord): UsageState {
+    return usage.mergedDays[date] ? usage : setMergedDay(usage, date, EMPTY_DAY);
 }
 
 export function recordUsage(previous: UsageState, record: UsageRecord): UsageState {
     const durationMs = isInterval(record) ? record.end - record.start : 0;
     const unsavedMs = previous.unsavedMs + durationMs;
     const unmergedMs = previous.unmergedMs + durationMs;
-    const usage = { ...addToCheckpoint(previous, record), unsavedMs, unmergedMs };
+    const checkpoint = appendRecord(previous.checkpoint, record);
+    const usage = { ...addLiveDate(previous, record), checkpoint, unsavedMs, unmergedMs };
     if (unsavedMs < CHECKPOINT_INTERVAL_MS) {
         return usage;
     }
@@ -137,21 +159,12 @@ export function recordUsage(previous: UsageState, record: UsageRecord): UsageSta
 export function reclassifyDate(usage: UsageState, date: string, rules: SiteRules): UsageState {
     const day = reclassifyDay(getDay(usage, date), rules);
     const isChanged = usage.loadedDates.includes(date) && day !== getDay(usage, date);
-    return isChanged ? mergeDay(setDay(usage, date, day), date) : usage;
-}
-
-function applyStoredDay(usage: UsageState, date: string, storedDay: DayUsage): UsageState {
-    const unmergedRecords = usage.checkpoint.filter(record => record.date === date);
-    return setDay(usage, date, unmergedRecords.reduce(addUsageRecord, storedDay));
+    return isChanged ? mergeDay(usage, date, day) : usage;
 }
 
 function applyLoadedDay(usage: UsageState, date: string, storedDay: DayUsage): UsageState {
     const day = rebuildMissingTotals(storedDay);
-    const loadedUsage = applyStoredDay(
-        { ...usage, loadedDates: [...new Set([...usage.loadedDates, date])] },
-        date,
-        day,
-    );
+    const loadedUsage = setMergedDay({ ...usage, loadedDates: [...new Set([...usage.loadedDates, date])] }, date, day);
     return day === storedDay ? loadedUsage : mergeDay(loadedUsage, date);
 }
 
@@ -176,13 +189,14 @@ function selectDays(days: Record<string, DayUsage>, dates: string[]): Record<str
 export function applyUsageEvent(usage: UsageState, event: UsageEvent): UsageState {
     switch (event.type) {
         case 'checkpointLoaded': {
-            const loadedUsage = event.checkpoint.reduce(addToCheckpoint, { ...usage, isCheckpointLoaded: true });
+            const checkpoint = event.checkpoint.reduce(appendRecord, usage.checkpoint);
+            const loadedUsage = checkpoint.reduce(addLiveDate, { ...usage, checkpoint, isCheckpointLoaded: true });
             return saveCheckpoint(loadedUsage);
         }
         case 'totalsLoaded':
             return usage.loadedDates.includes(event.date)
                 ? usage
-                : applyStoredDay({ ...usage, launchTotalsDate: event.date }, event.date, {
+                : setMergedDay({ ...usage, launchTotalsDate: event.date }, event.date, {
                       totals: event.totals,
                       segments: [],
                   });
@@ -191,7 +205,7 @@ export function applyUsageEvent(usage: UsageState, event: UsageEvent): UsageStat
         case 'usageCleared':
             return saveCheckpoint({
                 ...usage,
-                days: selectDays(usage.days, event.retainedDates),
+                mergedDays: selectDays(usage.mergedDays, event.retainedDates),
                 checkpoint: usage.checkpoint.filter(({ date }) => event.retainedDates.includes(date)),
                 savedDays: selectDays(usage.savedDays, event.retainedDates),
             });

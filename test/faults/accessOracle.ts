@@ -1,3 +1,4 @@
+import { getDay } from '../../src/tracking/usageState';
 // These functions restate the rules for patterns, quotas and block windows, and so import nothing from src/.
 // A `snapshot` is `{ time, timeZone, preferences, usage }`; an `address` is a host followed by a path.
 import { getLocalDate, getWallClock, isInSchedule } from './calendarOracle';
@@ -53,7 +54,7 @@ export function listLimits(preferences, address) {
 
 function getUsedMs({ time, timeZone, preferences, usage }, limit) {
     const isCharged = address => isChargedTo(preferences, address, limit);
-    const totals = usage.days[getLocalDate(time, timeZone)]?.totals ?? [];
+    const totals = getDay(usage, getLocalDate(time, timeZone)).totals;
     const durations = totals
         .filter(total => isCharged(total.domain + (total.pathPrefix ?? '')))
         .flatMap(total => [

@@ -1,4 +1,6 @@
+import { dequal } from 'dequal';
 import { enforcePolicy } from '../../src/tracking/tabs/enforcement';
+import { getDay, listLiveDates } from '../../src/tracking/usageState';
 import { launchWithStoredValues } from '../storage/storageDriver';
 import { ADDRESSES_BY_URL, getRemainingMs } from './accessOracle';
 import { getLocalDate } from './calendarOracle';
@@ -44,11 +46,12 @@ function listAccessibleBlockedAddresses(snapshot) {
 }
 
 /** The milliseconds that this run has counted for each "date address background": all segments but the loaded ones. */
-function getCountedUsage({ days, loadedDates, isCheckpointLoaded }, launchEntries) {
+function getCountedUsage(usage, launchEntries) {
+    const { loadedDates, isCheckpointLoaded } = usage;
     const loadedKeys = loadedDates.map(date => `segments:${date}`).concat(isCheckpointLoaded ? CHECKPOINT_KEYS : []);
     const loadedRows = loadedKeys.flatMap(key => readStoredRows(launchEntries, key));
-    const rows = Object.values(days)
-        .flatMap(day => day.segments)
+    const rows = listLiveDates(usage)
+        .flatMap(date => getDay(usage, date).segments)
         .map(({ date, domain, pathPrefix, background, start, end }) => ({
             date,
             address: domain + (pathPrefix ?? ''),
@@ -103,8 +106,9 @@ function getFreeMs(monitor, before, after, charges) {
 
 /** Whether `enforcePolicy` finds its inputs unchanged, although a pass would change `state`. */
 function isEnforcementMissed(state) {
-    const { browser, restriction } = enforcePolicy({ ...state, enforcementInputs: [] });
-    return enforcePolicy(state) === state && (browser !== state.browser || restriction !== state.restriction);
+    const { browser, restriction } = enforcePolicy({ ...state, enforcementInputs: null });
+    const result = enforcePolicy(state);
+    return !dequal([result.browser, result.restriction], [browser, restriction]);
 }
 
 function monitorEvents(app, monitor, launchEntries) {

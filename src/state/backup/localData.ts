@@ -1,7 +1,7 @@
 import type { Storage } from '../../storage/createStorage';
 import { listKeyDates } from '../../storage/dayEntries';
 import { listDayKeys } from '../../storage/keys';
-import { isUsageLoaded } from '../../tracking/usageState';
+import { isUsageLoaded, listLiveDates } from '../../tracking/usageState';
 import type { Bookmark } from '../../types/browser';
 import type { StoredEntries } from '../../types/storage';
 import { BackupError, mapRejection } from '../../utils/backupError';
@@ -45,7 +45,7 @@ export async function listLocalDates({ storage, runtime }: LocalData): Promise<s
         storage.listKeys(() => true),
         'storeReadFailure',
     );
-    return [...new Set([...listKeyDates(keys), ...Object.keys(runtime.getState().usage.days)])].sort();
+    return [...new Set([...listKeyDates(keys), ...listLiveDates(runtime.getState().usage)])].sort();
 }
 
 /** Reads one date at a time, so that each call of `mapDay` has a task of its own. */

@@ -1,4 +1,4 @@
-import { encodePreferences, decodeBackupFile } from '../../storage/backupFile';
+import { decodeBackupFile, encodePreferences } from '../../storage/backupFile';
 import type { Transaction } from '../../storage/batchWriter';
 import { bookmarksEntry } from '../../storage/browserEntries';
 import { decodeDayUsage, decodeFromTexts } from '../../storage/dayEntries';
@@ -7,13 +7,14 @@ import { isExpiredKey } from '../../storage/keys';
 import { createTotalsEntry } from '../../storage/usageEntries';
 import {
     filterReportableDates,
+    getDayStatistics,
     mergeBookmarks,
     mergePreferences,
     shouldReplaceDay,
-    getDayStatistics,
 } from '../../tracking/backupMerge';
 import { listUnfinishedDates } from '../../tracking/retention';
 import { isStrictModeInForce } from '../../tracking/strictMode';
+import { findLiveDay } from '../../tracking/usageState';
 import type { Backup, BackupDay } from '../../types/backup';
 import { BackupError } from '../../utils/backupError';
 import { assertFullyLoaded, mapStoredDays, type LocalData, type ProgressListener } from './localData';
@@ -43,7 +44,7 @@ function selectRestoredDays({ runtime, retention }: LocalData, days: BackupDay[]
     const { usage, calendar, time } = runtime.getState();
     const unfinishedDates = listUnfinishedDates(retention.store.getValue(), time);
     return days.filter(({ date, statistics, storedStatistics }) => {
-        const liveTotals = usage.days[date]?.totals;
+        const liveTotals = findLiveDay(usage, date)?.totals;
         const isFinished = date < calendar.date && !unfinishedDates.includes(date);
         return shouldReplaceDay(liveTotals ? getDayStatistics(liveTotals) : storedStatistics, statistics, isFinished);
     });

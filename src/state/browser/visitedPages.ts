@@ -63,7 +63,7 @@ export function createVisitedPages(storage: Storage, snackbar: SnackbarService) 
             return;
         }
         const { url, title } = tab;
-        if (!getHost(url) || url.length > MAX_HISTORY_URL_LENGTH) {
+        if (url.length > MAX_HISTORY_URL_LENGTH || !state.rules.matchUrl(url)) {
             return;
         }
         const replacedUrls = listReplacedUrls(previousTab, tab);

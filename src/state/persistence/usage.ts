@@ -13,7 +13,7 @@ import {
 import { getDayAllowances } from '../../tracking/reports/limitHistory';
 import { createTimeline } from '../../tracking/reports/timeline';
 import type { RuntimeState, StateChange } from '../../tracking/runtimeState';
-import { getDay } from '../../tracking/usageState';
+import { getDay, listLiveDates } from '../../tracking/usageState';
 import type { DayAllowances, DayUsage, UsageRecord, UsageSegment } from '../../types/usage';
 import { getDayOfDate } from '../../utils/dates';
 import { memoizeLastCall } from '../../utils/memoize';
@@ -72,9 +72,7 @@ export function createUsagePersistence(storage: Storage) {
 
     function loadNewDays({ state }: StateChange, dispatch: Dispatch) {
         void loadDay(state.calendar.date, dispatch);
-        for (const date in state.usage.days) {
-            void loadDay(date, dispatch);
-        }
+        listLiveDates(state.usage).forEach(date => void loadDay(date, dispatch));
     }
 
     function writeDay(date: string, { totals, segments }: DayUsage, { calendar, rules, counting }: RuntimeState) {

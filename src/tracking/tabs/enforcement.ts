@@ -14,6 +14,7 @@ import { findTabRestriction } from '../restrictions';
 import type { RuntimeState } from '../runtimeState';
 import { isSessionLimitExceeded, SESSION_TIMEOUT_MS } from '../session';
 import type { SiteMatch } from '../siteRules';
+import { areInputsEquivalent, getEnforcementInputs } from './enforcementInputs';
 import { updateReader } from './reader';
 import { redirectShort } from './shortsRedirect';
 import { requestUrl } from './tab';
@@ -102,28 +103,10 @@ function enforceBrowserPolicy(state: RuntimeState): BrowserState {
     return unmountExcessPageViews(isChanged ? updatePlaybackTab({ ...browser, tabs }, state.time) : browser);
 }
 
-/** Everything that a restriction or a page's config depends on. Most ticks and scroll reports change none of it. */
-function listEnforcementInputs({ browser, preferences, calendar, quotas, session, time }: RuntimeState): unknown[] {
-    const hasDeadline =
-        browser.playbackExpiresAt !== null || browser.tabs.some(tab => tab.reader?.status === 'loading');
-    return [
-        // As it is before enforcement, so that a pass that changes a tab is followed by another.
-        browser,
-        preferences,
-        calendar,
-        // The count suffices, because a quota is refilled only together with a new `calendar`.
-        quotas.filter(quota => quota.remainingMs === 0).length,
-        session.confirmedPatterns,
-        session.scrollStopScope,
-        isSessionLimitExceeded(session, preferences.sessionLimit),
-        hasDeadline && time,
-    ];
-}
-
 export function enforcePolicy(state: RuntimeState): RuntimeState {
-    const enforcementInputs = listEnforcementInputs(state);
-    if (hasIdenticalItems(enforcementInputs, state.enforcementInputs)) {
-        return state;
+    const enforcementInputs = getEnforcementInputs(state);
+    if (state.enforcementInputs && areInputsEquivalent(enforcementInputs, state.enforcementInputs)) {
+        return state.browser === state.enforcementInputs.browser ? state : { ...state, enforcementInputs };
     }
     const browser = enforceBrowserPolicy(state);
     const restriction = reuseIfEqual(state.restriction, findTabRestriction(getActiveTab(browser), state));
