@@ -8,7 +8,7 @@ import { findClosingWindow } from './closingWindows';
 import { applyDueChanges } from './dueChanges';
 import { chargeQuotas, findEffectiveQuota, getQuotas } from './quota';
 import { getSiteRules, type SiteMatch, type SiteRules } from './siteRules';
-import { getDay, recordUsage, type UsageState } from './usageState';
+import { getMergedDay, listUnmergedRecords, recordUsage, type UsageState } from './usageState';
 
 const MAX_FORECAST_MS = 7 * DAY_MS;
 
@@ -39,8 +39,10 @@ export function derivePolicy<Policy extends Omit<AccessPolicy, 'calendar' | 'rul
 ): Policy & AccessPolicy {
     const preferences = applyDueChanges(policy, timeZone);
     const calendar = getCalendar(policy.time, timeZone, preferences);
-    const quotas = getQuotas(preferences, getDay(policy.usage, calendar.date).totals, calendar.date);
-    return { ...policy, preferences, calendar, quotas, rules: getSiteRules(preferences) };
+    const rules = getSiteRules(preferences);
+    const mergedQuotas = getQuotas(preferences, getMergedDay(policy.usage, calendar.date).totals, calendar.date);
+    const quotas = chargeQuotas(mergedQuotas, rules, listUnmergedRecords(policy.usage, calendar.date));
+    return { ...policy, preferences, calendar, quotas, rules };
 }
 
 /** Moves `policy` to `time`. Nothing is derived again between two boundaries of the calendar. */
