@@ -8,7 +8,7 @@ import { isInterval } from './segments';
 import { getMergedDay, listUnmergedRecords, type UsageState } from './usageState';
 
 const getSiteKeyFilter = memoizeLastCall((domain: string) =>
-    memoizeByKey(siteKey => listMatchingPatterns(parseSiteKey(siteKey)).includes(domain)),
+    memoizeByKey(key => listMatchingPatterns(parseSiteKey(key)).includes(domain)),
 );
 
 function sumRows(rows: (DailyDomainTotal | UsageRecord)[], domain: string) {
