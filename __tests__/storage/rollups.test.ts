@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
+import { createServices } from '../../src/state/createServices';
 import { createBackupText, restoreBackup, saveBackup } from '../../test/backupDriver';
-import { flushPromises } from '../../test/fakeDevice';
+import { createFakeDevice, flushPromises } from '../../test/fakeDevice';
 import { launchWithStoredValues } from '../../test/storage/storageDriver';
 import { createCheckpointRow, createTotalRow } from '../../test/storage/storedValues';
 
@@ -52,6 +53,17 @@ describe('the second launch of a day', () => {
         const app = await launchWithRollups();
 
         expect(app.store.calls.batches.flat()).toEqual(['retention']);
+    });
+
+    it('writes no rollup if the app becomes active while it loads', async () => {
+        const app = await launchWithStoredValues(HISTORY);
+        const { device } = createServices(createFakeDevice({ store: app.store }));
+
+        device.lifecycle.setState('inactive');
+        device.lifecycle.setState('active');
+        await flushPromises();
+
+        expect(app.listBatches().flat()).toEqual(['retention']);
     });
 
     it('adds today to the stored series of a site', async () => {

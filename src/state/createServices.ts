@@ -116,6 +116,15 @@ export function createServices(device: Device) {
         await reports.refreshRollups();
     }
 
+    const loadPromise = loadServices();
+
+    /** Before the launch has read their signature, the stored rollups would count as outdated. */
+    async function refreshRollupsAfterLoads() {
+        await loadPromise;
+        await usagePersistence.loadDay(getState().calendar.date, dispatch);
+        await reports.refreshRollups();
+    }
+
     function handleLifecycleChange(lifecycleState: LifecycleState) {
         const timeZone = lifecycleState === 'active' ? readTimeZone(clock) : getState().calendar.timeZone;
         dispatch({ type: 'lifecycleChanged', lifecycleState, timeZone });
@@ -123,7 +132,7 @@ export function createServices(device: Device) {
             void storage.flushPendingWrites();
         } else if (lifecycleState === 'active') {
             void refreshNotificationPermission();
-            void usagePersistence.loadDay(getState().calendar.date, dispatch).then(reports.refreshRollups);
+            void refreshRollupsAfterLoads();
         }
     }
 
@@ -134,7 +143,7 @@ export function createServices(device: Device) {
         device,
         launchStore,
         /** Resolves once every launch read has been attempted, which is after the first screen can be shown. */
-        loadPromise: loadServices(),
+        loadPromise,
         runtime,
         storage,
         snackbar,
