@@ -1,5 +1,4 @@
 // What covers a page, in order of precedence. A restriction is derived, never stored.
-import { SIGN_IN_PATTERNS } from '../constants/sites';
 import type { OpenTab, Restriction } from '../types/browser';
 import type { Quota } from '../types/usage';
 import { hasLoadedPage } from '../utils/tabs';
@@ -36,8 +35,8 @@ function findScrollStop(tab: OpenTab, { rules, preferences, session, browser }: 
         return null;
     }
     const match = rules.matchUrl(tab.url);
-    const isSignIn = match?.patterns.some(pattern => SIGN_IN_PATTERNS.includes(pattern));
-    return match?.markedPattern && !isSignIn && (match.isDistracting || session.scrollStopScope === 'includingAllowed')
+    const isInScope = match?.isDistracting || session.scrollStopScope === 'includingAllowed';
+    return match?.markedPattern && isInScope && !match.isSignIn
         ? { kind: 'scrollInterstitial', url: tab.url, pattern: match.markedPattern }
         : null;
 }

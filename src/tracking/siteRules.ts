@@ -28,6 +28,7 @@ export interface SiteMatch {
     patterns: string[];
     /** In the allowlist, or a sign-in address. */
     isAllowed: boolean;
+    isSignIn: boolean;
     /** The broadest matching entry of `distractingDomains`, even if `isAllowed`. */
     markedPattern: string | null;
     isDistracting: boolean;
@@ -52,24 +53,26 @@ export function compileRules(
     const limitPatterns = limits.map(getPatternKey);
     const limitIndexesByPattern = group(limitPatterns.keys(), index => limitPatterns[index]);
     const markedPatterns = new Set(distractingDomains.map(getPatternKey));
-    const allowedPatterns = new Set([...allowlist.map(getPatternKey), ...SIGN_IN_PATTERNS]);
+    const allowedPatterns = new Set(allowlist.map(getPatternKey));
     const recordedPatterns = new Set([
         ...limitPatterns,
         ...markedPatterns,
         ...allowedPatterns,
+        ...SIGN_IN_PATTERNS,
         ...KNOWN_SECTION_PATTERNS,
     ]);
 
     const matchSiteKey = memoizeByKey((key): SiteMatch => {
         const site = parseSiteKey(key);
         const patterns = listMatchingPatterns(site);
-        const isAllowed = patterns.some(pattern => allowedPatterns.has(pattern));
+        const isSignIn = patterns.some(pattern => SIGN_IN_PATTERNS.includes(pattern));
+        const isAllowed = isSignIn || patterns.some(pattern => allowedPatterns.has(pattern));
         const markedPattern = patterns.filter(pattern => markedPatterns.has(pattern)).at(-1) ?? null;
         const isDistracting = markedPattern !== null && !isAllowed;
         const indexes = isAllowed ? [] : patterns.flatMap(pattern => limitIndexesByPattern.get(pattern) ?? []);
         // A copy of a site on its own proxy matches that site's patterns twice.
         const limitIndexes = [...new Set(isDistracting ? [...indexes, limits.length] : indexes)];
-        return { site, patterns, isAllowed, markedPattern, isDistracting, limitIndexes };
+        return { site, patterns, isAllowed, isSignIn, markedPattern, isDistracting, limitIndexes };
     });
     const matchSite = (site: Site) => matchSiteKey(getSiteKey(site));
 
