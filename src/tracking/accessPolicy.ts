@@ -39,10 +39,12 @@ export function derivePolicy<Policy extends Omit<AccessPolicy, 'calendar' | 'rul
 ): Policy & AccessPolicy {
     const preferences = applyDueChanges(policy, timeZone);
     const calendar = getCalendar(policy.time, timeZone, preferences);
-    const rules = getSiteRules(preferences);
-    const mergedQuotas = getQuotas(preferences, getMergedDay(policy.usage, calendar.date).totals, calendar.date);
-    const quotas = chargeQuotas(mergedQuotas, rules, listUnmergedRecords(policy.usage, calendar.date));
-    return { ...policy, preferences, calendar, quotas, rules };
+    const rows = [
+        ...getMergedDay(policy.usage, calendar.date).totals,
+        ...listUnmergedRecords(policy.usage, calendar.date),
+    ];
+    const quotas = getQuotas(preferences, rows, calendar.date);
+    return { ...policy, preferences, calendar, quotas, rules: getSiteRules(preferences) };
 }
 
 /** Moves `policy` to `time`. Nothing is derived again between two boundaries of the calendar. */

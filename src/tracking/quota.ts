@@ -81,13 +81,13 @@ export function chargeQuotas<Row extends QuotaUsage>(
 }
 
 /** One quota for each domain limit, enabled or not, followed by that of the aggregate limit. */
-export function getQuotas(preferences: Preferences, totals: DailyDomainTotal[], today: string): Quota[] {
+export function getQuotas(preferences: Preferences, rows: (UsageRecord | DailyDomainTotal)[], today: string): Quota[] {
     const unusedQuotas = [...preferences.domainLimits, preferences.aggregateLimit].map((limit): Quota => {
         const allowedMs = getAllowedMs(limit, today);
         const pattern = 'domain' in limit ? getPatternKey(limit) : null;
         return { limit, pattern, allowedMs, usedMs: 0, concurrentMs: 0, remainingMs: allowedMs };
     });
-    return chargeQuotas(unusedQuotas, getSiteRules(preferences), totals);
+    return chargeQuotas(unusedQuotas, getSiteRules(preferences), rows);
 }
 
 /** The quotas of the enabled limits that cover the site of `match`. */
