@@ -5,6 +5,7 @@ import { sortDomains, type DomainUsage } from '../tracking/reports/domainRanking
 import type { RangeRollup } from '../tracking/reports/rangeReport';
 import { weeklyReviewSchema } from '../tracking/reports/weeklyReview';
 import type { ReportRange } from '../types/navigation';
+import { memoizeLastCall } from '../utils/memoize';
 import { createNullableEntry, type StorageEntry } from './entry';
 import { getRollupKey } from './keys';
 
@@ -19,12 +20,15 @@ const domainRowSchema = z.tuple([
     z.record(z.string(), z.number()).nullable(),
 ]);
 
-const rangeRollupSchema = z.compile(
-    z.object({ rows: z.array(domainRowSchema), dailySeconds: numbersSchema, previousDailySeconds: numbersSchema }),
+// Compiled on first use, because this module loads before the first screen.
+const getRangeRollupSchema = memoizeLastCall(() =>
+    z.compile(
+        z.object({ rows: z.array(domainRowSchema), dailySeconds: numbersSchema, previousDailySeconds: numbersSchema }),
+    ),
 );
 
 type DomainRow = z.infer<typeof domainRowSchema>;
-type StoredRangeRollup = z.infer<typeof rangeRollupSchema>;
+type StoredRangeRollup = z.infer<ReturnType<typeof getRangeRollupSchema>>;
 
 function encodeDomainRow(usage: DomainUsage, seriesText: string): DomainRow {
     const { domain, totalMs, focusSeconds, distractionSeconds, sectionMs } = usage;
@@ -65,7 +69,7 @@ export function createRangeRollupEntry(
         isDerived: true,
         decodeValue(json) {
             const isIntact =
-                validate(rangeRollupSchema, json) && json.dailySeconds.length === RANGE_DAY_COUNTS[range] - 1;
+                validate(getRangeRollupSchema(), json) && json.dailySeconds.length === RANGE_DAY_COUNTS[range] - 1;
             return { value: isIntact ? decodeRangeRollup(json) : null, isIntact };
         },
         encodeValue: rollup => rollup && encodeRangeRollup(rollup),
